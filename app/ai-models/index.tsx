@@ -1,0 +1,3 @@
+export function AiModelsScreen(): null {
+  return null;
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/tab-bar';
+import { Screen } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+
+export function CleanScreen(): ReactElement {
+  return (
+    <Screen header={<TabBar />}>
+      <SkeletonRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/theme';
+import { useSettings } from '@/hooks/use-settings';
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const systemScheme = useColorScheme();
+  const themeSetting = useSettings().theme;
+  const theme = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={{ ...paperTheme, colors: { ...paperTheme.colors, ...theme.colors } }}>
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        {children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,3 @@
+export function TransfersScreen(): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './ui/empty-state';
+
+import { useRuntime } from '@/contexts/runtime';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useHasAllFilesAccess } from '@/hooks/use-storage';
+
+/** Renders `children` with all-files access, and otherwise explains and offers it. */
+export function AccessGate({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { storageAccess } = useRuntime().services;
+  const runAction = useRunAction();
+  if (useHasAllFilesAccess()) return <>{children}</>;
+  return (
+    <EmptyState
+      icon="folder"
+      accent="yellow"
+      cornerIcon="lock"
+      cornerAccent="green"
+      title={t('accessNeededTitle')}
+      message={t('accessNeededMessage')}
+      action={{ label: t('allowAccess'), onPress: () => runAction(() => storageAccess.openAllFilesAccessSetting()) }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+
+interface ScreenProps {
+  /** A Header, the TabBar, or a bar that replaces them during a selection. */
+  header?: ReactNode;
+  /** Stays at the bottom edge, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: it starts at the top of the window and keeps clear of system bars and the keyboard. */
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    // An edge-to-edge window is not resized for the keyboard. The offset removes the inset that the keyboard covers.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      {header}
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: header ? 0 : top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        <View style={styles.fill}>{children}</View>
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolling content with the standard padding and gap. */
+export function ScrollContent({ contentContainerStyle, ...scrollProps }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
+      contentContainerStyle={[styles.padded, contentContainerStyle]}
+    />
+  );
+}
+
+/** Fixed content with the standard padding and gap, such as the buttons of a footer. */
+export function Padded({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.padded}>{children}</View>;
+}
+
+/** Cancels the side padding of ScrollContent or Sheet, for ListRows. */
+export function FullBleed({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.fullBleed}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  padded: { gap: SPACING.md, padding: SPACING.md },
+  fullBleed: { marginHorizontal: -SPACING.md },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SlideIn } from './motion';
+import { ScrollContent } from './screen';
+import { Column } from './stack';
+import { Text } from './text';
+
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
+interface SheetProps {
+  title: string;
+  /** Shows `title` in its own letter case. */
+  isFileName?: boolean;
+  subtitle?: string;
+  onDismiss(): void;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to `children`, for a FlashList. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/** A modal bottom sheet. Open it with useOpenSheet. */
+export function Sheet({
+  title,
+  isFileName,
+  subtitle,
+  onDismiss,
+  footer,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onDismiss()}>
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('close')}
+            onPress={() => onDismiss()}
+            style={StyleSheet.absoluteFill}
+          />
+          <SlideIn style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: bottom }]}>
+            <Column gap="xs" style={styles.heading}>
+              <Text role="heading" variant={isFileName ? 'leadStrong' : 'title'} numberOfLines={3}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
+            </Column>
+            {isFullHeight && <View style={styles.fill}>{children}</View>}
+            {!isFullHeight && children && <ScrollContent style={styles.scrollView}>{children}</ScrollContent>}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </SlideIn>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: BORDER_WIDTH.rule,
+    borderColor: colors.outline,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  heading: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md + SPACING.xs },
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  footer: { gap: SPACING.ms, padding: SPACING.md, paddingBottom: SPACING.md + SPACING.xs },
+}));

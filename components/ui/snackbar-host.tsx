@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { SlideIn } from './motion';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+import { getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useRuntime } from '@/contexts/runtime';
+import { SnackbarContext, type SnackbarMessage } from '@/contexts/snackbar';
+import { createThemedStyles } from '@/contexts/theme';
+
+const SNACKBAR_DURATION_MS = 5000;
+
+function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss(): void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { appEnvironment } = useRuntime().services;
+  const { data: hasScreenReader } = useQuery({
+    queryKey: ['screenReader'],
+    queryFn: () => appEnvironment.isScreenReaderEnabled(),
+  });
+  const { text, action } = message;
+  const isPersistent = Boolean(action && hasScreenReader);
+
+  useEffect(() => {
+    if (isPersistent) return;
+    const timeout = setTimeout(onDismiss, SNACKBAR_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [message, isPersistent, onDismiss]);
+
+  return (
+    <SlideIn role="alert" aria-live="polite" style={[styles.snackbar, { bottom: bottom + SPACING.lg }]}>
+      <Text variant="label" color="background" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="subheading" color="inversePrimary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {isPersistent && <IconButton icon="close" color="background" label={t('close')} onPress={onDismiss} />}
+    </SlideIn>
+  );
+}
+
+export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
+  const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  return (
+    <SnackbarContext value={setMessage}>
+      {children}
+      {message && <Snackbar message={message} onDismiss={() => setMessage(null)} />}
+    </SnackbarContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  snackbar: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.onSurface,
+    boxShadow: getHardShadow(colors.outline),
+  },
+  text: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.ms },
+  action: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
+}));

@@ -1,0 +1,3 @@
+import type { Catalog } from './catalog';
+
+export const CLEAN_MESSAGES = {} as const satisfies Catalog;

@@ -1,0 +1,3 @@
+import type { Catalog } from './catalog';
+
+export const VOICE_MESSAGES = {} as const satisfies Catalog;

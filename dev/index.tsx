@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { connectToPhone } from './browser/connect-to-phone';
+import { showSystemDialog } from './browser/show-system-dialog';
+import { browserViews } from './browser/views';
+
+import { App } from '@/app/app';
+import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
+
+async function createPreviewRuntime(): Promise<Runtime> {
+  const { services, callPhone } = await connectToPhone();
+  await callPhone('systemUi.setDialogHandler', showSystemDialog);
+  const runtime = await createRuntime(services);
+  // Playwright and the browser console drive the simulated phone through this global.
+  Object.assign(globalThis, { almari: { callPhone, runtime } });
+  return runtime;
+}
+
+const runtimePromise = createPreviewRuntime();
+
+registerRootComponent(() => <App runtimePromise={runtimePromise} nativeViews={browserViews} />);

@@ -1,0 +1,8 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import type { BrowseServices } from '@/lib/services/browse';
+
+export type BrowseStandIns = BrowseServices;
+
+export function createBrowseStandIns(_context: StandInContext): BrowseStandIns {
+  return {};
+}

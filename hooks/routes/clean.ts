@@ -1,0 +1,3 @@
+export type CleanRoutes = {
+  Duplicates: undefined;
+};

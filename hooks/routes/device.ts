@@ -1,0 +1,4 @@
+export type DeviceRoutes = {
+  PhoneStatus: undefined;
+  Settings: undefined;
+};

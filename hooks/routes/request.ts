@@ -1,0 +1,5 @@
+import type { Query } from '@/lib/history/query';
+
+export type RequestRoutes = {
+  Result: { query: Query };
+};

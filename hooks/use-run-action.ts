@@ -1,0 +1,15 @@
+import { useFormatters } from './use-locale';
+
+import { useShowSnackbar } from '@/contexts/snackbar';
+import { hasErrorCode } from '@/lib/errors';
+
+/** Returns a function that starts an async event handler and shows its failure in the snackbar. */
+export function useRunAction(): (action: () => Promise<unknown>) => void {
+  const showSnackbar = useShowSnackbar();
+  const { formatError } = useFormatters();
+  return (action) => {
+    action().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'cancelled')) showSnackbar({ text: formatError(error) });
+    });
+  };
+}

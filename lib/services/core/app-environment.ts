@@ -1,0 +1,13 @@
+import type { Unsubscribe } from '@/lib/emitter';
+
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+export interface AppEnvironment {
+  /** Returns the user's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): Promise<string[]>;
+  isScreenReaderEnabled(): Promise<boolean>;
+  isInForeground(): Promise<boolean>;
+  subscribeToForegroundChanges(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Opens this app's page in the system settings, where a `blocked` permission can be granted. */
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { ArchivesServices } from '@/lib/services/archives';
+
+export function createArchivesAdapters(): ArchivesServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AssistantServices } from '@/lib/services/assistant';
+
+export function createAssistantAdapters(): AssistantServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Runtime } from '@/lib/runtime/runtime';
+
+export function registerAssistantTasks(_runtimePromise: Promise<Runtime>): void {}

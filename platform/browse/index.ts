@@ -1,0 +1,5 @@
+import type { BrowseServices } from '@/lib/services/browse';
+
+export function createBrowseAdapters(): BrowseServices {
+  return {};
+}

@@ -1,0 +1,15 @@
+import { getLocales } from 'expo-localization';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
+
+import type { AppEnvironment } from '@/lib/services/core/app-environment';
+
+export const appEnvironment: AppEnvironment = {
+  getLanguageTags: async () => getLocales().map((locale) => locale.languageTag),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  isInForeground: async () => AppState.currentState === 'active',
+  subscribeToForegroundChanges(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    return () => subscription.remove();
+  },
+  openAppSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appEnvironment } from './app-environment';
+import { clipboard } from './clipboard';
+import { createDatabaseDriver } from './database-driver';
+import { fileSystem } from './file-system';
+import { haptics } from './haptics';
+import { mediaPicker } from './media-picker';
+import { storageAccess, volumeSource } from './volumes';
+
+import type { CoreServices } from '@/lib/services/core';
+
+export function createCoreAdapters(): CoreServices {
+  return {
+    appEnvironment,
+    clipboard,
+    databaseDriver: createDatabaseDriver(),
+    fileSystem,
+    haptics,
+    keyValueStore: AsyncStorage,
+    mediaPicker,
+    storageAccess,
+    volumeSource,
+  };
+}

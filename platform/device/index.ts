@@ -1,0 +1,5 @@
+import type { DeviceServices } from '@/lib/services/device';
+
+export function createDeviceAdapters(): DeviceServices {
+  return {};
+}

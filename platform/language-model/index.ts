@@ -1,0 +1,5 @@
+import type { LanguageModelServices } from '@/lib/services/language-model';
+
+export function createLanguageModelAdapters(): LanguageModelServices {
+  return {};
+}

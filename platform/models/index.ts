@@ -1,0 +1,5 @@
+import type { ModelsServices } from '@/lib/services/models';
+
+export function createModelsAdapters(): ModelsServices {
+  return {};
+}

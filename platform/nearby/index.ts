@@ -1,0 +1,5 @@
+import type { NearbyServices } from '@/lib/services/nearby';
+
+export function createNearbyAdapters(): NearbyServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OperationsServices } from '@/lib/services/operations';
+
+export function createOperationsAdapters(): OperationsServices {
+  return {};
+}

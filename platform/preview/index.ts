@@ -1,0 +1,5 @@
+import type { PreviewServices } from '@/lib/services/preview';
+
+export function createPreviewAdapters(): PreviewServices {
+  return {};
+}

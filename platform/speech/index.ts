@@ -1,0 +1,5 @@
+import type { SpeechServices } from '@/lib/services/speech';
+
+export function createSpeechAdapters(): SpeechServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { NativeViews } from '@/contexts/native-views';
+
+export const testViews: NativeViews = {};
