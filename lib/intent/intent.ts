@@ -1,5 +1,5 @@
 import type { RequestLanguage } from '@/constants/languages';
-import type { FileFilters } from '@/lib/files/file-filters';
+import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 
 export const INTENT_KINDS = [
   'search',
@@ -71,4 +71,37 @@ export interface Intent {
   reminderText: string | null;
   /** From 0 to 1; compare with CONFIDENCE_THRESHOLD. */
   confidence: number;
+  /** The request asks for several operations, which the rules do not combine. */
+  hasSeveralSteps: boolean;
+  /** A trash or move request is negated or has a qualifier that was not understood. No model may override this. */
+  isDestructiveRejection: boolean;
+}
+
+/** The `destination` of a share with a nearby phone. */
+export const NEARBY_DESTINATION = 'nearby';
+
+/** Returns a confident English search for every file, with `overrides` applied. */
+export function createIntent(overrides: Partial<Intent> = {}): Intent {
+  return {
+    kind: 'search',
+    language: 'en',
+    filters: EMPTY_FILTERS,
+    action: null,
+    destination: null,
+    targetBytes: null,
+    contactQuery: null,
+    channel: null,
+    chatApp: null,
+    messageBody: null,
+    time: null,
+    durationSeconds: null,
+    appQuery: null,
+    address: null,
+    musicQuery: null,
+    reminderText: null,
+    confidence: 1,
+    hasSeveralSteps: false,
+    isDestructiveRejection: false,
+    ...overrides,
+  };
 }
