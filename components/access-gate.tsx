@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './ui/empty-state';
 
-import { useRuntime } from '@/contexts/runtime';
-import { useRunAction } from '@/hooks/use-run-action';
-import { useHasAllFilesAccess } from '@/hooks/use-storage';
+import { useHasAllFilesAccess, useRequestAllFilesAccess } from '@/hooks/use-storage';
 
 /** Renders `children` with all-files access, and otherwise explains and offers it. */
 export function AccessGate({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('onboarding');
-  const { storageAccess } = useRuntime().services;
-  const runAction = useRunAction();
+  const requestAllFilesAccess = useRequestAllFilesAccess();
   if (useHasAllFilesAccess()) return <>{children}</>;
   return (
     <EmptyState
@@ -21,7 +18,7 @@ export function AccessGate({ children }: { children: ReactNode }): ReactElement 
       cornerAccent="green"
       title={t('accessNeededTitle')}
       message={t('accessNeededMessage')}
-      action={{ label: t('allowAccess'), onPress: () => runAction(() => storageAccess.openAllFilesAccessSetting()) }}
+      action={{ label: t('allowAccess'), onPress: requestAllFilesAccess }}
     />
   );
 }

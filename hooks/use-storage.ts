@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useRunAction } from './use-run-action';
+
 import { useRuntime } from '@/contexts/runtime';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -10,4 +12,11 @@ export function useVolumes(): Volume[] {
 
 export function useHasAllFilesAccess(): boolean {
   return useStore(useRuntime().storageMonitor.store, (state) => state.hasAllFilesAccess);
+}
+
+/** Returns a function that opens the system's all-files access setting. */
+export function useRequestAllFilesAccess(): () => void {
+  const { storageAccess } = useRuntime().services;
+  const runAction = useRunAction();
+  return () => runAction(() => storageAccess.openAllFilesAccessSetting());
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { Text } from './text';
 
 import { BORDER_WIDTH, getHardShadow, RADIUS, SHADOW_OFFSET, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/contexts/theme';
+import { createThemedStyles } from '@/contexts/theme';
 import { usePlayHaptic } from '@/hooks/use-haptics';
 
 const CONTENT_COLORS = { primary: 'onPrimary', danger: 'onPrimary', outlined: 'onSurface', text: 'primary' } as const;
@@ -33,7 +33,6 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const playHaptic = usePlayHaptic();
   const contentColor = CONTENT_COLORS[variant];
   const isFilled = variant === 'primary' || variant === 'danger';
@@ -60,7 +59,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator size={18} color={colors[contentColor]} />}
+      {isLoading && <Spinner color={contentColor} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={contentColor} />}
       <Text variant="button" color={contentColor} isCentered style={styles.label}>
         {label}

@@ -1,3 +1,39 @@
 import type { Catalog } from './catalog';
 
-export const FILTERS_MESSAGES = {} as const satisfies Catalog;
+export const FILTERS_MESSAGES = {
+  location_downloads: { en: 'Downloads', hi: 'डाउनलोड', de: 'Downloads', fr: 'Téléchargements' },
+  location_camera: { en: 'Camera', hi: 'कैमरा', de: 'Kamera', fr: 'Appareil photo' },
+  location_screenshots: { en: 'Screenshots', hi: 'स्क्रीनशॉट', de: 'Screenshots', fr: 'Captures d’écran' },
+  location_whatsapp: { en: 'WhatsApp', hi: 'WhatsApp', de: 'WhatsApp', fr: 'WhatsApp' },
+  location_telegram: { en: 'Telegram', hi: 'Telegram', de: 'Telegram', fr: 'Telegram' },
+  location_bluetooth: { en: 'Bluetooth', hi: 'ब्लूटूथ', de: 'Bluetooth', fr: 'Bluetooth' },
+  location_documents: {
+    en: 'Documents folder',
+    hi: 'Documents फ़ोल्डर',
+    de: 'Ordner Dokumente',
+    fr: 'Dossier Documents',
+  },
+  location_sd_card: { en: 'SD card', hi: 'SD कार्ड', de: 'SD-Karte', fr: 'Carte SD' },
+  location_usb: { en: 'USB drive', hi: 'USB ड्राइव', de: 'USB-Stick', fr: 'Clé USB' },
+  location_internal: { en: 'Phone storage', hi: 'फ़ोन स्टोरेज', de: 'Interner Speicher', fr: 'Stockage interne' },
+  overSize: { en: 'Over {{size}}', hi: '{{size}} से बड़ी', de: 'Über {{size}}', fr: 'Plus de {{size}}' },
+  underSize: { en: 'Under {{size}}', hi: '{{size}} से छोटी', de: 'Unter {{size}}', fr: 'Moins de {{size}}' },
+  lastDays: {
+    en: 'Last {{dayCount}} days',
+    hi: 'पिछले {{dayCount}} दिन',
+    de: 'Letzte {{dayCount}} Tage',
+    fr: '{{dayCount}} derniers jours',
+  },
+  sinceDate: { en: 'Since {{date}}', hi: '{{date}} से', de: 'Seit {{date}}', fr: 'Depuis le {{date}}' },
+  beforeDate: { en: 'Before {{date}}', hi: '{{date}} से पहले', de: 'Vor {{date}}', fr: 'Avant le {{date}}' },
+  quotedText: { en: '“{{text}}”', hi: '“{{text}}”', de: '„{{text}}“', fr: '«\u00a0{{text}}\u00a0»' },
+  addFilter: { en: 'Add a filter', hi: 'फ़िल्टर जोड़ें', de: 'Filter hinzufügen', fr: 'Ajouter un filtre' },
+  filtersTitle: { en: 'Filters', hi: 'फ़िल्टर', de: 'Filter', fr: 'Filtres' },
+  group_type: { en: 'Type', hi: 'प्रकार', de: 'Art', fr: 'Type' },
+  group_storageLocation: { en: 'Where', hi: 'कहाँ', de: 'Wo', fr: 'Où' },
+  group_date: { en: 'When', hi: 'कब', de: 'Wann', fr: 'Quand' },
+  group_size: { en: 'Size', hi: 'साइज़', de: 'Größe', fr: 'Taille' },
+  group_docKind: { en: 'Document', hi: 'दस्तावेज़', de: 'Dokument', fr: 'Document' },
+  nameWords: { en: 'Words in the name', hi: 'नाम में शब्द', de: 'Wörter im Namen', fr: 'Mots dans le nom' },
+  showFiles: { en: 'Show files', hi: 'फ़ाइलें दिखाएँ', de: 'Dateien zeigen', fr: 'Afficher les fichiers' },
+} as const satisfies Catalog;
