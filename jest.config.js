@@ -3,7 +3,7 @@ const androidPreset = require('jest-expo/android/jest-preset');
 // Dates in tests are evaluated in one time zone with a non-integer UTC offset.
 process.env.TZ = 'Asia/Kolkata';
 
-const ESM_ONLY_PACKAGES = ['mime', 'crypto-es'];
+const ESM_ONLY_PACKAGES = ['@exodus/bytes', 'mime', 'crypto-es'];
 const [nodeModulesPattern, ...otherIgnorePatterns] = androidPreset.transformIgnorePatterns;
 
 const sharedOptions = {

@@ -1,0 +1,16 @@
+import { decodeText } from './decode-text';
+
+const TEXT = 'Rechnung für März: बिजली बिल';
+
+test.each([
+  ['UTF-8', Buffer.from(TEXT)],
+  ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${TEXT}`)],
+  ['UTF-16LE', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
+  ['UTF-16BE', Buffer.from(`\ufeff${TEXT}`, 'utf16le').swap16()],
+])('decodes %s', (_encoding, bytes) => {
+  expect(decodeText(Uint8Array.from(bytes))).toBe(TEXT);
+});
+
+test('converts CRLF and CR line breaks', () => {
+  expect(decodeText(Uint8Array.from(Buffer.from('a\r\nb\rc')))).toBe('a\nb\nc');
+});
