@@ -17,6 +17,8 @@ export interface Formatters {
   formatBytes(sizeBytes: number): string;
   /** Day and month, with the year when it is not the current one. */
   formatDate(timestamp: number): string;
+  /** Month and year. */
+  formatMonth(timestamp: number): string;
   formatTime(timestamp: number): string;
   formatDateTime(timestamp: number): string;
   /** The time for today, the weekday within the last six days, otherwise the date. */
@@ -106,6 +108,7 @@ export function createFormatters(i18n: I18n, locale: string): Formatters {
     formatPercent: (ratio) => percentFormat.format(ratio),
     formatBytes,
     formatDate,
+    formatMonth: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
     formatTime,
     formatDateTime: (timestamp) => `${formatFullDate(timestamp)}, ${formatTime(timestamp)}`,
     formatRecentDate,

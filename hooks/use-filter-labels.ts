@@ -1,0 +1,12 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from './use-locale';
+
+import type { LabelContext } from '@/lib/filters/describe-filters';
+
+export function useLabelContext(): LabelContext {
+  const { t } = useTranslation(['filters', 'common']);
+  const [now] = useState(() => new Date());
+  return { t, formatters: useFormatters(), now };
+}
