@@ -1,8 +1,10 @@
+import { createDirectoryObserver } from './directory-observer';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { BrowseServices } from '@/lib/services/browse';
 
 export type BrowseStandIns = BrowseServices;
 
-export function createBrowseStandIns(_context: StandInContext): BrowseStandIns {
-  return {};
+export function createBrowseStandIns(context: StandInContext): BrowseStandIns {
+  return { directoryObserver: createDirectoryObserver(context) };
 }

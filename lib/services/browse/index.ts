@@ -1,1 +1,5 @@
-export type BrowseServices = object;
+import type { DirectoryObserver } from './directory-observer';
+
+export interface BrowseServices {
+  directoryObserver: DirectoryObserver;
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Breadcrumb } from './breadcrumb';
+import { FileRow } from './file-row';
+import { ReadOnlyNotice } from './read-only-notice';
+import { VolumePicker } from './volume-picker';
+
+import { ButtonRow } from '@/components/ui/button-row';
+import { Sheet } from '@/components/ui/sheet';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useOpenSheet, type CloseSheet } from '@/contexts/sheets';
+import { useDirectory } from '@/hooks/use-directory';
+import { useFormatters } from '@/hooks/use-locale';
+import { useSettings } from '@/hooks/use-settings';
+import { useVolumes } from '@/hooks/use-storage';
+import { listVisibleEntries } from '@/lib/browse/sort-files';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+interface PickerOptions {
+  title: string;
+  confirmLabel: string;
+  /** Defaults to the root of internal storage. */
+  initialPath?: string;
+  /** Directories that are not listed, such as the sources of a move. */
+  excludedPaths?: readonly string[];
+}
+
+function DirectoryPicker({
+  title,
+  confirmLabel,
+  initialPath = '',
+  excludedPaths,
+  closeSheet,
+}: PickerOptions & { closeSheet: CloseSheet<string> }): ReactElement {
+  const { t } = useTranslation(['fileActions', 'common']);
+  const { formatError } = useFormatters();
+  const { showHidden } = useSettings();
+  const volumes = useVolumes();
+  const [requestedPath, setRequestedPath] = useState(initialPath);
+  const requestedVolume = findVolumeOfPath(volumes, requestedPath);
+  const volume = requestedVolume ?? volumes[0];
+  const directoryPath = requestedVolume ? requestedPath : volume.rootPath;
+  const { entries, error } = useDirectory(directoryPath, true);
+  const excludedPathSet = new Set(excludedPaths);
+  const subdirectories = listVisibleEntries(
+    (entries ?? []).filter((entry) => entry.isDirectory && !excludedPathSet.has(entry.path)),
+    { showHidden, sortBy: 'name', sortDesc: false },
+  );
+  const canWrite = !volume.readOnly && !error;
+
+  function renderEmpty(): ReactElement {
+    if (!entries && !error) return <SkeletonRows rowCount={4} />;
+    return (
+      <Text color="onSurfaceVariant" isCentered style={styles.emptyText}>
+        {error ? formatError(error) : t('noSubdirectories')}
+      </Text>
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      isFullHeight
+      onDismiss={closeSheet}
+      footer={
+        <>
+          {volume.readOnly && <ReadOnlyNotice volume={volume} />}
+          <ButtonRow
+            buttons={[
+              { label: t('common:cancel'), variant: 'outlined', onPress: () => closeSheet() },
+              { label: confirmLabel, isDisabled: !canWrite, onPress: () => closeSheet(directoryPath) },
+            ]}
+          />
+        </>
+      }
+    >
+      <FlashList
+        key={directoryPath}
+        data={subdirectories}
+        keyExtractor={(directory) => directory.path}
+        renderItem={({ item }) => (
+          <FileRow file={item} showsDirectory={false} onOpen={({ path }) => setRequestedPath(path)} />
+        )}
+        ListHeaderComponent={
+          <>
+            <VolumePicker selectedVolume={volume} onSelect={({ rootPath }) => setRequestedPath(rootPath)} />
+            <Breadcrumb volume={volume} directoryPath={directoryPath} onNavigate={setRequestedPath} controls={null} />
+          </>
+        }
+        ListEmptyComponent={renderEmpty()}
+      />
+    </Sheet>
+  );
+}
+
+/** Returns a function that resolves to a writable directory, or `undefined` when the user backs out. */
+export function usePickDirectory(): (options: PickerOptions) => Promise<string | undefined> {
+  const openSheet = useOpenSheet();
+  return (options) => openSheet<string>((closeSheet) => <DirectoryPicker {...options} closeSheet={closeSheet} />);
+}
+
+const styles = StyleSheet.create({ emptyText: { padding: SPACING.xl } });

@@ -1,0 +1,132 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FileRow } from './file-row';
+import { FileTile, TILE_PADDING } from './file-tile';
+import { useFileActions } from './use-file-actions';
+import type { FileSelection } from './use-file-selection';
+
+import { SectionHeader } from '@/components/ui/section-header';
+import { SPACING } from '@/constants/theme';
+import { useRunAction } from '@/hooks/use-run-action';
+import { insertDateSections, type DateSection } from '@/lib/browse/date-sections';
+import type { ListedFile } from '@/lib/files/file-info';
+import type { Settings } from '@/lib/settings/settings';
+
+const MIN_COLUMN_COUNT = 3;
+const MAX_TILE_WIDTH = 160;
+const GRID_INSET = SPACING.md - TILE_PADDING;
+
+type ListItem = ListedFile | DateSection;
+
+interface FileListProps {
+  files: readonly ListedFile[];
+  selection: FileSelection;
+  viewMode?: Settings['viewMode'];
+  /** Identifies what the list shows. Each key has its own scroll offset. */
+  listKey?: string;
+  /** Adds "Today", "Earlier this week" and so on. `files` must be sorted by date. */
+  hasDateSections?: boolean;
+  /** False where every file is in the directory on screen. */
+  showsDirectory?: boolean;
+  /** Its words are highlighted. */
+  searchText?: string;
+  /** Scrolls with the list, at full width. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown below `header` while `files` is empty. */
+  empty?: ReactElement;
+  onEndReached?(): void;
+  /** Enables pull-to-refresh. The spinner stays until the promise settles. */
+  onRefresh?(): Promise<unknown>;
+}
+
+/** A list or grid whose files open, select and show their menu. */
+export function FileList({
+  files,
+  selection,
+  viewMode = 'list',
+  listKey = '',
+  hasDateSections,
+  showsDirectory = true,
+  searchText,
+  header,
+  footer,
+  empty,
+  onEndReached,
+  onRefresh,
+}: FileListProps): ReactElement {
+  const { t } = useTranslation('fileActions');
+  const runAction = useRunAction();
+  const { openFile, showFileMenu } = useFileActions({ canShowInDirectory: showsDirectory });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const scrollOffsets = useRef(new Map<string, number>());
+  const isGrid = viewMode === 'grid';
+  const gridColumnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(useWindowDimensions().width / MAX_TILE_WIDTH));
+  const columnCount = isGrid ? gridColumnCount : 1;
+  const fullWidthStyle = isGrid ? styles.outsideGridInset : undefined;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: scrollOffsets.current.get(listKey) ?? 0, animated: false });
+  }, [listKey]);
+
+  function refreshFiles(): void {
+    setIsRefreshing(true);
+    runAction(async () => onRefresh?.().finally(() => setIsRefreshing(false)));
+  }
+
+  const onOpen = (file: ListedFile): void => openFile(file, files);
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <View style={fullWidthStyle}>
+          <SectionHeader isInList title={t(`section_${item}`)} />
+        </View>
+      );
+    }
+    const isSelected = selection.isActive ? selection.isSelected(item) : undefined;
+    const itemProps = { file: item, isSelected, onOpen, onShowMenu: showFileMenu, onToggle: selection.toggleFile };
+    if (isGrid) return <FileTile {...itemProps} />;
+    return <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />;
+  }
+
+  return (
+    <FlashList<ListItem>
+      key={columnCount}
+      ref={listRef}
+      data={hasDateSections ? insertDateSections(files) : files}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.path)}
+      getItemType={(item) => typeof item}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, item) => {
+        layout.span = typeof item === 'string' ? columnCount : 1;
+      }}
+      // The default follows the first visible file to its new index when the sort order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={isGrid ? styles.gridContent : styles.listContent}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={fullWidthStyle}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={fullWidthStyle}
+      ListEmptyComponent={empty && <View style={fullWidthStyle}>{empty}</View>}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && refreshFiles}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) => void scrollOffsets.current.set(listKey, nativeEvent.contentOffset.y)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  listContent: { paddingBottom: SPACING.md },
+  gridContent: { paddingBottom: SPACING.md, paddingHorizontal: GRID_INSET },
+  outsideGridInset: { marginHorizontal: -GRID_INSET },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FileThumbnail } from './file-thumbnail';
+import { FileTouchable, type FileItemProps } from './file-touchable';
+import { useSizeLabel } from './use-file-description';
+
+import { CheckMark } from '@/components/ui/check-mark';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
+/** The space around a tile's thumbnail. */
+export const TILE_PADDING = SPACING.xs;
+
+/** A grid cell as wide as its parent. */
+export function FileTile(itemProps: FileItemProps): ReactElement {
+  const { file, isSelected } = itemProps;
+  const styles = useStyles();
+  const sizeLabel = useSizeLabel(file);
+  return (
+    <FileTouchable {...itemProps} description={sizeLabel} style={[styles.tile, isSelected && styles.selected]}>
+      <FileThumbnail file={file} size="fill" />
+      <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        {file.name}
+      </Text>
+      <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
+        {sizeLabel}
+      </Text>
+      {isSelected !== undefined && (
+        <View style={styles.checkMark}>
+          <CheckMark isChecked={isSelected} />
+        </View>
+      )}
+    </FileTouchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: { padding: TILE_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.card },
+  selected: { backgroundColor: colors.primaryContainer },
+  name: { marginTop: SPACING.xs },
+  checkMark: {
+    position: 'absolute',
+    top: SPACING.ms,
+    right: SPACING.ms,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+}));

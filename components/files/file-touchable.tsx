@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Touchable } from '@/components/ui/touchable';
+import { usePlayHaptic } from '@/hooks/use-haptics';
+import type { ListedFile } from '@/lib/files/file-info';
+
+const LONG_PRESS_MS = 400;
+
+/** The props that a row and a tile share. */
+export interface FileItemProps {
+  file: ListedFile;
+  /** Defined while a selection is active: the item is then a checkbox, and a press calls `onToggle`. */
+  isSelected?: boolean;
+  onOpen(file: ListedFile): void;
+  /** Also called on a long press. */
+  onToggle?(file: ListedFile): void;
+  onShowMenu?(file: ListedFile): void;
+}
+
+interface FileTouchableProps extends FileItemProps {
+  /** Read by a screen reader after the name. */
+  description: string;
+  containerStyle?: StyleProp<ViewStyle>;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+// A Pressable that has a long-press handler does not report the release of a long press as a press.
+function ignoreLongPress(): void {}
+
+/** The press, long press and screen reader actions of a file. */
+export function FileTouchable({
+  file,
+  isSelected,
+  onOpen,
+  onToggle,
+  onShowMenu,
+  description,
+  containerStyle,
+  style,
+  children,
+}: FileTouchableProps): ReactElement {
+  const { t } = useTranslation();
+  const playHaptic = usePlayHaptic();
+  const isSelecting = isSelected !== undefined;
+  const longPress = Gesture.LongPress()
+    .enabled(onToggle !== undefined)
+    .minDuration(LONG_PRESS_MS)
+    .runOnJS(true)
+    .onStart(() => {
+      playHaptic('longPress');
+      onToggle?.(file);
+    });
+  const actions = [
+    { name: 'longpress', label: t('select'), handler: isSelecting ? undefined : onToggle },
+    { name: 'open', label: t('open'), handler: isSelecting ? onOpen : undefined },
+    { name: 'menu', label: t('moreActionsFor', { name: file.name }), handler: isSelecting ? undefined : onShowMenu },
+  ].filter((action) => action.handler);
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    actions.find((action) => action.name === nativeEvent.actionName)?.handler?.(file);
+  }
+
+  return (
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      <View collapsable={false} style={containerStyle}>
+        <Touchable
+          role={isSelecting ? 'checkbox' : 'button'}
+          aria-checked={isSelected}
+          aria-label={file.name}
+          accessibilityHint={description}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={runAccessibilityAction}
+          delayLongPress={LONG_PRESS_MS}
+          onLongPress={onToggle && ignoreLongPress}
+          onPress={() => (isSelecting ? onToggle?.(file) : onOpen(file))}
+          style={style}
+        >
+          {children}
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { FileSelection } from './use-file-selection';
+
+import { TopBar } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-locale';
+import { sumBy } from '@/lib/collections';
+
+/** The `header` of a Screen while `selection` is active. */
+export function SelectionHeader({ selection }: { selection: FileSelection }): ReactElement {
+  const { t } = useTranslation('fileActions');
+  const { formatBytes } = useFormatters();
+  const { selectedFiles, clearSelection, selectAll } = selection;
+  const countLabel = t('selectedCount', { count: selectedFiles.length });
+  // A listing does not know the size of a directory, so a total would be too small.
+  const hasDirectory = selectedFiles.some((file) => file.isDirectory);
+  return (
+    <TopBar isHighlighted>
+      <Row isFlexible style={styles.bar}>
+        <IconButton icon="close" label={t('clearSelection')} onPress={clearSelection} />
+        <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2} style={styles.title}>
+          {hasDirectory ? countLabel : `${countLabel} · ${formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}`}
+        </Text>
+        <IconButton icon="select-all" label={t('selectAll')} onPress={selectAll} />
+      </Row>
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACING.xs },
+  title: { flex: 1, paddingHorizontal: SPACING.xs },
+});

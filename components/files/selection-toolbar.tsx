@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CommandBar } from './command-bar';
+import { useFileActions } from './use-file-actions';
+import type { FileSelection } from './use-file-selection';
+
+import { BORDER_WIDTH } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
+interface SelectionToolbarProps {
+  selection: FileSelection;
+  /** False where the files' directory is already on screen. */
+  canShowInDirectory?: boolean;
+}
+
+/** The `footer` of a Screen while `selection` is active. A command that goes ahead clears the selection. */
+export function SelectionToolbar({ selection, canShowInDirectory }: SelectionToolbarProps): ReactElement {
+  const styles = useStyles();
+  const { listCommands, runCommand, showSelectionMenu } = useFileActions({ canShowInDirectory });
+  const { selectedFiles, clearSelection } = selection;
+  return (
+    <View style={styles.toolbar}>
+      <CommandBar
+        options={listCommands(selectedFiles)}
+        onChoose={(command) => runCommand(command, selectedFiles, clearSelection)}
+        onShowMore={() => showSelectionMenu(selectedFiles, clearSelection)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: { borderTopWidth: BORDER_WIDTH.rule, borderColor: colors.outline, backgroundColor: colors.background },
+}));

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { CommandMenu } from './command-menu';
+import { useCommandHandlers } from './use-command-handlers';
+
+import { useOpenSheet } from '@/contexts/sheets';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useVolumes } from '@/hooks/use-storage';
+import { listFileCommands, type CommandOption, type FileCommand } from '@/lib/browse/file-commands';
+import type { ListedFile } from '@/lib/files/file-info';
+import { getFileCategory } from '@/lib/files/file-types';
+
+export interface FileActions {
+  /** Opens Browse, Archive or Preview. Preview can swipe to the `siblings` of the same kind. */
+  openFile(file: ListedFile, siblings?: readonly ListedFile[]): void;
+  showFileMenu(file: ListedFile): void;
+  /** Shows the commands that do not fit in the selection toolbar. */
+  showSelectionMenu(files: readonly ListedFile[], onAccepted: () => void): void;
+  listCommands(files: readonly ListedFile[]): CommandOption[];
+  /** `onAccepted` is called unless the user backs out or the command fails. A failure appears in the snackbar. */
+  runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void;
+}
+
+function isPhotoOrVideo(file: ListedFile): boolean {
+  return !file.isDirectory && ['image', 'video'].includes(getFileCategory(file.name));
+}
+
+export function useFileActions({ canShowInDirectory = true }: { canShowInDirectory?: boolean } = {}): FileActions {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openSheet = useOpenSheet();
+  const runAction = useRunAction();
+  const volumes = useVolumes();
+  const handlers = useCommandHandlers();
+
+  function openFile(file: ListedFile, siblings: readonly ListedFile[] = [file]): void {
+    const { path } = file;
+    if (file.isDirectory) {
+      navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: path } });
+    } else if (getFileCategory(file.name) === 'archive') {
+      navigation.navigate('Archive', { path });
+    } else {
+      const siblingPaths = isPhotoOrVideo(file) ? siblings.filter(isPhotoOrVideo).map((other) => other.path) : [path];
+      navigation.navigate('Preview', { path, siblingPaths });
+    }
+  }
+
+  function listCommands(files: readonly ListedFile[]): CommandOption[] {
+    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites: false }).filter(
+      ({ command }) => command in handlers,
+    );
+  }
+
+  function runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void {
+    runAction(async () => {
+      if ((await handlers[command]?.(files)) !== false) onAccepted?.();
+    });
+  }
+
+  async function showMenu(files: readonly ListedFile[], hasCommandBar: boolean, onAccepted?: () => void) {
+    const title = files.length === 1 ? files[0].name : t('itemCount', { count: files.length });
+    const command = await openSheet<FileCommand>((closeSheet) => (
+      <CommandMenu title={title} options={listCommands(files)} hasCommandBar={hasCommandBar} closeSheet={closeSheet} />
+    ));
+    if (command) runCommand(command, files, onAccepted);
+  }
+
+  return {
+    openFile,
+    showFileMenu: (file) => void showMenu([file], true),
+    showSelectionMenu: (files, onAccepted) => void showMenu(files, false, onAccepted),
+    listCommands,
+    runCommand,
+  };
+}
