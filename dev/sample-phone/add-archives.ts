@@ -60,12 +60,20 @@ export async function addArchives(writer: SampleWriter): Promise<void> {
 
   const taxDate = writer.getDate(95);
   const taxEntries = { 'Income.csv': 'Month,Salary\nApril,86000\n', 'Deductions.txt': 'Insurance: Rs 14,200\n' };
-  writer.writeFile('internal/Download/Tax papers.zip', await createZip(taxEntries, taxDate, PROTECTED_ZIP_PASSWORD), taxDate);
+  writer.writeFile(
+    'internal/Download/Tax papers.zip',
+    await createZip(taxEntries, taxDate, PROTECTED_ZIP_PASSWORD),
+    taxDate,
+  );
 
   const siteDate = writer.getDate(140);
   const siteEntries = { 'site/index.html': '<h1>Asha Verma</h1>\n', 'site/css/style.css': 'h1 { color: navy; }\n' };
   writer.writeFile('internal/Download/website-backup.tar.gz', await createTarGz(siteEntries, siteDate), siteDate);
-  writer.writeFile('sd/Backups/Old notes.zip', await createZip({ 'Notes.txt': 'Call the plumber.\n' }, siteDate), siteDate);
+  writer.writeFile(
+    'sd/Backups/Old notes.zip',
+    await createZip({ 'Notes.txt': 'Call the plumber.\n' }, siteDate),
+    siteDate,
+  );
 
   const apkDate = writer.getDate(38);
   writer.writeFile('internal/Download/CityMetro-4.2.0.apk', await createApk(apkDate), apkDate);

@@ -30,8 +30,20 @@ function listRecentDownloads(writer: SampleWriter): PdfEntry[] {
     [`${directory}/Home/Rent agreement ${writer.now.getFullYear()}.pdf`, writer.getDate(2), contents.RENT_AGREEMENT],
     [`${directory}/बैंक स्टेटमेंट.pdf`, writer.getDate(2, 0.2), contents.HINDI_BANK_STATEMENT],
     [`${directory}/School/Science notes, chapter 9.pdf`, writer.getDate(3), contents.SCIENCE_NOTES],
-    describeStatementFile(`${directory}/Insurance renewal.pdf`, writer.getDate(4), 'Banyan Health', 'Policy renewal', 'Rs 14,200'),
-    describeStatementFile(`${directory}/Lab report.pdf`, writer.getDate(5), 'Lotus Diagnostics', 'Blood test', 'Rs 850'),
+    describeStatementFile(
+      `${directory}/Insurance renewal.pdf`,
+      writer.getDate(4),
+      'Banyan Health',
+      'Policy renewal',
+      'Rs 14,200',
+    ),
+    describeStatementFile(
+      `${directory}/Lab report.pdf`,
+      writer.getDate(5),
+      'Lotus Diagnostics',
+      'Blood test',
+      'Rs 850',
+    ),
   ];
 }
 
@@ -49,20 +61,46 @@ function listOlderPdfs(writer: SampleWriter): PdfEntry[] {
   });
   return [
     ...monthlyFiles,
-    ['internal/Download/Flight ticket Delhi.pdf', getDate(24), contents.describeTicket(getDate(24), 'Flight', 'Pune', 'Delhi')],
+    [
+      'internal/Download/Flight ticket Delhi.pdf',
+      getDate(24),
+      contents.describeTicket(getDate(24), 'Flight', 'Pune', 'Delhi'),
+    ],
     ['internal/Download/Stromrechnung.pdf', getDate(40), contents.GERMAN_BILL],
     ['internal/Download/Facture électricité.pdf', getDate(65), contents.FRENCH_BILL],
-    describeStatementFile('internal/Download/Invoice 100% cotton kurta.pdf', getDate(18), 'Charkha Store', 'Tax invoice', 'Rs 1,499'),
-    describeStatementFile('internal/Download/Telegram/Course fees.pdf', getDate(33), 'Lingua School', 'German course', 'Rs 9,500'),
+    describeStatementFile(
+      'internal/Download/Invoice 100% cotton kurta.pdf',
+      getDate(18),
+      'Charkha Store',
+      'Tax invoice',
+      'Rs 1,499',
+    ),
+    describeStatementFile(
+      'internal/Download/Telegram/Course fees.pdf',
+      getDate(33),
+      'Lingua School',
+      'German course',
+      'Rs 9,500',
+    ),
     ['internal/Documents/Résumé Asha Verma.pdf', getDate(52), contents.RESUME],
     ['internal/Documents/IDs/Passport.pdf', getDate(310), contents.describeIdentityDocument('Passport', 'X0000000')],
-    ['internal/Documents/IDs/Driving licence.pdf', getDate(280), contents.describeIdentityDocument('Driving licence', 'DL-00-0000')],
+    [
+      'internal/Documents/IDs/Driving licence.pdf',
+      getDate(280),
+      contents.describeIdentityDocument('Driving licence', 'DL-00-0000'),
+    ],
     ['internal/Documents/IDs/Aadhaar card.pdf', getDate(420), contents.HINDI_ID_CARD],
     [getChatPath(6, 3), getDate(6), contents.describeTicket(getDate(6), 'Flight', 'Goa', 'Pune')],
     describeStatementFile(getChatPath(15, 1), getDate(15), 'Gulmohar Court Society', 'Water bill', 'Rs 640'),
     describeStatementFile(getChatPath(48, 7), getDate(48), 'Riverside School', 'Fee receipt', 'Rs 22,000'),
     describeStatementFile('sd/Documents/Tax return.pdf', getDate(190), 'Sampleland Revenue', 'Tax return', 'Rs 61,300'),
-    describeStatementFile('sd/Documents/Fridge warranty.pdf', getDate(500), 'Himal Appliances', 'Warranty', 'Rs 27,990'),
+    describeStatementFile(
+      'sd/Documents/Fridge warranty.pdf',
+      getDate(500),
+      'Himal Appliances',
+      'Warranty',
+      'Rs 27,990',
+    ),
   ];
 }
 
@@ -113,7 +151,8 @@ export async function addDocuments(writer: SampleWriter): Promise<void> {
   for (const [path, modifiedAt, document] of [...listRecentDownloads(writer), ...listOlderPdfs(writer)]) {
     const content = await drawPdf(document, modifiedAt);
     writer.writeFile(path, content, modifiedAt);
-    if (document === contents.RESUME) writer.writeFile('internal/Download/Asha CV final.pdf', content, writer.getDate(45));
+    if (document === contents.RESUME)
+      writer.writeFile('internal/Download/Asha CV final.pdf', content, writer.getDate(45));
   }
   const lockedAt = writer.getDate(21);
   const statement = contents.describeStatement('Peepal Bank', 'Card statement', lockedAt, 'Rs 12,480');

@@ -28,9 +28,27 @@ function getChatName(date: Date, index: number): string {
 }
 
 const ALBUMS: Album[] = [
-  { directory: CAMERA_DIRECTORY, photoCount: 72, getDayCount: (index) => Math.floor(index ** 2 / 14), getName: getCameraName, longEdgePx: 1280 },
-  { directory: CHAT_IMAGES_DIRECTORY, photoCount: 48, getDayCount: (index) => 1 + index * 3, getName: getChatName, longEdgePx: 640 },
-  { directory: `${CHAT_IMAGES_DIRECTORY}/Sent`, photoCount: 12, getDayCount: (index) => 2 + index * 9, getName: getChatName, longEdgePx: 640 },
+  {
+    directory: CAMERA_DIRECTORY,
+    photoCount: 72,
+    getDayCount: (index) => Math.floor(index ** 2 / 14),
+    getName: getCameraName,
+    longEdgePx: 1280,
+  },
+  {
+    directory: CHAT_IMAGES_DIRECTORY,
+    photoCount: 48,
+    getDayCount: (index) => 1 + index * 3,
+    getName: getChatName,
+    longEdgePx: 640,
+  },
+  {
+    directory: `${CHAT_IMAGES_DIRECTORY}/Sent`,
+    photoCount: 12,
+    getDayCount: (index) => 2 + index * 9,
+    getName: getChatName,
+    longEdgePx: 640,
+  },
   {
     directory: 'internal/Pictures/Telegram',
     photoCount: 10,
@@ -46,7 +64,13 @@ const ALBUMS: Album[] = [
     longEdgePx: 960,
     sceneNames: ['beach'],
   },
-  { directory: 'sd/DCIM/Camera', photoCount: 24, getDayCount: (index) => 400 + index * 17, getName: getCameraName, longEdgePx: 960 },
+  {
+    directory: 'sd/DCIM/Camera',
+    photoCount: 24,
+    getDayCount: (index) => 400 + index * 17,
+    getName: getCameraName,
+    longEdgePx: 960,
+  },
   {
     directory: 'sd/Pictures/मनाली यात्रा',
     photoCount: 6,
@@ -64,7 +88,11 @@ async function addAlbum(writer: SampleWriter, album: Album, albumIndex: number):
     const date = writer.getDate(album.getDayCount(index), new Random(seed).getNumber(0, 1));
     const [width, height] = index % 5 === 4 ? [longEdgePx * 0.75, longEdgePx] : [longEdgePx, longEdgePx * 0.75];
     const sceneName = sceneNames[(index + albumIndex + Math.floor(index / 6)) % sceneNames.length];
-    writer.writeFile(`${directory}/${album.getName(date, index)}`, await drawPhoto(sceneName, seed, width, height), date);
+    writer.writeFile(
+      `${directory}/${album.getName(date, index)}`,
+      await drawPhoto(sceneName, seed, width, height),
+      date,
+    );
   };
   await Promise.all(Array.from({ length: photoCount }, (_, index) => addPhoto(index)));
 }
@@ -81,7 +109,10 @@ async function addDuplicatePhotos(writer: SampleWriter): Promise<void> {
 }
 
 async function addTextImages(writer: SampleWriter): Promise<void> {
-  for (const [dayCount, document] of [[3, HINDI_BILL], [16, HINDI_ID_CARD]] as const) {
+  for (const [dayCount, document] of [
+    [3, HINDI_BILL],
+    [16, HINDI_ID_CARD],
+  ] as const) {
     const date = writer.getDate(dayCount);
     writer.writeFile(`${CAMERA_DIRECTORY}/${getCameraName(date)}`, await drawPaperPhoto(document), date);
   }

@@ -15,7 +15,11 @@ function addAppData(writer: SampleWriter): void {
   }
   const backupPath = `${WHATSAPP_DIRECTORY}/Databases/msgstore.db.crypt14`;
   writer.writeFile(backupPath, random.getBytes(4096), writer.getDate(1, 0), Math.round(86.4 * MIB));
-  writer.writeFile('internal/Android/data/org.telegram.messenger/cache/4_5821.tmp', random.getBytes(2048), writer.getDate(3));
+  writer.writeFile(
+    'internal/Android/data/org.telegram.messenger/cache/4_5821.tmp',
+    random.getBytes(2048),
+    writer.getDate(3),
+  );
   writer.writeFile('internal/Documents/.drafts.txt', 'Birthday surprise for Rohan: a telescope.\n', writer.getDate(26));
   for (const path of ['internal/Alarms', 'internal/Android/obb', 'internal/Podcasts', 'sd/Download']) {
     writer.createDirectory(path);

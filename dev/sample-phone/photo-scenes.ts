@@ -32,7 +32,7 @@ function drawSky(random: Random, sky: (typeof SKIES)[number]): string {
     const position = `translate(${random.getNumber(-20, 340)} ${random.getNumber(50, 160)})`;
     return `<path transform="${position}" d="M0 0q2-11 15-10q8-16 26-8q10-3 16 7q15-1 17 11z" fill="#fff" opacity=".6"/>`;
   });
-  return drawGradient('sky', sky.top, sky.bottom, 0, 270) + sun + clouds;
+  return drawGradient('sky', sky.top, sky.bottom, 0, 300) + sun + clouds;
 }
 
 const drawMountains: SceneDrawer = (random) => {
