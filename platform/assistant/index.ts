@@ -1,5 +1,11 @@
+import { activityLauncher } from './activity-launcher';
+import { contactBook } from './contact-book';
+import { dateTimePicker } from './date-time-picker';
+import { installedApps } from './installed-apps';
+import { reminderScheduler } from './reminder-scheduler';
+
 import type { AssistantServices } from '@/lib/services/assistant';
 
 export function createAssistantAdapters(): AssistantServices {
-  return {};
+  return { activityLauncher, contactBook, dateTimePicker, installedApps, reminderScheduler };
 }

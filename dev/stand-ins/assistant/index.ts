@@ -1,8 +1,22 @@
+import { createAppStandIns, type AppStandIns } from './apps';
+import { createContactBook, type ContactBookStandIn } from './contact-book';
+import { createDateTimePicker } from './date-time-picker';
+import { createReminderScheduler, type ReminderSchedulerStandIn } from './reminder-scheduler';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { AssistantServices } from '@/lib/services/assistant';
+import type { DateTimePicker } from '@/lib/services/assistant/date-time-picker';
 
-export type AssistantStandIns = AssistantServices;
+export interface AssistantStandIns extends AppStandIns {
+  contactBook: ContactBookStandIn;
+  dateTimePicker: DateTimePicker;
+  reminderScheduler: ReminderSchedulerStandIn;
+}
 
-export function createAssistantStandIns(_context: StandInContext): AssistantStandIns {
-  return {};
+export function createAssistantStandIns(context: StandInContext): AssistantStandIns {
+  return {
+    ...createAppStandIns(context.systemUi),
+    contactBook: createContactBook(context.systemUi),
+    dateTimePicker: createDateTimePicker(context.systemUi),
+    reminderScheduler: createReminderScheduler(context),
+  };
 }
