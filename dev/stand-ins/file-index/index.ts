@@ -1,8 +1,19 @@
+import { createDirectoryScanner } from './directory-scanner';
+import { createFileHasher, type FileHasherStandIn } from './file-hasher';
+import { createMediaStore, type MediaStoreStandIn } from './media-store';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { FileIndexServices } from '@/lib/services/file-index';
 
-export type FileIndexStandIns = FileIndexServices;
+export interface FileIndexStandIns extends FileIndexServices {
+  fileHasher: FileHasherStandIn;
+  mediaStore: MediaStoreStandIn;
+}
 
-export function createFileIndexStandIns(_context: StandInContext): FileIndexStandIns {
-  return {};
+export function createFileIndexStandIns({ storage }: StandInContext): FileIndexStandIns {
+  return {
+    directoryScanner: createDirectoryScanner(storage),
+    fileHasher: createFileHasher(storage),
+    mediaStore: createMediaStore(storage),
+  };
 }

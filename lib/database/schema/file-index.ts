@@ -1,1 +1,89 @@
-export const FILE_INDEX_SCHEMA = '';
+export const FILE_INDEX_SCHEMA = `
+  CREATE TABLE indexed_volumes (
+    id TEXT PRIMARY KEY,
+    media_version TEXT,
+    media_generation INTEGER,
+    fully_scanned_at INTEGER NOT NULL
+  );
+
+  CREATE TABLE directories (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    parent_id INTEGER REFERENCES directories (id) ON DELETE CASCADE,
+    volume_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    folded_name TEXT NOT NULL,
+    path TEXT NOT NULL,
+    -- The lower-case path and a trailing slash, so that a subtree is one range.
+    path_key TEXT NOT NULL UNIQUE,
+    -- Never scanned or searched. It has rows only for files that this app moved there, as into the trash.
+    is_hidden INTEGER NOT NULL,
+    modified_at INTEGER NOT NULL DEFAULT 0,
+    -- The mtime in milliseconds at the last complete listing; NULL when the next scan must list it again.
+    listed_mtime INTEGER,
+    needs_listing INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX directories_by_parent ON directories (parent_id, name);
+  CREATE INDEX directories_by_volume ON directories (volume_id, is_hidden);
+  CREATE INDEX directories_to_list ON directories (id) WHERE needs_listing;
+
+  CREATE TABLE files (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    directory_id INTEGER NOT NULL REFERENCES directories (id) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    folded_name TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    category TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    modified_at INTEGER NOT NULL,
+    indexed_at INTEGER NOT NULL,
+    name_doc_kind TEXT,
+    content_doc_kind TEXT,
+    marked_doc_kind TEXT,
+    doc_kind TEXT AS (coalesce(marked_doc_kind, name_doc_kind, content_doc_kind)) STORED,
+    -- The years and months that a document mentions; see extractPeriods.
+    name_periods TEXT,
+    content_periods TEXT,
+    sample_hash TEXT,
+    content_hash TEXT
+  );
+  CREATE UNIQUE INDEX files_by_directory ON files (directory_id, name);
+  CREATE INDEX files_by_name ON files (sort_key);
+  -- The columns after id let a filter, a count and a total size be answered from the index alone.
+  CREATE INDEX files_by_date ON files (modified_at, id, directory_id, category, size_bytes);
+  CREATE INDEX files_by_size ON files (size_bytes, id, directory_id, category, modified_at);
+  CREATE INDEX files_by_doc_kind ON files (doc_kind, modified_at) WHERE doc_kind IS NOT NULL;
+
+  CREATE VIEW file_entries AS
+    SELECT files.*, directories.path || '/' || files.name AS path, directories.volume_id, directories.is_hidden
+    FROM files JOIN directories ON directories.id = files.directory_id;
+
+  CREATE TABLE file_contents (
+    file_id INTEGER PRIMARY KEY REFERENCES files (id) ON DELETE CASCADE,
+    text TEXT
+  );
+
+  -- In both full-text tables, rowid is files.id.
+  CREATE VIRTUAL TABLE name_search USING fts5 (
+    letters, content = '', contentless_delete = 1, detail = none, tokenize = 'trigram case_sensitive 1'
+  );
+  -- The default categories would drop Devanagari vowel signs.
+  CREATE VIRTUAL TABLE content_search USING fts5 (
+    folded_text, labels, tokenize = "unicode61 remove_diacritics 0 categories 'L* N* Co M*'"
+  );
+
+  CREATE TRIGGER file_deleted AFTER DELETE ON files BEGIN
+    DELETE FROM name_search WHERE rowid = old.id;
+  END;
+
+  CREATE TRIGGER file_content_deleted AFTER DELETE ON file_contents BEGIN
+    DELETE FROM content_search WHERE rowid = old.file_id;
+    UPDATE files SET content_doc_kind = NULL, content_periods = NULL WHERE id = old.file_id;
+  END;
+
+  -- FAT rounds an mtime to 2 seconds, so a smaller difference can come from a move alone.
+  CREATE TRIGGER file_edited AFTER UPDATE OF size_bytes, modified_at ON files
+  WHEN new.size_bytes != old.size_bytes OR abs(new.modified_at - old.modified_at) >= 2000 BEGIN
+    UPDATE files SET sample_hash = NULL, content_hash = NULL WHERE id = new.id;
+    DELETE FROM file_contents WHERE file_id = new.id;
+  END;
+`;

@@ -1,0 +1,60 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+
+import { useIndexQuery, useRefetchOnRevision } from './use-file-index';
+
+import { useRuntime } from '@/contexts/runtime';
+import {
+  RELEVANCE_SORT,
+  type FileSearch,
+  type FileTotals,
+  type PageCursor,
+  type SearchSort,
+} from '@/lib/file-index/file-search';
+import type { ListedFile } from '@/lib/files/file-info';
+
+export interface FileSearchResult {
+  /** The pages loaded so far. They stay on show while a changed search loads. */
+  files: ListedFile[];
+  /** Of all matches; `null` until first counted. */
+  totals: FileTotals | null;
+  /** True until the first page of the first search arrives. */
+  isLoading: boolean;
+  /** True while `files` belongs to the previous search. */
+  isStale: boolean;
+  error: Error | null;
+  loadNextPage(): void;
+  retry(): void;
+  /** Returns every match, for select-all. */
+  listAllFiles(): Promise<ListedFile[]>;
+}
+
+export function useFileTotals(search: FileSearch): FileTotals | null {
+  const { fileIndex } = useRuntime();
+  return useIndexQuery(['fileTotals', search], () => fileIndex.countFiles(search)).data ?? null;
+}
+
+export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_SORT): FileSearchResult {
+  const { fileIndex } = useRuntime();
+  useRefetchOnRevision('fileSearch');
+  const pages = useInfiniteQuery({
+    queryKey: ['fileSearch', search, sort],
+    queryFn: ({ pageParam }) => fileIndex.searchFiles(search, { sort, cursor: pageParam }),
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.files),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return {
+    files: pages.data ?? [],
+    totals: useFileTotals(search),
+    isLoading: pages.isPending,
+    isStale: pages.isPlaceholderData,
+    error: pages.error,
+    loadNextPage() {
+      if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
+    },
+    retry: () => void pages.refetch(),
+    listAllFiles: () => fileIndex.listMatches(search, sort),
+  };
+}

@@ -1,0 +1,28 @@
+import { splitIntoWords } from './name-keys';
+
+import { foldText } from '@/lib/text/fold-text';
+
+const MAX_TERM_COUNT = 12;
+/** A shorter word, shortened again, would match unrelated names: "blue" as "blu", "news" as "new". */
+const MIN_SHORTENED_LENGTH = 5;
+const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
+
+/** One word of a request, as the folded spellings that count as that word. The first is the word as typed. */
+export type SearchTerm = string[];
+
+function createTerm(word: string): SearchTerm {
+  const foldedWord = foldText(word);
+  const spellings = [foldedWord, foldText(word.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]))];
+  if (foldedWord.length >= MIN_SHORTENED_LENGTH) {
+    spellings.push(foldedWord.replace(/([aou])e/g, '$1'), foldedWord.replace(/([^s])s$/, '$1'));
+  }
+  return [...new Set(spellings)].filter((spelling) => spelling !== '');
+}
+
+export function parseSearchTerms(text: string): SearchTerm[] {
+  const words = new Set(splitIntoWords(text.normalize('NFC').toLowerCase()));
+  return [...words]
+    .slice(0, MAX_TERM_COUNT)
+    .map(createTerm)
+    .filter((term) => term.length > 0);
+}
