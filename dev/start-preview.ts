@@ -41,7 +41,7 @@ async function startPreview(): Promise<void> {
   const customPhone = values.storage ? getCustomPhone(values.storage) : undefined;
   const sampleDirectory = await prepareSampleFiles();
   const previewOrigin = `http://localhost:${values.port}`;
-  const phonePort = await startPhoneServer({
+  const phoneServer = await startPhoneServer({
     previewOrigin,
     sampleDirectory,
     defaultPhone: customPhone ?? cloneSamplePhone(sampleDirectory, nodePath.join(PHONES_DIRECTORY, 'default')),
@@ -56,7 +56,7 @@ async function startPreview(): Promise<void> {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_PUBLIC_PHONE_PORT: String(phonePort),
+      EXPO_PUBLIC_PHONE_PORT: String(phoneServer.port),
     },
   });
   bundler.on('exit', (exitCode) => process.exit(exitCode ?? 0));

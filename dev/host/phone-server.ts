@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -38,8 +38,8 @@ async function servePhone(socket: WebSocket, phonePromise: Promise<SimulatedPhon
   await phone.disposePhone();
 }
 
-/** Starts the loopback server through which the preview reaches the stand-ins, and returns its port. */
-export async function startPhoneServer(options: PhoneServerOptions): Promise<number> {
+/** Starts the loopback server through which the preview reaches the stand-ins. */
+export async function startPhoneServer(options: PhoneServerOptions): Promise<{ port: number; server: Server }> {
   const hostFiles = new HostFiles();
   const server = createServer((request, response) => {
     response.setHeader('Access-Control-Allow-Origin', options.previewOrigin);
@@ -66,5 +66,5 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<num
     const completion = servePhone(socket, phonePromise).catch(console.error);
     if (!scenarioNames) defaultSession = { socket, completion };
   });
-  return port;
+  return { port, server };
 }

@@ -1,0 +1,46 @@
+import { createI18n } from './create-i18n';
+import { createFormatters } from './formatters';
+import { resolveLocale } from './localization';
+
+import { GIB, KIB, MIB } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
+
+function getFormatters(locale: string) {
+  return createFormatters(createI18n(locale), locale);
+}
+
+test.each([
+  ['en', 0, '0 B'],
+  ['en', 412.4 * KIB, '412 KB'],
+  ['en', MIB - 1, '1 MB'],
+  ['en', 18.2 * MIB, '18.2 MB'],
+  ['de', 1.5 * GIB, '1,5 GB'],
+  ['fr', 1.5 * GIB, '1,5 Go'],
+])('%s formats %d bytes as "%s"', (locale, sizeBytes, expectedText) => {
+  expect(getFormatters(locale).formatBytes(sizeBytes)).toBe(expectedText);
+});
+
+test.each([
+  [0, '0 s'],
+  [80, '1 min 20 s'],
+  [15_130, '4 h 12 min'],
+])('%d seconds are formatted as "%s"', (durationSeconds, expectedText) => {
+  expect(getFormatters('en').formatDuration(durationSeconds)).toBe(expectedText);
+});
+
+test('an error message names the file of its path', () => {
+  const error = new AppError('not_found', { path: '/storage/emulated/0/a.pdf' });
+  expect(getFormatters('en').formatError(error)).toBe('“a.pdf” is no longer there.');
+});
+
+test('Hindi counts use Indian digit grouping', () => {
+  expect(createI18n('hi-IN').t('fileCount', { count: 100_000 })).toBe('1,00,000 फ़ाइलें');
+});
+
+test('a French million has a plural form', () => {
+  expect(createI18n('fr').t('fileCount', { count: 1_000_000 })).toMatch(/fichiers$/);
+});
+
+test('the system locale is the first one that has a translation', () => {
+  expect(resolveLocale('system', ['ta-IN', 'fr-CA', 'en-US'])).toEqual({ language: 'fr', locale: 'fr-CA' });
+});
