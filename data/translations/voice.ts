@@ -1,3 +1,137 @@
 import type { Catalog } from './catalog';
 
-export const VOICE_MESSAGES = {} as const satisfies Catalog;
+export const VOICE_MESSAGES = {
+  listening: { en: 'Listening…', hi: 'सुन रहा है…', de: 'Ich höre zu …', fr: 'À l’écoute…' },
+  speakNow: {
+    en: 'Say what you are looking for.',
+    hi: 'बताइए, क्या ढूँढना है।',
+    de: 'Sag, was du suchst.',
+    fr: 'Dites ce que vous cherchez.',
+  },
+  staysOnPhone: {
+    en: 'Your voice stays on this phone.',
+    hi: 'आपकी आवाज़ इसी फ़ोन में रहती है।',
+    de: 'Deine Stimme bleibt auf diesem Handy.',
+    fr: 'Votre voix reste sur ce téléphone.',
+  },
+  typeInstead: { en: 'Type instead', hi: 'टाइप करें', de: 'Lieber tippen', fr: 'Écrire plutôt' },
+  silenceTitle: { en: 'Didn’t catch that', hi: 'सुनाई नहीं दिया', de: 'Nichts verstanden', fr: 'Rien entendu' },
+  silenceMessage: {
+    en: 'Hold the phone closer and say it again.',
+    hi: 'फ़ोन पास रखकर दोबारा बोलें।',
+    de: 'Halte das Handy näher und sag es noch einmal.',
+    fr: 'Rapprochez le téléphone et répétez.',
+  },
+  failedTitle: {
+    en: 'Can’t listen now',
+    hi: 'अभी सुन नहीं सकते',
+    de: 'Zuhören geht gerade nicht',
+    fr: 'Écoute impossible',
+  },
+  unavailableTitle: {
+    en: 'Voice isn’t available',
+    hi: 'आवाज़ उपलब्ध नहीं है',
+    de: 'Sprache nicht verfügbar',
+    fr: 'Voix indisponible',
+  },
+  unavailableMessage: {
+    en: 'This phone could upload your voice to recognise it, and Almari never does that. Speech needs Android 13 or later with an on-device speech service.',
+    hi: 'आवाज़ पहचानने के लिए यह फ़ोन उसे अपलोड कर सकता है, और Almari ऐसा कभी नहीं करता। इसके लिए Android 13 या नया, और फ़ोन पर चलने वाली आवाज़ सेवा चाहिए।',
+    de: 'Dieses Handy könnte deine Stimme zum Erkennen hochladen, und das tut Almari nie. Nötig ist Android 13 oder neuer mit Spracherkennung auf dem Gerät.',
+    fr: 'Ce téléphone pourrait envoyer votre voix en ligne pour la reconnaître, ce qu’Almari ne fait jamais. Il faut Android 13 ou plus récent, avec un service vocal sur l’appareil.',
+  },
+  languageUnsupportedTitle: {
+    en: 'Not in this language',
+    hi: 'इस भाषा में नहीं',
+    de: 'Nicht in dieser Sprache',
+    fr: 'Pas dans cette langue',
+  },
+  languageUnsupportedMessage: {
+    en: 'This phone cannot recognise {{language}} without uploading your voice. Choose another language.',
+    hi: 'यह फ़ोन आवाज़ अपलोड किए बिना {{language}} नहीं पहचान सकता। कोई और भाषा चुनें।',
+    de: 'Dieses Handy erkennt {{language}} nicht, ohne deine Stimme hochzuladen. Wähle eine andere Sprache.',
+    fr: 'Ce téléphone ne reconnaît pas cette langue ({{language}}) sans envoyer votre voix en ligne. Choisissez-en une autre.',
+  },
+  permissionTitle: {
+    en: 'Allow the microphone',
+    hi: 'माइक की अनुमति दें',
+    de: 'Mikrofon erlauben',
+    fr: 'Autoriser le micro',
+  },
+  permissionMessage: {
+    en: 'Almari needs the microphone permission to hear and recognise speech. Your voice is never uploaded.',
+    hi: 'आवाज़ सुनने और पहचानने के लिए Almari को माइक की अनुमति चाहिए। आपकी आवाज़ कभी अपलोड नहीं होती।',
+    de: 'Almari braucht das Mikrofon, um Sprache zu hören und zu erkennen. Deine Stimme wird nie hochgeladen.',
+    fr: 'Almari a besoin du micro pour entendre et reconnaître la parole. Votre voix n’est jamais envoyée en ligne.',
+  },
+  languagePackTitle: {
+    en: 'Language pack needed',
+    hi: 'भाषा पैक चाहिए',
+    de: 'Sprachpaket nötig',
+    fr: 'Pack de langue requis',
+  },
+  languagePackMessage: {
+    en: 'Android downloads the {{language}} pack once. After that, speech is recognised on this phone, even offline.',
+    hi: 'Android {{language}} पैक एक बार डाउनलोड करता है। उसके बाद आवाज़ इसी फ़ोन पर पहचानी जाती है, ऑफ़लाइन भी।',
+    de: 'Android lädt das Paket für {{language}} einmal herunter. Danach wird Sprache auf diesem Handy erkannt, auch offline.',
+    fr: 'Android télécharge une fois le pack {{language}}. La parole est ensuite reconnue sur ce téléphone, même hors ligne.',
+  },
+  download: { en: 'Download', hi: 'डाउनलोड करें', de: 'Herunterladen', fr: 'Télécharger' },
+  downloadPending: {
+    en: 'Android is getting the pack. It may wait for Wi-Fi.',
+    hi: 'Android पैक ला रहा है। वह Wi-Fi का इंतज़ार कर सकता है।',
+    de: 'Android holt das Paket. Es wartet dafür vielleicht auf WLAN.',
+    fr: 'Android récupère le pack. Il attendra peut-être le Wi-Fi.',
+  },
+  channelName: { en: 'Microphone in use', hi: 'माइक चालू है', de: 'Mikrofon aktiv', fr: 'Micro en cours d’utilisation' },
+  wakeTitle: { en: '“Hey Almari”', hi: '“हे अलमारी”', de: '„Hey Almari“', fr: '«\u00a0Hey Almari\u00a0»' },
+  wake_off: {
+    en: 'Ask without touching the phone. Uses more battery.',
+    hi: 'फ़ोन छुए बिना पूछें। बैटरी ज़्यादा खर्च होती है।',
+    de: 'Frag, ohne das Handy zu berühren. Braucht mehr Akku.',
+    fr: 'Demandez sans toucher le téléphone. Consomme plus de batterie.',
+  },
+  wake_listening: {
+    en: 'Listening on this phone only. Nothing is stored.',
+    hi: 'सिर्फ़ इसी फ़ोन पर सुन रहा है। कुछ भी सेव नहीं होता।',
+    de: 'Hört nur auf diesem Handy zu. Nichts wird gespeichert.',
+    fr: 'Écoute sur ce téléphone uniquement. Rien n’est conservé.',
+  },
+  wake_yielding: {
+    en: 'Paused while the microphone is in use.',
+    hi: 'माइक इस्तेमाल होने तक रुका है।',
+    de: 'Pausiert, solange das Mikrofon genutzt wird.',
+    fr: 'En pause pendant l’utilisation du micro.',
+  },
+  wake_blocked: {
+    en: 'Not listening: the microphone or a language pack is missing.',
+    hi: 'सुन नहीं रहा: माइक की अनुमति या भाषा पैक नहीं है।',
+    de: 'Hört nicht zu: Mikrofon oder Sprachpaket fehlt.',
+    fr: 'Pas d’écoute\u00a0: il manque le micro ou un pack de langue.',
+  },
+  wake_failed: {
+    en: 'Not listening: the phone’s speech service keeps stopping.',
+    hi: 'सुन नहीं रहा: फ़ोन की आवाज़ सेवा बार-बार रुक रही है।',
+    de: 'Hört nicht zu: Die Spracherkennung bricht immer wieder ab.',
+    fr: 'Pas d’écoute\u00a0: le service vocal s’arrête sans cesse.',
+  },
+  wakeFix: { en: 'Fix', hi: 'ठीक करें', de: 'Beheben', fr: 'Corriger' },
+  wakeNotificationTitle: {
+    en: 'Listening for “Hey Almari”',
+    hi: '“हे अलमारी” सुनने के लिए तैयार',
+    de: 'Wartet auf „Hey Almari“',
+    fr: 'À l’écoute de «\u00a0Hey Almari\u00a0»',
+  },
+  wakeHeardTitle: {
+    en: 'Did you say “Hey Almari”?',
+    hi: 'क्या आपने “हे अलमारी” कहा?',
+    de: 'Hast du „Hey Almari“ gesagt?',
+    fr: 'Avez-vous dit «\u00a0Hey Almari\u00a0»\u00a0?',
+  },
+  wakeHeardBody: {
+    en: 'Tap to ask.',
+    hi: 'पूछने के लिए टैप करें।',
+    de: 'Tippe, um zu fragen.',
+    fr: 'Touchez pour demander.',
+  },
+} as const satisfies Catalog;

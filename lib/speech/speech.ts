@@ -1,7 +1,25 @@
+import { createBackgroundAccess, type BackgroundAccess } from './background-access';
+import { createMicrophoneArbiter, type MicrophoneArbiter } from './microphone-arbiter';
+import { recognizeText, type TextRequest } from './recognize-text';
+
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
-export type Speech = object;
+export interface Speech {
+  arbiter: MicrophoneArbiter;
+  backgroundAccess: BackgroundAccess;
+  /** Listens until the user pauses and returns the text, which is empty when nothing was understood. */
+  listenForRequest(request: Omit<TextRequest, 'source'>): Promise<string>;
+}
 
-export function createSpeech(_dependencies: CoreRuntime): Speech {
-  return {};
+export function createSpeech(core: CoreRuntime): Speech {
+  const arbiter = createMicrophoneArbiter();
+  const backgroundAccess = createBackgroundAccess(core);
+  return {
+    arbiter,
+    backgroundAccess,
+    listenForRequest: (request) =>
+      arbiter.runAsOwner('voiceInput', () =>
+        recognizeText(core.services.speechRecognizer, { ...request, source: 'utterance' }),
+      ),
+  };
 }

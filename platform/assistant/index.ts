@@ -2,10 +2,9 @@ import { activityLauncher } from './activity-launcher';
 import { contactBook } from './contact-book';
 import { dateTimePicker } from './date-time-picker';
 import { installedApps } from './installed-apps';
-import { reminderScheduler } from './reminder-scheduler';
 
 import type { AssistantServices } from '@/lib/services/assistant';
 
 export function createAssistantAdapters(): AssistantServices {
-  return { activityLauncher, contactBook, dateTimePicker, installedApps, reminderScheduler };
+  return { activityLauncher, contactBook, dateTimePicker, installedApps };
 }

@@ -1,7 +1,6 @@
 import { createAppStandIns, type AppStandIns } from './apps';
 import { createContactBook, type ContactBookStandIn } from './contact-book';
 import { createDateTimePicker } from './date-time-picker';
-import { createReminderScheduler, type ReminderSchedulerStandIn } from './reminder-scheduler';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { DateTimePicker } from '@/lib/services/assistant/date-time-picker';
@@ -9,7 +8,6 @@ import type { DateTimePicker } from '@/lib/services/assistant/date-time-picker';
 export interface AssistantStandIns extends AppStandIns {
   contactBook: ContactBookStandIn;
   dateTimePicker: DateTimePicker;
-  reminderScheduler: ReminderSchedulerStandIn;
 }
 
 export function createAssistantStandIns(context: StandInContext): AssistantStandIns {
@@ -17,6 +15,5 @@ export function createAssistantStandIns(context: StandInContext): AssistantStand
     ...createAppStandIns(context.systemUi),
     contactBook: createContactBook(context.systemUi),
     dateTimePicker: createDateTimePicker(context.systemUi),
-    reminderScheduler: createReminderScheduler(context),
   };
 }

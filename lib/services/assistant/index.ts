@@ -2,12 +2,10 @@ import type { ActivityLauncher } from './activity-launcher';
 import type { ContactBook } from './contact-book';
 import type { DateTimePicker } from './date-time-picker';
 import type { InstalledApps } from './installed-apps';
-import type { ReminderScheduler } from './reminder-scheduler';
 
 export interface AssistantServices {
   activityLauncher: ActivityLauncher;
   contactBook: ContactBook;
   dateTimePicker: DateTimePicker;
   installedApps: InstalledApps;
-  reminderScheduler: ReminderScheduler;
 }
