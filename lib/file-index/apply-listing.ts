@@ -6,7 +6,7 @@ import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import { truncateToSeconds } from '@/lib/files/file-info';
 import { getRelativePath, joinPath } from '@/lib/files/paths';
-import type { DirectoryEntry, DirectoryPage } from '@/lib/services/file-index/directory-scanner';
+import type { DirectoryEntry, DirectoryPage, IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { Volume } from '@/lib/volumes/volume';
 
 /** A change within this time of a directory's last one may leave its mtime as it is (FAT counts in 2 seconds). */
@@ -15,8 +15,8 @@ const MTIME_RESOLUTION_MS = 2000;
 export interface Listing {
   volume: Volume;
   directory: DirectoryRow;
-  /** The directory's mtime, read before its entries. */
-  mtimeMs: number;
+  /** The directory's stat, read before its entries. */
+  stat: IdentifiedStat;
   startedAt: number;
 }
 
@@ -83,16 +83,17 @@ async function applySubdirectories(transaction: SqlExecutor, page: ListingPage):
 
 /** Makes the rows of a directory agree with one page of its listing. Returns whether any changed. */
 export async function applyListingPage(transaction: SqlExecutor, page: ListingPage): Promise<boolean> {
-  const { directory, mtimeMs, startedAt } = page.listing;
+  const { directory, stat, startedAt } = page.listing;
   // An operation may have moved or removed the directory since it was listed.
   if ((await findDirectory(transaction, directory.path))?.id !== directory.id) return false;
   const hasChangedFiles = await applyFiles(transaction, page);
   const hasChangedSubdirectories = await applySubdirectories(transaction, page);
   if (page.isLastPage) {
-    const listedMtime = Math.abs(startedAt - mtimeMs) > MTIME_RESOLUTION_MS ? mtimeMs : null;
+    const listedMtime = Math.abs(startedAt - stat.modifiedAtMs) > MTIME_RESOLUTION_MS ? stat.modifiedAtMs : null;
     await executeSql(
       transaction,
-      sql`UPDATE directories SET needs_listing = 0, listed_mtime = ${listedMtime}, modified_at = ${truncateToSeconds(mtimeMs)}
+      sql`UPDATE directories SET needs_listing = 0, listed_mtime = ${listedMtime}, file_key = ${stat.fileKey},
+        modified_at = ${truncateToSeconds(stat.modifiedAtMs)}
         WHERE id = ${directory.id}`,
     );
   }

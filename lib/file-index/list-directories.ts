@@ -5,6 +5,7 @@ import type { IndexContext } from './index-context';
 import { sumBy } from '@/lib/collections';
 import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
 import { AppError, throwIfCancelled } from '@/lib/errors';
+import type { IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { Volume } from '@/lib/volumes/volume';
 
 const PAGE_SIZE = 1000;
@@ -61,6 +62,25 @@ async function listDirectory(context: IndexContext, listing: Listing, writer: Pa
 }
 
 /**
+ * Returns, by fileKey, the row under which each directory is already indexed. A second path to it, through another
+ * mount or a loop, is not listed.
+ */
+async function findOwnerIds(
+  { database, services }: IndexContext,
+  stats: (IdentifiedStat | null)[],
+): Promise<Map<string, number>> {
+  const rows = await selectRows<DirectoryRow & { fileKey: string }>(
+    database,
+    sql`SELECT id, path, file_key AS fileKey FROM directories
+      WHERE file_key IN ${listValues(stats.map((stat) => stat?.fileKey ?? null))} AND NOT is_hidden`,
+  );
+  const currentStats = await services.directoryScanner.readStats(rows.map(({ path }) => path));
+  return new Map(
+    rows.filter((row, index) => currentStats[index]?.fileKey === row.fileKey).map((row) => [row.fileKey, row.id]),
+  );
+}
+
+/**
  * Lists the directories in and below `rootPath` that are marked `needs_listing`, and the new ones that this finds.
  * The queue is that column, so memory does not grow with the tree and an interrupted scan resumes.
  */
@@ -81,19 +101,22 @@ export async function listMarkedDirectories(
     );
     if (directories.length === 0) return;
     const stats = await services.directoryScanner.readStats(directories.map(({ path }) => path));
-    const unreadableIds: number[] = [];
+    const ownerIds = await findOwnerIds(context, stats);
+    const unlistedIds: number[] = [];
     for (const [index, directory] of directories.entries()) {
-      const mtimeMs = stats[index]?.modifiedAtMs;
+      const stat = stats[index];
+      if (stat && !ownerIds.has(stat.fileKey)) ownerIds.set(stat.fileKey, directory.id);
       const isListed =
-        mtimeMs !== undefined &&
-        (await listDirectory(context, { volume, directory, mtimeMs, startedAt: Date.now() }, writer));
-      if (!isListed) unreadableIds.push(directory.id);
+        stat !== null &&
+        ownerIds.get(stat.fileKey) === directory.id &&
+        (await listDirectory(context, { volume, directory, stat, startedAt: Date.now() }, writer));
+      if (!isListed) unlistedIds.push(directory.id);
     }
     await writer.flushPages();
     // Their rows stay: the drive may only be ejected. A deleted directory goes when its parent is listed.
     await executeSql(
       database,
-      sql`UPDATE directories SET needs_listing = 0, listed_mtime = NULL WHERE id IN ${listValues(unreadableIds)}`,
+      sql`UPDATE directories SET needs_listing = 0, listed_mtime = NULL WHERE id IN ${listValues(unlistedIds)}`,
     );
   }
 }

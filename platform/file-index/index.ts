@@ -2,7 +2,7 @@ import { requireNativeModule, type NativeModule } from 'expo';
 
 import { throwIfCancelled } from '@/lib/errors';
 import type { FileIndexServices } from '@/lib/services/file-index';
-import type { DirectoryPage, DirectoryScanner, PathStat } from '@/lib/services/file-index/directory-scanner';
+import type { DirectoryPage, DirectoryScanner, IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { MediaGeneration } from '@/lib/services/file-index/media-store';
 import { runNativeTask, unwrapNativeResult, type NativeResult } from '@/platform/native-call';
 
@@ -10,7 +10,7 @@ declare class FileIndexModule extends NativeModule {
   openDirectory(path: string): NativeResult<number>;
   readDirectoryPage(handle: number, pageSize: number): NativeResult<DirectoryPage>;
   closeDirectory(handle: number): void;
-  readStats(paths: string[]): NativeResult<(PathStat | null)[]>;
+  readStats(paths: string[]): NativeResult<(IdentifiedStat | null)[]>;
   hashFiles(taskId: string, paths: string[]): NativeResult<(string | null)[]>;
   getMediaGeneration(volumeId: string): NativeResult<MediaGeneration | null>;
   listChangedMediaDirectories(volumeId: string, generation: number): NativeResult<string[]>;

@@ -4,26 +4,35 @@ import { setImmediate } from 'node:timers/promises';
 import { mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import { throwIfCancelled } from '@/lib/errors';
-import type { DirectoryEntry, DirectoryScanner, PathStat } from '@/lib/services/file-index/directory-scanner';
+import type {
+  DirectoryEntry,
+  DirectoryScanner,
+  IdentifiedStat,
+  PathStat,
+} from '@/lib/services/file-index/directory-scanner';
 
-function readStat(hostPath: string): PathStat | null {
+function readHostStat(hostPath: string): fs.Stats | null {
   const stat = fs.lstatSync(hostPath, { throwIfNoEntry: false });
-  if (!stat?.isFile() && !stat?.isDirectory()) return null;
+  return stat?.isFile() || stat?.isDirectory() ? stat : null;
+}
+
+function convertStat(stat: fs.Stats): PathStat {
   const isDirectory = stat.isDirectory();
   return { isDirectory, sizeBytes: isDirectory ? 0 : stat.size, modifiedAtMs: Math.floor(stat.mtimeMs) };
 }
 
 function readEntries(hostDirectory: string, names: string[]): DirectoryEntry[] {
   return names.flatMap((name) => {
-    const stat = readStat(`${hostDirectory}/${name}`);
-    return stat ? { name, ...stat } : [];
+    const stat = readHostStat(`${hostDirectory}/${name}`);
+    return stat ? { name, ...convertStat(stat) } : [];
   });
 }
 
 export function createDirectoryScanner(storage: SimulatedStorage): DirectoryScanner {
-  function readPathStat(path: string): PathStat | null {
+  function readPathStat(path: string): IdentifiedStat | null {
     try {
-      return readStat(storage.resolveHostPath(path));
+      const stat = readHostStat(storage.resolveHostPath(path));
+      return stat && { fileKey: `${stat.dev}:${stat.ino}`, ...convertStat(stat) };
     } catch {
       return null;
     }

@@ -20,10 +20,12 @@ export const FILE_INDEX_SCHEMA = `
     modified_at INTEGER NOT NULL DEFAULT 0,
     -- The mtime in milliseconds at the last complete listing; NULL when the next scan must list it again.
     listed_mtime INTEGER,
+    file_key TEXT,
     needs_listing INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX directories_by_parent ON directories (parent_id, name);
   CREATE INDEX directories_by_volume ON directories (volume_id, is_hidden);
+  CREATE INDEX directories_by_file_key ON directories (file_key);
   CREATE INDEX directories_to_list ON directories (id) WHERE needs_listing;
 
   CREATE TABLE files (

@@ -7,6 +7,11 @@ export interface PathStat {
   modifiedAtMs: number;
 }
 
+export interface IdentifiedStat extends PathStat {
+  /** The device and inode: equal for two paths to the same file. It can change when the volume is mounted again. */
+  fileKey: string;
+}
+
 export interface DirectoryEntry extends PathStat {
   name: string;
 }
@@ -29,5 +34,5 @@ export interface DirectoryScanner {
     options: Pick<TaskOptions, 'signal'>,
   ): Promise<void>;
   /** Returns one stat per path, `null` where there is none to read. */
-  readStats(paths: string[]): Promise<(PathStat | null)[]>;
+  readStats(paths: string[]): Promise<(IdentifiedStat | null)[]>;
 }
