@@ -9,6 +9,8 @@ import { GIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { EMPTY_FILTERS, STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 
+const RECENT_DAY_COUNTS = [0, 7, 30];
+
 export type FilterGroupName = 'type' | 'storageLocation' | 'date' | 'size' | 'docKind';
 
 export interface FilterOption {
@@ -27,7 +29,7 @@ function listPresets(now: Date): Record<Exclude<FilterGroupName, 'type'>, Partia
   return {
     storageLocation: STORAGE_LOCATIONS.map((storageLocation) => ({ storageLocation })),
     date: [
-      ...[0, 7, 30].map((dayCount) => ({ after: formatIsoDate(subDays(now, dayCount)), before: null })),
+      ...RECENT_DAY_COUNTS.map((dayCount) => ({ after: formatIsoDate(subDays(now, dayCount)), before: null })),
       { after: formatIsoDate(subYears(yearStart, 1)), before: formatIsoDate(yearStart) },
       { after: null, before: formatIsoDate(subYears(now, 1)) },
     ],
@@ -62,4 +64,18 @@ export function listFilterOptions(filters: FileFilters, context: LabelContext): 
     ['type', typeOptions],
     ...presetGroups.map(([name, presets]): [FilterGroupName, FilterOption[]] => [name, presets.map(createOption)]),
   ];
+}
+
+/** The options that most often help, by group and index in listFilterOptions. */
+const REFINEMENT_INDEXES: Partial<Record<FilterGroupName, number[]>> = {
+  type: [FILE_TYPES.indexOf('image'), FILE_TYPES.indexOf('video'), FILE_TYPES.indexOf('document')],
+  storageLocation: [STORAGE_LOCATIONS.indexOf('downloads'), STORAGE_LOCATIONS.indexOf('whatsapp')],
+  date: [RECENT_DAY_COUNTS.indexOf(7)],
+};
+
+/** Returns a short list of options that `filters` does not have yet. */
+export function listRefinements(filters: FileFilters, context: LabelContext): FilterOption[] {
+  return listFilterOptions(filters, context).flatMap(([groupName, options]) =>
+    options.filter((option, index) => !option.isSelected && REFINEMENT_INDEXES[groupName]?.includes(index)),
+  );
 }

@@ -21,7 +21,7 @@ export { expect };
 export async function openApp(page: Page, ...scenarioNames: string[]): Promise<void> {
   await page.goto(`/?scenario=${['default', ...scenarioNames].join(',')}`, { timeout: 150_000 });
   await page.getByRole('tab').or(page.getByRole('button')).first().waitFor();
-  await page.evaluate(() => globalThis.almari.runtime.fileIndex.waitForScan?.());
+  await page.evaluate(() => globalThis.almari.runtime.fileIndex.waitForScan());
 }
 
 /** Calls a method of the SimulatedPhone, such as `storage.updateVolume`. */

@@ -86,4 +86,16 @@ export const CORE_ERRORS = {
     de: 'Die Anfrage ist zu lang. Bleib unter {{maxLength, number}} Zeichen.',
     fr: 'Cette demande est trop longue. Limitez-la à {{maxLength, number}} caractères.',
   },
+  no_sd_card: {
+    en: 'There is no SD card in this phone.',
+    hi: 'इस फ़ोन में SD कार्ड नहीं है।',
+    de: 'In diesem Telefon steckt keine SD-Karte.',
+    fr: 'Il n’y a pas de carte SD dans ce téléphone.',
+  },
+  no_usb_drive: {
+    en: 'No USB drive is connected.',
+    hi: 'कोई USB ड्राइव नहीं लगी है।',
+    de: 'Es ist kein USB-Stick angeschlossen.',
+    fr: 'Aucune clé USB n’est branchée.',
+  },
 } as const satisfies Catalog;

@@ -1,0 +1,150 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { NoMatch } from './no-match';
+import { RefineCard } from './refine-card';
+import { ReportButton } from './report-button';
+import { RequestBox } from './request-box';
+import { ResultNotices } from './result-notices';
+import { ResultTotals } from './result-totals';
+
+import { AccessGate } from '@/components/access-gate';
+import { Composer } from '@/components/ask/composer';
+import { useComposer } from '@/components/ask/use-composer';
+import { FileList } from '@/components/files/file-list';
+import { SelectionHeader } from '@/components/files/selection-header';
+import { SelectionToolbar } from '@/components/files/selection-toolbar';
+import { SortButton, ViewModeButton } from '@/components/files/sort-menu';
+import { useFileSelection } from '@/components/files/use-file-selection';
+import { useEditFilters } from '@/components/filters/filter-sheet';
+import { Chip } from '@/components/ui/chip';
+import { ErrorState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
+import { SPACING } from '@/constants/theme';
+import { useFileSearch } from '@/hooks/use-file-search';
+import { useLabelContext } from '@/hooks/use-filter-labels';
+import { useSaveFileCount } from '@/hooks/use-history';
+import { useRunAction } from '@/hooks/use-run-action';
+import type { SortOrder } from '@/lib/browse/sort-files';
+import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
+import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/filters/default-presentation';
+import { describeFilters } from '@/lib/filters/describe-filters';
+import type { Query } from '@/lib/history/query';
+
+/** Keeps the history entry of `query` up to date with the number of files that it finds. */
+function useRecordFileCount(query: Query, fileCount: number | undefined): void {
+  const saveFileCount = useSaveFileCount();
+  const runAction = useRunAction();
+  const recordFileCount = useEffectEvent((count: number) => runAction(() => saveFileCount(query.id, count)));
+  useEffect(() => {
+    if (fileCount !== undefined) recordFileCount(fileCount);
+  }, [fileCount]);
+}
+
+/** The files that a search finds, or that a file action would apply to. */
+export function FileResult({ query }: { query: Query }): ReactElement {
+  const { intent } = query;
+  const { t } = useTranslation(['result', 'filters', 'common']);
+  const [filters, setFilters] = useState(intent.filters);
+  const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(filters));
+  const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
+  const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
+  const { files, totals, isLoading, isStale, error, retry, loadNextPage, listAllFiles } = useFileSearch(
+    { filters },
+    sort,
+  );
+  const listKey = JSON.stringify(filters);
+  const selection = useFileSelection(files, { loadAllFiles: listAllFiles, listKey });
+  const { composerProps, editRequest } = useComposer(filters);
+  const editFilters = useEditFilters();
+  const chips = describeFilters(filters, useLabelContext());
+  const isAsRequested = filters === intent.filters;
+  useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
+
+  const showFilterSheet = (): void => void editFilters(filters).then(setFilters);
+  const replyText = [...chips.map((chip) => chip.label), t('common:fileCount', { count: totals?.fileCount ?? 0 })];
+
+  const header = (
+    <Header
+      title={t('title')}
+      controls={
+        <>
+          <ReportButton query={query} replyText={replyText.join(' · ')} />
+          <IconButton icon="filter-list" label={t('filters:addFilter')} onPress={showFilterSheet} />
+          <ViewModeButton viewMode={viewMode} onChange={setViewMode} />
+        </>
+      }
+    />
+  );
+
+  const listHeader = (
+    <Column gap="ms" style={styles.listHeader}>
+      <RequestBox text={query.text} onEdit={editRequest} />
+      {chips.length > 0 && (
+        <Row gap="sm" wraps>
+          {chips.map(({ label, remainingFilters }) => (
+            <Chip key={label} isRemovable label={label} onPress={() => setFilters(remainingFilters)} />
+          ))}
+        </Row>
+      )}
+      {intent.confidence < CONFIDENCE_THRESHOLD && (
+        <RefineCard filters={filters} isRejectedAction={intent.isDestructiveRejection} onChangeFilters={setFilters} />
+      )}
+      <ResultNotices filters={filters} />
+      {totals && totals.fileCount > 0 && (
+        <ResultTotals
+          totals={totals}
+          control={
+            <SortButton
+              hasLabel
+              sortOrder={sortOrder}
+              onChange={setSortOrder}
+              onChooseRelevance={() => setSortOrder(null)}
+            />
+          }
+        />
+      )}
+    </Column>
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (isLoading || isStale) return <SkeletonRows />;
+    return <NoMatch chips={chips} onChangeFilters={setFilters} onEditFilters={showFilterSheet} />;
+  }
+
+  return (
+    <Screen
+      header={selection.isActive ? <SelectionHeader selection={selection} /> : header}
+      footer={
+        selection.isActive ? (
+          <SelectionToolbar selection={selection} />
+        ) : (
+          <Composer {...composerProps} placeholder={t('followUpPlaceholder')} />
+        )
+      }
+    >
+      <AccessGate>
+        <FileList
+          files={files}
+          selection={selection}
+          viewMode={viewMode}
+          listKey={listKey}
+          hasDateSections={sortOrder?.sortBy === 'date' && !isStale}
+          searchText={filters.text ?? undefined}
+          header={listHeader}
+          empty={renderEmptyState()}
+          onEndReached={loadNextPage}
+        />
+      </AccessGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md } });

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FileThumbnail } from '@/components/files/file-thumbnail';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import type { FileInfo } from '@/lib/files/file-info';
+
+export const THUMBNAIL_COLUMN_COUNT = 4;
+
+interface ThumbnailGridProps {
+  files: FileInfo[];
+  onOpen(file: FileInfo): void;
+}
+
+export function ThumbnailGrid({ files, onOpen }: ThumbnailGridProps): ReactElement {
+  return (
+    <Row wraps align="flex-start" style={styles.grid}>
+      {files.map((file) => (
+        <Touchable key={file.path} aria-label={file.name} onPress={() => onOpen(file)} style={styles.cell}>
+          <FileThumbnail file={file} size="fill" />
+          <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
+            {file.name}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -SPACING.xs },
+  cell: { width: `${100 / THUMBNAIL_COLUMN_COUNT}%`, gap: 2, padding: SPACING.xs },
+});

@@ -1,0 +1,61 @@
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import type { ComposerProps } from './composer';
+
+import { useVoiceInput } from '@/components/voice/use-voice-input';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useSubmitRequest, type RequestInput } from '@/hooks/use-submit-request';
+import type { FileFilters } from '@/lib/files/file-filters';
+
+export interface ComposerController {
+  composerProps: Omit<ComposerProps, 'placeholder'>;
+  /** Puts `text` into the box as a new request, not a follow-up, and focuses it. */
+  editRequest(text: string): void;
+  /** Submits a suggestion or a history entry and leaves the box as it is. */
+  submitRequest(input: RequestInput): void;
+  startListening(): void;
+}
+
+/** With `resultFilters`, what the user enters can be a follow-up to that result. */
+export function useComposer(resultFilters?: FileFilters): ComposerController {
+  const inputRef = useRef<TextInput>(null);
+  const [draft, setDraft] = useState({ text: '', isNewRequest: false });
+  const { isSubmitting, submitRequest } = useSubmitRequest();
+  const listenForText = useVoiceInput();
+  const runAction = useRunAction();
+
+  function submitDraft(): void {
+    const text = draft.text.trim();
+    if (text === '' || isSubmitting) return;
+    Keyboard.dismiss();
+    submitRequest(
+      { text, previousFilters: draft.isNewRequest ? undefined : resultFilters },
+      { onSuccess: () => setDraft({ text: '', isNewRequest: false }) },
+    );
+  }
+
+  function startListening(): void {
+    runAction(async () => {
+      const text = await listenForText();
+      if (text) submitRequest({ text, viaVoice: true, previousFilters: resultFilters });
+    });
+  }
+
+  return {
+    composerProps: {
+      inputRef,
+      isSubmitting,
+      text: draft.text,
+      onChangeText: (text) => setDraft({ text, isNewRequest: draft.isNewRequest && text !== '' }),
+      onSubmit: submitDraft,
+      onSpeak: startListening,
+    },
+    editRequest(text) {
+      setDraft({ text, isNewRequest: true });
+      inputRef.current?.focus();
+    },
+    submitRequest,
+    startListening,
+  };
+}

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useSaveQuery } from './use-history';
+import { useFormatters, useRequestLanguage } from './use-locale';
+import { useStackNavigation } from './use-navigation';
+import { useRunAction } from './use-run-action';
+
+import { MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { useShowSnackbar } from '@/contexts/snackbar';
+import { createId } from '@/lib/create-id';
+import { AppError } from '@/lib/errors';
+import type { FileFilters } from '@/lib/files/file-filters';
+import type { Query } from '@/lib/history/query';
+import { parseFollowUp } from '@/lib/intent/parse-follow-up';
+import { parseRequest } from '@/lib/intent/parse-request';
+
+export interface RequestInput {
+  text: string;
+  viaVoice?: boolean;
+  /** The filters of the result on screen, which `text` may refine or act on. */
+  previousFilters?: FileFilters;
+  /** Set for a rerun from the history. A reply does not open another app twice for one id. */
+  id?: Query['id'];
+  createdAt?: Query['createdAt'];
+}
+
+interface RequestSubmitter {
+  isSubmitting: boolean;
+  /** Parses the request, opens its result and adds it to the history. `onSuccess` is not called for a refusal. */
+  submitRequest(input: RequestInput, options?: { onSuccess(): void }): void;
+}
+
+export function useSubmitRequest(): RequestSubmitter {
+  const navigation = useStackNavigation();
+  const language = useRequestLanguage();
+  const saveQuery = useSaveQuery();
+  const runAction = useRunAction();
+  const showSnackbar = useShowSnackbar();
+  const { formatError } = useFormatters();
+
+  async function openResult(input: RequestInput): Promise<void> {
+    const { text, viaVoice = false, previousFilters, id = createId(), createdAt = Date.now() } = input;
+    if (text.length > MAX_REQUEST_LENGTH) throw new AppError('request_too_long', { maxLength: MAX_REQUEST_LENGTH });
+    const options = { now: new Date(), language };
+    const followUp = previousFilters && parseFollowUp(text, previousFilters, options);
+    const intent = followUp ?? parseRequest(text, options);
+    const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
+    if (intent.action === 'duplicates') navigation.push('Duplicates');
+    else navigation.push('Result', { query });
+    // A follow-up means nothing without the result that it followed.
+    if (!followUp) runAction(() => saveQuery(query));
+  }
+
+  const { isPending, mutate } = useMutation({
+    mutationFn: openResult,
+    onError: (error) => showSnackbar({ text: formatError(error) }),
+  });
+  return { isSubmitting: isPending, submitRequest: mutate };
+}

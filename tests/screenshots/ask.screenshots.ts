@@ -1,0 +1,41 @@
+import { captureState } from './capture-state';
+
+import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+test('onboarding and limited mode', async ({ page }) => {
+  await openApp(page, 'first-run');
+  await captureState(page, 'onboarding');
+  await pressControl(page, 'Allow access');
+  await pressControl(page, 'Deny');
+  await expect(page.getByText(/Access is still off/)).toBeVisible();
+  await captureState(page, 'onboarding-denied');
+  await pressControl(page, 'Continue without access');
+  await pressControl(page, 'Pick photos or videos');
+  await pressControl(page, 'Pick camera photos');
+  await expect(page.getByRole('button', { name: /^IMG_/ }).first()).toBeVisible();
+  await captureState(page, 'ask-limited');
+  await pressControl(page, 'Browse', 'tab');
+  await captureState(page, 'browse-access-off');
+});
+
+test('Ask', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('New today')).toBeVisible();
+  await captureState(page, 'ask-first-use');
+  for (const request of ['screenshots from last month', 'bijli ka bill', 'big videos']) {
+    await submitRequest(page, request);
+    await expect(page.getByRole('heading', { name: /^\d+ files?$/ })).toBeVisible();
+    await pressControl(page, 'Back');
+  }
+  await captureState(page, 'ask-history');
+  await page.evaluate(() =>
+    globalThis.almari.runtime.fileIndex.store.setState({
+      isScanning: true,
+      isFirstScan: true,
+      scannedFileCount: 12480,
+    }),
+  );
+  await captureState(page, 'ask-indexing');
+  await pressControl(page, /^Request language/);
+  await captureState(page, 'ask-language-picker');
+});

@@ -1,0 +1,35 @@
+import { captureState } from './capture-state';
+
+import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+const SEARCH_STATES = [
+  ['result-grid', 'camera photos', /^\d+ files$/],
+  ['result-document', 'bijli ka bill', /^\d+ files?$/],
+  ['result-no-match', 'large pdfs in Downloads', 'No files match'],
+  ['result-low-confidence', 'delete all photos except the ones from Goa', 'Nothing was changed'],
+] as const;
+
+test('search results', async ({ page }) => {
+  await openApp(page);
+  for (const [stateName, request, expectedText] of SEARCH_STATES) {
+    await submitRequest(page, request);
+    await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
+    await captureState(page, stateName);
+    await pressControl(page, 'Back');
+  }
+});
+
+test('result list, selection and sheets', async ({ page }) => {
+  await openApp(page);
+  await submitRequest(page, 'pdfs from last week in Downloads');
+  await expect(page.getByRole('heading', { name: '7 files' })).toBeVisible();
+  await captureState(page, 'result-list');
+  await pressControl(page, 'Add a filter');
+  await captureState(page, 'result-filters');
+  await pressControl(page, 'Show files');
+  await pressControl(page, 'Report this reply');
+  await captureState(page, 'result-report');
+  await pressControl(page, 'Something else');
+  await page.getByRole('button', { name: 'Lab report.pdf', exact: true }).click({ delay: 700 });
+  await captureState(page, 'result-selection');
+});
