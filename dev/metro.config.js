@@ -4,5 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(path.dirname(module.filename));
 config.watchFolders = [path.resolve(config.projectRoot, '..')];
+// Without this, every file that the simulated phone or a test writes would trigger a refresh.
+config.resolver.blockList = ['dev/.phone', '.cache', 'screenshots', 'test-results'].map(
+  (directory) => new RegExp(`^${path.resolve(config.projectRoot, '..', directory).replace(/\W/g, '\\$&')}(/|$)`),
+);
 
 module.exports = config;

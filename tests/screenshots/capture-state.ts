@@ -4,22 +4,15 @@ const WIDE = { width: 390, height: 844 };
 const NARROW = { width: 360, height: 720 };
 
 const VARIANTS = {
-  light: { colorScheme: 'light', viewport: WIDE, uiLanguage: 'en' },
-  dark: { colorScheme: 'dark', viewport: WIDE, uiLanguage: 'en' },
-  'de-360': { colorScheme: 'light', viewport: NARROW, uiLanguage: 'de' },
-  'hi-360': { colorScheme: 'dark', viewport: NARROW, uiLanguage: 'hi' },
+  light: { viewport: WIDE, settings: { theme: 'light', uiLanguage: 'en' } },
+  dark: { viewport: WIDE, settings: { theme: 'dark', uiLanguage: 'en' } },
+  'de-360': { viewport: NARROW, settings: { theme: 'light', uiLanguage: 'de' } },
+  'hi-360': { viewport: NARROW, settings: { theme: 'dark', uiLanguage: 'hi' } },
 } as const;
 
-async function applyVariant(
-  page: Page,
-  { colorScheme, viewport, uiLanguage }: (typeof VARIANTS)[keyof typeof VARIANTS],
-) {
-  await page.emulateMedia({ colorScheme });
+async function applyVariant(page: Page, { viewport, settings }: (typeof VARIANTS)[keyof typeof VARIANTS]) {
   await page.setViewportSize(viewport);
-  await page.evaluate(
-    (language) => globalThis.almari.runtime.settings.store.setState({ uiLanguage: language }),
-    uiLanguage,
-  );
+  await page.evaluate((changes) => globalThis.almari.runtime.settings.store.setState(changes), settings);
 }
 
 /** Saves the current screen as screenshots/NAME.VARIANT.png in each variant, then returns to light English. */

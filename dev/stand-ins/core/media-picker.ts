@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { APP_ROOT, INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { getFileCategory } from '@/lib/files/file-types';
+import { isHiddenName } from '@/lib/files/paths';
 import type { FileSystem } from '@/lib/services/core/file-system';
 import type { MediaPicker } from '@/lib/services/core/media-picker';
 
@@ -16,7 +17,9 @@ export function createMediaPicker({ storage, systemUi }: StandInContext, fileSys
       const choice = await systemUi.requestChoice({ title: 'Photo picker', message: 'Choose photos.', choices });
       if (choice === 'Cancel') return [];
       const cameraFiles = await fileSystem.listDirectory(`${INTERNAL_ROOT}/DCIM/Camera`).catch(() => []);
-      const photos = cameraFiles.filter((file) => getFileCategory(file.name) === 'image').slice(0, PICKED_FILE_COUNT);
+      const photos = cameraFiles
+        .filter(({ name }) => getFileCategory(name) === 'image' && !isHiddenName(name))
+        .slice(0, PICKED_FILE_COUNT);
       return photos.map((photo) => {
         const path = `${APP_ROOT}/cache/${photo.name}`;
         fs.copyFileSync(storage.resolveHostPath(photo.path), storage.resolveHostPath(path));
