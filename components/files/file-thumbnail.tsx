@@ -1,9 +1,18 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getFileAppearance } from './file-appearance';
 
-import { IconTile } from '@/components/ui/icon-tile';
+import { Icon } from '@/components/ui/icon';
+import { TILE_SIZE } from '@/components/ui/icon-tile';
+import { ACCENT_COLORS, BORDER_WIDTH, DURATION_MS, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
+import { useThumbnailUri } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
+import { getFileCategory } from '@/lib/files/file-types';
+
+/** The side length that icons are scaled for when the parent sets the size. */
+const NOMINAL_FILL_SIZE = 68;
 
 interface FileThumbnailProps {
   file: FileInfo;
@@ -11,7 +20,61 @@ interface FileThumbnailProps {
   size?: number | 'fill';
 }
 
-export function FileThumbnail({ file, size }: FileThumbnailProps): ReactElement {
-  if (size !== 'fill') return <IconTile {...getFileAppearance(file)} size={size} />;
-  return <IconTile {...getFileAppearance(file)} size={64} style={{ width: '100%', height: 'auto', aspectRatio: 1 }} />;
+/** The tile of the file's type, covered by a photo, a video frame, a first page or an app icon once that has loaded. */
+export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): ReactElement {
+  const uri = useThumbnailUri(file);
+  const { icon, accent } = getFileAppearance(file);
+  const category = getFileCategory(file.name);
+  const backgroundColor = ACCENT_COLORS[accent];
+  const sideLength = size === 'fill' ? NOMINAL_FILL_SIZE : size;
+  return (
+    <View style={[styles.tile, { width: size === 'fill' ? '100%' : size, backgroundColor }]}>
+      {uri ? (
+        <Image
+          aria-hidden
+          testID={`thumbnail-${file.name}`}
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          transition={DURATION_MS.fast}
+          contentPosition={category === 'pdf' ? 'top' : 'center'}
+          style={category === 'app' ? styles.appIcon : StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={icon} size={Math.round(sideLength * 0.52)} color="onAccent" />
+      )}
+      {uri && (category === 'video' || category === 'pdf') && (
+        <View style={[styles.corner, { backgroundColor }]}>
+          <Icon
+            name={category === 'video' ? 'play-arrow' : icon}
+            size={Math.round(sideLength * 0.3)}
+            color="onAccent"
+          />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: BORDER_WIDTH.control,
+    borderColor: ON_ACCENT_COLOR,
+    borderRadius: RADIUS.control,
+  },
+  appIcon: { width: '76%', height: '76%' },
+  corner: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    padding: 1,
+    borderTopWidth: BORDER_WIDTH.control,
+    borderRightWidth: BORDER_WIDTH.control,
+    borderColor: ON_ACCENT_COLOR,
+    borderTopRightRadius: RADIUS.control,
+  },
+});

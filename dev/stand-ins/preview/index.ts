@@ -1,8 +1,13 @@
+import { createFileIntents, type FileIntentsStandIn } from './file-intents';
+import { createFilePreviews, type FilePreviewsStandIn } from './file-previews';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { PreviewServices } from '@/lib/services/preview';
 
-export type PreviewStandIns = PreviewServices;
+export interface PreviewStandIns {
+  fileIntents: FileIntentsStandIn;
+  filePreviews: FilePreviewsStandIn;
+}
 
-export function createPreviewStandIns(_context: StandInContext): PreviewStandIns {
-  return {};
+export function createPreviewStandIns(context: StandInContext): PreviewStandIns {
+  return { fileIntents: createFileIntents(context.systemUi), filePreviews: createFilePreviews(context) };
 }

@@ -1,1 +1,7 @@
-export type PreviewServices = object;
+import type { FileIntents } from './file-intents';
+import type { FilePreviews } from './file-previews';
+
+export interface PreviewServices {
+  fileIntents: FileIntents;
+  filePreviews: FilePreviews;
+}

@@ -1,0 +1,36 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useRuntime } from '@/contexts/runtime';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getFileCategory } from '@/lib/files/file-types';
+import { THUMBNAIL_KINDS, type AppPackageInfo } from '@/lib/services/preview/file-previews';
+
+/** Changes when the content of `file` does. */
+function getContentKey({ path, sizeBytes, modifiedAt }: FileInfo): unknown[] {
+  return [path, sizeBytes, modifiedAt];
+}
+
+/** Returns nothing while the thumbnail loads and when the file has none. Unmounting cancels a queued thumbnail. */
+export function useThumbnailUri(file: FileInfo): string | null | undefined {
+  const { filePreviews } = useRuntime().services;
+  const category = file.isDirectory ? undefined : getFileCategory(file.name);
+  const kind = THUMBNAIL_KINDS.find((thumbnailKind) => thumbnailKind === category);
+  return useQuery({
+    queryKey: ['thumbnail', ...getContentKey(file)],
+    queryFn: kind ? ({ signal }) => filePreviews.getThumbnailUri(file.path, kind, { signal }) : skipToken,
+    staleTime: Infinity,
+  }).data;
+}
+
+export function useFileUri(path: string): UseQueryResult<string> {
+  const { filePreviews } = useRuntime().services;
+  return useQuery({ queryKey: ['fileUri', path], queryFn: () => filePreviews.getFileUri(path), staleTime: Infinity });
+}
+
+export function useAppPackageInfo(file: FileInfo): UseQueryResult<AppPackageInfo> {
+  const { filePreviews } = useRuntime().services;
+  return useQuery({
+    queryKey: ['appPackage', ...getContentKey(file)],
+    queryFn: () => filePreviews.getAppPackageInfo(file.path),
+  });
+}
