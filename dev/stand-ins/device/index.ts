@@ -1,8 +1,17 @@
+import { createAppUsage, type AppUsageStandIn } from './app-usage';
+import { createDeviceSensors, type DeviceSensorsStandIn } from './device-sensors';
+import { createSystemSettings } from './system-settings';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { DeviceServices } from '@/lib/services/device';
 
-export type DeviceStandIns = DeviceServices;
+export interface DeviceStandIns extends DeviceServices {
+  appUsage: AppUsageStandIn;
+  deviceSensors: DeviceSensorsStandIn;
+}
 
-export function createDeviceStandIns(_context: StandInContext): DeviceStandIns {
-  return {};
+export function createDeviceStandIns({ systemUi }: StandInContext): DeviceStandIns {
+  const appUsage = createAppUsage();
+  const deviceSensors = createDeviceSensors();
+  return { appUsage, deviceSensors, systemSettings: createSystemSettings(systemUi, appUsage, deviceSensors) };
 }
