@@ -33,6 +33,11 @@ export function matchAny(conditions: readonly SqlFragment[]): SqlFragment {
   return conditions.length === 0 ? sql`FALSE` : sql`(${joinFragments(conditions, ' OR ')})`;
 }
 
+/** Returns one placeholder per value, separated by commas. */
+export function bindValues(values: readonly SqlValue[]): SqlFragment {
+  return { text: values.map(() => '?').join(', '), parameters: [...values] };
+}
+
 /** Returns the right side of an IN operator, as one parameter however many values there are. */
 export function listValues(values: readonly SqlValue[]): SqlFragment {
   return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;

@@ -3,7 +3,7 @@ import type { FileTotals } from './file-search';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
 
-import { selectRows, sql } from '@/lib/database/sql-fragment';
+import { selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 import type { FileCategory } from '@/lib/files/file-types';
 import { joinPath } from '@/lib/files/paths';
@@ -20,10 +20,7 @@ export interface CategoryTotals extends FileTotals {
   category: FileCategory;
 }
 
-async function selectDirectories(
-  { database }: IndexContext,
-  clauses: ReturnType<typeof sql>,
-): Promise<IndexedDirectory[]> {
+async function selectDirectories({ database }: IndexContext, clauses: SqlFragment): Promise<IndexedDirectory[]> {
   const rows = await selectRows<Omit<IndexedDirectory, 'isDirectory' | 'sizeBytes'>>(
     database,
     sql`SELECT path, name, modified_at AS modifiedAt,

@@ -2,7 +2,15 @@ import { foldName } from './name-keys';
 import { isIndexedDirectory } from './visibility';
 
 import type { SqlExecutor } from '@/lib/database/database';
-import { executeSql, listValues, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import {
+  executeSql,
+  bindValues,
+  matchAny,
+  selectRow,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '@/lib/database/sql-fragment';
 import { getBaseName, getParentPath, getPathKey, getRelativePath, joinPath } from '@/lib/files/paths';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -10,6 +18,8 @@ export interface DirectoryRow {
   id: number;
   path: string;
 }
+
+const LOCATION_COLUMNS = sql`parent_id, volume_id, name, folded_name, path, path_key, is_hidden`;
 
 export function getDirectoryKey(path: string): string {
   return `${getPathKey(path)}/`;
@@ -25,7 +35,7 @@ export function matchSubtrees(paths: readonly string[]): SqlFragment {
 
 /** Returns the condition on `directories` that holds for those that can appear in results. */
 export function matchVisibleDirectories(volumes: readonly Volume[]): SqlFragment {
-  return sql`(volume_id IN ${listValues(volumes.map((volume) => volume.id))} AND NOT is_hidden)`;
+  return sql`(volume_id IN (${bindValues(volumes.map((volume) => volume.id))}) AND NOT is_hidden)`;
 }
 
 export function findDirectory(executor: SqlExecutor, path: string): Promise<DirectoryRow | undefined> {
@@ -41,16 +51,14 @@ async function createLocationValues(transaction: SqlExecutor, volume: Volume, pa
     ${getDirectoryKey(path)}, ${Number(!isIndexedDirectory(relativePath))}`;
 }
 
-const LOCATION_COLUMNS = sql`parent_id, volume_id, name, folded_name, path, path_key, is_hidden`;
-
 /** Returns the row of the directory at `path` on `volume`, creating it and its ancestors where they are missing. */
 export async function ensureDirectory(transaction: SqlExecutor, volume: Volume, path: string): Promise<DirectoryRow> {
   const existingRow = await findDirectory(transaction, path);
   if (existingRow) return existingRow;
   const values = await createLocationValues(transaction, volume, path);
-  const [row] = await transaction.queryRows<DirectoryRow>(
-    `INSERT INTO directories (${LOCATION_COLUMNS.text}) VALUES (${values.text}) RETURNING id, path`,
-    values.parameters,
+  const [row] = await selectRows<DirectoryRow>(
+    transaction,
+    sql`INSERT INTO directories (${LOCATION_COLUMNS}) VALUES (${values}) RETURNING id, path`,
   );
   return row;
 }

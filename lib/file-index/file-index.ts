@@ -10,12 +10,19 @@ import {
   type IndexedDirectory,
 } from './directory-queries';
 import { findFile } from './file-rows';
-import type { FilePage, FileSearch, FileTotals, PageOptions, SearchSort } from './file-search';
-import type { IndexContext } from './index-context';
+import type { FilePage, FileSearch, FileTotals, MonthTotals, PageOptions, SearchSort } from './file-search';
+import { getReadableVolumes, type IndexContext } from './index-context';
 import type { PathChanges } from './path-changes';
 import { eraseContents, readText, storeContent, type RecognizedContent } from './recognized-content';
 import { createScanScheduler, incrementRevision, type FileIndexState } from './scan-scheduler';
-import { countFiles, listMatches, listVerifiedMatches, readFiles, searchFiles } from './search-files';
+import {
+  countFiles,
+  countFilesByMonth,
+  listMatches,
+  listVerifiedMatches,
+  readFiles,
+  searchFiles,
+} from './search-files';
 
 import { executeSql, sql } from '@/lib/database/sql-fragment';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
@@ -24,7 +31,7 @@ import type { ListedFile } from '@/lib/files/file-info';
 import type { DocKind } from '@/lib/files/file-types';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { StorageState } from '@/lib/volumes/storage-monitor';
-import { isVolumeReadable, type Volume } from '@/lib/volumes/volume';
+import type { Volume } from '@/lib/volumes/volume';
 
 /** While content is being recognised, `revision` changes at most this often. */
 const CONTENT_REVISION_INTERVAL_MS = 5000;
@@ -39,6 +46,8 @@ export interface FileIndex {
 
   searchFiles(search: FileSearch, options?: PageOptions): Promise<FilePage>;
   countFiles(search: FileSearch): Promise<FileTotals>;
+  /** Returns the months that have matches, the latest first. */
+  countFilesByMonth(search: FileSearch): Promise<MonthTotals[]>;
   listMatches(search: FileSearch, sort?: SearchSort): Promise<ListedFile[]>;
   /** Like listMatches, with the filters applied again to stats read from storage. For a search that leads to a change. */
   listVerifiedMatches(search: FileSearch, sort?: SearchSort): Promise<ListedFile[]>;
@@ -61,10 +70,6 @@ export interface FileIndex {
   clearRecognizedContent(): Promise<void>;
 }
 
-function getReadableVolumes({ hasAllFilesAccess, volumes }: StorageState): Volume[] {
-  return hasAllFilesAccess ? volumes.filter(isVolumeReadable) : [];
-}
-
 export function createFileIndex({ database, services, lifecycle, storageMonitor }: CoreRuntime): FileIndex {
   const store = createStore<FileIndexState>(() => ({
     isScanning: false,
@@ -72,6 +77,7 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     scannedFileCount: 0,
     scanError: null,
     revision: 0,
+    fileRevision: 0,
   }));
   const getVolumes = (): Volume[] => getReadableVolumes(storageMonitor.store.getState());
   const context: IndexContext = { database, services, stopSignal: lifecycle.stopSignal, getVolumes };
@@ -102,6 +108,7 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     rescan: (mode) => scheduler.requestScan(mode === 'full' ? getVolumes().map(({ id }) => id) : []),
     searchFiles: (search, options) => searchFiles(context, search, options),
     countFiles: (search) => countFiles(context, search),
+    countFilesByMonth: (search) => countFilesByMonth(context, search),
     listMatches: (search, sort) => listMatches(context, search, sort),
     listVerifiedMatches: (search, sort) => listVerifiedMatches(context, search, sort),
     async getFile(path) {
@@ -135,7 +142,7 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
       const isStored = await storeContent(context, path, content);
       if (isStored && Date.now() - contentPublishedAt >= CONTENT_REVISION_INTERVAL_MS) {
         contentPublishedAt = Date.now();
-        incrementRevision(store);
+        store.setState((state) => ({ revision: state.revision + 1 }));
       }
       return isStored;
     },

@@ -39,3 +39,8 @@ export interface FileTotals {
   fileCount: number;
   totalBytes: number;
 }
+
+export interface MonthTotals extends FileTotals {
+  /** Local date as YYYY-MM-01. */
+  firstDay: string;
+}

@@ -1,7 +1,7 @@
 import { foldText } from '@/lib/text/fold-text';
 
 const WORD_SEPARATORS = /[\s_\-.,;:!?'"“”„«»()[\]{}/।]+/;
-const NON_LETTERS = /[\d ]+/g;
+const NUMBER = /\d+/g;
 const LEADING_ZEROS_AND_NUMBER = /0*(\d+)/g;
 
 export function splitIntoWords(text: string): string[] {
@@ -13,12 +13,9 @@ export function foldName(name: string): string {
   return ` ${splitIntoWords(foldText(name)).join(' ')} `;
 }
 
-/**
- * Returns the part of a folded name that the trigram index holds. Most names are a prefix and a timestamp, so leaving
- * out the digits keeps that index several times smaller.
- */
-export function getLetters(foldedName: string): string {
-  return foldedName.replace(NON_LETTERS, ' ').trim();
+/** Returns a folded name with each number replaced by 0. A word without digits is in both or in neither. */
+export function getNamePattern(foldedName: string): string {
+  return foldedName.replace(NUMBER, '0');
 }
 
 /** Returns a key whose byte order is the natural order of names: each number is prefixed with its length. */

@@ -18,6 +18,8 @@ export interface FileIndexState {
   scanError: ErrorDetails | null;
   /** Changes when the result of a query may have changed. */
   revision: number;
+  /** Like `revision`, but not changed by recognised content, which can arrive for hours. */
+  fileRevision: number;
 }
 
 export interface ScanScheduler {
@@ -28,7 +30,7 @@ export interface ScanScheduler {
 }
 
 export function incrementRevision(store: StoreApi<FileIndexState>): void {
-  store.setState((state) => ({ revision: state.revision + 1 }));
+  store.setState((state) => ({ revision: state.revision + 1, fileRevision: state.fileRevision + 1 }));
 }
 
 /** Runs one scan at a time. The requests that arrive during a scan are served together by the next. */
@@ -72,11 +74,8 @@ export function createScanScheduler(context: IndexContext, store: StoreApi<FileI
     } catch (error) {
       if (!context.stopSignal.aborted) store.setState({ scanError: getErrorDetails(error) });
     }
-    store.setState((state) => ({
-      isScanning: false,
-      isFirstScan: false,
-      revision: state.revision + Number(hasUnpublishedChanges),
-    }));
+    if (hasUnpublishedChanges) incrementRevision(store);
+    store.setState({ isScanning: false, isFirstScan: false });
   }
 
   function requestScan(fullVolumeIds: readonly string[] = []): Promise<void> {

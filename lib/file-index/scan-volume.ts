@@ -1,8 +1,10 @@
 import { ensureDirectory, getDirectoryKey, markSubtreeForListing, type DirectoryRow } from './directory-rows';
 import type { IndexContext } from './index-context';
 import { listMarkedDirectories, type OnPagesApplied } from './list-directories';
+import { deleteUnusedPatterns } from './name-rows';
 
 import { DAY_MS } from '@/constants/limits';
+import { FILE_SORT_INDEXES } from '@/lib/database/schema/file-index';
 import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
 import { throwIfCancelled } from '@/lib/errors';
 import type { Volume } from '@/lib/volumes/volume';
@@ -84,4 +86,6 @@ export async function scanVolume(
       ${media?.version ?? null}, ${media?.generation ?? null}, ${isIncremental ? previous.fullyScannedAt : Date.now()})`,
   );
   await listMarkedDirectories(context, volume, volume.rootPath, onPagesApplied);
+  for (const statement of FILE_SORT_INDEXES) await database.executeStatement(statement);
+  if (!isIncremental) await deleteUnusedPatterns(database);
 }

@@ -4,17 +4,17 @@ import {
   type FilePage,
   type FileSearch,
   type FileTotals,
+  type MonthTotals,
   type PageCursor,
   type PageOptions,
   type SearchSort,
 } from './file-search';
 import type { IndexContext } from './index-context';
 import { readSnippets } from './recognized-content';
-import { createSearchCondition, type SearchCondition } from './search-conditions';
-import { scoreTerms } from './text-conditions';
+import { createSearchQuery, type SearchQuery } from './search-query';
 
 import { splitIntoChunks } from '@/lib/collections';
-import { joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import { bindValues, joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { ListedFile } from '@/lib/files/file-info';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -23,7 +23,7 @@ const BULK_PAGE_SIZE = 2000;
 type IndexedFile = ListedFile & { id: number };
 
 /** Returns the sort keys, most significant first. The last is unique, so a page can start after any row. */
-function getSortKeys(search: FileSearch, { terms }: SearchCondition, { field }: SearchSort): SqlFragment[] {
+function getSortKeys(search: FileSearch, { terms }: SearchQuery, { field }: SearchSort): SqlFragment[] {
   const dateKeys = [sql`files.modified_at`, sql`files.id`];
   if (field === 'name') return [sql`files.sort_key`, sql`files.id`];
   if (field === 'size') return [sql`files.size_bytes`, sql`files.id`];
@@ -32,7 +32,7 @@ function getSortKeys(search: FileSearch, { terms }: SearchCondition, { field }: 
   const docKindScore = sql`(2 * (files.marked_doc_kind IS NOT NULL) + (files.name_doc_kind IS files.doc_kind))`;
   return [
     ...(search.filters.docKind ? [docKindScore] : []),
-    ...(terms.length > 0 ? [sql`(${scoreTerms(terms)})`] : []),
+    ...(terms.length > 0 ? [sql`files.text_score`] : []),
     ...dateKeys,
   ];
 }
@@ -41,22 +41,19 @@ function getSortKeys(search: FileSearch, { terms }: SearchCondition, { field }: 
 async function selectKeys(
   { database }: IndexContext,
   search: FileSearch,
-  searchCondition: SearchCondition,
+  query: SearchQuery,
   { sort = RELEVANCE_SORT, cursor, limit }: PageOptions,
 ): Promise<PageCursor[]> {
-  const keys = getSortKeys(search, searchCondition, sort);
+  const keys = getSortKeys(search, query, sort);
   const isDescending = sort.isDescending || sort.field === 'relevance';
   const columns = keys.map(({ text, parameters }, index) => ({ text: `${text} AS key${index}`, parameters }));
   const order = keys.map((_, index) => `key${index} ${isDescending ? 'DESC' : 'ASC'}`).join(', ');
   const isAfterCursor = cursor
-    ? sql`(${joinFragments(keys, ', ')}) ${isDescending ? sql`<` : sql`>`} (${joinFragments(
-        cursor.map((value) => sql`${value}`),
-        ', ',
-      )})`
+    ? sql`(${joinFragments(keys, ', ')}) ${isDescending ? sql`<` : sql`>`} (${bindValues(cursor)})`
     : sql`TRUE`;
   const rows = await selectRows<Record<string, string | number>>(
     database,
-    sql`SELECT ${joinFragments(columns, ', ')} FROM files WHERE ${searchCondition.condition} AND ${isAfterCursor}
+    sql`SELECT ${joinFragments(columns, ', ')} ${query.clauses} AND ${isAfterCursor}
       ORDER BY ${{ text: order, parameters: [] }} LIMIT ${limit ?? -1}`,
   );
   return rows.map((row) => keys.map((_, index) => row[`key${index}`]));
@@ -89,11 +86,11 @@ export async function searchFiles(
   options: PageOptions = {},
 ): Promise<FilePage> {
   const limit = options.limit ?? DEFAULT_PAGE_SIZE;
-  const searchCondition = await createSearchCondition(context, search);
-  const keyRows = await selectKeys(context, search, searchCondition, { ...options, limit: limit + 1 });
+  const query = await createSearchQuery(context, search, options.sort);
+  const keyRows = await selectKeys(context, search, query, { ...options, limit: limit + 1 });
   const ids = getIds(keyRows.slice(0, limit));
   const files = await readFiles(context, ids);
-  const snippets = await readSnippets(context, files, searchCondition.terms);
+  const snippets = await readSnippets(context, files, query.terms);
   return {
     files: files.map((file) => ({ ...omitId(file), snippet: snippets.get(file.id) ?? null })),
     nextCursor: keyRows.length > limit ? keyRows[limit - 1] : null,
@@ -101,12 +98,21 @@ export async function searchFiles(
 }
 
 export async function countFiles(context: IndexContext, search: FileSearch): Promise<FileTotals> {
-  const { condition } = await createSearchCondition(context, search);
+  const { clauses } = await createSearchQuery(context, search);
   const [totals] = await selectRows<FileTotals>(
     context.database,
-    sql`SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS totalBytes FROM files WHERE ${condition}`,
+    sql`SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS totalBytes ${clauses}`,
   );
   return totals;
+}
+
+export async function countFilesByMonth(context: IndexContext, search: FileSearch): Promise<MonthTotals[]> {
+  const { clauses } = await createSearchQuery(context, search);
+  return selectRows(
+    context.database,
+    sql`SELECT strftime('%Y-%m-01', modified_at / 1000, 'unixepoch', 'localtime') AS firstDay,
+      count(*) AS fileCount, sum(size_bytes) AS totalBytes ${clauses} GROUP BY firstDay ORDER BY firstDay DESC`,
+  );
 }
 
 async function listIndexedMatches(
@@ -114,7 +120,7 @@ async function listIndexedMatches(
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<IndexedFile[]> {
-  const keyRows = await selectKeys(context, search, await createSearchCondition(context, search), { sort });
+  const keyRows = await selectKeys(context, search, await createSearchQuery(context, search, sort), { sort });
   const files: IndexedFile[] = [];
   for (const ids of splitIntoChunks(getIds(keyRows), BULK_PAGE_SIZE)) files.push(...(await readFiles(context, ids)));
   return files;

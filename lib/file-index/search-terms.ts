@@ -1,5 +1,6 @@
 import { splitIntoWords } from './name-keys';
 
+import { DOCUMENT_SYNONYMS } from '@/data/document-synonyms';
 import { foldText } from '@/lib/text/fold-text';
 
 const MAX_TERM_COUNT = 12;
@@ -7,22 +8,27 @@ const MAX_TERM_COUNT = 12;
 const MIN_SHORTENED_LENGTH = 5;
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
+const SYNONYMS_BY_WORD = new Map(
+  DOCUMENT_SYNONYMS.map((words) => foldText(words).split(' ')).flatMap((words) => words.map((word) => [word, words])),
+);
+
 /** One word of a request, as the folded spellings that count as that word. The first is the word as typed. */
 export type SearchTerm = string[];
 
-function createTerm(word: string): SearchTerm {
+function createTerm(word: string, includesSynonyms: boolean): SearchTerm {
   const foldedWord = foldText(word);
   const spellings = [foldedWord, foldText(word.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]))];
   if (foldedWord.length >= MIN_SHORTENED_LENGTH) {
     spellings.push(foldedWord.replace(/([aou])e/g, '$1'), foldedWord.replace(/([^s])s$/, '$1'));
   }
+  if (includesSynonyms) spellings.push(...(SYNONYMS_BY_WORD.get(foldedWord) ?? []));
   return [...new Set(spellings)].filter((spelling) => spelling !== '');
 }
 
-export function parseSearchTerms(text: string): SearchTerm[] {
+export function parseSearchTerms(text: string, { includesSynonyms }: { includesSynonyms: boolean }): SearchTerm[] {
   const words = new Set(splitIntoWords(text.normalize('NFC').toLowerCase()));
   return [...words]
     .slice(0, MAX_TERM_COUNT)
-    .map(createTerm)
+    .map((word) => createTerm(word, includesSynonyms))
     .filter((term) => term.length > 0);
 }

@@ -1,29 +1,33 @@
-import { getLetters } from './name-keys';
+import { getNamePattern } from './name-keys';
 import type { SearchTerm } from './search-terms';
 
-import { joinFragments, matchAny, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import { joinFragments, matchAll, matchAny, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 
 /** Recognised text matches a longer spelling by prefix and a shorter one as a whole word, so "cat" misses "catalog". */
 const MIN_PREFIX_LENGTH = 5;
 /** The characters that content_search drops. A spelling with one of them can match only a name. */
 const ASCII_SYMBOL = /[!-/:-@[-`{-~]/;
 
+const FOLDED_NAME = sql`files.folded_name`;
+const PATTERN = sql`pattern`;
+
 /** Quoting makes FTS5 operators plain text. */
 function quoteFtsString(text: string): string {
   return `"${text.replaceAll('"', '""')}"`;
 }
 
+/** Returns trigrams that cover `spelling` with the least overlap, or none when it is shorter than one. */
 function getTrigrams(spelling: string): string[] {
-  return getLetters(spelling)
-    .split(' ')
-    .flatMap((letters) => {
-      const characters = [...letters];
-      return characters.slice(2).map((_, index) => characters.slice(index, index + 3).join(''));
-    });
+  const characters = [...spelling];
+  const lastOffset = characters.length - 3;
+  return characters
+    .map((_, offset) => offset)
+    .filter((offset) => offset <= lastOffset && (offset % 3 === 0 || offset === lastOffset))
+    .map((offset) => characters.slice(offset, offset + 3).join(''));
 }
 
 /** Selects the ids of the files whose recognised text or labels hold `term`. */
-export function selectContentMatches(term: SearchTerm): SqlFragment {
+function selectContentMatches(term: SearchTerm): SqlFragment {
   const queries = term
     .filter((spelling) => !ASCII_SYMBOL.test(spelling))
     .map((spelling) => {
@@ -33,30 +37,75 @@ export function selectContentMatches(term: SearchTerm): SqlFragment {
   return sql`SELECT rowid FROM content_search WHERE content_search MATCH ${queries.join(' OR ') || '""'}`;
 }
 
-/** Selects a superset of the ids of the files that match `term`, or returns `null` when it is too short for trigrams. */
-export function selectCandidates(term: SearchTerm): SqlFragment | null {
+/** Returns a condition on `name_patterns` that holds for at least those that contain `term`. */
+function matchTrigrams(term: SearchTerm): SqlFragment {
   const trigramLists = term.map(getTrigrams);
-  if (trigramLists.some((trigrams) => trigrams.length === 0)) return null;
+  if (trigramLists.some((trigrams) => trigrams.length === 0)) return sql`TRUE`;
   const query = trigramLists.map((trigrams) => `(${trigrams.map(quoteFtsString).join(' AND ')})`).join(' OR ');
-  return sql`SELECT rowid FROM name_search WHERE name_search MATCH ${query} UNION ALL ${selectContentMatches(term)}`;
+  return sql`id IN (SELECT rowid FROM pattern_search WHERE pattern_search MATCH ${query})`;
 }
 
-function matchName(term: SearchTerm, prefix = '', suffix = ''): SqlFragment {
-  return matchAny(term.map((spelling) => sql`instr(files.folded_name, ${prefix + spelling + suffix})`));
+function matchName(nameColumn: SqlFragment, term: SearchTerm, prefix = '', suffix = ''): SqlFragment {
+  return matchAny(term.map((spelling) => sql`instr(${nameColumn}, ${prefix + spelling + suffix})`));
 }
 
-export function matchTerm(term: SearchTerm): SqlFragment {
-  return sql`(${matchName(term)} OR +files.id IN (${selectContentMatches(term)}))`;
+function matchContent(term: SearchTerm): SqlFragment {
+  return sql`+files.id IN (${selectContentMatches(term)})`;
 }
 
-/** Scores a file: for each term a whole word of the name, the start of a word, a part of a word, or only its content. */
-export function scoreTerms(terms: readonly SearchTerm[]): SqlFragment {
-  const termScores = terms.map(
-    (term) => sql`CASE WHEN ${matchName(term, ' ', ' ')} THEN 8 WHEN ${matchName(term, ' ')} THEN 6
-      WHEN ${matchName(term)} THEN 4 WHEN +files.id IN (${selectContentMatches(term)}) THEN 3 ELSE 0 END`,
-  );
-  const phrase = ` ${terms.map(([spelling]) => spelling).join(' ')} `;
-  // An extension and its separator take at most 5 characters.
-  const exactNameScore = sql`(instr(files.folded_name, ${phrase}) = 1 AND length(files.folded_name) <= ${phrase.length + 5})`;
-  return joinFragments([...termScores, exactNameScore], ' + ');
+function matchTerm(term: SearchTerm): SqlFragment {
+  return matchAny([matchName(FOLDED_NAME, term), matchContent(term)]);
+}
+
+/** Scores a whole word of the name above the start of a word, and that above a part of one. */
+function scoreName(nameColumn: SqlFragment, term: SearchTerm, otherScore = sql`0`): SqlFragment {
+  return sql`CASE WHEN ${matchName(nameColumn, term, ' ', ' ')} THEN 8 WHEN ${matchName(nameColumn, term, ' ')} THEN 6
+    WHEN ${matchName(nameColumn, term)} THEN 4 ELSE ${otherScore} END`;
+}
+
+function scoreFile(term: SearchTerm): SqlFragment {
+  return scoreName(FOLDED_NAME, term, sql`3 * (${matchContent(term)})`);
+}
+
+/** Scores 1 for a name that is just the terms and an extension of up to four characters. */
+function scoreExactPattern(terms: readonly SearchTerm[]): SqlFragment {
+  const phrase = getNamePattern(` ${terms.map(([spelling]) => spelling).join(' ')} `);
+  return sql`(instr(pattern, ${phrase}) = 1 AND length(pattern) <= ${phrase.length + 5})`;
+}
+
+function addScores(scores: readonly SqlFragment[]): SqlFragment {
+  return joinFragments([sql`0`, ...scores], ' + ');
+}
+
+function selectScoredFiles(terms: readonly SearchTerm[], condition: SqlFragment): SqlFragment {
+  return sql`SELECT files.*, ${addScores(terms.map(scoreFile))} AS text_score FROM files WHERE ${condition}`;
+}
+
+/** Selects the columns of `files` and a `text_score` for the files that match at least one of `terms`. */
+export function selectAnyTermMatches(terms: readonly SearchTerm[]): SqlFragment {
+  return selectScoredFiles(terms, matchAny(terms.map(matchTerm)));
+}
+
+/**
+ * Like selectAnyTermMatches, for the files that match all of `terms`. Terms without digits are matched and scored once
+ * per name pattern rather than once per file; the second SELECT adds the files that need their content to match.
+ */
+export function selectAllTermMatches(terms: readonly SearchTerm[]): SqlFragment {
+  const numberTerms = terms.filter(([spelling]) => /\d/.test(spelling));
+  const wordTerms = terms.filter((term) => !numberTerms.includes(term));
+  if (wordTerms.length === 0) return selectScoredFiles(terms, matchAll(terms.map(matchTerm)));
+
+  const patternScore = addScores([...wordTerms.map((term) => scoreName(PATTERN, term)), scoreExactPattern(terms)]);
+  const patternCondition = matchAll(wordTerms.flatMap((term) => [matchTrigrams(term), matchName(PATTERN, term)]));
+  const contentCondition = matchAll([
+    sql`files.id IN (${selectContentMatches(wordTerms.flat())})`,
+    sql`files.pattern_id NOT IN (SELECT id FROM patterns)`,
+    ...terms.map(matchTerm),
+  ]);
+  return sql`
+    WITH patterns AS MATERIALIZED (SELECT id, ${patternScore} AS score FROM name_patterns WHERE ${patternCondition})
+    SELECT files.*, patterns.score + ${addScores(numberTerms.map(scoreFile))} AS text_score
+      FROM patterns CROSS JOIN files INDEXED BY files_by_pattern ON files.pattern_id = patterns.id
+      WHERE ${matchAll(numberTerms.map(matchTerm))}
+    UNION ALL ${selectScoredFiles(terms, contentCondition)}`;
 }

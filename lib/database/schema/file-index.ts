@@ -28,11 +28,18 @@ export const FILE_INDEX_SCHEMA = `
   CREATE INDEX directories_by_file_key ON directories (file_key);
   CREATE INDEX directories_to_list ON directories (id) WHERE needs_listing;
 
+  -- The distinct folded names with each number replaced by 0. Most files share a few dozen, like "img 0 0 jpg".
+  CREATE TABLE name_patterns (
+    id INTEGER PRIMARY KEY,
+    pattern TEXT NOT NULL UNIQUE
+  );
+
   CREATE TABLE files (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     directory_id INTEGER NOT NULL REFERENCES directories (id) ON DELETE CASCADE,
     name TEXT NOT NULL,
     folded_name TEXT NOT NULL,
+    pattern_id INTEGER NOT NULL,
     sort_key TEXT NOT NULL,
     category TEXT NOT NULL,
     size_bytes INTEGER NOT NULL,
@@ -44,16 +51,13 @@ export const FILE_INDEX_SCHEMA = `
     doc_kind TEXT AS (coalesce(marked_doc_kind, name_doc_kind, content_doc_kind)) STORED,
     -- The years and months that a document mentions; see extractPeriods.
     name_periods TEXT,
-    content_periods TEXT,
-    sample_hash TEXT,
-    content_hash TEXT
+    content_periods TEXT
   );
   CREATE UNIQUE INDEX files_by_directory ON files (directory_id, name);
-  CREATE INDEX files_by_name ON files (sort_key);
-  -- The columns after id let a filter, a count and a total size be answered from the index alone.
-  CREATE INDEX files_by_date ON files (modified_at, id, directory_id, category, size_bytes);
-  CREATE INDEX files_by_size ON files (size_bytes, id, directory_id, category, modified_at);
-  CREATE INDEX files_by_doc_kind ON files (doc_kind, modified_at) WHERE doc_kind IS NOT NULL;
+  -- The trailing columns let a filter, a count and a total size be answered from the index alone.
+  CREATE INDEX files_by_pattern ON files (pattern_id, modified_at DESC, directory_id, category, size_bytes);
+  CREATE INDEX files_by_doc_kind ON files (doc_kind, modified_at DESC, directory_id, size_bytes, marked_doc_kind, name_doc_kind)
+    WHERE doc_kind IS NOT NULL;
 
   CREATE VIEW file_entries AS
     SELECT files.*, directories.path || '/' || files.name AS path, directories.volume_id, directories.is_hidden
@@ -64,17 +68,30 @@ export const FILE_INDEX_SCHEMA = `
     text TEXT
   );
 
-  -- In both full-text tables, rowid is files.id.
-  CREATE VIRTUAL TABLE name_search USING fts5 (
-    letters, content = '', contentless_delete = 1, detail = none, tokenize = 'trigram case_sensitive 1'
+  -- Keyed by size first, the order in which the duplicate scan reads and writes it.
+  CREATE TABLE file_hashes (
+    size_bytes INTEGER NOT NULL,
+    file_id INTEGER NOT NULL,
+    sample_hash TEXT,
+    content_hash TEXT,
+    PRIMARY KEY (size_bytes, file_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX file_hashes_by_content ON file_hashes (size_bytes, content_hash);
+
+  CREATE VIRTUAL TABLE pattern_search USING fts5 (
+    pattern, content = name_patterns, content_rowid = id, detail = none, tokenize = 'trigram case_sensitive 1'
   );
-  -- The default categories would drop Devanagari vowel signs.
+  -- rowid is files.id. The default categories would drop Devanagari vowel signs.
   CREATE VIRTUAL TABLE content_search USING fts5 (
     folded_text, labels, tokenize = "unicode61 remove_diacritics 0 categories 'L* N* Co M*'"
   );
 
+  CREATE TRIGGER name_pattern_deleted AFTER DELETE ON name_patterns BEGIN
+    INSERT INTO pattern_search (pattern_search, rowid, pattern) VALUES ('delete', old.id, old.pattern);
+  END;
+
   CREATE TRIGGER file_deleted AFTER DELETE ON files BEGIN
-    DELETE FROM name_search WHERE rowid = old.id;
+    DELETE FROM file_hashes WHERE size_bytes = old.size_bytes AND file_id = old.id;
   END;
 
   CREATE TRIGGER file_content_deleted AFTER DELETE ON file_contents BEGIN
@@ -85,7 +102,15 @@ export const FILE_INDEX_SCHEMA = `
   -- FAT rounds an mtime to 2 seconds, so a smaller difference can come from a move alone.
   CREATE TRIGGER file_edited AFTER UPDATE OF size_bytes, modified_at ON files
   WHEN new.size_bytes != old.size_bytes OR abs(new.modified_at - old.modified_at) >= 2000 BEGIN
-    UPDATE files SET sample_hash = NULL, content_hash = NULL WHERE id = new.id;
+    DELETE FROM file_hashes WHERE size_bytes = old.size_bytes AND file_id = old.id;
     DELETE FROM file_contents WHERE file_id = new.id;
   END;
 `;
+
+/** Created after the first scan: building an index once is several times quicker than growing it batch by batch. */
+export const FILE_SORT_INDEXES = [
+  'CREATE INDEX IF NOT EXISTS files_by_date ON files (modified_at, id, directory_id, category, size_bytes)',
+  'CREATE INDEX IF NOT EXISTS files_by_size ON files (size_bytes, id, directory_id, category)',
+  'CREATE INDEX IF NOT EXISTS files_by_category ON files (category, modified_at, id, directory_id, size_bytes)',
+  'CREATE INDEX IF NOT EXISTS files_by_name ON files (sort_key, id, category)',
+];

@@ -1,0 +1,91 @@
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
+
+import { matchSubtrees, matchVisibleDirectories } from './directory-rows';
+import type { FileSearch, SearchSort } from './file-search';
+import type { IndexContext } from './index-context';
+import { parseSearchTerms, type SearchTerm } from './search-terms';
+import { selectAllTermMatches, selectAnyTermMatches } from './text-conditions';
+
+import { bindValues, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import type { FileFilters } from '@/lib/files/file-filters';
+import { getLocationDirectories } from '@/lib/files/storage-locations';
+
+export interface SearchQuery {
+  /** The FROM and WHERE clauses. The table is named `files`, and has a `text_score` column when there are terms. */
+  clauses: SqlFragment;
+  terms: SearchTerm[];
+}
+
+/** Returns the condition on `files` that holds where `search` looks. */
+async function matchSearchedDirectories(
+  { database, getVolumes }: IndexContext,
+  search: FileSearch,
+): Promise<SqlFragment> {
+  const { storageLocation } = search.filters;
+  const conditions = [matchVisibleDirectories(getVolumes())];
+  if (storageLocation) conditions.push(matchSubtrees(getLocationDirectories(storageLocation, getVolumes())));
+  if (search.directoryPaths) conditions.push(matchSubtrees(search.directoryPaths));
+  if (search.excludedDirectoryPaths) conditions.push(sql`NOT ${matchSubtrees(search.excludedDirectoryPaths)}`);
+  if (storageLocation || search.directoryPaths) {
+    // The unary plus keeps SQLite from walking files_by_directory, which covers no filter.
+    return sql`+files.directory_id IN (SELECT id FROM directories WHERE ${matchAll(conditions)})`;
+  }
+  const otherDirectories = sql`SELECT id FROM directories WHERE NOT ${matchAll(conditions)}`;
+  // Even against an empty set, the test would double the time of a count.
+  const hasOtherDirectories = await selectRow(database, sql`${otherDirectories} LIMIT 1`);
+  return hasOtherDirectories ? sql`files.directory_id NOT IN (${otherDirectories})` : sql`TRUE`;
+}
+
+/** Returns `YYYY` or `YYYY-MM` when the date filters span exactly that year or month. */
+function getCalendarPeriod({ after, before }: FileFilters): string | null {
+  if (!after?.endsWith('-01') || !before) return null;
+  const endTime = parseISO(before).getTime();
+  if (addMonths(parseISO(after), 1).getTime() === endTime) return after.slice(0, 7);
+  return after.endsWith('-01-01') && addYears(parseISO(after), 1).getTime() === endTime ? after.slice(0, 4) : null;
+}
+
+/** A month that is named without a year is stored as `-MM` and matches that month of any year. */
+function matchMentionedPeriod(period: string): SqlFragment {
+  const tokens = period.includes('-') ? [period, period.slice(4)] : [period];
+  const periods = sql`concat(files.name_periods, files.content_periods)`;
+  return matchAny(tokens.map((token) => sql`instr(${periods}, ${` ${token} `})`));
+}
+
+function matchDates(filters: FileFilters): SqlFragment {
+  const bounds: SqlFragment[] = [];
+  if (filters.after) bounds.push(sql`files.modified_at >= ${parseISO(filters.after).getTime()}`);
+  if (filters.before) bounds.push(sql`files.modified_at < ${parseISO(filters.before).getTime()}`);
+  const period = filters.docKind || filters.text ? getCalendarPeriod(filters) : null;
+  return period ? matchAny([matchAll(bounds), matchMentionedPeriod(period)]) : matchAll(bounds);
+}
+
+function matchAttributes({ filters, modifiedAfter }: FileSearch, sort?: SearchSort): SqlFragment[] {
+  const conditions = [matchDates(filters)];
+  if (filters.types.length > 0) {
+    const categories = new Set(filters.types.includes('document') ? [...filters.types, 'pdf'] : filters.types);
+    // With files_by_category, SQLite would sort every match for each page rather than read the sort index in order.
+    const column = sort?.field === 'name' || sort?.field === 'size' ? sql`+files.category` : sql`files.category`;
+    conditions.push(sql`${column} IN (${bindValues([...categories])})`);
+  }
+  if (filters.minBytes !== null) conditions.push(sql`files.size_bytes > ${filters.minBytes}`);
+  if (filters.maxBytes !== null) conditions.push(sql`files.size_bytes <= ${filters.maxBytes}`);
+  if (filters.docKind) conditions.push(sql`files.doc_kind = ${filters.docKind}`);
+  if (modifiedAfter !== undefined) conditions.push(sql`files.modified_at >= ${modifiedAfter}`);
+  return conditions;
+}
+
+export async function createSearchQuery(
+  context: IndexContext,
+  search: FileSearch,
+  sort?: SearchSort,
+): Promise<SearchQuery> {
+  const text = search.filters.text?.trim() ?? '';
+  const terms = parseSearchTerms(text, { includesSynonyms: search.filters.docKind !== null });
+  // Text of nothing but punctuation has no terms, and no file matches any of none.
+  const selectMatches = search.matchesAnyWord || terms.length === 0 ? selectAnyTermMatches : selectAllTermMatches;
+  const table = text === '' ? sql`files` : sql`(${selectMatches(terms)}) AS files`;
+  const condition = matchAll([...matchAttributes(search, sort), await matchSearchedDirectories(context, search)]);
+  return { clauses: sql`FROM ${table} WHERE ${condition}`, terms };
+}
