@@ -43,7 +43,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const archives = createArchives({ ...core, operationEngine });
   const nearbyShare = createNearbyShare({ ...core, operationEngine });
   const phoneStatus = createPhoneStatus(core);
-  const cleaner = createCleaner({ ...core, fileIndex, operationEngine, trash, phoneStatus });
+  const cleaner = createCleaner({ ...core, fileIndex, favourites, operationEngine, trash, phoneStatus });
   const assistant = createAssistant({ ...core, fileIndex });
   const speech = createSpeech(core);
   const recorder = createRecorder({ ...core, fileIndex, operationEngine, speech });
