@@ -1,9 +1,13 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useVolumes } from './use-storage';
+
 import { useRuntime } from '@/contexts/runtime';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
+import { readTextPreview, type TextPreview } from '@/lib/preview/text-preview';
 import { THUMBNAIL_KINDS, type AppPackageInfo } from '@/lib/services/preview/file-previews';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 /** Changes when the content of `file` does. */
 function getContentKey({ path, sizeBytes, modifiedAt }: FileInfo): unknown[] {
@@ -33,4 +37,21 @@ export function useAppPackageInfo(file: FileInfo): UseQueryResult<AppPackageInfo
     queryKey: ['appPackage', ...getContentKey(file)],
     queryFn: () => filePreviews.getAppPackageInfo(file.path),
   });
+}
+
+export function useTextPreview(file: FileInfo): UseQueryResult<TextPreview> {
+  const { fileSystem } = useRuntime().services;
+  return useQuery({
+    queryKey: ['textPreview', ...getContentKey(file)],
+    queryFn: () => readTextPreview(fileSystem, file),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+/** The data is `null` when nothing is at `path`. It is read again on resume and when its volume is ejected. */
+export function useFileInfo(path: string): UseQueryResult<FileInfo | null> {
+  const { fileSystem } = useRuntime().services;
+  const volumeId = findVolumeOfPath(useVolumes(), path)?.id;
+  return useQuery({ queryKey: ['fileInfo', path, volumeId], queryFn: () => fileSystem.getFileInfo(path), gcTime: 0 });
 }

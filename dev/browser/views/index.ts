@@ -1,3 +1,6 @@
+import { PdfPages } from './pdf-pages';
+import { AudioOutput, VideoSurface } from './players';
+
 import type { NativeViews } from '@/contexts/native-views';
 
-export const browserViews: NativeViews = {};
+export const browserViews: NativeViews = { VideoSurface, AudioOutput, PdfPages };

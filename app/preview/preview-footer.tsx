@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { COMMAND_ICONS } from '@/components/files/command-icons';
+import { useFileActions } from '@/components/files/use-file-actions';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { BORDER_WIDTH, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+import { useFormatters } from '@/hooks/use-locale';
+import type { FileCommand } from '@/lib/browse/file-commands';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getBaseName, getParentPath } from '@/lib/files/paths';
+import type { Volume } from '@/lib/volumes/volume';
+
+interface PreviewFooterProps {
+  /** `undefined` while it is being read, so that the footer keeps its height during a swipe. */
+  file: FileInfo | undefined;
+  /** The volume of the file, or `undefined` for a picked copy, which can only be shared. */
+  volume: Volume | undefined;
+}
+
+export function PreviewFooter({ file, volume }: PreviewFooterProps): ReactElement {
+  const { t } = useTranslation('fileActions');
+  const styles = useStyles();
+  const { formatBytes, formatDateTime, formatVolumeName } = useFormatters();
+  const { runCommand } = useFileActions();
+  const runOnFile = (command: FileCommand): void => file && runCommand(command, [file]);
+
+  function describeFile({ path, sizeBytes, modifiedAt }: FileInfo): string {
+    if (!volume) return formatBytes(sizeBytes);
+    const directoryPath = getParentPath(path);
+    const directoryName = directoryPath === volume.rootPath ? formatVolumeName(volume) : getBaseName(directoryPath);
+    return [directoryName, formatBytes(sizeBytes), formatDateTime(modifiedAt)].join(' · ');
+  }
+
+  return (
+    <Column gap="sm" style={styles.footer}>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="head">
+        {file ? describeFile(file) : ' '}
+      </Text>
+      <Row gap="ms">
+        <Button
+          label={t('action_share')}
+          icon={COMMAND_ICONS.share}
+          onPress={() => runOnFile('share')}
+          style={styles.button}
+        />
+        {volume && (
+          <>
+            <Button
+              label={t('action_openWith')}
+              variant="outlined"
+              onPress={() => runOnFile('openWith')}
+              style={styles.button}
+            />
+            <IconButton
+              icon={COMMAND_ICONS.trash}
+              label={t('action_trash')}
+              isDisabled={volume.readOnly}
+              onPress={() => runOnFile('trash')}
+            />
+          </>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    padding: SPACING.md,
+    paddingTop: SPACING.sm,
+    borderTopWidth: BORDER_WIDTH.rule,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,26 @@
+import { MIB } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
+import type { FileInfo } from '@/lib/files/file-info';
+import type { FileSystem } from '@/lib/services/core/file-system';
+import { decodeText } from '@/lib/text/decode-text';
+
+export const MAX_TEXT_PREVIEW_BYTES = MIB;
+
+/** Up to 40 lines, or a piece of a line of over 200 characters: a text view lays out all of its text at once. */
+const BLOCK_PATTERN = /(?:[^\n]{0,200}\n){1,40}|[^\n]{1,4000}(?:\n|$)|[^\n]{1,4000} |[^\n]{1,4000}/gu;
+
+export interface TextPreview {
+  /** Consecutive pieces of the text, each without its final line break. */
+  blocks: string[];
+  isTruncated: boolean;
+}
+
+/** Reads the first MAX_TEXT_PREVIEW_BYTES of `file`. Rejects with `not_plain_text` for binary content. */
+export async function readTextPreview(fileSystem: FileSystem, { path, sizeBytes }: FileInfo): Promise<TextPreview> {
+  const isTruncated = sizeBytes > MAX_TEXT_PREVIEW_BYTES;
+  const decodedText = decodeText(await fileSystem.readBytes(path, 0, Math.min(sizeBytes, MAX_TEXT_PREVIEW_BYTES)));
+  if (decodedText.includes('\0')) throw new AppError('not_plain_text', { path });
+  // The limit can fall inside a character.
+  const text = isTruncated ? decodedText.replace(/\ufffd$/, '') : decodedText;
+  return { blocks: (text.match(BLOCK_PATTERN) ?? []).map((block) => block.replace(/\n$/, '')), isTruncated };
+}
