@@ -55,3 +55,15 @@ export async function selectRow<Row>(executor: SqlExecutor, query: SqlFragment):
 export function executeSql(executor: SqlExecutor, { text, parameters }: SqlFragment): Promise<number> {
   return executor.executeStatement(text, parameters);
 }
+
+/**
+ * Returns the column `row` of `query`, a JSON object per row. Thousands of rows cross the native bridge several times
+ * quicker as one string than column by column.
+ */
+export async function selectJsonRows<Row>(executor: SqlExecutor, query: SqlFragment): Promise<Row[]> {
+  const [{ rows }] = await selectRows<{ rows: string }>(
+    executor,
+    sql`SELECT concat('[', group_concat(row), ']') AS rows FROM (${query})`,
+  );
+  return JSON.parse(rows);
+}

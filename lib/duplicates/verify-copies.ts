@@ -1,0 +1,58 @@
+import { splitIntoChunks } from '@/lib/collections';
+import type { Database } from '@/lib/database/database';
+import { executeSql, sql } from '@/lib/database/sql-fragment';
+import { findFile } from '@/lib/file-index/file-rows';
+import type { FileIndexServices } from '@/lib/services/file-index';
+
+const PAIRS_PER_BATCH = 200;
+
+/** A file to remove, and the copy of it that stays. */
+export interface CopyPair {
+  path: string;
+  keptPath: string;
+}
+
+interface VerificationContext {
+  database: Database;
+  services: FileIndexServices;
+}
+
+async function discardHashes(database: Database, paths: readonly string[]): Promise<void> {
+  for (const path of paths) {
+    const file = await findFile(database, path);
+    if (file)
+      await executeSql(
+        database,
+        sql`DELETE FROM file_hashes WHERE size_bytes = ${file.sizeBytes} AND file_id = ${file.id}`,
+      );
+  }
+}
+
+/**
+ * Hashes both files of each pair again, and returns the paths that are still a copy of another file which stays.
+ * The cached hashes of the other pairs are discarded, so that the next scan does not propose them again.
+ */
+export async function verifyCopies(
+  { database, services }: VerificationContext,
+  pairs: readonly CopyPair[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  const removedPaths = new Set(pairs.map((pair) => pair.path));
+  const verifiedPaths: string[] = [];
+  for (const batch of splitIntoChunks(pairs, PAIRS_PER_BATCH)) {
+    const paths = [...new Set(batch.flatMap((pair) => [pair.path, pair.keptPath]))];
+    const hashes = await services.fileHasher.hashFiles(paths, { signal });
+    const stats = await services.directoryScanner.readStats(paths);
+    const readings = new Map(
+      paths.map((path, index) => [path, { hash: hashes[index], fileKey: stats[index]?.fileKey }]),
+    );
+    for (const { path, keptPath } of batch) {
+      const [copy, kept] = [readings.get(path), readings.get(keptPath)];
+      // Equal file keys mean two paths to one file, of which no copy would stay.
+      const isCopy = copy?.hash && copy.hash === kept?.hash && kept.fileKey && kept.fileKey !== copy.fileKey;
+      if (isCopy && !removedPaths.has(keptPath)) verifiedPaths.push(path);
+      else await discardHashes(database, [path, keptPath]);
+    }
+  }
+  return verifiedPaths;
+}
