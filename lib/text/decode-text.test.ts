@@ -14,3 +14,11 @@ test.each([
 test('converts CRLF and CR line breaks', () => {
   expect(decodeText(Uint8Array.from(Buffer.from('a\r\nb\rc')))).toBe('a\nb\nc');
 });
+
+test('decodes Windows-1252', () => {
+  expect(decodeText(Uint8Array.from(Buffer.from('Été à 5 \x80', 'latin1')))).toBe('Été à 5 €');
+});
+
+test('keeps UTF-8 for a text that is cut inside a character', () => {
+  expect(decodeText(Uint8Array.from(Buffer.from('बिल').subarray(0, 7)))).toBe('बि\ufffd');
+});
