@@ -1,8 +1,201 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { buildSteps } from './build-steps';
+import { createPlannedOperation, createUndoOperation } from './create-operation';
+import { createDirectory, createTextFileRequest, createTextFileRunner } from './direct-writes';
+import type { Session } from './execution';
+import { createExecutor } from './executor';
+import { createJournal } from './journal';
+import { canPauseOperation, isOperationActive, type FileOperation, type OperationKind } from './operation';
+import { findPlanCapacityError, type OperationPlan } from './operation-plan';
+import type { OperationRequest, TaskKind, TaskRunner } from './operation-request';
+import { createOperationStore, type OperationsState } from './operation-store';
+import { planOperation } from './plan-operation';
+import { buildUndoSteps } from './plan-undo';
+import { createScheduler, type Scheduler } from './scheduler';
+import { isDirectoryStep, type Step } from './step';
+
+import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
+import { getRelativePath, joinPath } from '@/lib/files/paths';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 
-export type OperationEngine = object;
+/** The number of finished operations that the journal keeps. */
+const HISTORY_LENGTH = 50;
 
-export function createOperationEngine(_dependencies: CoreRuntime & { fileIndex: FileIndex }): OperationEngine {
-  return {};
+/** Makes every change to the user's files. docs/data-safety.md describes its guarantees. */
+export interface OperationEngine extends Scheduler {
+  store: StoreApi<OperationsState>;
+  /** Reads the disk and returns what `request` would do. Rejects a request that cannot succeed. */
+  planOperation(request: OperationRequest): Promise<OperationPlan>;
+  /** Journals and queues `plan`, and returns the operation id. Rejects, with no change, when it does not fit. */
+  executePlan(plan: OperationPlan): Promise<string>;
+  /** Resolves when the operation is done, failed or cancelled. */
+  waitForOperation(operationId: string): Promise<FileOperation>;
+  /** Plans, executes and waits, keeping both files in every conflict. */
+  runOperation(request: OperationRequest): Promise<FileOperation>;
+  pauseOperation(operationId: string): void;
+  resumeOperation(operationId: string): void;
+  /** Stops an active operation, or gives up a failed one. Finished files stay. */
+  cancelOperation(operationId: string): void;
+  /** Runs the unfinished part again. `secret` replaces that of a task. */
+  retryOperation(operationId: string, secret?: string): void;
+  /** Returns whether Transfers should offer Retry. */
+  offersRetry(operation: FileOperation): boolean;
+  /** Reverses a move, rename or trash as a new operation, and returns its id. */
+  undoOperation(operationId: string): Promise<string>;
+  /** Removes a finished operation from the history, unless an absent volume still holds its partial files. */
+  dismissOperation(operationId: string): Promise<void>;
+  listSteps(operationId: string): Promise<Step[]>;
+  /** Returns the top-level files and directories that the operation wrote to. */
+  listOutputPaths(operationId: string): Promise<string[]>;
+  /** Returns the new path. Rejects an invalid or taken name. */
+  createDirectory(parentPath: string, name: string): Promise<string>;
+  /** Writes `name`, or "name (1)" when it is taken, and returns the path. */
+  createTextFile(directoryPath: string, name: string, text: string): Promise<string>;
+  registerRunner(kind: TaskKind, runner: TaskRunner): void;
+  /** Removes what stopped operations left on the mounted volumes. It runs at start and on each mount. */
+  recoverOperations(): Promise<void>;
+}
+
+export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: FileIndex }): OperationEngine {
+  const { services, lifecycle, database, storageMonitor } = dependencies;
+  const { fileWriter } = services;
+  const journal = createJournal(database);
+  const scheduler = createScheduler();
+  const operationStore = createOperationStore();
+  const runners = new Map<OperationKind, TaskRunner>([['write', createTextFileRunner(fileWriter)]]);
+  const executor = createExecutor({ ...dependencies, journal, operationStore, scheduler, runners });
+  const { store, getOperation, updateOperation, waitForOperation } = operationStore;
+
+  async function deleteSettledOperations(operationIds: string[]): Promise<void> {
+    if (operationIds.length === 0) return;
+    const unsettledIds = await journal.listUnsettledIds();
+    const settledIds = operationIds.filter((id) => !unsettledIds.includes(id));
+    await journal.deleteOperations(settledIds);
+    operationStore.removeOperations(settledIds);
+  }
+
+  async function startOperation(
+    operation: FileOperation,
+    steps: Step[],
+    session: Partial<Session> = {},
+  ): Promise<string> {
+    const finishedOperations = store.getState().operations.filter((other) => !isOperationActive(other));
+    await deleteSettledOperations(finishedOperations.slice(HISTORY_LENGTH).map(({ id }) => id));
+    await journal.saveOperation(operation, steps);
+    operationStore.addOperation(operation);
+    Object.assign(executor.getSession(operation.id), session);
+    executor.enqueueOperation(operation.id);
+    return operation.id;
+  }
+
+  async function executePlan(plan: OperationPlan): Promise<string> {
+    if (plan.items.length === 0 && !plan.task) throw new AppError('nothing_selected');
+    await executor.prepareJournal();
+    const error = findPlanCapacityError(plan, storageMonitor.store.getState().volumes);
+    if (error) throw new AppError(error.code, error.parameters);
+    const steps = await buildSteps({ fileWriter, rootPaths: plan.rootPaths }, plan);
+    const session = { verifySources: plan.verifySources, secret: plan.task?.secret };
+    return startOperation(createPlannedOperation(plan, steps), steps, session);
+  }
+
+  async function runOperation(request: OperationRequest): Promise<FileOperation> {
+    return waitForOperation(await executePlan(await planOperation(dependencies, request)));
+  }
+
+  function abortRun(operationId: string, isPausing: boolean): void {
+    const session = executor.getSession(operationId);
+    session.isPausing = isPausing;
+    session.controller.abort();
+  }
+
+  function cancelOperation(operationId: string): void {
+    const { state } = getOperation(operationId);
+    if (state === 'queued' || state === 'running') abortRun(operationId, false);
+    if (state === 'paused' || state === 'failed') {
+      // Resume and Retry are unavailable while the clean-up runs.
+      updateOperation(operationId, { state: 'queued' });
+      lifecycle.runInBackground(() => executor.abandonOperation(operationId));
+    }
+  }
+
+  async function undoOperation(operationId: string): Promise<string> {
+    const operation = getOperation(operationId);
+    if (!operation.canUndo) throw new AppError('nothing_to_undo');
+    updateOperation(operationId, { canUndo: false, canRetry: false });
+    try {
+      await executor.recoverOperations();
+      const disk = { fileWriter, rootPaths: operation.rootPaths };
+      const steps = await buildUndoSteps(disk, database, operationId, await journal.loadSteps(operationId));
+      if (steps.length === 0) throw new AppError('nothing_to_undo');
+      await journal.saveOperation(getOperation(operationId));
+      return await startOperation(createUndoOperation(operation, steps), steps);
+    } catch (error) {
+      updateOperation(operationId, { canUndo: true, canRetry: operation.canRetry });
+      throw error;
+    }
+  }
+
+  async function dismissOperation(operationId: string): Promise<void> {
+    if (isOperationActive(getOperation(operationId))) return;
+    cancelOperation(operationId);
+    await waitForOperation(operationId);
+    await deleteSettledOperations([operationId]);
+  }
+
+  async function listOutputPaths(operationId: string): Promise<string[]> {
+    const { destinationDirectory } = getOperation(operationId);
+    const steps = (await journal.loadSteps(operationId)).filter((step) => step.state === 'done');
+    if (!destinationDirectory) return steps.filter((step) => !isDirectoryStep(step)).map((step) => step.targetPath);
+    const names = steps
+      .filter((step) => step.action !== 'remove_directory' && step.targetPath.startsWith(`${destinationDirectory}/`))
+      .map((step) => getRelativePath(step.targetPath, destinationDirectory).split('/')[0]);
+    return [...new Set(names)].map((name) => joinPath(destinationDirectory, name));
+  }
+
+  async function createTextFile(directoryPath: string, name: string, text: string): Promise<string> {
+    const { id, error } = await runOperation(createTextFileRequest(directoryPath, name, text));
+    const [path] = await listOutputPaths(id);
+    await dismissOperation(id);
+    if (!path) throw new AppError(error?.code ?? 'cancelled', error?.parameters);
+    return path;
+  }
+
+  lifecycle.addStartupTask(async () => {
+    await executor.recoverOperations();
+    await executor.replenishReserve();
+  });
+  subscribeToMounts(storageMonitor, () => lifecycle.runInBackground(executor.recoverOperations));
+
+  return {
+    store,
+    runExclusive: scheduler.runExclusive,
+    planOperation: (request) => planOperation(dependencies, request),
+    executePlan,
+    waitForOperation,
+    runOperation,
+    pauseOperation(operationId) {
+      if (canPauseOperation(getOperation(operationId))) abortRun(operationId, true);
+    },
+    resumeOperation(operationId) {
+      if (getOperation(operationId).state === 'paused') executor.enqueueOperation(operationId);
+    },
+    cancelOperation,
+    retryOperation(operationId, secret) {
+      if (!getOperation(operationId).canRetry) return;
+      if (secret !== undefined) executor.getSession(operationId).secret = secret;
+      executor.enqueueOperation(operationId);
+    },
+    offersRetry: ({ canRetry, kind }) => canRetry && !runners.get(kind)?.hidesRetry,
+    undoOperation,
+    dismissOperation,
+    listSteps: journal.loadSteps,
+    listOutputPaths,
+    createDirectory: (parentPath, name) => createDirectory(dependencies, parentPath, name),
+    createTextFile,
+    registerRunner: (kind, runner) => void runners.set(kind, runner),
+    recoverOperations: executor.recoverOperations,
+  };
 }

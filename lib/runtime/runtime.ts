@@ -39,7 +39,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const fileIndex = createFileIndex(core);
   const favourites = createFavourites({ ...core, fileIndex });
   const operationEngine = createOperationEngine({ ...core, fileIndex });
-  const trash = createTrash({ ...core, fileIndex, operationEngine });
+  const trash = createTrash({ ...core, operationEngine });
   const archives = createArchives({ ...core, operationEngine });
   const nearbyShare = createNearbyShare({ ...core, operationEngine });
   const phoneStatus = createPhoneStatus(core);

@@ -1,11 +1,94 @@
-import type { FileIndex } from '@/lib/file-index/file-index';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { reconcileTrash } from './reconcile-trash';
+import { getTrashDirectory, type TrashItem } from './trash-item';
+import { listTrashItems } from './trash-records';
+
+import { sumBy } from '@/lib/collections';
+import type { FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
+import { findVolumeOfPath, isVolumeReadable, type Volume } from '@/lib/volumes/volume';
 
-export type Trash = object;
+export interface TrashSummary {
+  itemCount: number;
+  sizeBytes: number;
+}
 
-export function createTrash(
-  _dependencies: CoreRuntime & { fileIndex: FileIndex; operationEngine: OperationEngine },
-): Trash {
-  return {};
+/** Files enter and leave the trash through the operation engine. This reads it, and purges it. */
+export interface Trash {
+  /** `revision` changes whenever the items may have. */
+  store: StoreApi<{ revision: number }>;
+  /** Returns the items on mounted volumes, newest first: all, or those that one operation trashed. */
+  listItems(operationId?: string): Promise<TrashItem[]>;
+  getSummary(): Promise<TrashSummary>;
+  /** Deletes `items` permanently. */
+  deleteItems(items: readonly TrashItem[]): Promise<FileOperation>;
+  /** Matches the records to the trash directories, then deletes the expired items. One that fails stays for the next run. */
+  purgeExpiredItems(): Promise<void>;
+}
+
+export function createTrash(dependencies: CoreRuntime & { operationEngine: OperationEngine }): Trash {
+  const { services, lifecycle, database, storageMonitor, operationEngine } = dependencies;
+  const store = createStore(() => ({ revision: 0 }));
+  const purgeMutex = new Mutex();
+
+  function markChanged(): void {
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  function getVolumes(): Volume[] {
+    return storageMonitor.store.getState().volumes.filter(isVolumeReadable);
+  }
+
+  async function listItems(operationId?: string): Promise<TrashItem[]> {
+    const volumes = getVolumes();
+    return (await listTrashItems(database, operationId)).filter((item) => findVolumeOfPath(volumes, item.trashPath));
+  }
+
+  function deleteItems(items: readonly TrashItem[]): Promise<FileOperation> {
+    return operationEngine.runOperation({ kind: 'delete', sourcePaths: items.map((item) => item.trashPath) });
+  }
+
+  async function purgeExpiredItems(): Promise<void> {
+    if (!(await storageMonitor.refreshState()).hasAllFilesAccess) return;
+    await operationEngine.recoverOperations();
+    for (const volume of getVolumes()) {
+      const lock = { paths: [getTrashDirectory(volume.rootPath)], signal: lifecycle.stopSignal };
+      await operationEngine.runExclusive(lock, () => reconcileTrash(dependencies, volume));
+    }
+    markChanged();
+    const writableVolumes = getVolumes().filter((volume) => !volume.readOnly);
+    const expiredItems = (await listItems()).filter(
+      (item) => item.expiresAt <= Date.now() && findVolumeOfPath(writableVolumes, item.trashPath),
+    );
+    if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
+  }
+
+  const purgeExclusively = (): Promise<void> => purgeMutex.runExclusive(purgeExpiredItems);
+
+  lifecycle.addStartupTask(purgeExclusively);
+  lifecycle.addStartupTask(() => services.purgeScheduler.scheduleDailyPurge());
+  subscribeToMounts(storageMonitor, () => lifecycle.runInBackground(purgeExclusively));
+  storageMonitor.store.subscribe((state, previousState) => {
+    if (state.volumes.length !== previousState.volumes.length) markChanged();
+  });
+  operationEngine.store.subscribe(({ operations }, previousState) => {
+    const hasStopped = (operation: FileOperation): boolean =>
+      operation.finishedAt !== null && !previousState.operations.includes(operation);
+    if (operations.some(hasStopped)) markChanged();
+  });
+
+  return {
+    store,
+    listItems,
+    async getSummary() {
+      const items = await listItems();
+      return { itemCount: items.length, sizeBytes: sumBy(items, (item) => item.sizeBytes) };
+    },
+    deleteItems,
+    purgeExpiredItems: purgeExclusively,
+  };
 }

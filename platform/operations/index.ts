@@ -1,5 +1,15 @@
+import { backgroundWorkModule } from './background-work';
+import { fileWriter } from './file-writer';
+import { createForegroundService } from './foreground-service';
+import { notifications } from './notifications';
+
 import type { OperationsServices } from '@/lib/services/operations';
 
 export function createOperationsAdapters(): OperationsServices {
-  return {};
+  return {
+    fileWriter,
+    foregroundService: createForegroundService(),
+    notifications,
+    purgeScheduler: { scheduleDailyPurge: () => backgroundWorkModule.scheduleDailyPurge() },
+  };
 }

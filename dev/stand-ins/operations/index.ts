@@ -1,8 +1,33 @@
+import { createFileWriter, type FileWriterStandIn } from './file-writer';
+import {
+  createForegroundService,
+  createNotifications,
+  type ForegroundServiceStandIn,
+  type NotificationsStandIn,
+} from './notifications';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { OperationsServices } from '@/lib/services/operations';
+import type { PurgeScheduler } from '@/lib/services/operations/purge-scheduler';
 
-export type OperationsStandIns = OperationsServices;
+export interface OperationsStandIns extends OperationsServices {
+  fileWriter: FileWriterStandIn;
+  foregroundService: ForegroundServiceStandIn;
+  notifications: NotificationsStandIn;
+  purgeScheduler: PurgeScheduler & { isScheduled: boolean };
+}
 
-export function createOperationsStandIns(_context: StandInContext): OperationsStandIns {
-  return {};
+export function createOperationsStandIns({ storage, systemUi }: StandInContext): OperationsStandIns {
+  const foregroundService = createForegroundService();
+  return {
+    fileWriter: createFileWriter(storage),
+    foregroundService,
+    notifications: createNotifications(systemUi, foregroundService),
+    purgeScheduler: {
+      isScheduled: false,
+      async scheduleDailyPurge() {
+        this.isScheduled = true;
+      },
+    },
+  };
 }

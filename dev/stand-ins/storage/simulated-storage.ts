@@ -1,16 +1,22 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
+import { CaseInsensitivePaths } from './case-insensitive-paths';
+
 import { GIB } from '@/constants/limits';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { AppError } from '@/lib/errors';
-import { getPathKey, getRelativePath, isSameOrDescendant } from '@/lib/files/paths';
+import { getRelativePath, isSameOrDescendant } from '@/lib/files/paths';
 import type { Volume, VolumeKind } from '@/lib/volumes/volume';
 
 export const INTERNAL_ROOT = '/storage/emulated/0';
 export const SD_ROOT = '/storage/1A2B-3C4D';
 export const USB_ROOT = '/storage/5E6F-7A8B';
 export const APP_ROOT = '/data/user/0/app.almari.files';
+export const FAT32_MAX_FILE_BYTES = 4 * GIB - 1;
+
+const FAT32_MTIME_RESOLUTION_MS = 2000;
+const DOCUMENT_URI_PREFIX = 'content://app.almari.stand-in/';
 
 /** A Volume backed by `hostDirectory`. Stand-ins that write or delete adjust `freeBytes`. */
 export interface SimulatedVolume extends Volume {
@@ -23,22 +29,12 @@ const VOLUME_DEFAULTS = {
   usb: { id: '5E6F-7A8B', label: 'USB drive', rootPath: USB_ROOT, totalGib: 32, freeGib: 11 },
 };
 
-/** Returns the host path of `relativePath`, matching each existing segment without regard to case. */
-function resolveIgnoringCase(hostDirectory: string, relativePath: string): string {
-  const exactPath = nodePath.join(hostDirectory, relativePath);
-  if (relativePath === '' || fs.existsSync(exactPath)) return exactPath;
-  const parentDirectory = resolveIgnoringCase(hostDirectory, relativePath.replace(/\/?[^/]*$/, ''));
-  const name = nodePath.basename(relativePath);
-  const isParentListable = fs.statSync(parentDirectory, { throwIfNoEntry: false })?.isDirectory();
-  const siblingNames = isParentListable ? fs.readdirSync(parentDirectory) : [];
-  return nodePath.join(parentDirectory, siblingNames.find((other) => getPathKey(other) === getPathKey(name)) ?? name);
-}
-
 /** Maps Android paths onto host directories, with Android's case-insensitive names and volume states. */
 export class SimulatedStorage {
   readonly volumes: SimulatedVolume[] = [];
   /** Directories that reject reads, as other apps' directories do on a phone. */
   readonly unreadablePaths = [`${INTERNAL_ROOT}/Android/data`, `${INTERNAL_ROOT}/Android/obb`];
+  private readonly hostPaths = new CaseInsensitivePaths();
   private readonly volumeChanges = createEmitter();
 
   constructor(private readonly appHostDirectory: string) {
@@ -88,7 +84,7 @@ export class SimulatedStorage {
     const volume = this.findVolume(path);
     if (!volume?.isPathAccessible) throw new AppError('permission_denied', { path });
     if (!volume.mounted) throw new AppError('not_found', { path });
-    return resolveIgnoringCase(volume.hostDirectory, getRelativePath(path, volume.rootPath));
+    return this.hostPaths.resolvePath(volume.hostDirectory, getRelativePath(path, volume.rootPath));
   }
 
   resolveListableHostPath(directoryPath: string): string {
@@ -102,9 +98,28 @@ export class SimulatedStorage {
     return hostPath;
   }
 
+  /** Returns the URI that the system picker would give for `path`, even on a drive that is not exposed by path. */
+  createDocumentUri(path: string): string {
+    return DOCUMENT_URI_PREFIX + encodeURIComponent(path);
+  }
+
+  /** Like resolveHostPath, but also accepts the result of createDocumentUri. */
+  resolveSourceHostPath(pathOrUri: string): string {
+    if (!pathOrUri.startsWith(DOCUMENT_URI_PREFIX)) return this.resolveHostPath(pathOrUri);
+    const path = decodeURIComponent(pathOrUri.slice(DOCUMENT_URI_PREFIX.length));
+    const volume = this.findVolume(path);
+    if (!volume?.mounted || path.split('/').includes('..')) throw new AppError('not_found', { path });
+    return nodePath.join(volume.hostDirectory, getRelativePath(path, volume.rootPath));
+  }
+
+  /** Returns the mtime that the volume of `path` stores for `modifiedAt`. A volume with `maxFileBytes` is FAT32. */
+  roundModifiedAt(path: string, modifiedAt: number): number {
+    return this.findVolume(path)?.maxFileBytes ? modifiedAt - (modifiedAt % FAT32_MTIME_RESOLUTION_MS) : modifiedAt;
+  }
+
   /** Takes `byteCount` from the free space of the volume of `path`; a negative value returns it. */
   allocateBytes(path: string, byteCount: number): void {
-    const volume = this.findVolume(path);
+    const volume = this.findVolume(isSameOrDescendant(path, APP_ROOT) ? INTERNAL_ROOT : path);
     if (!volume) return;
     if (byteCount > volume.freeBytes) throw new AppError('storage_full', { path });
     volume.freeBytes -= byteCount;

@@ -1,1 +1,10 @@
-export type OperationsServices = object;
+import type { FileWriter } from './file-writer';
+import type { ForegroundService, Notifications } from './notifications';
+import type { PurgeScheduler } from './purge-scheduler';
+
+export interface OperationsServices {
+  fileWriter: FileWriter;
+  foregroundService: ForegroundService;
+  notifications: Notifications;
+  purgeScheduler: PurgeScheduler;
+}

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import { FileThumbnail } from '@/components/files/file-thumbnail';
+import { CheckMark } from '@/components/ui/check-mark';
+import { ListRow } from '@/components/ui/list-row';
+import { useFormatters } from '@/hooks/use-locale';
+import { useVolumes } from '@/hooks/use-storage';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getParentPath } from '@/lib/files/paths';
+
+interface FileChecklistProps {
+  files: readonly FileInfo[];
+  deselectedPaths: ReadonlySet<string>;
+  onChange(files: readonly FileInfo[], isSelected: boolean): void;
+}
+
+export function FileChecklist({ files, deselectedPaths, onChange }: FileChecklistProps): ReactElement {
+  const { formatBytes, formatDirectory } = useFormatters();
+  const volumes = useVolumes();
+  return (
+    <FlashList
+      data={files}
+      extraData={deselectedPaths}
+      keyExtractor={(file) => file.path}
+      renderItem={({ item: file }) => {
+        const isSelected = !deselectedPaths.has(file.path);
+        return (
+          <ListRow
+            role="checkbox"
+            aria-checked={isSelected}
+            title={file.name}
+            subtitle={`${formatBytes(file.sizeBytes)} · ${formatDirectory(getParentPath(file.path), volumes)}`}
+            leading={<FileThumbnail file={file} />}
+            trailing={<CheckMark isChecked={isSelected} />}
+            onPress={() => onChange([file], !isSelected)}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { groupBy } from '@/lib/collections';
+import type { FileInfo } from '@/lib/files/file-info';
+
+/** More groups than this are folded into one, so that the chips stay within a few rows. */
+const MAX_GROUP_COUNT = 6;
+
+export interface GroupAssignment {
+  label: string;
+  /** Defaults to true. */
+  isSelected?: boolean;
+}
+
+export interface FileGroup {
+  label: string;
+  files: FileInfo[];
+}
+
+interface GroupedFiles {
+  /** Largest first. */
+  groups: FileGroup[];
+  deselectedPaths: Set<string>;
+}
+
+export function groupFiles(
+  files: readonly FileInfo[],
+  getGroup: (file: FileInfo) => GroupAssignment,
+  otherLabel: string,
+): GroupedFiles {
+  const deselectedPaths = new Set<string>();
+  const filesByLabel = groupBy(files, (file) => {
+    const { label, isSelected = true } = getGroup(file);
+    if (!isSelected) deselectedPaths.add(file.path);
+    return label;
+  });
+  const groups = [...filesByLabel].map(([label, members]) => ({ label, files: members }));
+  groups.sort((left, right) => right.files.length - left.files.length);
+  if (groups.length <= MAX_GROUP_COUNT) return { groups, deselectedPaths };
+
+  // A group that starts deselected keeps its own chip: that is how the user learns that it is left out.
+  const foldedGroups = groups.slice(MAX_GROUP_COUNT - 1).filter((group) => !deselectedPaths.has(group.files[0].path));
+  const keptGroups = groups.filter((group) => !foldedGroups.includes(group));
+  const otherGroup = { label: otherLabel, files: foldedGroups.flatMap((group) => group.files) };
+  return { groups: foldedGroups.length > 0 ? [...keptGroups, otherGroup] : keptGroups, deselectedPaths };
+}

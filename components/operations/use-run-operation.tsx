@@ -1,0 +1,60 @@
+import { ConflictSheet } from './conflict-sheet';
+import { useConfirmPlan, type PlanPresentation } from './use-confirm-plan';
+import { useOperationFeedback } from './use-operation-feedback';
+
+import { useRuntime } from '@/contexts/runtime';
+import { useOpenSheet } from '@/contexts/sheets';
+import { useShowSnackbar } from '@/contexts/snackbar';
+import { useFormatters } from '@/hooks/use-locale';
+import type { ConflictResolution, FileOperation } from '@/lib/operations/operation';
+import { resolveConflicts, type OperationPlan } from '@/lib/operations/operation-plan';
+import type { OperationRequest } from '@/lib/operations/operation-request';
+
+export interface RunOptions extends PlanPresentation {
+  /** For a caller that has shown its own confirmation. */
+  skipsConfirmation?: boolean;
+  /** The caller shows the progress and result instead of the snackbar. */
+  isSilent?: boolean;
+  onStart?(operationId: string): void;
+}
+
+/** Resolves when the operation has ended, or to `undefined` when it was dismissed or refused. It never rejects. */
+export type RunOperation = (request: OperationRequest, options?: RunOptions) => Promise<FileOperation | undefined>;
+
+/** Returns the whole flow of a change: plan, conflict sheet, Confirm sheet, execution and snackbar. */
+export function useRunOperation(): RunOperation {
+  const { operationEngine } = useRuntime();
+  const openSheet = useOpenSheet();
+  const showSnackbar = useShowSnackbar();
+  const { formatError } = useFormatters();
+  const confirmPlan = useConfirmPlan();
+  const { followOperation } = useOperationFeedback();
+
+  async function askAboutConflicts(plan: OperationPlan): Promise<OperationPlan | undefined> {
+    if (plan.conflicts.length === 0) return plan;
+    const resolutions = await openSheet<ConflictResolution[]>((closeSheet) => (
+      <ConflictSheet conflicts={plan.conflicts} onClose={closeSheet} />
+    ));
+    if (!resolutions) return undefined;
+    const itemCount = plan.task?.outputs?.length ?? plan.items.length;
+    const isAllSkipped = resolutions.filter((resolution) => resolution === 'skip').length === itemCount;
+    return isAllSkipped ? undefined : resolveConflicts(plan, resolutions);
+  }
+
+  async function runOperation(request: OperationRequest, options: RunOptions): Promise<FileOperation | undefined> {
+    const resolvedPlan = await askAboutConflicts(await operationEngine.planOperation(request));
+    // The system picker has already shown the documents of an import.
+    const isConfirmed = options.skipsConfirmation || request.kind === 'import';
+    const plan = resolvedPlan && !isConfirmed ? await confirmPlan(resolvedPlan, options) : resolvedPlan;
+    if (!plan) return undefined;
+    const operationId = await operationEngine.executePlan(plan);
+    options.onStart?.(operationId);
+    return options.isSilent ? operationEngine.waitForOperation(operationId) : followOperation(operationId);
+  }
+
+  return (request, options = {}) =>
+    runOperation(request, options).catch((error: unknown) => {
+      showSnackbar({ text: formatError(error) });
+      return undefined;
+    });
+}

@@ -1,0 +1,25 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/contexts/runtime';
+import type { Trash, TrashSummary } from '@/lib/trash/trash';
+import type { TrashItem } from '@/lib/trash/trash-item';
+
+function useTrashQuery<Data>(name: string, readData: (trash: Trash) => Promise<Data>): UseQueryResult<Data> {
+  const { trash } = useRuntime();
+  const { revision } = useStore(trash.store);
+  return useQuery({
+    queryKey: ['trash', name, revision],
+    queryFn: () => readData(trash),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useTrashItems(): UseQueryResult<TrashItem[]> {
+  return useTrashQuery('items', (trash) => trash.listItems());
+}
+
+export function useTrashSummary(): UseQueryResult<TrashSummary> {
+  return useTrashQuery('summary', (trash) => trash.getSummary());
+}

@@ -1,0 +1,52 @@
+import { getStepTotals } from './execution';
+import type { FileOperation } from './operation';
+import type { OperationPlan } from './operation-plan';
+import { isCopyStep, isDirectoryStep, type Step } from './step';
+
+import { createId } from '@/lib/create-id';
+import { getParentPath } from '@/lib/files/paths';
+
+type Description = Pick<FileOperation, 'kind' | 'subject' | 'itemCount' | 'destinationDirectory' | 'rootPaths'>;
+
+function createOperation(description: Description, steps: Step[]): FileOperation {
+  return {
+    ...description,
+    ...getStepTotals(steps),
+    id: createId(),
+    state: 'queued',
+    peerName: null,
+    bytesPerSecond: null,
+    error: null,
+    writesBytes: steps.some(isCopyStep),
+    hasLastCheck: false,
+    canRetry: false,
+    canUndo: false,
+    task: null,
+    createdAt: Date.now(),
+    finishedAt: null,
+  };
+}
+
+export function createPlannedOperation(plan: OperationPlan, steps: Step[]): FileOperation {
+  const { kind, items, destinationDirectory, rootPaths, resolutions, task } = plan;
+  const subject = task?.subject ?? items[0].source;
+  const operation = createOperation(
+    { kind, subject, itemCount: task ? 1 : items.length, destinationDirectory, rootPaths },
+    steps,
+  );
+  if (!task) return { ...operation, hasLastCheck: plan.verifySources !== undefined };
+  const { sourcePaths, payload, totalBytes, fileCount, requiredBytes = totalBytes, peerName = null } = task;
+  const taskRecord = { sourcePaths, payload, requiredBytes, resolutions, stagingDirectory: null };
+  return { ...operation, totalBytes, fileCount, peerName, writesBytes: true, task: taskRecord };
+}
+
+export function createUndoOperation(
+  { kind, subject, itemCount, rootPaths }: FileOperation,
+  steps: Step[],
+): FileOperation {
+  const description = { subject, itemCount, rootPaths, destinationDirectory: null };
+  if (kind === 'trash') return createOperation({ ...description, kind: 'restore' }, steps);
+  const renamedFile = kind === 'rename' ? steps.find((step) => !isDirectoryStep(step))?.source : undefined;
+  const destinationDirectory = kind === 'move' ? getParentPath(subject.path) : null;
+  return createOperation({ ...description, kind, subject: renamedFile ?? subject, destinationDirectory }, steps);
+}

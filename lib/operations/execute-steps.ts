@@ -1,0 +1,189 @@
+import { findExistingFiles, findRootPath, getParentPaths, statFiles } from './disk';
+import { getStepTotals, listPathChanges, type Execution } from './execution';
+import { findCapacityError } from './operation-plan';
+import { PathSet } from './path-set';
+import { requireVolumes } from './plan-operation';
+import { prepareBatch } from './prepare-batch';
+import { deleteCopiedSources, runBatch } from './run-batch';
+import { settleSteps } from './settle-steps';
+import { findSourceChange, isCopyOf, isCopyStep, isDirectoryStep, isDocumentUri } from './step';
+import { isStepFinished, isStepInDoubt, type Step } from './step';
+
+import { MIB } from '@/constants/limits';
+import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
+import { getPathKey } from '@/lib/files/paths';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+// A batch shares its journal commits and directory fsyncs. Its length doubles from 1, so the first file arrives at once.
+const MAX_BATCH_LENGTH = 512;
+const MAX_BATCH_BYTES = 64 * MIB;
+/** Errors that every later step would meet too. */
+const FATAL_ERROR_CODES: ErrorCode[] = ['storage_full', 'read_only', 'volume_removed'];
+
+/** Returns the steps from `startIndex` on that can run together. */
+function takeBatch(execution: Execution, steps: Step[], startIndex: number, maxLength: number): Step[] {
+  const { action, targetPath } = steps[startIndex];
+  const rootPath = findRootPath(execution, targetPath);
+  const batch: Step[] = [];
+  const sourceKeys = new Set<string>();
+  let batchBytes = 0;
+  for (const step of steps.slice(startIndex, startIndex + maxLength)) {
+    if (isCopyStep(step)) batchBytes += step.source.sizeBytes;
+    const fits =
+      step.action === action &&
+      findRootPath(execution, step.targetPath) === rootPath &&
+      batchBytes <= MAX_BATCH_BYTES &&
+      !sourceKeys.has(getPathKey(step.targetPath));
+    if (!fits && batch.length > 0) break;
+    batch.push(step);
+    sourceKeys.add(getPathKey(step.source.path));
+  }
+  return batch;
+}
+
+/** Settles what is in doubt, then journals `steps` and reports their changes, even when settling fails. */
+export async function concludeSteps(execution: Execution, steps: Step[]): Promise<void> {
+  if (steps.length === 0) return;
+  try {
+    await settleSteps(execution, steps.filter(isStepInDoubt));
+  } finally {
+    execution.reportChanges(listPathChanges(steps));
+    await execution.saveSteps(steps);
+  }
+}
+
+/** Flushes and keeps the partial file of a lone copy that is being paused. Returns whether it did. */
+async function keepPausedPartial(execution: Execution, [step, ...otherSteps]: Step[]): Promise<boolean> {
+  const { session, fileWriter } = execution;
+  const isResumable = isCopyStep(step) && step.state === 'started' && !isDocumentUri(step.source.path);
+  if (!session.isPausing || otherSteps.length > 0 || !isResumable || !step.temporaryPath) return false;
+  const [partial] = await statFiles(execution, [step.temporaryPath]);
+  if (!partial) return false;
+  await fileWriter.syncPaths([partial.path, ...getParentPaths([partial.path])]);
+  session.pausedPartial = partial;
+  execution.updateOperation({ doneBytes: getStepTotals(execution.steps).doneBytes + partial.sizeBytes });
+  return true;
+}
+
+async function executeBatch(execution: Execution, batch: Step[]): Promise<void> {
+  try {
+    await prepareBatch(execution, batch);
+    await execution.saveSteps(batch);
+    await runBatch(execution, batch.filter(isStepInDoubt));
+  } catch (error) {
+    if (!(await keepPausedPartial(execution, batch))) await concludeSteps(execution, batch);
+    throw error;
+  }
+  await concludeSteps(execution, batch);
+  const errors = batch.flatMap((step) => step.error ?? []);
+  // A source on an ejected volume fails like a missing file, until statFiles reads the volume root.
+  if (errors.length > 0) await statFiles(execution, execution.rootPaths);
+  const fatalError = errors.find(({ code }) => FATAL_ERROR_CODES.includes(code));
+  if (fatalError) throw new AppError(fatalError.code, fatalError.parameters);
+}
+
+/** Settles the steps that an earlier run left in doubt, except a paused copy whose partial file is as it was left. */
+async function settleEarlierRun(execution: Execution): Promise<void> {
+  const { session, steps } = execution;
+  if (session.pausedPartial) {
+    const [partial] = await statFiles(execution, [session.pausedPartial.path]);
+    if (!findSourceChange(session.pausedPartial, partial ?? undefined)) return;
+    session.pausedPartial = undefined;
+  }
+  await concludeSteps(execution, steps.filter(isStepInDoubt));
+}
+
+/** Deletes the sources that an earlier run copied. A target that was changed or removed since is copied again. */
+async function finishCopiedSteps(execution: Execution): Promise<void> {
+  const steps = execution.steps.filter((step) => step.state === 'copied');
+  if (steps.length === 0) return;
+  const targets = await findExistingFiles(
+    execution,
+    steps.map((step) => step.targetPath),
+  );
+  for (const step of steps) {
+    // The replaced file is already recorded, and may have left the trash since.
+    Object.assign(step, { trashItem: undefined, replacesTarget: false });
+    if (!isCopyOf(targets.get(step.targetPath), step.source)) step.state = 'pending';
+  }
+  await deleteCopiedSources(
+    execution,
+    steps.filter((step) => step.state === 'copied'),
+  );
+  await concludeSteps(execution, steps);
+}
+
+async function checkVolumes(execution: Execution, steps: Step[]): Promise<void> {
+  const volumes = await execution.readVolumes();
+  requireVolumes(volumes, execution.rootPaths, false);
+  const writtenRoots = new Set(steps.flatMap((step) => findRootPath(execution, step.targetPath) ?? []));
+  requireVolumes(volumes, [...writtenRoots], true);
+  for (const rootPath of writtenRoots) {
+    const volume = findVolumeOfPath(volumes, rootPath);
+    const copies = steps.filter((step) => isCopyStep(step) && findRootPath(execution, step.targetPath) === rootPath);
+    const writtenBytes = execution.session.pausedPartial?.sizeBytes ?? 0;
+    const sources = copies.map((step) => step.source);
+    const error = volume && findCapacityError(volume, sources, -writtenBytes);
+    if (error) throw new AppError(error.code, error.parameters);
+  }
+}
+
+async function runLastCheck(execution: Execution): Promise<void> {
+  const { verifySources, controller } = execution.session;
+  if (!verifySources) return;
+  const steps = execution.steps.filter((step) => step.state === 'pending' && !isDirectoryStep(step));
+  const sourcePaths = steps.map((step) => step.source.path);
+  const approvedPaths = new PathSet(await verifySources(sourcePaths, controller.signal));
+  const rejectedSteps = steps.filter((step) => !approvedPaths.coversPath(step.source.path));
+  for (const step of rejectedSteps) {
+    step.state = 'skipped';
+    step.error = { code: 'source_changed', parameters: { path: step.source.path } };
+  }
+  await execution.saveSteps(rejectedSteps);
+}
+
+/** Runs every unfinished step. One that fails keeps its error and stays unfinished; a fatal error rejects. */
+export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
+  await settleEarlierRun(execution);
+  await finishCopiedSteps(execution);
+  await runLastCheck(execution);
+  const steps = execution.steps.filter((step) => step.state === 'pending' || step.state === 'started');
+  // The step of a paused partial file goes first, so that it is a batch of its own again.
+  steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));
+  await checkVolumes(execution, steps);
+
+  let maxLength = 1;
+  for (let stepIndex = 0; stepIndex < steps.length;) {
+    throwIfCancelled(signal);
+    const batch = takeBatch(execution, steps, stepIndex, maxLength);
+    const isRemovingDirectories = batch[0].action === 'remove_directory';
+    if (
+      isRemovingDirectories &&
+      execution.steps.some((step) => step.action !== 'remove_directory' && !isStepFinished(step))
+    ) {
+      return;
+    }
+    await executeBatch(execution, batch);
+    stepIndex += batch.length;
+    maxLength = Math.min(2 * maxLength, MAX_BATCH_LENGTH);
+  }
+}
+
+/** Removes the directories that an unfinished operation created and left empty. A retry creates them again. */
+export async function removeEmptyDirectories(execution: Execution): Promise<void> {
+  const { steps, fileWriter } = execution;
+  // Once sources are being removed, an empty target directory may be the only one left of its name.
+  if (steps.some((step) => step.action === 'remove_directory' && step.state !== 'pending')) return;
+  const createdSteps = steps.filter((step) => step.action === 'create_directory' && step.state === 'done').reverse();
+  if (createdSteps.length === 0) return;
+  // Marked first, so that a crash during the deletion cannot leave a missing directory journalled as done.
+  for (const step of createdSteps) step.state = 'started';
+  await execution.saveSteps(createdSteps);
+  const paths = createdSteps.map((step) => step.targetPath);
+  const directories = await findExistingFiles(execution, paths);
+  const directoryPaths = paths.filter((path) => directories.get(path)?.isDirectory);
+  const errors = await fileWriter.deletePaths(directoryPaths);
+  execution.reportChanges({ removedPaths: directoryPaths.filter((_, pathIndex) => !errors[pathIndex]) });
+  await settleSteps(execution, createdSteps);
+  await execution.saveSteps(createdSteps);
+}

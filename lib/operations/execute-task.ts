@@ -1,0 +1,97 @@
+import { buildSteps } from './build-steps';
+import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
+import type { Execution } from './execution';
+import type { TaskRecord } from './operation';
+import { findCapacityError, type OperationPlan } from './operation-plan';
+import type { TaskRunner } from './operation-request';
+import { createPlanItems, findConflicts, requireVolumes } from './plan-operation';
+
+import { sumBy } from '@/lib/collections';
+import { AppError, throwIfCancelled } from '@/lib/errors';
+import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+async function saveStagingDirectory(execution: Execution, task: TaskRecord, path: string | null): Promise<void> {
+  execution.updateOperation({ task: { ...task, stagingDirectory: path } });
+  await execution.saveSteps();
+}
+
+/** Checks the destination, then journals and creates the staging directory, unless a resumable run left it. */
+async function createStagingDirectory(execution: Execution, task: TaskRecord, destination: string): Promise<string> {
+  const { fileWriter } = execution;
+  // The leading dot hides half-written files from the gallery.
+  const stagingDirectory = joinPath(destination, `.almari-${execution.getOperation().id}.partial`);
+  const volumes = await execution.readVolumes();
+  requireVolumes(volumes, execution.rootPaths, false);
+  const [keptDirectory] = await statFiles(execution, [stagingDirectory]);
+  const keptBytes = sumBy(keptDirectory ? await fileWriter.listTree(stagingDirectory) : [], (file) => file.sizeBytes);
+  const volume = findVolumeOfPath(volumes, destination);
+  if (volume?.readOnly) throw new AppError('read_only', { path: destination });
+  const error = volume && findCapacityError(volume, [], task.requiredBytes - keptBytes);
+  if (error) throw new AppError(error.code, error.parameters);
+
+  await saveStagingDirectory(execution, task, stagingDirectory);
+  const paths = [...(await findMissingAncestors(execution, [stagingDirectory])), stagingDirectory];
+  throwFirstError(await fileWriter.createDirectories(paths), 'already_exists');
+  await fileWriter.syncPaths(getParentPaths(paths));
+  return stagingDirectory;
+}
+
+/** Flushes the staged output and journals the renames that move it into the destination. */
+async function planCommit(execution: Execution, task: TaskRecord, stagingDirectory: string): Promise<void> {
+  const { fileWriter } = execution;
+  const destinationDirectory = getParentPath(stagingDirectory);
+  const stagedFiles = await fileWriter.listTree(stagingDirectory);
+  await fileWriter.syncPaths([...stagedFiles.map((file) => file.path), stagingDirectory]);
+  const outputs = stagedFiles.filter((file) => getParentPath(file.path) === stagingDirectory);
+  const allItems = await createPlanItems(execution, outputs, ({ name }) => joinPath(destinationDirectory, name));
+  const items = allItems.filter((item) => task.resolutions[getPathKey(item.targetPath)] !== 'skip');
+  const plan: OperationPlan = {
+    kind: 'restore',
+    items,
+    destinationDirectory,
+    rootPaths: [...execution.rootPaths],
+    conflicts: await findConflicts(execution, items),
+    resolutions: task.resolutions,
+    missingPaths: [],
+  };
+  const steps = await buildSteps(execution, plan);
+  await execution.saveSteps(steps);
+  execution.steps = steps;
+}
+
+/** Lets the runner produce the output of a task. Afterwards `execution.steps` holds the steps that commit it. */
+export async function stageTask(execution: Execution, task: TaskRecord, runner: TaskRunner): Promise<void> {
+  const { id, destinationDirectory } = execution.getOperation();
+  const { secret, controller } = execution.session;
+  if (!runner.keepsStaging) await removeStagingDirectory(execution);
+  const stagingDirectory =
+    destinationDirectory && (await createStagingDirectory(execution, task, destinationDirectory));
+  await runner.runTask({
+    operationId: id,
+    sourcePaths: task.sourcePaths,
+    payload: task.payload,
+    secret,
+    stagingDirectory: stagingDirectory ?? '',
+    signal: controller.signal,
+    reportProgress(doneBytes, totalBytes) {
+      if (totalBytes !== undefined) execution.updateOperation({ totalBytes });
+      execution.reportProgress(doneBytes);
+    },
+  });
+  if (!stagingDirectory) return;
+  throwIfCancelled(controller.signal);
+  await planCommit(execution, task, stagingDirectory);
+}
+
+export async function removeStagingDirectory(execution: Execution): Promise<void> {
+  const { task } = execution.getOperation();
+  if (!task?.stagingDirectory) return;
+  const { fileWriter } = execution;
+  const [directory] = await statFiles(execution, [task.stagingDirectory]);
+  if (directory) {
+    throwFirstError(await fileWriter.deleteTrees([directory.path], {}));
+    await fileWriter.syncPaths([getParentPath(directory.path)]);
+  }
+  await saveStagingDirectory(execution, task, null);
+}

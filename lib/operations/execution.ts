@@ -1,0 +1,71 @@
+import type { Disk } from './disk';
+import type { FileOperation } from './operation';
+import type { TaskRunner, VerifySources } from './operation-request';
+import type { Step } from './step';
+
+import { sumBy } from '@/lib/collections';
+import type { Database } from '@/lib/database/database';
+import type { PathChanges } from '@/lib/file-index/path-changes';
+import type { FileInfo } from '@/lib/files/file-info';
+import type { Volume } from '@/lib/volumes/volume';
+
+/** What an operation keeps only in memory, and so loses with the process. */
+export interface Session {
+  controller: AbortController;
+  isPausing: boolean;
+  /** The flushed partial file from which a paused copy continues. */
+  pausedPartial?: FileInfo;
+  verifySources?: VerifySources;
+  secret?: string;
+}
+
+/** One run or recovery of an operation. Its functions change `steps` in place and then save them. */
+export interface Execution extends Disk {
+  database: Database;
+  steps: Step[];
+  session: Session;
+  runner: TaskRunner | undefined;
+  getOperation(): FileOperation;
+  updateOperation(changes: Partial<FileOperation>): void;
+  /** Journals the operation with `changedSteps`. */
+  saveSteps(changedSteps?: readonly Step[]): Promise<void>;
+  reportProgress(doneBytes: number): void;
+  /** Queues `changes` for the index and the media store. */
+  reportChanges(changes: Partial<PathChanges>): void;
+  /** Returns the mounted volumes with their current free space. */
+  readVolumes(): Promise<Volume[]>;
+}
+
+type StepTotals = Pick<FileOperation, 'totalBytes' | 'doneBytes' | 'fileCount' | 'doneFileCount' | 'skippedFileCount'>;
+
+export function getStepTotals(steps: readonly Step[]): StepTotals {
+  const doneSteps = steps.filter(({ state }) => state === 'done' || state === 'copied');
+  const skippedSteps = steps.filter(({ state }) => state === 'skipped');
+  const getBytes = (step: Step): number => step.source.sizeBytes;
+  const getFileCount = (step: Step): number => step.fileCount;
+  return {
+    totalBytes: sumBy(steps, getBytes) - sumBy(skippedSteps, getBytes),
+    doneBytes: sumBy(doneSteps, getBytes),
+    fileCount: sumBy(steps, getFileCount),
+    doneFileCount: sumBy(doneSteps, getFileCount),
+    skippedFileCount: sumBy(skippedSteps, getFileCount),
+  };
+}
+
+/** Returns what `steps` have changed on disk, in the terms of the index. */
+export function listPathChanges(steps: readonly Step[]): PathChanges {
+  const removedPaths: string[] = [];
+  const moves: { fromPath: string; toPath: string }[] = [];
+  const addedPaths: string[] = [];
+  for (const { action, state, source, targetPath, trashItem, movedToPath } of steps) {
+    if (state === 'started' || state === 'written') continue;
+    if (trashItem) moves.push({ fromPath: trashItem.originalPath, toPath: trashItem.trashPath });
+    if (state === 'copied') addedPaths.push(targetPath);
+    if (state !== 'done') continue;
+    if (action === 'copy' || action === 'create_directory') addedPaths.push(targetPath);
+    if (action === 'rename' || action === 'transfer') moves.push({ fromPath: source.path, toPath: targetPath });
+    if (movedToPath) moves.push({ fromPath: source.path, toPath: movedToPath });
+    else if (action === 'delete' || action === 'remove_directory') removedPaths.push(source.path);
+  }
+  return { removedPaths, moves, addedPaths };
+}

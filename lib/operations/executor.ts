@@ -1,0 +1,214 @@
+import { Mutex } from 'async-mutex';
+
+import { getStepTotals, type Execution, type Session } from './execution';
+import type { Journal } from './journal';
+import { createJournalReserve } from './journal-reserve';
+import { isOperationActive, type FileOperation, type OperationKind } from './operation';
+import type { TaskRunner } from './operation-request';
+import type { OperationStore } from './operation-store';
+import { cleanUpOperation, runUntilStopped, type Outcome } from './run-operation';
+import type { Scheduler } from './scheduler';
+import { createSpeedMeter } from './speed-meter';
+import { isDirectoryStep, isStepFinished, type Step } from './step';
+
+import { DAY_MS } from '@/constants/limits';
+import { getErrorDetails, hasErrorCode } from '@/lib/errors';
+import type { FileIndex } from '@/lib/file-index/file-index';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+/** How long the staging directory of a failed, resumable task waits for a retry. */
+const STAGING_RETENTION_MS = 7 * DAY_MS;
+
+interface ExecutorDependencies extends CoreRuntime {
+  fileIndex: FileIndex;
+  journal: Journal;
+  operationStore: OperationStore;
+  scheduler: Scheduler;
+  runners: Map<OperationKind, TaskRunner>;
+}
+
+/** Connects operations to the journal, the scheduler and the index. */
+export interface Executor {
+  /** Reads the journal once, and makes room for writing to it. */
+  prepareJournal(): Promise<void>;
+  getSession(operationId: string): Session;
+  /** Queues the unfinished part of an operation, and runs it in the background. */
+  enqueueOperation(operationId: string): void;
+  /** Removes what an operation that is not running left behind, and marks it as cancelled. */
+  abandonOperation(operationId: string): Promise<void>;
+  /** Cleans up after every stopped operation whose volume is mounted. */
+  recoverOperations(): Promise<void>;
+  replenishReserve(): Promise<void>;
+}
+
+export function createExecutor(dependencies: ExecutorDependencies): Executor {
+  const { services, lifecycle, database, storageMonitor, fileIndex, journal, scheduler, runners } = dependencies;
+  const { store, getOperation, updateOperation } = dependencies.operationStore;
+  const reserve = createJournalReserve(dependencies);
+  const sessions = new Map<string, Session>();
+  const recoveryMutex = new Mutex();
+  const loadMutex = new Mutex();
+  const interruptedIds = new Set<string>();
+  let indexUpdates: Promise<unknown> = Promise.resolve();
+
+  lifecycle.stopSignal.addEventListener('abort', () => sessions.forEach((session) => session.controller.abort()));
+
+  function getSession(operationId: string): Session {
+    const session = sessions.get(operationId) ?? { controller: new AbortController(), isPausing: false };
+    sessions.set(operationId, session);
+    return session;
+  }
+
+  async function loadOperations(): Promise<void> {
+    if (store.getState().isLoaded) return;
+    const operations = (await journal.loadOperations()).map((operation): FileOperation => {
+      // The last check of an operation is a function, which did not survive its process.
+      const canRetry = !operation.hasLastCheck && (operation.canRetry || isOperationActive(operation));
+      if (!isOperationActive(operation)) return { ...operation, canRetry };
+      interruptedIds.add(operation.id);
+      const error = { code: 'interrupted', parameters: {} } as const;
+      return { ...operation, state: 'failed', error, canRetry, bytesPerSecond: null, finishedAt: Date.now() };
+    });
+    store.setState({ isLoaded: true, operations });
+  }
+
+  async function prepareJournal(): Promise<void> {
+    await loadMutex.runExclusive(loadOperations);
+    await storageMonitor.refreshState();
+    await reserve.releaseWhenFull();
+  }
+
+  function createExecution(operationId: string, steps: Step[]): Execution {
+    const { kind, rootPaths, task } = getOperation(operationId);
+    const measureSpeed = createSpeedMeter();
+    const execution: Execution = {
+      fileWriter: services.fileWriter,
+      rootPaths,
+      database,
+      steps,
+      session: getSession(operationId),
+      runner: runners.get(kind),
+      getOperation: () => getOperation(operationId),
+      updateOperation: (changes) => updateOperation(operationId, changes),
+      saveSteps(changedSteps) {
+        if (!task) {
+          const totals = getStepTotals(execution.steps);
+          // Progress within the current batch is ahead of the finished steps.
+          const isCopying = changedSteps?.some(({ state }) => state === 'started' || state === 'written');
+          updateOperation(
+            operationId,
+            isCopying ? { ...totals, doneBytes: getOperation(operationId).doneBytes } : totals,
+          );
+          if (!isCopying) execution.reportProgress(totals.doneBytes);
+        }
+        return journal.saveOperation(getOperation(operationId), changedSteps);
+      },
+      reportProgress: (doneBytes) =>
+        updateOperation(operationId, { doneBytes, bytesPerSecond: measureSpeed(doneBytes, Date.now()) }),
+      reportChanges({ removedPaths = [], moves = [], addedPaths = [] }) {
+        if (removedPaths.length + moves.length + addedPaths.length === 0) return;
+        const update = indexUpdates.then(() => fileIndex.recordChanges({ removedPaths, moves, addedPaths }));
+        // The index is a cache that the next scan corrects, so its failure does not fail the operation.
+        indexUpdates = update.catch(() => undefined);
+      },
+      readVolumes: async () => (await storageMonitor.refreshState()).volumes,
+    };
+    return execution;
+  }
+
+  async function finishRun(operationId: string, outcome: Outcome): Promise<void> {
+    const { task, totalBytes, fileCount } = getOperation(operationId);
+    const changes: Partial<FileOperation> = {
+      ...outcome,
+      ...(task && outcome.state === 'done' && { doneBytes: totalBytes, doneFileCount: fileCount }),
+      bytesPerSecond: null,
+      finishedAt: outcome.state === 'paused' ? null : Date.now(),
+    };
+    try {
+      await indexUpdates;
+      await prepareJournal();
+      await journal.saveOperation({ ...getOperation(operationId), ...changes });
+    } finally {
+      if (!outcome.canRetry && outcome.state !== 'paused') sessions.delete(operationId);
+      updateOperation(operationId, changes);
+    }
+  }
+
+  async function runWhenScheduled(operationId: string): Promise<Outcome> {
+    const { kind, task, writesBytes } = getOperation(operationId);
+    await recoverOperations();
+    const execution = createExecution(operationId, await journal.loadSteps(operationId));
+    const openSteps = execution.steps.filter((step) => !isStepFinished(step) && !isDirectoryStep(step));
+    const paths = [...(task?.sourcePaths ?? []), ...openSteps.flatMap((step) => [step.source.path, step.targetPath])];
+    const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
+    const { signal } = execution.session.controller;
+    try {
+      return await scheduler.runExclusive({ paths, isBulkWriter, signal }, () => {
+        updateOperation(operationId, { state: 'running' });
+        return runUntilStopped(execution);
+      });
+    } catch (error) {
+      if (!hasErrorCode(error, 'cancelled')) throw error;
+      return cancelExecution(execution);
+    }
+  }
+
+  async function cancelExecution(execution: Execution): Promise<Outcome> {
+    // What cannot be removed now stays in the journal for recovery.
+    await cleanUpOperation(execution, false).catch(() => undefined);
+    const { task, canUndo } = execution.getOperation();
+    return { state: 'cancelled', error: null, canRetry: !task, canUndo };
+  }
+
+  function enqueueOperation(operationId: string): void {
+    Object.assign(getSession(operationId), { controller: new AbortController(), isPausing: false });
+    updateOperation(operationId, { state: 'queued', error: null, canRetry: false, finishedAt: null });
+    lifecycle.runInBackground(async () => {
+      const outcome = await runWhenScheduled(operationId).catch((error: unknown): Outcome => ({
+        state: 'failed',
+        error: getErrorDetails(error),
+        canRetry: true,
+        canUndo: false,
+      }));
+      await finishRun(operationId, outcome);
+    });
+  }
+
+  async function recoverOperation(operationId: string): Promise<void> {
+    const { state, task, finishedAt } = getOperation(operationId);
+    const execution = createExecution(operationId, await journal.loadSteps(operationId));
+    const hasUncommittedOutput = task !== null && execution.steps.length > 0;
+    const mayRetry =
+      state === 'failed' && (hasUncommittedOutput || Date.now() - (finishedAt ?? 0) < STAGING_RETENTION_MS);
+    await cleanUpOperation(execution, mayRetry);
+    await indexUpdates;
+    if (!interruptedIds.has(operationId)) return;
+    await execution.saveSteps();
+    interruptedIds.delete(operationId);
+    if (hasUncommittedOutput && !isOperationActive(getOperation(operationId))) enqueueOperation(operationId);
+  }
+
+  function recoverOperations(): Promise<void> {
+    return recoveryMutex.runExclusive(async () => {
+      await prepareJournal();
+      for (const operationId of new Set([...interruptedIds, ...(await journal.listUnsettledIds())])) {
+        const operation = store.getState().operations.find(({ id }) => id === operationId);
+        // A volume that is absent or failing keeps its entries for the next start, mount or operation.
+        if (operation && !isOperationActive(operation)) await recoverOperation(operationId).catch(() => undefined);
+      }
+    });
+  }
+
+  return {
+    prepareJournal,
+    getSession,
+    enqueueOperation,
+    abandonOperation: (operationId) =>
+      recoveryMutex.runExclusive(async () => {
+        const execution = createExecution(operationId, await journal.loadSteps(operationId));
+        await finishRun(operationId, await cancelExecution(execution));
+      }),
+    recoverOperations,
+    replenishReserve: reserve.replenishReserve,
+  };
+}

@@ -1,0 +1,71 @@
+import type { FileOperation } from './operation';
+import { isStepInDoubt, type Step } from './step';
+
+import { splitIntoChunks } from '@/lib/collections';
+import type { Database, SqlExecutor } from '@/lib/database/database';
+import { saveTrashItems } from '@/lib/trash/trash-records';
+
+const STEPS_PER_STATEMENT = 2000;
+
+/** The durable record of operations. Each write is one fsynced transaction. */
+export interface Journal {
+  /** Saves `operation` with the given steps, and the trash item of each step that is no longer in doubt. */
+  saveOperation(operation: FileOperation, changedSteps?: readonly Step[]): Promise<void>;
+  /** Newest first. */
+  loadOperations(): Promise<FileOperation[]>;
+  loadSteps(operationId: string): Promise<Step[]>;
+  /** Returns the ids of the operations that have a step in doubt or a staging directory. */
+  listUnsettledIds(): Promise<string[]>;
+  deleteOperations(operationIds: string[]): Promise<void>;
+}
+
+async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): Promise<void> {
+  await sql.executeStatement(
+    `INSERT OR REPLACE INTO operation_steps (operation_id, step_index, is_in_doubt, step)
+     SELECT ?, value ->> 'index', value ->> 'state' IN ('started', 'written'), value FROM json_each(?)`,
+    [operationId, JSON.stringify(steps)],
+  );
+  const trashItems = steps.flatMap((step) => (step.trashItem && !isStepInDoubt(step) ? [step.trashItem] : []));
+  await saveTrashItems(sql, trashItems, operationId);
+}
+
+export function createJournal(database: Database): Journal {
+  return {
+    saveOperation: (operation, changedSteps = []) =>
+      database.runTransaction(async (transaction) => {
+        await transaction.executeStatement(
+          'INSERT INTO operations (id, operation) VALUES (?, ?) ON CONFLICT DO UPDATE SET operation = excluded.operation',
+          [operation.id, JSON.stringify(operation)],
+        );
+        for (const steps of splitIntoChunks(changedSteps, STEPS_PER_STATEMENT)) {
+          await saveSteps(transaction, operation.id, steps);
+        }
+      }),
+    async loadOperations() {
+      const rows = await database.queryRows<{ operation: string }>(
+        'SELECT operation FROM operations ORDER BY rowid DESC',
+      );
+      return rows.map((row) => JSON.parse(row.operation));
+    },
+    async loadSteps(operationId) {
+      const rows = await database.queryRows<{ step: string }>(
+        'SELECT step FROM operation_steps WHERE operation_id = ? ORDER BY step_index',
+        [operationId],
+      );
+      return rows.map((row) => JSON.parse(row.step));
+    },
+    async listUnsettledIds() {
+      const rows = await database.queryRows<{ id: string }>(
+        `SELECT operation_id AS id FROM operation_steps WHERE is_in_doubt
+         UNION SELECT id FROM operations WHERE operation ->> '$.task.stagingDirectory' IS NOT NULL`,
+      );
+      return rows.map((row) => row.id);
+    },
+    async deleteOperations(operationIds) {
+      if (operationIds.length === 0) return;
+      await database.executeStatement('DELETE FROM operations WHERE id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(operationIds),
+      ]);
+    },
+  };
+}

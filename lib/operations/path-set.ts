@@ -1,0 +1,22 @@
+import { getParentPath, getPathKey } from '@/lib/files/paths';
+
+/** A set of paths that answers containment questions in time proportional to the depth of a path. */
+export class PathSet {
+  private readonly keys: Set<string>;
+
+  constructor(paths: readonly string[]) {
+    this.keys = new Set(paths.map(getPathKey));
+  }
+
+  /** Returns whether `path` is a member or lies below one. */
+  coversPath(path: string): boolean {
+    for (let key = getPathKey(path); key !== ''; key = getParentPath(key)) {
+      if (this.keys.has(key)) return true;
+    }
+    return false;
+  }
+
+  overlapsSet(other: PathSet): boolean {
+    return [...this.keys].some((key) => other.coversPath(key)) || [...other.keys].some((key) => this.coversPath(key));
+  }
+}

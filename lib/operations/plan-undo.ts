@@ -1,0 +1,44 @@
+import { completeSteps, createDirectoryDraft } from './build-steps';
+import { findExistingFiles, type Disk } from './disk';
+import { isDirectoryStep, type Step, type StepDraft } from './step';
+
+import type { Database } from '@/lib/database/database';
+import { getBaseName } from '@/lib/files/paths';
+import { getTrashedFile } from '@/lib/trash/trash-item';
+import { listTrashItems } from '@/lib/trash/trash-records';
+
+/** Returns the steps that reverse the done `steps` of an operation, then restore what it moved to the trash. */
+export async function buildUndoSteps(
+  disk: Disk,
+  database: Database,
+  operationId: string,
+  steps: Step[],
+): Promise<Step[]> {
+  const doneSteps = steps.filter((step) => step.state === 'done');
+  const moves = doneSteps.filter((step) => step.action === 'rename' || step.action === 'transfer');
+  // A moved file may have been edited since, and FAT rounds its mtime.
+  const targets = await findExistingFiles(
+    disk,
+    moves.map((step) => step.targetPath),
+  );
+  const reversedMoves = moves.map<StepDraft>(({ action, source, targetPath, fileCount }) => {
+    const plannedTarget = { ...source, path: targetPath, name: getBaseName(targetPath) };
+    const target = (!source.isDirectory && targets.get(targetPath)) || plannedTarget;
+    return { action, source: target, targetPath: source.path, fileCount };
+  });
+  const originalPaths = new Map(doneSteps.map((step) => [step.movedToPath, step.source.path]));
+  const reversedDirectories = doneSteps
+    .filter(isDirectoryStep)
+    .map<StepDraft>(({ action, targetPath }) =>
+      action === 'remove_directory'
+        ? createDirectoryDraft('create_directory', targetPath)
+        : { ...createDirectoryDraft('remove_directory', targetPath), movedToPath: originalPaths.get(targetPath) },
+    );
+  const restores = (await listTrashItems(database, operationId)).map<StepDraft>((item) => ({
+    action: 'rename',
+    source: getTrashedFile(item),
+    targetPath: item.originalPath,
+    fileCount: item.fileCount,
+  }));
+  return completeSteps(disk, [...reversedDirectories, ...reversedMoves, ...restores]);
+}

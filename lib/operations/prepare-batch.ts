@@ -1,0 +1,95 @@
+import { findAvailablePaths, findExistingFiles, findRootPath } from './disk';
+import type { Execution } from './execution';
+import { getPartialName } from './names';
+import { findSourceChange, isCopyStep, isDirectoryStep, isDocumentUri, type Step } from './step';
+
+import { sumBy } from '@/lib/collections';
+import type { ErrorDetails } from '@/lib/errors';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { createTrashItem } from '@/lib/trash/trash-item';
+
+function changesOnlyCase(step: Step): boolean {
+  return step.action === 'rename' && getPathKey(step.source.path) === getPathKey(step.targetPath);
+}
+
+/** A permanent deletion must not take files that were added to a directory after it was confirmed. */
+async function findDirectoryGrowth({ fileWriter }: Execution, step: Step): Promise<ErrorDetails | undefined> {
+  if (step.action !== 'delete' || !step.source.isDirectory) return undefined;
+  const files = (await fileWriter.listTree(step.source.path)).filter((file) => !file.isDirectory);
+  const hasGrown = files.length > step.fileCount || sumBy(files, (file) => file.sizeBytes) > step.source.sizeBytes;
+  return hasGrown ? { code: 'source_changed', parameters: { path: step.source.path } } : undefined;
+}
+
+async function skipChangedSources(execution: Execution, steps: Step[]): Promise<void> {
+  const checkedSteps = steps.filter((step) => !isDirectoryStep(step) && !isDocumentUri(step.source.path));
+  const sources = await findExistingFiles(
+    execution,
+    checkedSteps.map((step) => step.source.path),
+  );
+  for (const step of checkedSteps) {
+    step.error = findSourceChange(step.source, sources.get(step.source.path));
+    step.error ??= await findDirectoryGrowth(execution, step);
+    if (step.error) step.state = 'skipped';
+  }
+}
+
+function assignTrashItem(execution: Execution, step: Step, file: FileInfo): void {
+  step.trashItem = createTrashItem(file, step.fileCount, findRootPath(execution, file.path) as string);
+}
+
+/** Decides what happens to a file at each target: it is replaced if that was chosen, and otherwise both are kept. */
+async function claimTargets(execution: Execution, steps: Step[], reservedKeys: Set<string>): Promise<void> {
+  const existingFiles = await findExistingFiles(
+    execution,
+    steps.map((step) => step.targetPath),
+  );
+  const displacedSteps: Step[] = [];
+  for (const step of steps) {
+    const existing = existingFiles.get(step.targetPath);
+    if (existing?.isDirectory === false && step.replacesTarget) assignTrashItem(execution, step, existing);
+    else if (existing) displacedSteps.push(step);
+  }
+  // The user typed the name of a rename, so that step fails on the existing file instead.
+  if (execution.getOperation().kind === 'rename') return;
+  const entries = displacedSteps.map((step) => ({ path: step.targetPath, isDirectory: step.source.isDirectory }));
+  (await findAvailablePaths(execution, entries, reservedKeys)).forEach((targetPath, stepIndex) =>
+    Object.assign(displacedSteps[stepIndex], { targetPath, replacesTarget: false }),
+  );
+}
+
+async function assignTemporaryPaths(execution: Execution, steps: Step[], reservedKeys: Set<string>): Promise<void> {
+  const entries = steps.map(({ targetPath }) => ({
+    path: joinPath(getParentPath(targetPath), getPartialName(getBaseName(targetPath))),
+    isDirectory: false,
+  }));
+  (await findAvailablePaths(execution, entries, reservedKeys)).forEach((temporaryPath, stepIndex) => {
+    steps[stepIndex].temporaryPath = temporaryPath;
+  });
+}
+
+/** Checks each pending step against the disk, and starts it with every path that it will touch, or skips it. */
+export async function prepareBatch(execution: Execution, batch: Step[]): Promise<void> {
+  const pendingSteps = batch.filter((step) => step.state === 'pending');
+  for (const step of pendingSteps) Object.assign(step, { error: undefined, trashItem: undefined });
+  await skipChangedSources(execution, pendingSteps);
+
+  const steps = pendingSteps.filter((step) => step.state === 'pending');
+  const reservedKeys = new Set(batch.map((step) => getPathKey(step.targetPath)));
+  const claimingSteps = steps.filter(
+    (step) => isCopyStep(step) || (step.action === 'rename' && !changesOnlyCase(step)),
+  );
+  const stagedSteps = steps.filter((step) => isCopyStep(step) || changesOnlyCase(step));
+  try {
+    await claimTargets(execution, claimingSteps, reservedKeys);
+    await assignTemporaryPaths(execution, stagedSteps, reservedKeys);
+  } catch (error) {
+    // Outside a step in doubt, a trashItem means that the item is in the trash.
+    for (const step of steps) step.trashItem = undefined;
+    throw error;
+  }
+  for (const step of steps) {
+    if (step.action === 'trash') assignTrashItem(execution, step, step.source);
+    step.state = 'started';
+  }
+}

@@ -1,0 +1,71 @@
+import { concludeSteps, executeSteps, removeEmptyDirectories } from './execute-steps';
+import { removeStagingDirectory, stageTask } from './execute-task';
+import type { Execution } from './execution';
+import type { FileOperation, OperationKind } from './operation';
+import type { TaskRunner } from './operation-request';
+import { isDirectoryStep, isStepFinished, isStepInDoubt } from './step';
+
+import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
+import { updateTrashRecords } from '@/lib/trash/update-trash-records';
+
+const UNDOABLE_KINDS: OperationKind[] = ['move', 'rename', 'trash'];
+
+export type Outcome = Pick<FileOperation, 'state' | 'error' | 'canRetry' | 'canUndo'>;
+
+/**
+ * Removes what a stopped operation left behind: partial files, empty directories, and its staging directory unless a
+ * retry can use it. It runs after each run, and again in recovery if it rejects.
+ */
+export async function cleanUpOperation(execution: Execution, mayRetry: boolean): Promise<void> {
+  const { steps, session, runner, database } = execution;
+  session.pausedPartial = undefined;
+  await concludeSteps(execution, steps.filter(isStepInDoubt));
+  const isComplete = steps.every(isStepFinished);
+  if (!isComplete) await removeEmptyDirectories(execution);
+  const isStagingUseful = steps.length > 0 ? !isComplete : runner?.keepsStaging;
+  if (!mayRetry || !isStagingUseful) await removeStagingDirectory(execution);
+  const sourcePaths = steps.map((step) => step.source.path);
+  await updateTrashRecords(execution, database, sourcePaths);
+}
+
+function getOutcome(execution: Execution, failure: ErrorDetails | undefined): Outcome {
+  const { steps, runner } = execution;
+  const unfinishedSteps = steps.filter((step) => !isStepFinished(step));
+  const hasDoneStep = steps.some((step) => step.state === 'done' && !isDirectoryStep(step));
+  const canUndo = hasDoneStep && UNDOABLE_KINDS.includes(execution.getOperation().kind);
+  if (failure?.code === 'cancelled') return { state: 'cancelled', error: null, canRetry: !runner, canUndo };
+  if (unfinishedSteps.length > 0 || (failure && steps.length === 0)) {
+    const error = failure ?? unfinishedSteps.find((step) => step.error)?.error ?? null;
+    return { state: 'failed', error, canRetry: true, canUndo };
+  }
+  const error = steps.find((step) => step.error)?.error ?? null;
+  return { state: error && !hasDoneStep ? 'failed' : 'done', error, canRetry: false, canUndo };
+}
+
+/** Runs the unfinished part of an operation. Every failure becomes part of the outcome. */
+export async function runUntilStopped(execution: Execution): Promise<Outcome> {
+  const { task } = execution.getOperation();
+  const { session } = execution;
+  let failure: ErrorDetails | undefined;
+  try {
+    if (task && execution.steps.length === 0) await stageTask(execution, task, execution.runner as TaskRunner);
+    // A commit only renames, and stopping it would leave half of the output.
+    await executeSteps(execution, task ? undefined : session.controller.signal);
+  } catch (error) {
+    failure = getErrorDetails(error);
+  }
+  if (failure?.code === 'cancelled' && session.isPausing) {
+    return { state: 'paused', error: null, canRetry: false, canUndo: false };
+  }
+  try {
+    await cleanUpOperation(
+      execution,
+      failure !== undefined ? failure.code !== 'cancelled' : execution.steps.length > 0,
+    );
+  } catch (error) {
+    // The journal still lists what is left, for recovery. An ejection explains the failure better than its symptom.
+    const cleanUpFailure = getErrorDetails(error);
+    if (failure && failure.code !== 'cancelled' && cleanUpFailure.code === 'volume_removed') failure = cleanUpFailure;
+  }
+  return getOutcome(execution, failure);
+}

@@ -1,0 +1,9 @@
+import { requireNativeModule, type NativeModule } from 'expo';
+
+declare class BackgroundWorkModule extends NativeModule {
+  acquireWakeLock(timeoutMs: number): void;
+  releaseWakeLock(): void;
+  scheduleDailyPurge(): Promise<void>;
+}
+
+export const backgroundWorkModule = requireNativeModule<BackgroundWorkModule>('AlmariBackgroundWork');

@@ -1,0 +1,65 @@
+import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
+import { Mutex } from 'async-mutex';
+import { AppState } from 'react-native';
+
+import { backgroundWorkModule } from './background-work';
+import { prepareNotification } from './notifications';
+
+import type { ForegroundService, NotificationContent } from '@/lib/services/operations/notifications';
+
+/** Notifee's service keeps the id with which it started, so the first holder is always shown under this one. */
+const SERVICE_NOTIFICATION_ID = 'foreground-service';
+/** Android 15 crashes an app whose dataSync service runs for six hours, and Notifee does not handle that timeout. */
+const MAX_SERVICE_DURATION_MS = 5.5 * 60 * 60 * 1000;
+const ONGOING_OPTIONS = { ongoing: true, autoCancel: false, onlyAlertOnce: true };
+
+export function createForegroundService(): ForegroundService {
+  const holders = new Map<string, NotificationContent>();
+  const mutex = new Mutex();
+  /** Set while the service runs. */
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function stopService(): Promise<void> {
+    if (stopTimer === undefined) return;
+    clearTimeout(stopTimer);
+    stopTimer = undefined;
+    backgroundWorkModule.releaseWakeLock();
+    await notifee.stopForegroundService();
+  }
+
+  async function showInService(content: NotificationContent): Promise<void> {
+    const notification = await prepareNotification(content, {
+      ...ONGOING_OPTIONS,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC],
+    });
+    await notifee.cancelDisplayedNotification(content.id);
+    await notifee.displayNotification({ ...notification, id: SERVICE_NOTIFICATION_ID });
+    if (stopTimer !== undefined) return;
+    backgroundWorkModule.acquireWakeLock(MAX_SERVICE_DURATION_MS);
+    stopTimer = setTimeout(() => void mutex.runExclusive(stopService), MAX_SERVICE_DURATION_MS);
+  }
+
+  async function showHolder(content: NotificationContent): Promise<void> {
+    const [firstHolderId] = holders.keys();
+    // Android 12 and later refuse to start a foreground service from the background.
+    const canUseService = stopTimer !== undefined || AppState.currentState === 'active';
+    if (content.id === firstHolderId && canUseService) await showInService(content);
+    else await notifee.displayNotification(await prepareNotification(content, ONGOING_OPTIONS));
+  }
+
+  return {
+    holdService: (content) =>
+      mutex.runExclusive(() => {
+        holders.set(content.id, content);
+        return showHolder(content);
+      }),
+    releaseService: (notificationId) =>
+      mutex.runExclusive(async () => {
+        if (!holders.delete(notificationId)) return;
+        await notifee.cancelDisplayedNotification(notificationId);
+        const [firstHolder] = holders.values();
+        await (firstHolder ? showHolder(firstHolder) : stopService());
+      }),
+  };
+}
