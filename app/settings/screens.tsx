@@ -1,1 +1,17 @@
-export const settingsScreens = <></>;
+import { LicencesScreen } from './licences-screen';
+import { PrivacyScreen } from './privacy-screen';
+import { ReportedRepliesScreen } from './reported-replies-screen';
+import { SettingsScreen } from './settings-screen';
+import { WidgetHelpScreen } from './widget-help-screen';
+
+import { Stack } from '@/app/navigation/stack';
+
+export const settingsScreens = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
+    <Stack.Screen name="ReportedReplies" component={ReportedRepliesScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Licences" component={LicencesScreen} />
+  </>
+);

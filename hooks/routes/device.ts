@@ -1,4 +1,8 @@
 export type DeviceRoutes = {
   PhoneStatus: undefined;
   Settings: undefined;
+  WidgetHelp: undefined;
+  ReportedReplies: undefined;
+  Privacy: undefined;
+  Licences: undefined;
 };

@@ -1,8 +1,20 @@
+import { createLinkSource, type LinkSourceStandIn } from './link-source';
+import { createSystemShortcuts, type SystemShortcutsStandIn } from './system-shortcuts';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { SystemEntryServices } from '@/lib/services/system-entry';
 
-export type SystemEntryStandIns = SystemEntryServices;
+export interface SystemEntryStandIns extends SystemEntryServices {
+  linkSource: LinkSourceStandIn;
+  systemShortcuts: SystemShortcutsStandIn;
+}
 
-export function createSystemEntryStandIns(_context: StandInContext): SystemEntryStandIns {
-  return {};
+export function createSystemEntryStandIns(context: StandInContext): SystemEntryStandIns {
+  return {
+    linkSource: createLinkSource(),
+    systemShortcuts: createSystemShortcuts(context),
+    textSharing: {
+      shareText: (text) => context.systemUi.showActivity({ title: 'Share', message: text, choices: ['Back'] }),
+    },
+  };
 }
