@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useSettings } from './use-settings';
 
 import { useRuntime } from '@/contexts/runtime';
+import { listIndexedEntries, mergeListings } from '@/lib/browse/directory-listing';
 import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 
@@ -14,29 +15,43 @@ export interface DirectoryListing {
   refreshListing(): Promise<unknown>;
 }
 
-/** Lists `directoryPath`, and keeps the listing current while `isWatched`. */
-export function useDirectory(directoryPath: string, isWatched: boolean): DirectoryListing {
-  const { fileSystem, directoryObserver } = useRuntime().services;
+function useRefreshOnChange(directoryPath: string, isWatched: boolean): void {
+  const { services, fileIndex } = useRuntime();
   const queryClient = useQueryClient();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['directory', directoryPath],
-    queryFn: () => fileSystem.listDirectory(directoryPath),
-    enabled: isWatched,
-  });
-
   useEffect(() => {
     if (!isWatched) return;
     const { requestRefresh, cancelRefresh } = throttleRefresh(() =>
       queryClient.invalidateQueries({ queryKey: ['directory', directoryPath] }),
     );
-    const unsubscribe = directoryObserver.subscribeToDirectoryChanges(directoryPath, requestRefresh);
+    const unsubscribeFromDisk = services.directoryObserver.subscribeToDirectoryChanges(directoryPath, requestRefresh);
+    // The index also knows of marks and of changes inside subdirectories.
+    const unsubscribeFromIndex = fileIndex.store.subscribe(({ revision, isScanning }, previousState) => {
+      if (revision !== previousState.revision && !isScanning) requestRefresh();
+    });
     return () => {
-      unsubscribe();
+      unsubscribeFromDisk();
+      unsubscribeFromIndex();
       cancelRefresh();
     };
-  }, [directoryObserver, directoryPath, isWatched, queryClient]);
+  }, [services, fileIndex, directoryPath, isWatched, queryClient]);
+}
 
-  return { entries: data, error, refreshListing: refetch };
+/** Lists `directoryPath` from the index at once, then from the disk, and keeps the listing current while `isWatched`. */
+export function useDirectory(directoryPath: string, isWatched: boolean): DirectoryListing {
+  const { services, fileIndex } = useRuntime();
+  const indexed = useQuery({
+    queryKey: ['directory', directoryPath, 'indexed'],
+    queryFn: () => listIndexedEntries(fileIndex, directoryPath),
+    enabled: isWatched,
+  });
+  const disk = useQuery({
+    queryKey: ['directory', directoryPath, 'disk'],
+    queryFn: () => services.fileSystem.listDirectory(directoryPath),
+    enabled: isWatched,
+  });
+  useRefreshOnChange(directoryPath, isWatched);
+  const entries = useMemo(() => mergeListings(disk.data, indexed.data), [disk.data, indexed.data]);
+  return { entries: disk.error ? undefined : entries, error: disk.error, refreshListing: disk.refetch };
 }
 
 /** Returns the number of visible entries in `file`; `undefined` for a file, an unreadable directory or while loading. */
@@ -44,7 +59,7 @@ export function useEntryCount({ path, isDirectory, modifiedAt }: FileInfo): numb
   const { directoryObserver } = useRuntime().services;
   const { showHidden } = useSettings();
   return useQuery({
-    queryKey: ['directory', path, 'entryCount', modifiedAt, showHidden],
+    queryKey: ['entryCount', path, modifiedAt, showHidden],
     queryFn: () => directoryObserver.countEntries(path, showHidden),
     enabled: isDirectory,
     gcTime: isDirectory ? undefined : 0,

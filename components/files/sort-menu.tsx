@@ -1,26 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { CheckMark } from '@/components/ui/check-mark';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { usePrompts } from '@/components/ui/prompts';
+import { ListRow } from '@/components/ui/list-row';
+import { FullBleed } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { useRunAction } from '@/hooks/use-run-action';
+import { useOpenSheet } from '@/contexts/sheets';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import type { Settings } from '@/lib/settings/settings';
 
-const SORT_OPTIONS: (SortOrder & { icon: IconName })[] = [
-  { sortBy: 'name', sortDesc: false, icon: 'sort-by-alpha' },
-  { sortBy: 'name', sortDesc: true, icon: 'sort-by-alpha' },
-  { sortBy: 'date', sortDesc: true, icon: 'schedule' },
-  { sortBy: 'date', sortDesc: false, icon: 'history' },
-  { sortBy: 'size', sortDesc: true, icon: 'zoom-out-map' },
-  { sortBy: 'size', sortDesc: false, icon: 'zoom-in-map' },
-  { sortBy: 'type', sortDesc: false, icon: 'category' },
-  { sortBy: 'type', sortDesc: true, icon: 'category' },
+const SORT_ORDERS: SortOrder[] = [
+  { sortBy: 'name', sortDesc: false },
+  { sortBy: 'name', sortDesc: true },
+  { sortBy: 'date', sortDesc: true },
+  { sortBy: 'date', sortDesc: false },
+  { sortBy: 'size', sortDesc: true },
+  { sortBy: 'size', sortDesc: false },
+  { sortBy: 'type', sortDesc: false },
+  { sortBy: 'type', sortDesc: true },
 ];
 
 interface SortButtonProps {
@@ -31,33 +34,65 @@ interface SortButtonProps {
   onChooseRelevance?(): void;
   /** Shows the current order beside the icon. */
   hasLabel?: boolean;
+  /** Further ListRows, below the orders. */
+  extraRows?: ReactNode;
 }
 
 /** Opens the sort menu. */
-export function SortButton({ sortOrder, onChange, onChooseRelevance, hasLabel }: SortButtonProps): ReactElement {
+export function SortButton({
+  sortOrder,
+  onChange,
+  onChooseRelevance,
+  hasLabel,
+  extraRows,
+}: SortButtonProps): ReactElement {
   const { t } = useTranslation('fileActions');
-  const { chooseOption } = usePrompts();
-  const runAction = useRunAction();
+  const openSheet = useOpenSheet();
 
   function getLabel(order: SortOrder | null): string {
     return order ? t(`sort_${order.sortBy}_${order.sortDesc ? 'descending' : 'ascending'}`) : t('sort_relevance');
   }
 
-  function createOption(order: SortOrder | null, icon: IconName, value: () => void) {
-    return { value, icon, label: getLabel(order), isSelected: getLabel(order) === getLabel(sortOrder) };
+  function renderOption(order: SortOrder | null, closeSheet: () => void): ReactElement {
+    const label = getLabel(order);
+    const isSelected = label === getLabel(sortOrder);
+    return (
+      <ListRow
+        key={label}
+        role="radio"
+        aria-checked={isSelected}
+        title={label}
+        leading={<CheckMark kind="radio" isChecked={isSelected} />}
+        hasDivider={Boolean(extraRows) && order === SORT_ORDERS.at(-1)}
+        onPress={() => {
+          closeSheet();
+          if (order) onChange(order);
+          else onChooseRelevance?.();
+        }}
+      />
+    );
   }
 
-  async function showSortMenu(): Promise<void> {
-    const options = SORT_OPTIONS.map(({ icon, ...order }) => createOption(order, icon, () => onChange(order)));
-    if (onChooseRelevance) options.unshift(createOption(null, 'auto-awesome', onChooseRelevance));
-    const applyChoice = await chooseOption({ title: t('sortBy'), options });
-    applyChoice?.();
+  function showSortMenu(): void {
+    void openSheet((closeSheet) => (
+      <Sheet title={t('sortBy')} onDismiss={closeSheet}>
+        <FullBleed>
+          {onChooseRelevance && renderOption(null, closeSheet)}
+          {SORT_ORDERS.map((order) => renderOption(order, closeSheet))}
+          {extraRows}
+        </FullBleed>
+      </Sheet>
+    ));
   }
 
-  const onPress = (): void => runAction(showSortMenu);
-  if (!hasLabel) return <IconButton icon="swap-vert" label={t('sortBy')} onPress={onPress} />;
+  if (!hasLabel) return <IconButton icon="swap-vert" label={t('sortBy')} onPress={showSortMenu} />;
   return (
-    <Touchable aria-label={t('sortBy')} accessibilityHint={getLabel(sortOrder)} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={t('sortBy')}
+      accessibilityHint={getLabel(sortOrder)}
+      onPress={showSortMenu}
+      style={styles.button}
+    >
       <Icon name="swap-vert" size={18} color="onSurfaceVariant" />
       <Text variant="captionStrong" color="onSurfaceVariant">
         {getLabel(sortOrder)}

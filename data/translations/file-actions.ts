@@ -132,7 +132,7 @@ export const FILE_ACTIONS_MESSAGES = {
     de: 'Eine markierte Datei steht oben, wenn du danach fragst.',
     fr: 'Un fichier marqué apparaît en premier quand vous le demandez.',
   },
-  markNone: { en: 'None of these', hi: 'इनमें से कोई नहीं', de: 'Nichts davon', fr: 'Aucun de ceux-ci' },
+  markNone: { en: 'No mark', hi: 'कोई मार्क नहीं', de: 'Keine Markierung', fr: 'Aucune marque' },
   marked: {
     en: 'Marked as {{kind}}',
     hi: '{{kind}} के रूप में मार्क किया',

@@ -1,3 +1,4 @@
+import { splitIntoWords } from '@/lib/file-index/name-keys';
 import { foldText } from '@/lib/text/fold-text';
 
 export interface TextSegment {
@@ -14,7 +15,7 @@ export function splitAtMatches(text: string, searchText: string): TextSegment[] 
   const foldedClusters = clusters.map(foldText);
   const foldedText = foldedClusters.join('');
   const matchFlags = new Uint8Array(foldedText.length);
-  for (const word of foldText(searchText).match(/\S+/g) ?? []) {
+  for (const word of splitIntoWords(foldText(searchText))) {
     for (let start = foldedText.indexOf(word); start >= 0; start = foldedText.indexOf(word, start + word.length)) {
       matchFlags.fill(1, start, start + word.length);
     }

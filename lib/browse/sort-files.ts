@@ -1,47 +1,47 @@
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
+import { groupBy } from '@/lib/collections';
+import { foldName, getSortKey } from '@/lib/file-index/name-keys';
 import type { FileInfo, SortField } from '@/lib/files/file-info';
 import { getExtension, isHiddenName } from '@/lib/files/paths';
-import { foldText } from '@/lib/text/fold-text';
 
 export interface SortOrder {
   sortBy: SortField;
   sortDesc: boolean;
 }
 
-const DIGIT_RUN = /\d+/g;
-const PADDED_DIGIT_COUNT = 20;
+const NUMBER_KEY_LENGTH = 16;
+/** Above the largest directory that must work, so that a refresh or a new order computes no name key again. */
+const MAX_CACHED_KEY_COUNT = 100_000;
 
-/** Returns a key whose code unit order is the natural order of names. Intl.Collator calls into Java per comparison. */
-function getNameKey(name: string): string {
-  return foldText(name).replace(DIGIT_RUN, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+const nameKeys = new Map<string, string>();
+
+function getNameKey({ name }: FileInfo): string {
+  const cachedKey = nameKeys.get(name);
+  if (cachedKey !== undefined) return cachedKey;
+  if (nameKeys.size >= MAX_CACHED_KEY_COUNT) nameKeys.clear();
+  const key = getSortKey(foldName(name));
+  nameKeys.set(name, key);
+  return key;
 }
 
-const PRIMARY_KEY_GETTERS: Record<SortField, (file: FileInfo) => string | number> = {
-  name: () => 0,
-  date: (file) => file.modifiedAt,
-  size: (file) => file.sizeBytes,
+const KEY_GETTERS: Record<SortField, (file: FileInfo) => string> = {
+  name: getNameKey,
+  date: (file) => String(file.modifiedAt).padStart(NUMBER_KEY_LENGTH, '0'),
+  size: (file) => String(file.sizeBytes).padStart(NUMBER_KEY_LENGTH, '0'),
   type: (file) => (file.isDirectory ? '' : getExtension(file.name)),
 };
 
-function compareKeys(left: string | number, right: string | number): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
+/** A stable sort. Without a comparator the engine compares the keys natively, which matters where there is no JIT. */
+function sortByField<File extends FileInfo>(files: readonly File[], field: SortField, isDescending: boolean): File[] {
+  const groups = groupBy(files, KEY_GETTERS[field]);
+  const keys = [...groups.keys()].sort();
+  return (isDescending ? keys.reverse() : keys).flatMap((key) => groups.get(key) ?? []);
 }
 
-/** Sorts directories before files. Ties are in ascending name order. */
+/** Sorts directories before files. Names are in the natural order of the index, and break ties. */
 export function sortFiles<File extends FileInfo>(files: readonly File[], { sortBy, sortDesc }: SortOrder): File[] {
-  const getPrimaryKey = PRIMARY_KEY_GETTERS[sortBy];
-  const direction = sortDesc ? -1 : 1;
-  const nameDirection = sortBy === 'name' ? direction : 1;
-  return files
-    .map((file) => ({ file, rank: file.isDirectory ? 0 : 1, key: getPrimaryKey(file), nameKey: getNameKey(file.name) }))
-    .sort(
-      (left, right) =>
-        left.rank - right.rank ||
-        direction * compareKeys(left.key, right.key) ||
-        nameDirection * compareKeys(left.nameKey, right.nameKey),
-    )
-    .map(({ file }) => file);
+  const sortedFiles = sortByField(sortBy === 'name' ? files : sortByField(files, 'name', false), sortBy, sortDesc);
+  return [...sortedFiles.filter((file) => file.isDirectory), ...sortedFiles.filter((file) => !file.isDirectory)];
 }
 
 export function listVisibleEntries<File extends FileInfo>(

@@ -1,4 +1,4 @@
-const MIN_PAUSE_MS = 1000;
+const MIN_PAUSE_MS = 500;
 /** The pause after a refresh, as a multiple of its duration: a large directory is listed less often. */
 const PAUSE_TO_DURATION_RATIO = 4;
 

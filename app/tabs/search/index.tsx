@@ -1,13 +1,90 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
-import { TabBar } from '@/components/tab-bar';
-import { Screen } from '@/components/ui/screen';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { FavouritesPane } from './favourites-pane';
+import { RecentPane } from './recent-pane';
+import { ResultsPane } from './results-pane';
+import { SearchField, TypeChips } from './search-controls';
+import { SearchTabs, type SearchTabName } from './search-tabs';
+
+import { AccessGate } from '@/components/access-gate';
+import { SelectableTabScreen } from '@/components/files/selectable-tab-screen';
+import { useFileSelection } from '@/components/files/use-file-selection';
+import { RECENT_WINDOW_MS } from '@/constants/limits';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useResolvedFavourites } from '@/hooks/use-favourites';
+import { useFileSearch } from '@/hooks/use-file-search';
+import type { SortOrder } from '@/lib/browse/sort-files';
+import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import type { FileType } from '@/lib/files/file-types';
+
+const NEWEST_FIRST: SortOrder = { sortBy: 'date', sortDesc: true };
+/** A new start is a new query, which drops the loaded pages, so a short absence keeps the old one. */
+const MAX_RECENT_START_AGE_MS = 10 * 60 * 1000;
+
+function useRecentStart(): number {
+  const [readAt, setReadAt] = useState(Date.now);
+  useFocusEffect(
+    useCallback(() => {
+      if (Date.now() - readAt > MAX_RECENT_START_AGE_MS) setReadAt(Date.now());
+    }, [readAt]),
+  );
+  return readAt - RECENT_WINDOW_MS;
+}
 
 export function SearchScreen(): ReactElement {
+  const [text, setText] = useState('');
+  const [types, setTypes] = useState<FileType[]>([]);
+  const [chosenOrder, setChosenOrder] = useState<SortOrder | null>(null);
+  const [tabName, setTabName] = useState<SearchTabName>('Recent');
+  const recentStart = useRecentStart();
+
+  const filters = { ...EMPTY_FILTERS, types, text: useDeferredValue(text).trim() || null };
+  const isSearching = filters.text !== null || types.length > 0;
+  const defaultOrder = filters.text ? null : NEWEST_FIRST;
+  const sortOrder = isSearching ? (chosenOrder ?? defaultOrder) : NEWEST_FIRST;
+  const result = useFileSearch(
+    isSearching ? { filters } : { filters, modifiedAfter: recentStart },
+    sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT,
+  );
+  const favourites = useResolvedFavourites();
+
+  const showsFavourites = !isSearching && tabName === 'Favourites';
+  const selection = useFileSelection(showsFavourites ? (favourites.data?.files ?? []) : result.files, {
+    loadAllFiles: showsFavourites ? undefined : result.listAllFiles,
+    listKey: isSearching ? JSON.stringify(filters) : tabName,
+  });
+  useBackHandler(isSearching && !selection.isActive, () => {
+    setText('');
+    setTypes([]);
+  });
+
   return (
-    <Screen header={<TabBar />}>
-      <SkeletonRows />
-    </Screen>
+    <SelectableTabScreen selection={selection}>
+      <AccessGate>
+        <SearchField text={text} onChange={setText} />
+        <TypeChips types={types} onChange={setTypes} />
+        {isSearching ? (
+          <ResultsPane
+            filters={filters}
+            result={result}
+            selection={selection}
+            sortOrder={sortOrder}
+            onSort={setChosenOrder}
+            onClearTypes={() => setTypes([])}
+          />
+        ) : (
+          <SearchTabs
+            initialTab={tabName}
+            onChange={setTabName}
+            panes={{
+              Recent: <RecentPane result={result} selection={selection} onFindPdfs={() => setTypes(['pdf'])} />,
+              Favourites: <FavouritesPane query={favourites} selection={selection} />,
+            }}
+          />
+        )}
+      </AccessGate>
+    </SelectableTabScreen>
   );
 }

@@ -1,1 +1,8 @@
-export const FAVOURITES_SCHEMA = '';
+export const FAVOURITES_SCHEMA = `
+  CREATE TABLE favourites (
+    id TEXT PRIMARY KEY,
+    path TEXT NOT NULL,
+    is_directory INTEGER NOT NULL,
+    added_at INTEGER NOT NULL
+  );
+`;

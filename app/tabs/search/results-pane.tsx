@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MatchList } from './match-list';
+
+import { SortButton, ViewModeButton } from '@/components/files/sort-menu';
+import type { FileSelection } from '@/components/files/use-file-selection';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import type { FileSearchResult } from '@/hooks/use-file-search';
+import { useFormatters } from '@/hooks/use-locale';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import type { SortOrder } from '@/lib/browse/sort-files';
+import type { FileFilters } from '@/lib/files/file-filters';
+import type { Settings } from '@/lib/settings/settings';
+
+interface ResultsPaneProps {
+  filters: FileFilters;
+  result: FileSearchResult;
+  selection: FileSelection;
+  /** `null` is the order of relevance. */
+  sortOrder: SortOrder | null;
+  onSort(sortOrder: SortOrder | null): void;
+  onClearTypes(): void;
+}
+
+function NoMatch({ filters, onClearTypes }: Pick<ResultsPaneProps, 'filters' | 'onClearTypes'>): ReactElement {
+  const { t } = useTranslation('search');
+  const navigation = useStackNavigation();
+  const hasTypes = filters.types.length > 0;
+  const openAsk = (): void => navigation.popTo('Tabs', { screen: 'Ask', params: { text: filters.text ?? '' } });
+  return (
+    <EmptyState
+      icon="search-off"
+      accent="cyan"
+      title={t('noMatchTitle')}
+      message={t(hasTypes ? 'noMatchOfTypeMessage' : 'noMatchMessage')}
+      action={
+        hasTypes ? { label: t('searchAllTypes'), onPress: onClearTypes } : { label: t('askInstead'), onPress: openAsk }
+      }
+    />
+  );
+}
+
+export function ResultsPane({
+  filters,
+  result,
+  selection,
+  sortOrder,
+  onSort,
+  onClearTypes,
+}: ResultsPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const [viewMode, setViewMode] = useState<Settings['viewMode']>('list');
+  const { totals } = result;
+  const summary = totals?.fileCount ? (
+    <Row gap="xs" style={styles.summary}>
+      <Text role="heading" aria-live="polite" variant="subheading" style={styles.count}>
+        {`${t('fileCount', { count: totals.fileCount })} · ${formatBytes(totals.totalBytes)}`}
+      </Text>
+      <SortButton
+        hasLabel
+        sortOrder={sortOrder}
+        onChange={onSort}
+        onChooseRelevance={filters.text ? () => onSort(null) : undefined}
+      />
+      <ViewModeButton viewMode={viewMode} onChange={setViewMode} />
+    </Row>
+  ) : undefined;
+  return (
+    <MatchList
+      result={result}
+      selection={selection}
+      viewMode={viewMode}
+      listKey={JSON.stringify([filters, sortOrder])}
+      hasDateSections={sortOrder?.sortBy === 'date' && !result.isStale}
+      searchText={filters.text ?? undefined}
+      header={summary}
+      empty={<NoMatch filters={filters} onClearTypes={onClearTypes} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  count: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import type { Favourite } from './favourites';
+
+import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
+import { sortFiles } from '@/lib/browse/sort-files';
+import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
+import { getBaseName } from '@/lib/files/paths';
+import type { DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
+import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+export interface UnavailableFavourite extends Favourite {
+  name: string;
+  isVolumeAbsent: boolean;
+}
+
+export interface ResolvedFavourites {
+  files: FileInfo[];
+  unavailable: UnavailableFavourite[];
+}
+
+/** Reads the current stat of each favourite that is not in the trash. */
+export async function resolveFavourites(
+  favourites: readonly Favourite[],
+  volumes: readonly Volume[],
+  directoryScanner: DirectoryScanner,
+): Promise<ResolvedFavourites> {
+  const listedFavourites = favourites.filter(({ path }) => !path.includes(`/${TRASH_DIRECTORY_NAME}/`));
+  const stats = await directoryScanner.readStats(listedFavourites.map(({ path }) => path));
+  const files: FileInfo[] = [];
+  const unavailable: UnavailableFavourite[] = [];
+  listedFavourites.forEach((favourite, favouriteIndex) => {
+    const { path } = favourite;
+    const name = getBaseName(path);
+    const stat = stats[favouriteIndex];
+    if (stat) {
+      const { isDirectory, sizeBytes, modifiedAtMs } = stat;
+      files.push({ path, name, isDirectory, sizeBytes, modifiedAt: truncateToSeconds(modifiedAtMs) });
+    } else {
+      unavailable.push({ ...favourite, name, isVolumeAbsent: !findVolumeOfPath(volumes, path) });
+    }
+  });
+  return { files: sortFiles(files, { sortBy: 'name', sortDesc: false }), unavailable };
+}
