@@ -1,31 +1,40 @@
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, sql } from '@/lib/database/sql-fragment';
+import { findFile } from '@/lib/file-index/file-rows';
 
-/** An indexed file, with the stat under which its hashes are cached. */
 export interface HashCandidate {
   id: number;
   path: string;
   sizeBytes: number;
-  modifiedAt: number;
+}
+
+export interface HashedBatch {
+  files: HashCandidate[];
+  /** One per file, `null` for a file that could not be read. */
+  hashes: (string | null)[];
+  /** When the reading started. */
+  readAt: number;
 }
 
 const HASH_COLUMNS = { sample: sql`sample_hash`, content: sql`content_hash` };
 
-/** Caches one hash per file, `null` for none. A file whose row changed in the meantime is skipped. */
-export async function storeHashes(
-  executor: SqlExecutor,
-  kind: keyof typeof HASH_COLUMNS,
-  files: readonly HashCandidate[],
-  hashes: readonly (string | null)[],
-): Promise<void> {
+/** Caches hashes until the size or mtime of their file changes. A file whose row changed after `readAt` is skipped. */
+export async function storeHashes(executor: SqlExecutor, kind: keyof typeof HASH_COLUMNS, { files, hashes, readAt }: HashedBatch): Promise<void> {
   if (files.length === 0) return;
   const column = HASH_COLUMNS[kind];
-  const rows = files.map((file, index) => [file.id, file.sizeBytes, file.modifiedAt, hashes[index]]);
+  const hashesById = Object.fromEntries(files.map((file, index) => [file.id, hashes[index]]));
   await executeSql(
     executor,
     sql`INSERT INTO file_hashes (size_bytes, file_id, ${column})
-      SELECT size_bytes, files.id, value ->> 3 FROM json_each(${JSON.stringify(rows)}) CROSS JOIN files
-      WHERE files.id = value ->> 0 AND size_bytes = value ->> 1 AND modified_at = value ->> 2
+      SELECT size_bytes, files.id, value FROM json_each(${JSON.stringify(hashesById)}) CROSS JOIN files
+      WHERE files.id = CAST(key AS INTEGER) AND indexed_at <= ${readAt}
       ON CONFLICT DO UPDATE SET ${column} = excluded.${column}`,
   );
+}
+
+export async function discardHashes(executor: SqlExecutor, paths: readonly string[]): Promise<void> {
+  for (const path of paths) {
+    const file = await findFile(executor, path);
+    if (file) await executeSql(executor, sql`DELETE FROM file_hashes WHERE size_bytes = ${file.sizeBytes} AND file_id = ${file.id}`);
+  }
 }

@@ -1,4 +1,4 @@
-import { storeHashes, type HashCandidate } from './hash-cache';
+import { storeHashes, type HashCandidate, type HashedBatch } from './hash-cache';
 import { computeSampleHash } from './sample-hash';
 
 import { MIB } from '@/constants/limits';
@@ -24,11 +24,6 @@ export interface HashScan {
   onHashesStored(): void;
 }
 
-interface HashedBatch {
-  files: HashCandidate[];
-  hashes: (string | null)[];
-}
-
 type LargeCandidate = HashCandidate & { sampleHash: string | null; contentHash: string | null };
 
 /** Returns the condition on `files` that holds for a file that shares its size with another. */
@@ -45,7 +40,7 @@ function matchUnhashedSmallFiles(scan: HashScan): SqlFragment {
 async function listLargeSizeGroups(scan: HashScan): Promise<LargeCandidate[][]> {
   const files = await selectRows<LargeCandidate>(
     scan.database,
-    sql`SELECT files.id, path, files.size_bytes AS sizeBytes, modified_at AS modifiedAt, sample_hash AS sampleHash,
+    sql`SELECT files.id, path, files.size_bytes AS sizeBytes, sample_hash AS sampleHash,
         content_hash AS contentHash
       FROM file_entries AS files LEFT JOIN file_hashes ON file_hashes.size_bytes = files.size_bytes AND file_id = files.id
       WHERE files.size_bytes >= ${MIN_SAMPLED_BYTES} AND ${matchCandidates(scan)} ORDER BY files.size_bytes DESC`,
@@ -60,8 +55,9 @@ async function prefilterBySample(
 ): Promise<HashCandidate[]> {
   for (const file of files.filter(({ sampleHash }) => sampleHash === null)) {
     throwIfCancelled(signal);
+    const readAt = Date.now();
     file.sampleHash = await computeSampleHash(services.fileSystem, file).catch(() => null);
-    await storeHashes(database, 'sample', [file], [file.sampleHash]);
+    await storeHashes(database, 'sample', { files: [file], hashes: [file.sampleHash], readAt });
   }
   return [...groupBy(files, (file) => file.sampleHash)]
     .flatMap(([sampleHash, group]) => (sampleHash !== null && group.length > 1 ? group : []))
@@ -73,7 +69,7 @@ function listSmallBatch(scan: HashScan, lastFile: Pick<HashCandidate, 'id' | 'si
   const fileCount = Math.min(Math.ceil(MAX_BATCH_BYTES / lastFile.sizeBytes), MAX_BATCH_FILE_COUNT);
   return selectJsonRows<HashCandidate>(
     scan.database,
-    sql`SELECT json_object('id', id, 'path', path, 'sizeBytes', size_bytes, 'modifiedAt', modified_at) AS row
+    sql`SELECT json_object('id', id, 'path', path, 'sizeBytes', size_bytes) AS row
       FROM file_entries AS files WHERE (size_bytes, id) < (${lastFile.sizeBytes}, ${lastFile.id})
         AND ${matchUnhashedSmallFiles(scan)} ORDER BY size_bytes DESC, id DESC LIMIT ${fileCount}`,
   );
@@ -95,12 +91,13 @@ export async function hashCandidates(scan: HashScan): Promise<void> {
     const onProgress = (batchBytes: number): void => scan.onProgress(doneBytes + batchBytes, totalBytes);
     onProgress(0);
     const paths = files.map((file) => file.path);
-    return { files, hashes: await services.fileHasher.hashFiles(paths, { signal, onProgress }) };
+    const readAt = Date.now();
+    return { files, readAt, hashes: await services.fileHasher.hashFiles(paths, { signal, onProgress }) };
   }
 
-  async function storeBatch({ files, hashes }: HashedBatch): Promise<void> {
-    await storeHashes(database, 'content', files, hashes);
-    if (hashes.some((hash) => hash !== null)) scan.onHashesStored();
+  async function storeBatch(batch: HashedBatch): Promise<void> {
+    await storeHashes(database, 'content', batch);
+    if (batch.hashes.some((hash) => hash !== null)) scan.onHashesStored();
   }
 
   for (const group of largeGroups) {
@@ -110,7 +107,7 @@ export async function hashCandidates(scan: HashScan): Promise<void> {
   }
 
   let files = smallBytes > 0 ? await listSmallBatch(scan, { id: 0, sizeBytes: MIN_SAMPLED_BYTES }) : [];
-  let hashedBatch: HashedBatch = { files: [], hashes: [] };
+  let hashedBatch: HashedBatch = { files: [], hashes: [], readAt: 0 };
   while (files.length > 0) {
     // The database stores the previous batch and lists the next while the native threads hash this one.
     [hashedBatch, files] = await Promise.all([

@@ -19,14 +19,14 @@ function compareNewestFirst(left: ListedFile, right: ListedFile): number {
 /** Returns the groups among the cached hashes, the one with the most redundant bytes first. */
 export async function listGroups(database: Database, skippedDirectories: SqlFragment): Promise<DuplicateGroup[]> {
   const groups: DuplicateGroup[] = [];
-  for (let after = { sizeBytes: 0, contentHash: '' }; ;) {
+  for (let after = { sizeBytes: Number.MAX_SAFE_INTEGER, contentHash: '' }; ;) {
     const rows = await selectJsonRows<HashedFile & { isSkipped: number }>(
       database,
       sql`SELECT json_object('path', path, 'name', name, 'sizeBytes', files.size_bytes, 'modifiedAt', modified_at, 'docKind', doc_kind,
           'contentHash', content_hash, 'isSkipped', directory_id IN (${skippedDirectories})) AS row
         FROM (SELECT size_bytes, content_hash FROM file_hashes
-          WHERE (size_bytes, content_hash) > (${after.sizeBytes}, ${after.contentHash}) AND content_hash IS NOT NULL
-          GROUP BY size_bytes, content_hash HAVING count(*) > 1 LIMIT ${GROUP_PAGE_SIZE})
+          WHERE size_bytes <= ${after.sizeBytes} AND content_hash > iif(size_bytes = ${after.sizeBytes}, ${after.contentHash}, '')
+          GROUP BY size_bytes, content_hash HAVING count(*) > 1 ORDER BY size_bytes DESC, content_hash LIMIT ${GROUP_PAGE_SIZE})
         CROSS JOIN file_hashes INDEXED BY file_hashes_by_content USING (size_bytes, content_hash)
         CROSS JOIN file_entries AS files ON files.id = file_id`,
     );

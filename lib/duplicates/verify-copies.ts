@@ -1,7 +1,7 @@
+import { discardHashes } from './hash-cache';
+
 import { splitIntoChunks } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
-import { executeSql, sql } from '@/lib/database/sql-fragment';
-import { findFile } from '@/lib/file-index/file-rows';
 import type { FileIndexServices } from '@/lib/services/file-index';
 
 const PAIRS_PER_BATCH = 200;
@@ -15,17 +15,6 @@ export interface CopyPair {
 interface VerificationContext {
   database: Database;
   services: FileIndexServices;
-}
-
-async function discardHashes(database: Database, paths: readonly string[]): Promise<void> {
-  for (const path of paths) {
-    const file = await findFile(database, path);
-    if (file)
-      await executeSql(
-        database,
-        sql`DELETE FROM file_hashes WHERE size_bytes = ${file.sizeBytes} AND file_id = ${file.id}`,
-      );
-  }
 }
 
 /**

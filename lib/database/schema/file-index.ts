@@ -68,15 +68,15 @@ export const FILE_INDEX_SCHEMA = `
     text TEXT
   );
 
-  -- Keyed by size first, the order in which the duplicate scan reads and writes it.
+  -- Keyed largest first, the order in which the duplicate scan reads and writes it.
   CREATE TABLE file_hashes (
     size_bytes INTEGER NOT NULL,
     file_id INTEGER NOT NULL,
     sample_hash TEXT,
     content_hash TEXT,
-    PRIMARY KEY (size_bytes, file_id)
+    PRIMARY KEY (size_bytes DESC, file_id DESC)
   ) WITHOUT ROWID;
-  CREATE INDEX file_hashes_by_content ON file_hashes (size_bytes, content_hash);
+  CREATE INDEX file_hashes_by_content ON file_hashes (size_bytes DESC, content_hash);
 
   CREATE VIRTUAL TABLE pattern_search USING fts5 (
     pattern, content = name_patterns, content_rowid = id, detail = none, tokenize = 'trigram case_sensitive 1'
