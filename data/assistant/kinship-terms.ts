@@ -27,6 +27,9 @@ export const KINSHIP_TERMS: Record<string, string> = {
 export const AMBIGUOUS_KINSHIP_TERMS = `mama mami baba nana dada dadaji nanaji dadi nani tata बाबा दादी नानी दादा दादाजी नाना
   नानाजी`;
 
-/** Possessives, articles and honorifics, which a request adds to a saved name. */
-export const ADDRESS_WORDS = `my our the mr mrs ms dr mera meri mere apni apne ji sahab saab sir madam मेरा मेरी मेरे अपनी
-  अपने जी साहब mein meine meinen meinem meiner herr herrn ma mon mes monsieur madame mi minha meu mia mio mijn`;
+/** Possessives and titles, which a request puts before a saved name. */
+export const NAME_PREFIXES = `my our the mr mrs ms dr mera meri mere apni apne मेरा मेरी मेरे अपनी अपने mein meine meinen
+  meinem meiner herr herrn frau ma mon mes monsieur madame mi minha meu mia mio mijn`;
+
+/** Honorifics that follow a name. */
+export const NAME_SUFFIXES = 'ji sahab saab sir madam जी साहब';

@@ -1,3 +1,72 @@
 import type { Catalog } from './catalog';
 
-export const RECORDER_MESSAGES = {} as const satisfies Catalog;
+export const RECORDER_MESSAGES = {
+  title: { en: 'Recorder', hi: 'रिकॉर्डर', de: 'Rekorder', fr: 'Dictaphone' },
+  fileName: { en: 'Recording', hi: 'रिकॉर्डिंग', de: 'Aufnahme', fr: 'Enregistrement' },
+  record: { en: 'Record', hi: 'रिकॉर्ड करें', de: 'Aufnehmen', fr: 'Enregistrer' },
+  stop: { en: 'Stop', hi: 'पूरा करें', de: 'Stopp', fr: 'Arrêter' },
+  phase_idle: { en: 'Ready', hi: 'तैयार', de: 'Bereit', fr: 'Prêt' },
+  phase_recording: { en: 'Recording', hi: 'रिकॉर्डिंग चालू', de: 'Aufnahme läuft', fr: 'En cours' },
+  phase_paused: { en: 'Paused', hi: 'रुकी हुई', de: 'Pausiert', fr: 'En pause' },
+  phase_saving: { en: 'Saving', hi: 'सेव हो रही है', de: 'Wird gespeichert', fr: 'Sauvegarde' },
+  notificationBody: {
+    en: 'The recorder saves as it goes. Tap Stop to finish.',
+    hi: 'रिकॉर्डिंग साथ-साथ सेव हो रही है। पूरा करने के लिए बंद करें दबाएँ।',
+    de: 'Der Rekorder speichert laufend. Tippe zum Beenden auf Stopp.',
+    fr: 'Le dictaphone sauvegarde au fur et à mesure. Touchez Arrêter pour terminer.',
+  },
+  silenced: {
+    en: 'A call or another app has the microphone. Recording continues afterwards.',
+    hi: 'माइक कॉल या किसी और ऐप के पास है। उसके बाद रिकॉर्डिंग जारी रहेगी।',
+    de: 'Ein Anruf oder eine andere App nutzt das Mikrofon. Danach geht die Aufnahme weiter.',
+    fr: 'Un appel ou une autre application utilise le micro. L’enregistrement reprendra ensuite.',
+  },
+  interrupted: {
+    en: '{{reason}} Everything up to then is saved.',
+    hi: '{{reason}} तब तक की रिकॉर्डिंग सेव है।',
+    de: '{{reason}} Alles bis dahin ist gespeichert.',
+    fr: '{{reason}} Tout ce qui précède est sauvegardé.',
+  },
+  permissionMessage: {
+    en: 'The recorder needs the microphone. Recordings stay on this phone.',
+    hi: 'रिकॉर्डर को माइक चाहिए। रिकॉर्डिंग इसी फ़ोन में रहती हैं।',
+    de: 'Der Rekorder braucht das Mikrofon. Aufnahmen bleiben auf diesem Handy.',
+    fr: 'Le dictaphone a besoin du micro. Les enregistrements restent sur ce téléphone.',
+  },
+  recordings: { en: 'Recordings', hi: 'रिकॉर्डिंग', de: 'Aufnahmen', fr: 'Enregistrements' },
+  emptyTitle: {
+    en: 'No recordings yet',
+    hi: 'अभी कोई रिकॉर्डिंग नहीं',
+    de: 'Noch keine Aufnahmen',
+    fr: 'Aucun enregistrement',
+  },
+  emptyMessage: {
+    en: 'Record a note or a lecture, then turn it into text that you can search.',
+    hi: 'कोई नोट या लेक्चर रिकॉर्ड करें, फिर उसे खोजने लायक टेक्स्ट में बदलें।',
+    de: 'Nimm eine Notiz oder einen Vortrag auf und mach daraus durchsuchbaren Text.',
+    fr: 'Enregistrez une note ou un cours, puis faites-en un texte consultable par la recherche.',
+  },
+  transcribe: { en: 'Transcribe', hi: 'टेक्स्ट में बदलें', de: 'Transkribieren', fr: 'Transcrire' },
+  transcribeAgain: {
+    en: 'Transcribe again',
+    hi: 'फिर से टेक्स्ट में बदलें',
+    de: 'Erneut transkribieren',
+    fr: 'Transcrire à nouveau',
+  },
+  transcribing: { en: 'Transcribing', hi: 'टेक्स्ट बन रहा है', de: 'Wird transkribiert', fr: 'Transcription en cours' },
+  languageTitle: { en: 'Which language?', hi: 'कौन सी भाषा?', de: 'Welche Sprache?', fr: 'Quelle langue\u00a0?' },
+  languageHint: {
+    en: 'The text is made on this phone and saved next to the audio.',
+    hi: 'टेक्स्ट इसी फ़ोन पर बनता है और ऑडियो के साथ सेव होता है।',
+    de: 'Der Text entsteht auf diesem Handy und wird neben der Aufnahme gespeichert.',
+    fr: 'Le texte est produit sur ce téléphone et enregistré à côté de l’audio.',
+  },
+  transcriptSaved: {
+    en: 'Saved as “{{name}}”',
+    hi: '“{{name}}” नाम से सेव हुआ',
+    de: 'Gespeichert als „{{name}}“',
+    fr: 'Enregistré sous «\u00a0{{name}}\u00a0»',
+  },
+  copy: { en: 'Copy text', hi: 'टेक्स्ट कॉपी करें', de: 'Text kopieren', fr: 'Copier le texte' },
+  copied: { en: 'Text copied', hi: 'टेक्स्ट कॉपी हो गया', de: 'Text kopiert', fr: 'Texte copié' },
+} as const satisfies Catalog;

@@ -104,16 +104,22 @@ export const VOICE_MESSAGES = {
     fr: 'En pause pendant l’utilisation du micro.',
   },
   wake_blocked: {
-    en: 'Not listening: the microphone or a language pack is missing.',
-    hi: 'सुन नहीं रहा: माइक की अनुमति या भाषा पैक नहीं है।',
-    de: 'Hört nicht zu: Mikrofon oder Sprachpaket fehlt.',
-    fr: 'Pas d’écoute\u00a0: il manque le micro ou un pack de langue.',
+    en: 'Not listening: a permission or a language pack is missing.',
+    hi: 'सुन नहीं रहा: कोई अनुमति या भाषा पैक नहीं है।',
+    de: 'Hört nicht zu: Eine Berechtigung oder ein Sprachpaket fehlt.',
+    fr: 'Pas d’écoute\u00a0: il manque une autorisation ou un pack de langue.',
   },
   wake_failed: {
     en: 'Not listening: the phone’s speech service keeps stopping.',
     hi: 'सुन नहीं रहा: फ़ोन की आवाज़ सेवा बार-बार रुक रही है।',
     de: 'Hört nicht zu: Die Spracherkennung bricht immer wieder ab.',
     fr: 'Pas d’écoute\u00a0: le service vocal s’arrête sans cesse.',
+  },
+  wakeNeedsNotifications: {
+    en: 'Allow notifications, so that you always see when Almari listens.',
+    hi: 'सूचनाओं की अनुमति दें, ताकि हमेशा दिखे कि Almari कब सुन रहा है।',
+    de: 'Erlaube Benachrichtigungen, damit du immer siehst, wann Almari zuhört.',
+    fr: 'Autorisez les notifications pour toujours voir quand Almari écoute.',
   },
   wakeFix: { en: 'Fix', hi: 'ठीक करें', de: 'Beheben', fr: 'Corriger' },
   wakeNotificationTitle: {

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { getPhoneticKey, splitIntoWords } from '@/lib/text/phonetic-key';
+import { getPhoneticKey, extractWords } from '@/lib/text/phonetic-key';
 
 /** Lower is better. `phonetic` is the same name in another spelling or script. */
 export const MATCH_QUALITY = { exact: 0, phonetic: 1, approximate: 2 } as const;
@@ -57,7 +57,7 @@ export function createNameMatcher(queryWords: readonly string[]): NameMatcher {
 
   return (names) => {
     if (queryWords.length === 0) return null;
-    const wordsByName = names.map(splitIntoWords);
+    const wordsByName = names.map(extractWords);
     const joinedQualities = wordsByName.map((words) => matchJoinedName(words.join('')));
     const qualitiesByQueryWord = wordMatchers.map((matchWord) =>
       wordsByName.map((words) => Math.min(...words.map(matchWord))),

@@ -1,13 +1,13 @@
 import { compareNameMatches, createNameMatcher } from './name-matching';
 
 import type { LaunchableApp } from '@/lib/services/assistant/installed-apps';
-import { splitIntoWords } from '@/lib/text/phonetic-key';
+import { extractWords } from '@/lib/text/phonetic-key';
 
 const MAX_APP_COUNT = 8;
 
 /** Returns the apps that match `appQuery` best: one, several when they tie, or none. */
 export function findBestApps(apps: readonly LaunchableApp[], appQuery: string): LaunchableApp[] {
-  const matchNames = createNameMatcher(splitIntoWords(appQuery));
+  const matchNames = createNameMatcher(extractWords(appQuery));
   // The package name supplies the maker and the English name: "google maps" is Maps, "settings" is Einstellungen.
   const matches = apps
     .flatMap((app) => {

@@ -1,16 +1,17 @@
 import { compareNameMatches, createNameMatcher, MATCH_QUALITY, type NameMatch } from './name-matching';
 
-import { ADDRESS_WORDS, AMBIGUOUS_KINSHIP_TERMS, KINSHIP_TERMS } from '@/data/assistant/kinship-terms';
+import { AMBIGUOUS_KINSHIP_TERMS, KINSHIP_TERMS, NAME_PREFIXES, NAME_SUFFIXES } from '@/data/assistant/kinship-terms';
 import type { Contact } from '@/lib/services/assistant/contact-book';
-import { splitIntoWords } from '@/lib/text/phonetic-key';
+import { extractWords } from '@/lib/text/phonetic-key';
 
 const MAX_CONTACT_COUNT = 20;
 
 const RELATIVE_BY_TERM = new Map(
-  Object.entries(KINSHIP_TERMS).flatMap(([relative, terms]) => splitIntoWords(terms).map((term) => [term, relative])),
+  Object.entries(KINSHIP_TERMS).flatMap(([relative, terms]) => extractWords(terms).map((term) => [term, relative])),
 );
-const AMBIGUOUS_TERMS = new Set(splitIntoWords(AMBIGUOUS_KINSHIP_TERMS));
-const IGNORED_WORDS = new Set(splitIntoWords(ADDRESS_WORDS));
+const AMBIGUOUS_TERMS = new Set(extractWords(AMBIGUOUS_KINSHIP_TERMS));
+const PREFIXES = new Set(extractWords(NAME_PREFIXES));
+const SUFFIXES = new Set(extractWords(NAME_SUFFIXES));
 
 export interface ContactRanking {
   /** The contacts that match equally well, best first. */
@@ -26,10 +27,10 @@ function listNames({ nicknames, givenName, familyName, displayName }: Contact): 
   return [nicknames.join(' '), givenName, familyName, displayName];
 }
 
-/** "ma" is an address word in "ma maman" and a name by itself. */
-function removeAddressWords(words: string[]): string[] {
-  const nameWords = words.filter((word) => !IGNORED_WORDS.has(word));
-  return nameWords.length > 0 ? nameWords : words.slice(0, 1);
+/** A word by itself stays: "ma" is a prefix in "ma maman" and a name alone. */
+function removeAffixes(words: string[]): string[] {
+  const nameWords = words.length > 1 && PREFIXES.has(words[0]) ? words.slice(1) : words;
+  return nameWords.filter((word, wordIndex) => wordIndex === 0 || !SUFFIXES.has(word));
 }
 
 /** Matches contacts saved under any term for the same relative. "Priya's Mom" is only an approximate match for "mom". */
@@ -38,7 +39,7 @@ function createRelativeMatcher(queryTerm: string): ContactMatcher {
   const isRelative = (term: string): boolean => RELATIVE_BY_TERM.get(term) === relative;
 
   function getQuality(name: string): number {
-    const words = removeAddressWords(splitIntoWords(name));
+    const words = removeAffixes(extractWords(name));
     const term = words.join('');
     if (term === queryTerm) return MATCH_QUALITY.exact;
     if (!isRelative(term)) return words.some(isRelative) ? MATCH_QUALITY.approximate : Infinity;
@@ -78,7 +79,7 @@ function selectBestContacts(contacts: readonly Contact[], matchNames: ContactMat
 
 /** Finds the contacts that `contactQuery` names, across scripts, spellings and kinship terms. */
 export function rankContacts(contacts: readonly Contact[], contactQuery: string): ContactRanking {
-  const words = removeAddressWords(splitIntoWords(contactQuery));
+  const words = removeAffixes(extractWords(contactQuery));
   const joinedWords = words.join('');
   const ranking =
     (RELATIVE_BY_TERM.has(joinedWords) ? selectBestContacts(contacts, createRelativeMatcher(joinedWords)) : null) ??

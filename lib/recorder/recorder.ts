@@ -1,12 +1,11 @@
-import type { FileIndex } from '@/lib/file-index/file-index';
-import type { OperationEngine } from '@/lib/operations/operation-engine';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import type { Speech } from '@/lib/speech/speech';
+import { createCapture, type Capture } from './capture';
+import { createTranscriber, type Transcriber, type TranscriberDependencies } from './transcriber';
 
-export type Recorder = object;
+export interface Recorder {
+  capture: Capture;
+  transcriber: Transcriber;
+}
 
-export function createRecorder(
-  _dependencies: CoreRuntime & { fileIndex: FileIndex; operationEngine: OperationEngine; speech: Speech },
-): Recorder {
-  return {};
+export function createRecorder(dependencies: TranscriberDependencies): Recorder {
+  return { capture: createCapture(dependencies), transcriber: createTranscriber(dependencies) };
 }

@@ -1,12 +1,14 @@
 import { createBackgroundAccess, type BackgroundAccess } from './background-access';
 import { createMicrophoneArbiter, type MicrophoneArbiter } from './microphone-arbiter';
 import { recognizeText, type TextRequest } from './recognize-text';
+import { createWakePhrase, type WakePhrase } from './wake-phrase';
 
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 export interface Speech {
   arbiter: MicrophoneArbiter;
   backgroundAccess: BackgroundAccess;
+  wakePhrase: WakePhrase;
   /** Listens until the user pauses and returns the text, which is empty when nothing was understood. */
   listenForRequest(request: Omit<TextRequest, 'source'>): Promise<string>;
 }
@@ -17,6 +19,7 @@ export function createSpeech(core: CoreRuntime): Speech {
   return {
     arbiter,
     backgroundAccess,
+    wakePhrase: createWakePhrase({ ...core, arbiter, backgroundAccess }),
     listenForRequest: (request) =>
       arbiter.runAsOwner('voiceInput', () =>
         recognizeText(core.services.speechRecognizer, { ...request, source: 'utterance' }),

@@ -1,7 +1,7 @@
 import { foldText } from './fold-text';
 import { romanizeText } from './romanize-text';
 
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 const SOUND_SPELLINGS: Record<string, string> = {
   sch: 's',
@@ -22,16 +22,19 @@ const SOUND_SPELLINGS: Record<string, string> = {
   q: 'k',
   w: 'v',
   x: 'ks',
+  you: 'u',
+  yu: 'u',
   y: 'i',
   z: 'j',
 };
 const SOUND_PATTERN = new RegExp(Object.keys(SOUND_SPELLINGS).join('|'), 'g');
-// Indic scripts do not write a medial "a", and Latin spellings disagree on aspiration.
-const MEDIAL_A_OR_LATER_H = /\Ba\B|\Bh/g;
+// Latin spellings disagree on aspiration, and Indic scripts do not write a medial "a".
+const NON_INITIAL_H = /\Bh/g;
+const MEDIAL_A = /\Ba\B/g;
 const REPEATED_LETTER = /([a-z])\1+/g;
 
-/** Returns the folded words of `text`. */
-export function splitIntoWords(text: string): string[] {
+/** Returns the folded words of `text`, without punctuation and emoji. */
+export function extractWords(text: string): string[] {
   return foldText(text).match(WORD) ?? [];
 }
 
@@ -39,6 +42,7 @@ export function splitIntoWords(text: string): string[] {
 export function getPhoneticKey(foldedWord: string): string {
   return romanizeText(foldedWord)
     .replace(SOUND_PATTERN, (spelling) => SOUND_SPELLINGS[spelling])
-    .replace(MEDIAL_A_OR_LATER_H, '')
+    .replace(NON_INITIAL_H, '')
+    .replace(MEDIAL_A, '')
     .replace(REPEATED_LETTER, '$1');
 }

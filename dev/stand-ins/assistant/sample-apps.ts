@@ -20,7 +20,12 @@ export const SAMPLE_APPS: readonly SampleApp[] = [
     packageName: 'com.google.android.deskclock',
     label: 'Clock',
     iconColor: '#3F51B5',
-    intentFilters: ['android.intent.action.SET_ALARM', 'android.intent.action.SET_TIMER'],
+    intentFilters: [
+      'android.intent.action.SET_ALARM',
+      'android.intent.action.SET_TIMER',
+      'android.intent.action.SHOW_ALARMS',
+      'android.intent.action.SHOW_TIMERS',
+    ],
   },
   { packageName: 'com.google.android.apps.maps', label: 'Maps', iconColor: '#34A853', intentFilters: ['geo'] },
   {

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { ReplyCard } from './reply-card';
+import { TextPrompt } from './text-prompt';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { useRuntime } from '@/contexts/runtime';
+import type { Query } from '@/lib/history/query';
+
+const APPEARANCE = { icon: 'directions', accent: 'green' } as const;
+
+function DirectionsCard({ trigger, address }: { trigger: HandOffTrigger; address: string }): ReactElement {
+  const { t } = useTranslation(['assistant', 'common']);
+  const { phoneTasks } = useRuntime().assistant;
+  const { hasSucceeded, error, runHandOff } = useHandOff(trigger, () => phoneTasks.showDirections(address));
+  return (
+    <HandOffCard
+      taskLabel={t('directions')}
+      doneLabel={hasSucceeded && t('opened')}
+      leading={<IconTile {...APPEARANCE} size={HAND_OFF_TILE_SIZE} />}
+      title={address}
+      subtitle={t('inMapsApp')}
+      error={error}
+      missingAppText={t('mapsAppMissing')}
+      buttons={[{ label: t(hasSucceeded ? 'openAgain' : 'common:open'), icon: 'map', onPress: runHandOff }]}
+    />
+  );
+}
+
+export function DirectionsReply({ query }: { query: Query }): ReactElement {
+  const { t } = useTranslation('assistant');
+  const [typedAddress, setTypedAddress] = useState<string>();
+  const address = typedAddress ?? query.intent.address;
+  if (address) return <DirectionsCard trigger={typedAddress ? 'immediate' : query} address={address} />;
+  return (
+    <ReplyCard {...APPEARANCE} title={t('whereTo')}>
+      <TextPrompt label={t('address')} onSubmit={setTypedAddress} />
+    </ReplyCard>
+  );
+}
