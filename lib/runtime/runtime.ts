@@ -41,7 +41,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const operationEngine = createOperationEngine({ ...core, fileIndex });
   const trash = createTrash({ ...core, operationEngine });
   const archives = createArchives({ ...core, operationEngine });
-  const nearbyShare = createNearbyShare({ ...core, operationEngine });
+  const fileDependencies = { ...core, fileIndex, operationEngine };
+  const nearbyShare = createNearbyShare(fileDependencies);
   const phoneStatus = createPhoneStatus(core);
   const cleaner = createCleaner({ ...core, fileIndex, favourites, operationEngine, trash, phoneStatus });
   const assistant = createAssistant({ ...core, fileIndex });
