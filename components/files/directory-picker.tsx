@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { Breadcrumb } from './breadcrumb';
 import { FileRow } from './file-row';
+import { useCreateDirectory } from './name-prompt';
 import { ReadOnlyNotice } from './read-only-notice';
 import { VolumePicker } from './volume-picker';
 
 import { ButtonRow } from '@/components/ui/button-row';
+import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -41,6 +43,7 @@ function DirectoryPicker({
   const { formatError } = useFormatters();
   const { showHidden } = useSettings();
   const volumes = useVolumes();
+  const createDirectory = useCreateDirectory();
   const [requestedPath, setRequestedPath] = useState(initialPath);
   const requestedVolume = findVolumeOfPath(volumes, requestedPath);
   const volume = requestedVolume ?? volumes[0];
@@ -89,7 +92,19 @@ function DirectoryPicker({
         ListHeaderComponent={
           <>
             <VolumePicker selectedVolume={volume} onSelect={({ rootPath }) => setRequestedPath(rootPath)} />
-            <Breadcrumb volume={volume} directoryPath={directoryPath} onNavigate={setRequestedPath} controls={null} />
+            <Breadcrumb
+              volume={volume}
+              directoryPath={directoryPath}
+              onNavigate={setRequestedPath}
+              controls={
+                <IconButton
+                  icon="create-new-folder"
+                  label={t('newDirectory')}
+                  isDisabled={!canWrite}
+                  onPress={() => void createDirectory(directoryPath).then((path) => path && setRequestedPath(path))}
+                />
+              }
+            />
           </>
         }
         ListEmptyComponent={renderEmpty()}

@@ -4,12 +4,14 @@ import { CommandMenu } from './command-menu';
 import { useCommandHandlers } from './use-command-handlers';
 
 import { useOpenSheet } from '@/contexts/sheets';
+import { useFavourites } from '@/hooks/use-favourites';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import { listFileCommands, type CommandOption, type FileCommand } from '@/lib/browse/file-commands';
 import type { ListedFile } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
+import { getPathKey } from '@/lib/files/paths';
 
 export interface FileActions {
   /** Opens Browse, Archive or Preview. Preview can swipe to the `siblings` of the same kind. */
@@ -32,6 +34,7 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
   const volumes = useVolumes();
+  const favourites = useFavourites();
   const handlers = useCommandHandlers();
 
   function openFile(file: ListedFile, siblings: readonly ListedFile[] = [file]): void {
@@ -47,15 +50,13 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
   }
 
   function listCommands(files: readonly ListedFile[]): CommandOption[] {
-    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites: false }).filter(
-      ({ command }) => command in handlers,
-    );
+    const favouriteKeys = new Set(favourites.map(({ path }) => getPathKey(path)));
+    const areAllFavourites = files.every(({ path }) => favouriteKeys.has(getPathKey(path)));
+    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites });
   }
 
   function runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void {
-    runAction(async () => {
-      if ((await handlers[command]?.(files)) !== false) onAccepted?.();
-    });
+    runAction(() => handlers[command](files, () => onAccepted?.()));
   }
 
   async function showMenu(files: readonly ListedFile[], hasCommandBar: boolean, onAccepted?: () => void) {

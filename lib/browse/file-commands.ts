@@ -24,8 +24,6 @@ function createCategoryTest(...categories: FileCategory[]): (files: readonly Fil
   return (files) => files.every((file) => !file.isDirectory && categories.includes(getFileCategory(file.name)));
 }
 
-const areArchives = createCategoryTest('archive');
-
 /** In menu order. */
 const COMMAND_RULES = {
   share: { appliesTo: hasNoDirectory },
@@ -34,12 +32,10 @@ const COMMAND_RULES = {
   trash: { appliesTo: isAnySelection, needsWriteAccess: true },
   rename: { appliesTo: isSingleEntry, needsWriteAccess: true },
   openWith: { appliesTo: (files) => isSingleEntry(files) && hasNoDirectory(files) },
-  extract: { appliesTo: (files) => isSingleEntry(files) && areArchives(files), needsWriteAccess: true },
   addFavourite: { appliesTo: (_files, context) => !context.areAllFavourites },
   removeFavourite: { appliesTo: (_files, context) => context.areAllFavourites },
   showInDirectory: { appliesTo: (files, context) => isSingleEntry(files) && context.canShowInDirectory },
   sendNearby: { appliesTo: isAnySelection },
-  zip: { appliesTo: isAnySelection },
   markAs: { appliesTo: createCategoryTest('image', 'pdf', 'document') },
   play: { appliesTo: createCategoryTest('video', 'audio') },
   convert: { appliesTo: createCategoryTest('image', 'video', 'audio', 'pdf', 'document') },

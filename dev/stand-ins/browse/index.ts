@@ -1,4 +1,5 @@
 import { createDirectoryObserver } from './directory-observer';
+import { createDocumentPicker } from './document-picker';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { BrowseServices } from '@/lib/services/browse';
@@ -6,5 +7,5 @@ import type { BrowseServices } from '@/lib/services/browse';
 export type BrowseStandIns = BrowseServices;
 
 export function createBrowseStandIns(context: StandInContext): BrowseStandIns {
-  return { directoryObserver: createDirectoryObserver(context) };
+  return { directoryObserver: createDirectoryObserver(context), documentPicker: createDocumentPicker(context) };
 }

@@ -1,5 +1,7 @@
 import type { DirectoryObserver } from './directory-observer';
+import type { DocumentPicker } from './document-picker';
 
 export interface BrowseServices {
   directoryObserver: DirectoryObserver;
+  documentPicker: DocumentPicker;
 }

@@ -1,0 +1,122 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { chooseFileCommand, pressSystemBack, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
+import { pressControl } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT, USB_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+const FILES = { [`${DOWNLOAD}/a.txt`]: 'a', [`${DOWNLOAD}/b.txt`]: 'bbb', [`${DOWNLOAD}/Tax/form.pdf`]: 'form' };
+
+async function openDownloads(): Promise<TestPhone> {
+  const phone = await createTestPhone(FILES);
+  await renderBrowse(phone, DOWNLOAD);
+  await screen.findByText('a.txt');
+  return phone;
+}
+
+function attachUsb(phone: TestPhone, isPathAccessible = true): Promise<void> {
+  return act(async () => {
+    phone.storage.addVolume('usb', `${phone.rootDirectory}/usb`);
+    phone.writeFiles({ [`${USB_ROOT}/song.mp3`]: 'song' });
+    phone.storage.updateVolume(USB_ROOT, { isPathAccessible });
+  });
+}
+
+test('pressing a directory opens it', async () => {
+  await openDownloads();
+  await pressControl(/^Tax$/);
+  expect(await screen.findByText('form.pdf')).toBeOnTheScreen();
+});
+
+test('the directory stays open across a visit to another tab', async () => {
+  await openDownloads();
+  await pressControl('More', 'tab');
+  await pressControl('Browse', 'tab');
+  expect(await screen.findByRole('heading', { name: 'Download' })).toBeOnTheScreen();
+});
+
+test('Back leaves the selection first, then goes up', async () => {
+  await openDownloads();
+  await selectFile('a.txt');
+  pressSystemBack();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Download' })).toBeOnTheScreen();
+  pressSystemBack();
+  expect(await screen.findByRole('heading', { name: 'Phone' })).toBeOnTheScreen();
+});
+
+test('the selection header counts the files and their bytes', async () => {
+  await openDownloads();
+  await selectFile('a.txt');
+  await pressControl('b.txt', 'checkbox');
+  expect(screen.getByText('2 selected · 4 B')).toBeOnTheScreen();
+});
+
+test('hidden files appear on demand', async () => {
+  await renderBrowse(await createTestPhone({ [`${DOWNLOAD}/.secret`]: '' }), DOWNLOAD);
+  await screen.findByText('This folder holds only 1 hidden item.');
+  await pressControl('Show hidden files');
+  expect(await screen.findByText('.secret')).toBeOnTheScreen();
+});
+
+test('a file that another app is writing is refreshed and stays selected', async () => {
+  const phone = await openDownloads();
+  await selectFile('a.txt');
+  phone.writeFiles({ [`${DOWNLOAD}/a.txt`]: { sizeBytes: 2048 } });
+  expect(await screen.findByText('1 selected · 2 KB')).toBeOnTheScreen();
+});
+
+test('indexed rows appear while the disk has not answered', async () => {
+  const phone = await createTestPhone(FILES);
+  const runtime = await phone.startTestRuntime();
+  jest.spyOn(phone.services.fileSystem, 'listDirectory').mockReturnValue(new Promise(() => undefined));
+  await renderBrowse(phone, DOWNLOAD, runtime);
+  expect(await screen.findByText('a.txt')).toBeOnTheScreen();
+});
+
+test('a directory of 10,000 photos mounts only the rows on screen, before any thumbnail', async () => {
+  const phone = await createTestPhone();
+  const runtime = await phone.startTestRuntime();
+  phone.writeFiles(Object.fromEntries(Array.from({ length: 10_000 }, (_, index) => [`${DOWNLOAD}/${index}.jpg`, ''])));
+  jest.spyOn(phone.services.filePreviews, 'getThumbnailUri').mockReturnValue(new Promise(() => undefined));
+  await renderBrowse(phone, DOWNLOAD, runtime);
+  expect((await screen.findAllByText(/\.jpg$/)).length).toBeLessThan(60);
+});
+
+test('a directory that Android protects says so', async () => {
+  await renderBrowse(
+    await createTestPhone({ [`${INTERNAL_ROOT}/Android/data/`]: '' }),
+    `${INTERNAL_ROOT}/Android/data`,
+  );
+  expect(await screen.findByText('Locked by Android')).toBeOnTheScreen();
+});
+
+test('a USB drive that is attached while the app is open can be copied to', async () => {
+  const phone = await openDownloads();
+  await attachUsb(phone);
+  await chooseFileCommand('a.txt', 'Copy');
+  await screen.findByRole('button', { name: 'Copy here' });
+  await pressControl('USB drive', 'radio');
+  await pressControl('Copy here');
+  await screen.findByText(/copied/i);
+  expect(phone.readText(`${USB_ROOT}/a.txt`)).toBe('a');
+});
+
+test('detaching the drive on screen returns to the phone with a notice', async () => {
+  const phone = await openDownloads();
+  await attachUsb(phone);
+  await pressControl('USB drive', 'radio');
+  await screen.findByText('song.mp3');
+  await act(async () => phone.storage.updateVolume(USB_ROOT, { mounted: false }));
+  expect(await screen.findByText(/USB drive was removed/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Phone' })).toBeChecked();
+});
+
+test('files of a drive without a path are copied through the system picker', async () => {
+  const phone = await openDownloads();
+  await attachUsb(phone, false);
+  await pressControl('USB drive', 'radio');
+  await pressControl('Copy files from it');
+  await pressControl('Copy here');
+  await waitFor(() => expect(phone.readText(`${INTERNAL_ROOT}/song.mp3`)).toBe('song'));
+});

@@ -1,0 +1,107 @@
+import { createHash } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { chooseFileCommand, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
+import { pressControl } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+
+async function openDownloads(): Promise<TestPhone> {
+  const phone = await createTestPhone({
+    [`${DOWNLOAD}/a.txt`]: 'a',
+    [`${DOWNLOAD}/b.txt`]: 'bbb',
+    [`${DOWNLOAD}/Tax/2026/form.txt`]: 'form',
+  });
+  await renderBrowse(phone, DOWNLOAD);
+  return phone;
+}
+
+async function enterName(name: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+}
+
+test('a selection moves into a directory that is created in the picker', async () => {
+  const phone = await openDownloads();
+  await selectFile('a.txt');
+  await pressControl('b.txt', 'checkbox');
+  await pressControl('Move');
+  await screen.findByRole('button', { name: 'Move here' });
+  await pressControl('New folder');
+  await enterName('Notes');
+  await pressControl('Create');
+  await screen.findByRole('heading', { name: 'Notes' });
+  await pressControl('Move here');
+  await screen.findByText(/moved/i);
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['Notes/a.txt', 'Notes/b.txt', 'Tax/2026/form.txt']);
+});
+
+test('dismissing the picker keeps the selection', async () => {
+  await openDownloads();
+  await selectFile('a.txt');
+  await pressControl('Copy');
+  await pressControl('Cancel');
+  expect(await screen.findByRole('checkbox', { name: 'a.txt' })).toBeChecked();
+});
+
+test('a renamed file is listed under its new name', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Rename');
+  await enterName('A.txt');
+  await pressControl('Rename');
+  expect(await screen.findByText('A.txt')).toBeOnTheScreen();
+});
+
+test('a name that is taken is refused beside the field, which keeps its text', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Rename');
+  await enterName('B.txt');
+  await pressControl('Rename');
+  expect(await screen.findByText('“B.txt” already exists here.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('B.txt')).toBeOnTheScreen();
+});
+
+test('a name with an illegal character cannot be submitted', async () => {
+  await openDownloads();
+  await pressControl('New folder');
+  await enterName('a/b');
+  expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
+});
+
+test('a marked file shows its badge', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Mark as…');
+  await pressControl('Passport', 'radio');
+  await screen.findByText('Marked as Passport');
+  expect(await screen.findByText('Passport')).toBeOnTheScreen();
+});
+
+test('Copy path puts the absolute path on the clipboard', async () => {
+  const phone = await openDownloads();
+  await chooseFileCommand('a.txt', 'Copy path');
+  await screen.findByText('Path copied');
+  expect(phone.services.clipboard.text).toBe(`${DOWNLOAD}/a.txt`);
+});
+
+test('Share hands every selected file to Android', async () => {
+  const phone = await openDownloads();
+  await selectFile('a.txt');
+  await pressControl('b.txt', 'checkbox');
+  await pressControl('Share');
+  await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull());
+  expect(phone.services.fileIntents.startedIntents[0].paths).toEqual([`${DOWNLOAD}/a.txt`, `${DOWNLOAD}/b.txt`]);
+});
+
+test('the properties of a directory count its whole tree', async () => {
+  await openDownloads();
+  await chooseFileCommand('Tax', 'Properties');
+  expect(await screen.findByText('4 B (4 bytes)')).toBeOnTheScreen();
+});
+
+test('the properties of a file give its SHA-256 on demand', async () => {
+  await openDownloads();
+  await chooseFileCommand('b.txt', 'Properties');
+  await pressControl('Calculate SHA-256');
+  expect(await screen.findByText(createHash('sha256').update('bbb').digest('hex'))).toBeOnTheScreen();
+});
