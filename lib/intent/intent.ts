@@ -75,6 +75,8 @@ export interface Intent {
   hasSeveralSteps: boolean;
   /** A trash or move request is negated or has a qualifier that was not understood. No model may override this. */
   isDestructiveRejection: boolean;
+  /** A model supplied the Intent, so the reply says that AI can be wrong. */
+  isModelParsed: boolean;
 }
 
 /** The `destination` of a share with a nearby phone. */
@@ -102,6 +104,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     confidence: 1,
     hasSeveralSteps: false,
     isDestructiveRejection: false,
+    isModelParsed: false,
     ...overrides,
   };
 }

@@ -1,0 +1,114 @@
+/** Words that carry grammar only. */
+// prettier-ignore
+export const FUNCTION_CONCEPTS = [
+  'filler', // Politeness, pronouns and auxiliaries that any request may contain: please, can you.
+  'fileFiller', // Words that add no condition to a description of files: which, are, saved.
+  'article', 'and', 'than', 'between',
+  'that', // Introduces the content of a message or reminder.
+  'from', 'to', 'in', 'at', 'of', 'for', 'with', 'about',
+  'dative', // Marks a recipient or an object: "ko".
+  'objectPronoun', // The "her" of "tell her".
+] as const;
+
+type FunctionConcept = (typeof FUNCTION_CONCEPTS)[number];
+
+type QuantityConcept =
+  | 'number'
+  | 'half'
+  | 'quarter'
+  | 'halfMore' // "saade teen" is 3.5.
+  | 'quarterMore'
+  | 'quarterLess'
+  | 'decimalPoint'
+  | 'ordinalSuffix'
+  | `${'kilo' | 'mega' | 'giga' | 'tera'}byte`
+  | 'more'
+  | 'less'
+  | 'large'
+  | 'small';
+
+// prettier-ignore
+type TimeConcept =
+  | 'monthName' | 'weekdayName'
+  | 'second' | 'minute' | 'hour' | 'day' | 'week' | 'weekend' | 'month' | 'year'
+  | 'now' | 'today' | 'yesterday' | 'dayBeforeYesterday' | 'tomorrow' | 'dayAfterTomorrow' | 'recent'
+  | 'this' | 'last' | 'past' | 'next' | 'ago' | 'later' | 'startOf'
+  | 'since' | 'until' | 'before' | 'after' | 'older' | 'newer'
+  | 'morning' | 'afternoon' | 'night' | 'noon' | 'midnight' | 'oclock' | 'minutesPast' | 'minutesTo'
+  | 'halfTo'; // "halb sieben" is 6:30.
+
+// prettier-ignore
+type FileConcept =
+  | 'image' | 'video' | 'audio' | 'document' | 'pdf' | 'archive' | 'app'
+  | 'id_card' | 'passport' | 'licence' | 'bill' | 'resume'
+  | 'downloads' | 'camera' | 'screenshots' | 'whatsapp' | 'telegram' | 'bluetooth' | 'documents'
+  | 'sd_card' | 'usb' | 'internal'
+  | 'file' | 'directory' | 'everything' | 'duplicate' | 'nearby' | 'trashBin'
+  | 'named' // Introduces name words: called, containing.
+  | 'topic' // A common subject of files, safe as a name word in a destructive request: wedding, electricity.
+  | 'paperwork'; // A document that has no DocKind: certificate, statement.
+
+// prettier-ignore
+type FileVerbConcept =
+  | 'find' | 'show' | 'open' | 'trash' | 'move' | 'copy' | 'zip' | 'extract' | 'convert' | 'compress' | 'share'
+  | 'play' | 'summarise'
+  | 'put' // Also takes its destination with `in`.
+  | 'clean';
+
+// prettier-ignore
+type PhoneConcept =
+  | 'device' | 'battery' | 'memory' | 'storage' | 'junk' | 'installedApp' | 'unused' | 'screen_time' | 'data_usage'
+  | 'call' | 'message' | 'sms' | 'write' | 'tell' | 'signal'
+  | 'alarm' | 'wake' | 'timer' | 'reminder' | 'remind' | 'create' | 'add'
+  | 'music' | 'genre' | 'directions' | 'roadConditions'
+  | 'usage' // Time spent: use the most.
+  | 'fillLevel' // Full, left.
+  | 'relative' // A kinship word.
+  | 'start'; // Means "play" only beside a `music` word.
+
+type ModifierConcept =
+  | 'negation' // Negations and exceptions.
+  | 'qualifier' // A condition that no filter represents: blurry, already.
+  | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
+  | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
+  | 'anaphor' // Refers to the previous result: them, ones.
+  | 'only'
+  | 'question'
+  | 'factQuestion' // Asks for something that a document states: when, amount.
+  | 'polite' // Makes a question a request.
+  | 'manage' // A verb that the app does not serve: cancel, snooze, edit.
+  | 'off' // A particle that means `manage` at the end of a request.
+  | 'unserved'; // A subject that the app does not serve: weather, taxi.
+
+export type Concept =
+  FunctionConcept | QuantityConcept | TimeConcept | FileConcept | FileVerbConcept | PhoneConcept | ModifierConcept;
+
+/**
+ * Comma-separated phrases, compared without case and accents. `(a|b|)` lists alternatives, `stem*` takes any ending,
+ * and `*head` ends a compound. A phrase may be listed under several concepts. `trash` and `move` take no `stem*`,
+ * because an ending can negate the verb.
+ */
+export type PhraseList = string;
+
+export type Vocabulary = Partial<Record<Concept, PhraseList>>;
+
+export interface Lexicon {
+  /** A letter of the script. The lexicon is indexed when a request first contains one. */
+  script: RegExp;
+  /** `verb-final` languages have postpositions. `mixed` ones have prepositions and may end with the verb. */
+  wordOrder: 'verb-first' | 'verb-final' | 'mixed';
+  /** An hour without a part of the day is read on the 24-hour clock. */
+  uses24HourClock?: boolean;
+  words: Vocabulary;
+  /** Case endings that follow a `stem*`. */
+  endings?: Vocabulary;
+  /** Semicolon-separated groups, each a value followed by a PhraseList. */
+  numbers: string;
+  /** Semicolon-separated PhraseLists, from January. */
+  months: string;
+  /** Semicolon-separated PhraseLists, from Sunday. */
+  weekdays?: string;
+}
+
+export const LATIN_SCRIPT = /[a-z]/;
+export const DEVANAGARI_SCRIPT = /[\u0900-\u097f]/;

@@ -1,0 +1,38 @@
+import { UNSURE, type Rule } from './rule';
+
+import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
+import type { DeviceTopic } from '@/lib/intent/intent';
+import { isUnknown, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+
+const MAX_UNKNOWN_TERMS = 5;
+
+function findAppTopic(sentence: Sentence): DeviceTopic | null {
+  if (mentionsConcept(sentence, 'unused', 'negation')) return 'unused_apps';
+  if (mentionsConcept(sentence, 'storage', 'memory', 'large')) return 'app_sizes';
+  return mentionsConcept(sentence, 'hour', 'usage') ? 'screen_time' : null;
+}
+
+function findTopic(sentence: Sentence): DeviceTopic | null {
+  const namedTopic = (['screen_time', 'data_usage', 'battery'] as const).find((topic) =>
+    mentionsConcept(sentence, topic),
+  );
+  if (namedTopic) return namedTopic;
+  if (mentionsConcept(sentence, 'installedApp')) return findAppTopic(sentence);
+  if (mentionsConcept(sentence, 'storage')) return 'storage';
+  if (mentionsConcept(sentence, 'memory')) return 'memory';
+  return mentionsConcept(sentence, 'device', 'sd_card', 'usb', 'internal') && mentionsConcept(sentence, 'fillLevel')
+    ? 'storage'
+    : null;
+}
+
+export const readDeviceInfo: Rule = (sentence) => {
+  const topic = findTopic(sentence);
+  if (!topic || mentionsConcept(sentence, ...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork')) return null;
+  const isAboutVolumes = topic === 'storage' || topic === 'memory';
+  const isCleanUp = mentionsConcept(sentence, 'clean') && !mentionsConcept(sentence, 'factQuestion');
+  if (isAboutVolumes && (isCleanUp || mentionsConcept(sentence, 'trash', 'move', 'copy'))) return null;
+  const isUnserved =
+    mentionsConcept(sentence, 'unserved', 'manage', 'off') ||
+    sentence.terms.filter(isUnknown).length > MAX_UNKNOWN_TERMS;
+  return isUnserved ? UNSURE : { kind: 'device_info', action: topic };
+};

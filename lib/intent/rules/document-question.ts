@@ -1,0 +1,28 @@
+import { REJECTED, type Rule } from './rule';
+
+import { DOC_KINDS } from '@/lib/files/file-types';
+import { consumeSpans, createSpan, findConceptIndexes, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import { parseFileDescription, type FileDescription } from '@/lib/intent/slots/file-description';
+
+/** Describes the files that a summary or a question is about. */
+export function describeDocuments(sentence: Sentence): FileDescription {
+  const questionSpans = findConceptIndexes(sentence.terms, 'summarise', 'factQuestion', 'tell', 'create', 'write');
+  return parseFileDescription(sentence, consumeSpans(sentence.terms, questionSpans.map(createSpan)));
+}
+
+export const readSummary: Rule = (sentence) => {
+  if (!mentionsConcept(sentence, 'summarise')) return null;
+  if (mentionsConcept(sentence, 'share', 'trash', 'move', 'copy', 'zip')) return { ...REJECTED, hasSeveralSteps: true };
+  const { filters, hasFileNoun } = describeDocuments(sentence);
+  const isAboutSomethingElse =
+    mentionsConcept(sentence, 'unserved') && !hasFileNoun && !mentionsConcept(sentence, 'paperwork');
+  return isAboutSomethingElse || mentionsConcept(sentence, 'negation') ? REJECTED : { kind: 'summarise', filters };
+};
+
+/** Reads a question about what a document states: "when does my passport expire". */
+export const readDocumentQuestion: Rule = (sentence) => {
+  const namesDocument = mentionsConcept(sentence, ...DOC_KINDS, 'paperwork', 'pdf', 'document');
+  const isAboutFiles = mentionsConcept(sentence, 'find', 'storage', 'trash', 'move', 'share', 'destructiveMention');
+  if (!namesDocument || isAboutFiles || !mentionsConcept(sentence, 'factQuestion')) return null;
+  return { kind: 'answer', filters: describeDocuments(sentence).filters };
+};

@@ -1,0 +1,73 @@
+import { REJECTED, UNSURE, type Rule } from './rule';
+
+import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
+import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
+import {
+  findConceptIndex,
+  getConcept,
+  getTypedText,
+  hasConcept,
+  includesConcept,
+  mentionsConcept,
+  trimTerms,
+  type Sentence,
+  type Term,
+  type TermConcept,
+} from '@/lib/intent/sentence';
+
+const VERBS: TermConcept[] = ['play', 'start'];
+const LEADING_CONCEPTS: TermConcept[] = [
+  'filler',
+  'article',
+  'polite',
+  'imprecise',
+  'music',
+  'named',
+  'from',
+  'of',
+  'with',
+  'to',
+  'anaphor',
+];
+const TRAILING_CONCEPTS: TermConcept[] = [...FUNCTION_CONCEPTS, 'polite', 'music', 'now', 'off'];
+const EMPTY_CONCEPTS: TermConcept[] = [...TRAILING_CONCEPTS, 'imprecise', 'this', 'anaphor'];
+const PLAYBACK_CONTROLS: TermConcept[] = ['manage', 'next', 'last', 'trash', 'move', 'off', 'negation', 'qualifier'];
+const MAX_UNSERVED_QUERY_TERMS = 3;
+
+function namesLocalFiles(sentence: Sentence): boolean {
+  const hasRecording = sentence.terms.some(
+    (term) =>
+      (term.isLiteral && term.folded.includes('.')) || (hasConcept(term, 'audio') && !hasConcept(term, 'music')),
+  );
+  const isDatedMusic =
+    mentionsConcept(sentence, 'audio') && mentionsConcept(sentence, 'yesterday', 'today', 'week', 'month', 'recent');
+  return hasRecording || isDatedMusic || mentionsConcept(sentence, 'video', 'file', ...STORAGE_LOCATIONS);
+}
+
+/** A title can hold any word, so only the words before the verb, or a query without a title, can reject. */
+function isPlaybackControl(terms: Term[], verbIndex: number, titleTerms: Term[]): boolean {
+  const verb = terms[verbIndex];
+  const commandTerms = verb.isPostposition ? terms.slice(Math.max(0, verbIndex - 1)) : terms.slice(0, verbIndex);
+  const isOnlyControls = titleTerms.length > 0 && titleTerms.every((term) => getConcept(term, PLAYBACK_CONTROLS));
+  return isOnlyControls || includesConcept(commandTerms, 'manage', 'negation', 'factQuestion');
+}
+
+export const readMusic: Rule = (sentence) => {
+  const { terms } = sentence;
+  const hasMusicWord = mentionsConcept(sentence, 'music', 'genre');
+  const playIndex = findConceptIndex(terms, 'play');
+  const verbIndex = playIndex < 0 && hasMusicWord ? findConceptIndex(terms, 'start') : playIndex;
+  if (verbIndex < 0 || namesLocalFiles(sentence) || mentionsConcept(sentence, 'installedApp')) return null;
+
+  const objectTerms = terms.filter((term) => !getConcept(term, VERBS));
+  const titleTerms = objectTerms.filter((term) => !getConcept(term, EMPTY_CONCEPTS));
+  if (isPlaybackControl(terms, verbIndex, titleTerms)) return REJECTED;
+  const isUnserved =
+    includesConcept(titleTerms, 'unserved', 'message', 'call') && titleTerms.length <= MAX_UNSERVED_QUERY_TERMS;
+  const isQuestion = hasConcept(terms[0], 'question') && !mentionsConcept(sentence, 'polite');
+  if (isQuestion || (!hasMusicWord && (isUnserved || titleTerms.length === 0))) return UNSURE;
+  return {
+    kind: 'music',
+    musicQuery: getTypedText(sentence, trimTerms(objectTerms, LEADING_CONCEPTS, TRAILING_CONCEPTS)),
+  };
+};

@@ -1,0 +1,54 @@
+import { CONFIDENCE, type Reading } from './rule';
+
+import {
+  consumeSpans,
+  createSpan,
+  findConceptIndexes,
+  hasConcept,
+  includesConcept,
+  mentionsConcept,
+  type Sentence,
+} from '@/lib/intent/sentence';
+import { countConditions, parseFileDescription, type FileDescription } from '@/lib/intent/slots/file-description';
+
+const UNEXPLAINED_WORD_PENALTY = 0.08;
+
+/** Whether the request is about something else, which only a noun such as "photo" or "PDF" would make a name. */
+function isUnserved({ filters, nameTerms }: FileDescription): boolean {
+  if (includesConcept(nameTerms, 'manage', 'create', 'add', 'start')) return true;
+  const namesFiles = filters.docKind !== null || filters.types.some((type) => type !== 'audio');
+  return !namesFiles && nameTerms.some((term) => hasConcept(term, 'unserved') && !hasConcept(term, 'paperwork'));
+}
+
+function getEvidenceConfidence(sentence: Sentence, { filters, hasFileNoun, nameTerms }: FileDescription): number {
+  if (hasFileNoun || mentionsConcept(sentence, 'duplicate')) return CONFIDENCE.certain;
+  const hasNamedSubject =
+    includesConcept(nameTerms, 'paperwork') || (mentionsConcept(sentence, 'find') && nameTerms.length > 0);
+  const hasFileCondition = filters.storageLocation !== null || filters.minBytes !== null || filters.maxBytes !== null;
+  if (hasNamedSubject || (hasFileCondition && nameTerms.length <= 1)) return CONFIDENCE.likely;
+  const isKnownSubject =
+    nameTerms.length > 0 ? nameTerms.every((term) => hasConcept(term, 'topic')) : countConditions(filters) > 0;
+  return isKnownSubject && !mentionsConcept(sentence, 'question') ? CONFIDENCE.likely : CONFIDENCE.unsure;
+}
+
+/** Rates a description by the evidence that it is about files, less the words that nothing explains. */
+export function rateDescription(sentence: Sentence, description: FileDescription): number {
+  if (!description.isRepresentable || isUnserved(description)) return CONFIDENCE.rejected;
+  const penalty = UNEXPLAINED_WORD_PENALTY * description.unexplainedTerms.length;
+  return Math.max(CONFIDENCE.rejected, getEvidenceConfidence(sentence, description) - penalty);
+}
+
+export function describeSearch(sentence: Sentence): FileDescription {
+  const verbSpans = findConceptIndexes(sentence.terms, 'open', 'tell').map(createSpan);
+  return parseFileDescription(sentence, consumeSpans(sentence.terms, verbSpans));
+}
+
+export function readSearch(sentence: Sentence): Reading {
+  const description = describeSearch(sentence);
+  return {
+    kind: 'search',
+    action: mentionsConcept(sentence, 'duplicate') ? 'duplicates' : null,
+    filters: description.filters,
+    confidence: rateDescription(sentence, description),
+  };
+}

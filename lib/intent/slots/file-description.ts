@@ -1,0 +1,151 @@
+import { parseDateRange } from './date-ranges';
+import { parseSizes } from './sizes';
+
+import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
+import { STORAGE_LOCATIONS, type FileFilters, type StorageLocation } from '@/lib/files/file-filters';
+import { DOC_KINDS, FILE_TYPES, type FileType } from '@/lib/files/file-types';
+import {
+  consumeSpans,
+  createSpan,
+  findConceptIndex,
+  findConceptIndexes,
+  getConcept,
+  getTypedText,
+  hasAdposition,
+  hasConcept,
+  includesConcept,
+  isUnknown,
+  type Sentence,
+  type Span,
+  type Term,
+  type TermConcept,
+} from '@/lib/intent/sentence';
+
+/** The files that a request describes, and how completely the filters express that description. */
+export interface FileDescription {
+  filters: FileFilters;
+  /** The request has a word for files: a type, a document kind, a file name, or "files". */
+  hasFileNoun: boolean;
+  /** The words of `filters.text`. */
+  nameTerms: Term[];
+  /** The name words that may be an unknown condition instead of a name. */
+  unexplainedTerms: Term[];
+  /** False when the request has a negation or a condition that the filters do not represent. */
+  isRepresentable: boolean;
+  /** False when the filters may select more files than the request means. */
+  isExact: boolean;
+}
+
+// prettier-ignore
+const NEUTRAL_CONCEPTS: TermConcept[] = [
+  ...FUNCTION_CONCEPTS, ...FILE_TYPES, ...DOC_KINDS, ...STORAGE_LOCATIONS,
+  'consumed', 'file', 'directory', 'everything', 'duplicate', 'named', 'device', 'storage', 'only', 'polite', 'now',
+  'anaphor', 'find', 'show',
+];
+const INEXACT_CONCEPTS: TermConcept[] = ['imprecise', 'question', 'this', 'last', 'past', 'newer', 'more', 'off'];
+// prettier-ignore
+const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
+  'negation', 'qualifier', 'destructiveMention', 'trashBin', 'small', 'less', 'older', 'before', 'after', 'until', 'ago',
+];
+const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
+const MAX_INTRODUCED_NAME_TERMS = 3;
+
+/** "documents" is the directory in "in documents" and "documents folder", and the file type elsewhere. */
+function isLocation(terms: Term[], termIndex: number): boolean {
+  if (!hasConcept(terms[termIndex], 'document')) return true;
+  const isBesideDirectory =
+    hasConcept(terms[termIndex - 1], 'directory') || hasConcept(terms[termIndex + 1], 'directory');
+  return isBesideDirectory || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
+}
+
+function parseLocations(terms: Term[]): { locations: StorageLocation[]; typeSpans: Span[] } {
+  const indexes = findConceptIndexes(terms, ...STORAGE_LOCATIONS).filter((index) => isLocation(terms, index));
+  // In "downloaded from WhatsApp" the participle names no directory.
+  const nounIndexes = indexes.filter((index) => !hasConcept(terms[index], 'fileFiller'));
+  const locations = (nounIndexes.length > 0 ? nounIndexes : indexes).flatMap(
+    (index) => getConcept(terms[index], STORAGE_LOCATIONS) ?? [],
+  );
+  const typeSpans = indexes.filter((index) => hasConcept(terms[index], 'document')).map(createSpan);
+  return { locations: [...new Set(locations)], typeSpans };
+}
+
+function parseTypes(terms: Term[]): { types: FileType[]; isExact: boolean } {
+  const indexes = findConceptIndexes(terms, ...FILE_TYPES);
+  const types = [...new Set(indexes.flatMap((index) => getConcept(terms[index], FILE_TYPES) ?? []))];
+  const isList = indexes.slice(1).every((index) => terms[index].startsClause || hasAdjacentAnd(terms, index));
+  if (types.includes('pdf') && !isList)
+    return { types: types.filter((type) => type !== 'document'), isExact: types.length < 3 };
+  // "The audio from the videos" is not a list of two types.
+  return { types, isExact: types.length <= 1 || isList };
+}
+
+function hasAdjacentAnd(terms: Term[], termIndex: number): boolean {
+  return hasConcept(terms[termIndex - (hasConcept(terms[termIndex - 1], 'article') ? 2 : 1)], 'and');
+}
+
+/** Returns the unknown words that "named" or "containing" introduces. */
+function findIntroducedNames(terms: Term[]): Term[] {
+  const namedIndex = findConceptIndex(terms, 'named');
+  if (namedIndex < 0) return [];
+  const direction = terms[namedIndex].isPostposition ? -1 : 1;
+  const names: Term[] = [];
+  for (let index = namedIndex + direction; isUnknown(terms[index]); index += direction) names.push(terms[index]);
+  return names.length <= MAX_INTRODUCED_NAME_TERMS ? names : [];
+}
+
+/** "PAN card" keeps "PAN" as a name word beside its document kind. */
+function getNameWord(term: Term): Term {
+  return hasConcept(term, ...DOC_KINDS) ? { ...term, end: term.start + term.folded.split(' ')[0].length } : term;
+}
+
+/** `requestTerms` are the terms of `sentence` with its verb, destination and recipient consumed. */
+export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): FileDescription {
+  const sizes = parseSizes(requestTerms);
+  const termsWithoutSizes = consumeSpans(requestTerms, sizes.spans);
+  const dates = parseDateRange(termsWithoutSizes, sentence.now);
+  const termsWithoutDates = consumeSpans(termsWithoutSizes, dates.spans);
+  const { locations, typeSpans } = parseLocations(termsWithoutDates);
+  const terms = consumeSpans(termsWithoutDates, typeSpans);
+  const { types, isExact: areTypesExact } = parseTypes(terms);
+  const docKinds = [...new Set(terms.flatMap((term) => getConcept(term, DOC_KINDS) ?? []))];
+
+  const nameTerms = terms.filter((term) => hasConcept(term, 'topic') || !getConcept(term, NON_NAME_CONCEPTS));
+  const introducedNames = findIntroducedNames(terms);
+  const unexplainedTerms = nameTerms.filter(
+    (term) => !term.isLiteral && !hasConcept(term, 'topic', 'paperwork') && !introducedNames.includes(term),
+  );
+  const isScreenshotsAndOtherType = locations[0] === 'screenshots' && types.length > 1;
+  const isRepresentable =
+    dates.isRepresentable &&
+    locations.length <= 1 &&
+    docKinds.length <= 1 &&
+    !isScreenshotsAndOtherType &&
+    !includesConcept(terms, ...UNREPRESENTABLE_CONCEPTS);
+  return {
+    filters: {
+      types,
+      minBytes: sizes.minBytes,
+      maxBytes: sizes.maxBytes,
+      after: dates.after,
+      before: dates.before,
+      storageLocation: locations[0] ?? null,
+      text: getTypedText(sentence, nameTerms.map(getNameWord)),
+      docKind: docKinds[0] ?? null,
+    },
+    hasFileNoun: terms.some((term) => term.isLiteral) || includesConcept(terms, 'file', ...FILE_TYPES, ...DOC_KINDS),
+    nameTerms,
+    unexplainedTerms,
+    isRepresentable,
+    isExact:
+      isRepresentable &&
+      sizes.isExact &&
+      areTypesExact &&
+      unexplainedTerms.length === 0 &&
+      !includesConcept(terms, ...INEXACT_CONCEPTS),
+  };
+}
+
+/** The number of filters other than `text` that are set. */
+export function countConditions({ types, text: _text, ...filters }: FileFilters): number {
+  return Object.values(filters).filter((value) => value !== null).length + Math.min(types.length, 1);
+}
