@@ -16,7 +16,7 @@ test('converts CRLF and CR line breaks', () => {
 });
 
 test('decodes Windows-1252', () => {
-  expect(decodeText(Uint8Array.from(Buffer.from('Été à 5 \x80', 'latin1')))).toBe('Été à 5 €');
+  expect(decodeText(Uint8Array.from(Buffer.from('Été à 5 \x80 \x9c\x9f', 'latin1')))).toBe('Été à 5 € œŸ');
 });
 
 test('keeps UTF-8 for a text that is cut inside a character', () => {
