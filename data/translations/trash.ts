@@ -1,3 +1,118 @@
 import type { Catalog } from './catalog';
 
-export const TRASH_MESSAGES = {} as const satisfies Catalog;
+export const TRASH_MESSAGES = {
+  title: { en: 'Trash', hi: 'ट्रैश', de: 'Papierkorb', fr: 'Corbeille' },
+  emptyTitle: {
+    en: 'The trash is empty',
+    hi: 'ट्रैश खाली है',
+    de: 'Der Papierkorb ist leer',
+    fr: 'La corbeille est vide',
+  },
+  emptyMessage: {
+    en: 'Files that you delete wait here for 30 days, so you can change your mind.',
+    hi: 'मिटाई गई फ़ाइलें 30 दिन यहाँ रहती हैं, ताकि आप उन्हें वापस ला सकें।',
+    de: 'Gelöschte Dateien warten hier 30 Tage, falls du es dir anders überlegst.',
+    fr: 'Les fichiers supprimés restent ici 30 jours, au cas où vous changeriez d’avis.',
+  },
+  summary_one: {
+    en: 'in {{count, number}} item',
+    hi: '{{count, number}} आइटम में',
+    de: 'in {{count, number}} Element',
+    fr: 'pour {{count, number}} élément',
+  },
+  summary_other: {
+    en: 'in {{count, number}} items',
+    hi: '{{count, number}} आइटम में',
+    de: 'in {{count, number}} Elementen',
+    fr: 'pour {{count, number}} éléments',
+  },
+  retentionNote: {
+    en: 'Items are deleted after 30 days. Until then they still take up space.',
+    hi: 'आइटम 30 दिन बाद मिट जाते हैं। तब तक वे जगह घेरते हैं।',
+    de: 'Nach 30 Tagen wird gelöscht. Bis dahin belegt alles weiter Platz.',
+    fr: 'Tout est supprimé après 30 jours et occupe de l’espace d’ici là.',
+  },
+  daysLeft_one: {
+    en: '{{count, number}} day left',
+    hi: '{{count, number}} दिन बाकी',
+    de: 'Noch {{count, number}} Tag',
+    fr: 'Encore {{count, number}} jour',
+  },
+  daysLeft_other: {
+    en: '{{count, number}} days left',
+    hi: '{{count, number}} दिन बाकी',
+    de: 'Noch {{count, number}} Tage',
+    fr: 'Encore {{count, number}} jours',
+  },
+  restore: { en: 'Restore', hi: 'वापस लाएँ', de: 'Wiederherstellen', fr: 'Restaurer' },
+  restoreItem: {
+    en: 'Restore {{name}}',
+    hi: '{{name}} वापस लाएँ',
+    de: '{{name}} wiederherstellen',
+    fr: 'Restaurer {{name}}',
+  },
+  restoreTo: {
+    en: 'Back to {{directory}}',
+    hi: 'वापस {{directory}} में',
+    de: 'Zurück nach {{directory}}',
+    fr: 'Retour dans {{directory}}',
+  },
+  deleteForever: { en: 'Delete forever', hi: 'हमेशा के लिए मिटाएँ', de: 'Endgültig löschen', fr: 'Supprimer' },
+  deleteTitle: {
+    en: 'Delete forever?',
+    hi: 'हमेशा के लिए मिटाएँ?',
+    de: 'Endgültig löschen?',
+    fr: 'Supprimer définitivement ?',
+  },
+  emptyTrash: { en: 'Empty trash', hi: 'ट्रैश खाली करें', de: 'Papierkorb leeren', fr: 'Vider la corbeille' },
+  emptyTrashTitle: { en: 'Empty the trash?', hi: 'ट्रैश खाली करें?', de: 'Papierkorb leeren?', fr: 'Vider la corbeille ?' },
+  deleteMessage_one: {
+    en: 'This deletes {{count, number}} file and frees {{size}}. It cannot be undone.',
+    hi: 'इससे {{count, number}} फ़ाइल मिटेगी और {{size}} जगह खाली होगी। इसे वापस नहीं लाया जा सकता।',
+    de: 'Das löscht {{count, number}} Datei und macht {{size}} frei. Es lässt sich nicht rückgängig machen.',
+    fr: 'Cela supprime {{count, number}} fichier et libère {{size}}. Cette action est irréversible.',
+  },
+  deleteMessage_other: {
+    en: 'This deletes {{count, number}} files and frees {{size}}. It cannot be undone.',
+    hi: 'इससे {{count, number}} फ़ाइलें मिटेंगी और {{size}} जगह खाली होगी। इन्हें वापस नहीं लाया जा सकता।',
+    de: 'Das löscht {{count, number}} Dateien und macht {{size}} frei. Es lässt sich nicht rückgängig machen.',
+    fr: 'Cela supprime {{count, number}} fichiers et libère {{size}}. Cette action est irréversible.',
+  },
+  deletedOn: { en: 'Deleted {{date}}', hi: '{{date}} को मिटाया', de: 'Gelöscht: {{date}}', fr: 'Supprimé : {{date}}' },
+  selectedCount_one: {
+    en: '{{count, number}} selected',
+    hi: '{{count, number}} चुना गया',
+    de: '{{count, number}} ausgewählt',
+    fr: '{{count, number}} sélectionné',
+  },
+  selectedCount_other: {
+    en: '{{count, number}} selected',
+    hi: '{{count, number}} चुने गए',
+    de: '{{count, number}} ausgewählt',
+    fr: '{{count, number}} sélectionnés',
+  },
+  remindersOff: {
+    en: 'Allow notifications to be reminded before items are deleted.',
+    hi: 'आइटम मिटने से पहले याद दिलाने के लिए सूचनाओं की अनुमति दें।',
+    de: 'Erlaube Benachrichtigungen, um vor dem Löschen erinnert zu werden.',
+    fr: 'Autorisez les notifications pour être prévenu avant la suppression.',
+  },
+  reminderTitle_one: {
+    en: '{{count, number}} item in the trash will be deleted soon',
+    hi: 'ट्रैश का {{count, number}} आइटम जल्द मिट जाएगा',
+    de: '{{count, number}} Element im Papierkorb wird bald gelöscht',
+    fr: '{{count, number}} élément de la corbeille va être supprimé',
+  },
+  reminderTitle_other: {
+    en: '{{count, number}} items in the trash will be deleted soon',
+    hi: 'ट्रैश के {{count, number}} आइटम जल्द मिट जाएँगे',
+    de: '{{count, number}} Elemente im Papierkorb werden bald gelöscht',
+    fr: '{{count, number}} éléments de la corbeille vont être supprimés',
+  },
+  reminderBody: {
+    en: 'Restore anything that you want to keep. You have {{dayCount}} days at most.',
+    hi: 'जो रखना है उसे वापस ले आएँ। ज़्यादा से ज़्यादा {{dayCount}} दिन बचे हैं।',
+    de: 'Stelle wieder her, was du behalten willst. Dir bleiben höchstens {{dayCount}} Tage.',
+    fr: 'Restaurez ce que vous voulez garder. Il vous reste {{dayCount}} jours au plus.',
+  },
+} as const satisfies Catalog;

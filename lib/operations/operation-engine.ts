@@ -14,6 +14,7 @@ import { planOperation } from './plan-operation';
 import { buildUndoSteps } from './plan-undo';
 import { createScheduler, type Scheduler } from './scheduler';
 import { isDirectoryStep, type Step } from './step';
+import { connectTransferNotifications } from './transfer-notifications';
 
 import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
@@ -169,7 +170,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
   });
   subscribeToMounts(storageMonitor, () => lifecycle.runInBackground(executor.recoverOperations));
 
-  return {
+  const engine: OperationEngine = {
     store,
     runExclusive: scheduler.runExclusive,
     planOperation: (request) => planOperation(dependencies, request),
@@ -198,4 +199,6 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     registerRunner: (kind, runner) => void runners.set(kind, runner),
     recoverOperations: executor.recoverOperations,
   };
+  connectTransferNotifications(dependencies, engine);
+  return engine;
 }

@@ -1,16 +1,21 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { remindOfExpiry } from './expiry-reminder';
 import { reconcileTrash } from './reconcile-trash';
 import { getTrashDirectory, type TrashItem } from './trash-item';
 import { listTrashItems } from './trash-records';
 
+import { DAY_MS } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import type { FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 import { findVolumeOfPath, isVolumeReadable, type Volume } from '@/lib/volumes/volume';
+
+/** A process can live for days, and some phones never run background jobs. */
+const RESUME_PURGE_INTERVAL_MS = DAY_MS / 4;
 
 export interface TrashSummary {
   itemCount: number;
@@ -34,6 +39,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
   const { services, lifecycle, database, storageMonitor, operationEngine } = dependencies;
   const store = createStore(() => ({ revision: 0 }));
   const purgeMutex = new Mutex();
+  let purgedAt = Date.now();
 
   function markChanged(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
@@ -54,6 +60,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
 
   async function purgeExpiredItems(): Promise<void> {
     if (!(await storageMonitor.refreshState()).hasAllFilesAccess) return;
+    purgedAt = Date.now();
     await operationEngine.recoverOperations();
     for (const volume of getVolumes()) {
       const lock = { paths: [getTrashDirectory(volume.rootPath)], signal: lifecycle.stopSignal };
@@ -65,6 +72,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
       (item) => item.expiresAt <= Date.now() && findVolumeOfPath(writableVolumes, item.trashPath),
     );
     if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
+    await remindOfExpiry(dependencies, await listItems());
   }
 
   const purgeExclusively = (): Promise<void> => purgeMutex.runExclusive(purgeExpiredItems);
@@ -72,6 +80,10 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
   lifecycle.addStartupTask(purgeExclusively);
   lifecycle.addStartupTask(() => services.purgeScheduler.scheduleDailyPurge());
   subscribeToMounts(storageMonitor, () => lifecycle.runInBackground(purgeExclusively));
+  services.appEnvironment.subscribeToForegroundChanges((isInForeground) => {
+    if (isInForeground && Date.now() - purgedAt >= RESUME_PURGE_INTERVAL_MS)
+      lifecycle.runInBackground(purgeExclusively);
+  });
   storageMonitor.store.subscribe((state, previousState) => {
     if (state.volumes.length !== previousState.volumes.length) markChanged();
   });

@@ -13,6 +13,13 @@ const SERVICE_NOTIFICATION_ID = 'foreground-service';
 const MAX_SERVICE_DURATION_MS = 5.5 * 60 * 60 * 1000;
 const ONGOING_OPTIONS = { ongoing: true, autoCancel: false, onlyAlertOnce: true };
 
+let finishServiceTask: (() => void) | undefined;
+
+/** The headless task of the service. JavaScript timers keep running in the background until it resolves. */
+export function runServiceTask(): Promise<void> {
+  return new Promise((resolve) => (finishServiceTask = resolve));
+}
+
 export function createForegroundService(): ForegroundService {
   const holders = new Map<string, NotificationContent>();
   const mutex = new Mutex();
@@ -24,6 +31,7 @@ export function createForegroundService(): ForegroundService {
     clearTimeout(stopTimer);
     stopTimer = undefined;
     backgroundWorkModule.releaseWakeLock();
+    finishServiceTask?.();
     await notifee.stopForegroundService();
   }
 

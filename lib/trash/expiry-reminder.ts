@@ -1,0 +1,29 @@
+import type { TrashItem } from './trash-item';
+
+import { DAY_MS } from '@/constants/limits';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+export const REMINDER_LEAD_DAYS = 3;
+const NOTIFICATION_ID = 'trash-expiry';
+/** The latest `expiresAt` that a reminder has covered. */
+const REMINDED_UNTIL_KEY = 'trash.remindedUntil';
+
+/** Notifies, once for each item, that it will be deleted within REMINDER_LEAD_DAYS. */
+export async function remindOfExpiry({ services, localization }: CoreRuntime, items: TrashItem[]): Promise<void> {
+  const { notifications, keyValueStore } = services;
+  const { i18n } = localization;
+  const horizon = Date.now() + REMINDER_LEAD_DAYS * DAY_MS;
+  const expiringItems = items.filter((item) => item.expiresAt <= horizon);
+  if (expiringItems.length === 0) return notifications.cancelNotification(NOTIFICATION_ID);
+
+  const remindedUntil = Number(await keyValueStore.getItem(REMINDED_UNTIL_KEY));
+  if (expiringItems.every((item) => item.expiresAt <= remindedUntil)) return;
+  await notifications.showNotification({
+    id: NOTIFICATION_ID,
+    channel: { id: 'trash', name: i18n.t('trash:title'), importance: 'default' },
+    title: i18n.t('trash:reminderTitle', { count: expiringItems.length }),
+    body: i18n.t('trash:reminderBody', { dayCount: REMINDER_LEAD_DAYS }),
+    screen: 'Trash',
+  });
+  await keyValueStore.setItem(REMINDED_UNTIL_KEY, String(horizon));
+}
