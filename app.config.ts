@@ -6,7 +6,9 @@ import { DARK_THEME, LIGHT_THEME } from './constants/theme';
 
 /** Permissions that the app template or a library declares and that no feature uses. */
 const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.CAMERA',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_CONTACTS',
@@ -34,6 +36,11 @@ const config: ExpoConfig = {
     },
     permissions: ['android.permission.MANAGE_EXTERNAL_STORAGE'],
     blockedPermissions: BLOCKED_PERMISSIONS,
+    intentFilters: ['SEND', 'SEND_MULTIPLE'].map((action) => ({
+      action,
+      category: ['DEFAULT'],
+      data: [{ mimeType: '*/*' }],
+    })),
   },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 30 } }],
@@ -46,7 +53,13 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_THEME.colors.primaryContainer },
       },
     ],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-speech-recognition',
     './plugins/with-data-extraction-rules.ts',
+    './plugins/with-notifee.ts',
+    './plugins/with-private-llama.ts',
+    './plugins/with-silent-speech-log.ts',
+    './plugins/with-system-entry.ts',
   ],
 };
 

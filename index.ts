@@ -3,7 +3,6 @@ import { createElement } from 'react';
 
 import { App } from '@/app/app';
 import { createRuntime } from '@/lib/runtime/runtime';
-import { registerAssistantTasks } from '@/platform/assistant/register-tasks';
 import { createAndroidServices } from '@/platform/create-android-services';
 import { registerOperationsTasks } from '@/platform/operations/register-tasks';
 import { androidViews } from '@/platform/preview/native-views';
@@ -12,6 +11,5 @@ import { registerSystemEntryTasks } from '@/platform/system-entry/register-tasks
 const runtimePromise = createRuntime(createAndroidServices());
 
 registerOperationsTasks(runtimePromise);
-registerAssistantTasks(runtimePromise);
 registerSystemEntryTasks(runtimePromise);
 registerRootComponent(() => createElement(App, { runtimePromise, nativeViews: androidViews }));

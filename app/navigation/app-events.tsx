@@ -5,6 +5,7 @@ import { useDeepLinks } from './use-deep-links';
 
 import { useNearbyEvents } from '@/app/nearby/use-nearby-events';
 import { useWakePhraseEvents } from '@/app/recorder/use-wake-phrase-events';
+import { useNotificationPresses } from '@/app/transfers/use-notification-presses';
 import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { useFormatters } from '@/hooks/use-locale';
@@ -26,6 +27,7 @@ export function AppEvents(): null {
   useBackgroundErrors();
   useDeepLinks();
   useNearbyEvents();
+  useNotificationPresses();
   useWakePhraseEvents();
   return null;
 }

@@ -1,10 +1,40 @@
-import type { ReactElement } from 'react';
+import { createElement, type ComponentType, type ReactElement } from 'react';
 
 import { FileResult } from './file-result';
+import { ReplyResult } from './reply-result';
 
+import { ContactReply } from '@/components/replies/contact-reply';
+import { DeviceReply } from '@/components/replies/device-reply';
+import { PhoneTaskReply } from '@/components/replies/phone-task-reply';
 import type { StackScreenProps } from '@/hooks/use-navigation';
+import type { Query } from '@/lib/history/query';
+import type { Intent } from '@/lib/intent/intent';
+
+/** Returns `null` for a request that is answered with a list of files. */
+function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
+  switch (intent.kind) {
+    case 'search':
+    case 'file_action':
+    case 'summarise':
+    case 'answer':
+      return null;
+    case 'contact':
+      return ContactReply;
+    case 'device_info':
+      return DeviceReply;
+    case 'alarm':
+    case 'timer':
+    case 'reminder':
+    case 'open_app':
+    case 'directions':
+    case 'music':
+      return PhoneTaskReply;
+  }
+}
 
 export function ResultScreen({ route }: StackScreenProps<'Result'>): ReactElement {
   const { query } = route.params;
-  return <FileResult query={query} />;
+  const replyComponent = getReplyComponent(query.intent);
+  if (!replyComponent) return <FileResult query={query} />;
+  return <ReplyResult query={query}>{createElement(replyComponent, { query })}</ReplyResult>;
 }

@@ -98,4 +98,22 @@ export const CORE_ERRORS = {
     de: 'Es ist kein USB-Stick angeschlossen.',
     fr: 'Aucune clé USB n’est branchée.',
   },
+  filter_required: {
+    en: 'Say which files, or add a filter. Almari never acts on everything at once.',
+    hi: 'बताइए कौन-सी फ़ाइलें, या कोई फ़िल्टर जोड़ें। Almari सारी फ़ाइलों पर एक साथ कुछ नहीं करता।',
+    de: 'Sag, welche Dateien, oder füge einen Filter hinzu. Almari ändert nie alles auf einmal.',
+    fr: 'Précisez quels fichiers, ou ajoutez un filtre. Almari n’agit jamais sur tout à la fois.',
+  },
+  no_matching_files: {
+    en: 'No files match.',
+    hi: 'कोई फ़ाइल नहीं मिली।',
+    de: 'Keine Datei passt dazu.',
+    fr: 'Aucun fichier ne correspond.',
+  },
+  already_at_destination: {
+    en: 'These files are already there.',
+    hi: 'ये फ़ाइलें पहले से वहीं हैं।',
+    de: 'Diese Dateien sind schon dort.',
+    fr: 'Ces fichiers y sont déjà.',
+  },
 } as const satisfies Catalog;

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReportButton } from './report-button';
+import { RequestBox } from './request-box';
+
+import { Composer } from '@/components/ask/composer';
+import { useComposer } from '@/components/ask/use-composer';
+import { Header } from '@/components/ui/header';
+import { Screen, ScrollContent } from '@/components/ui/screen';
+import type { Query } from '@/lib/history/query';
+
+interface ReplyResultProps {
+  query: Query;
+  /** An AI reply has its own Report button, which stores the generated text. */
+  isAiReply?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a reply that is not a list of files. */
+export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): ReactElement {
+  const { t } = useTranslation(['result', 'ask']);
+  const { composerProps, editRequest } = useComposer();
+  const title = t(`ask:kind_${query.intent.kind}`);
+  return (
+    <Screen
+      header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={title} />} />}
+      footer={<Composer {...composerProps} placeholder={t('newRequestPlaceholder')} />}
+    >
+      <ScrollContent>
+        <RequestBox text={query.text} onEdit={editRequest} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,3 +1,0 @@
-import type { Runtime } from '@/lib/runtime/runtime';
-
-export function registerAssistantTasks(_runtimePromise: Promise<Runtime>): void {}
