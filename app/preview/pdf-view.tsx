@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { FailedPreview } from './preview-states';
 
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
 import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { PasswordField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useNativeViews } from '@/contexts/native-views';
@@ -64,20 +64,30 @@ export function PdfView({ path }: { path: string }): ReactElement {
   if (errorCode === 'file_undecodable') return <FailedPreview path={path} />;
   if (errorCode === 'pdf_locked') return <PasswordForm wasRejected={password !== undefined} onSubmit={tryPassword} />;
   return (
-    <View style={styles.pages}>
-      <PdfPages
-        path={path}
-        password={password}
-        onPageChange={(current, total) => setPosition({ current, total })}
-        onError={setErrorCode}
-      />
-      <View style={styles.position}>{position ? <Badge label={t('pagePosition', position)} /> : <Spinner />}</View>
-    </View>
+    <>
+      <View style={styles.pages}>
+        <PdfPages
+          path={path}
+          password={password}
+          onPageChange={(current, total) => setPosition({ current, total })}
+          onError={setErrorCode}
+        />
+      </View>
+      <View style={styles.position}>
+        {position ? (
+          <Text variant="button" color="onSurfaceVariant">
+            {t('pagePosition', position)}
+          </Text>
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pages: { flex: 1, backgroundColor: colors.surfaceVariant },
-  position: { position: 'absolute', bottom: SPACING.ms, alignSelf: 'center', pointerEvents: 'none' },
+  pages: { flex: 1, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm, backgroundColor: colors.outlineVariant },
+  position: { height: SPACING.xl, alignItems: 'center', justifyContent: 'center' },
   form: { alignSelf: 'stretch' },
 }));

@@ -36,6 +36,7 @@ export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): R
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"
+          loading="eager"
           transition={DURATION_MS.fast}
           contentPosition={category === 'pdf' ? 'top' : 'center'}
           style={category === 'app' ? styles.appIcon : StyleSheet.absoluteFill}

@@ -1,9 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 
-import PdfDocument from 'pdfkit';
-
 import { getFontPath } from './fonts';
 import type { SampleDocument } from './sample-document';
+
+import { requireOutsideJest } from '@/dev/require-outside-jest';
+
+const PdfDocument: typeof import('pdfkit') = requireOutsideJest('pdfkit');
 
 const PAGE_WIDTH = 420;
 const PAGE_HEIGHT = 595;

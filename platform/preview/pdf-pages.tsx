@@ -27,4 +27,4 @@ export function PdfPages({ path, password, onPageChange, onError }: PdfPagesProp
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({ pages: { flex: 1, backgroundColor: colors.surfaceVariant } }));
+const useStyles = createThemedStyles(({ colors }) => ({ pages: { flex: 1, backgroundColor: colors.outlineVariant } }));

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 
+import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError } from '@/lib/errors';
 import type { AppPackageInfo } from '@/lib/services/preview/file-previews';
 
@@ -11,7 +12,7 @@ const PERMISSION_LABELS: Record<string, string> = {
 };
 
 async function readEntry(hostPath: string, entryName: string): Promise<Buffer> {
-  const { Uint8ArrayReader, ZipReader } = await import('@zip.js/zip.js');
+  const { Uint8ArrayReader, ZipReader }: typeof import('@zip.js/zip.js') = requireOutsideJest('@zip.js/zip.js');
   const content = new Uint8Array(await fs.promises.readFile(hostPath));
   try {
     const entries = await new ZipReader(new Uint8ArrayReader(content), { useWebWorkers: false }).getEntries();

@@ -7,6 +7,7 @@ import { readAppIcon, readAppPackageInfo } from './app-package';
 import { renderPdfPage, withPdfDocument } from './pdf';
 
 import { MIB } from '@/constants/limits';
+import { requireOutsideJest } from '@/dev/require-outside-jest';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import { throwIfCancelled } from '@/lib/errors';
@@ -45,7 +46,7 @@ function createDataUri(mimeType: string, content: Buffer): string {
 
 async function createThumbnailUri(hostPath: string, kind: ThumbnailKind): Promise<string> {
   const image = await IMAGE_READERS[kind](hostPath);
-  const { default: sharp } = await import('sharp');
+  const sharp: typeof import('sharp').default = requireOutsideJest('sharp');
   const thumbnail = sharp(image, { autoOrient: true }).resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
     fit: 'inside',
     withoutEnlargement: true,

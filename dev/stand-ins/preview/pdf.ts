@@ -3,10 +3,8 @@ import nodePath from 'node:path';
 
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
+import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError } from '@/lib/errors';
-
-// pdf.js is an ES module that Jest's module registry cannot load, so it is loaded by Node's own require.
-const requireOutsideJest = process.getBuiltinModule('node:module').createRequire(__filename);
 
 /** Rejects with `pdf_locked` or `file_undecodable`. The caller destroys the document. */
 export async function openPdfDocument(hostPath: string, password?: string): Promise<PDFDocumentProxy> {

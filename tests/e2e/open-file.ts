@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+import { expect, pressControl } from './preview-page';
+
+/** Finds a file in the Search tab and opens it. The other matches of `searchText` become its siblings. */
+export async function openFileByName(page: Page, fileName: string, searchText = fileName): Promise<void> {
+  await pressControl(page, 'Search', 'tab');
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).last().fill(searchText);
+  await pressControl(page, fileName);
+  await expect(page.getByRole('heading', { name: fileName })).toBeVisible();
+}

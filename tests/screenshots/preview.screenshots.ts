@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { captureState } from './capture-state';
+
+import { openFileByName } from '@/tests/e2e/open-file';
+import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+async function captureFile(page: Page, stateName: string, fileName: string, expectedText: string | RegExp) {
+  await openFileByName(page, fileName);
+  await expect(page.getByText(expectedText).last()).toBeVisible();
+  await captureState(page, `preview-${stateName}`);
+  await pressControl(page, 'Back');
+}
+
+test('photos, players and companions', async ({ page }) => {
+  await openApp(page);
+  await openFileByName(page, 'Goa beach 3.jpg', 'Goa beach');
+  await captureState(page, 'preview-photo');
+  for (const [command, stateName] of [
+    [/^Compress/, 'preview-companions'],
+    [/^Convert/, 'preview-no-companion'],
+  ] as const) {
+    await pressControl(page, 'More actions for Goa beach 3.jpg');
+    await pressControl(page, command);
+    await expect(page.getByText('Another app')).toBeVisible();
+    await captureState(page, stateName);
+    await page.keyboard.press('Escape');
+  }
+  await pressControl(page, 'Back');
+  await captureFile(page, 'video', 'Goa sunset.mp4', '0:02');
+  await captureFile(page, 'audio', 'Monsoon Raga.mp3', '0:02');
+});
+
+test('documents and packages', async ({ page }) => {
+  await openApp(page);
+  await openFileByName(page, 'Train ticket Pune–Goa.pdf', 'Train ticket');
+  await expect(page.getByTestId('pdf-page-2')).toBeAttached();
+  await captureState(page, 'preview-pdf');
+  await pressControl(page, 'Back');
+  await captureFile(page, 'pdf-locked', 'Credit card statement.pdf', 'This PDF is locked');
+  await captureFile(page, 'text', 'Goa packing list.txt', /Water the tulsi/);
+  await captureFile(page, 'app', 'CityMetro-4.2.0.apk', 'com.example.metro');
+  await captureFile(page, 'unsupported', 'Cover letter.docx', 'Opens in another app');
+});
+
+test('files that cannot be shown in full', async ({ page }) => {
+  await openApp(page, 'unreadable-files');
+  await captureFile(page, 'damaged', 'Damaged.jpg', 'Can’t show this file');
+  await captureFile(page, 'damaged-audio', 'Damaged.mp3', /is damaged/);
+  await captureFile(page, 'empty', 'Empty.txt', 'This file is empty');
+  await captureFile(page, 'text-truncated', 'Server.log', /Showing the first/);
+  await openFileByName(page, 'Fridge warranty.pdf');
+  await callPhone(page, 'storage.updateVolume', '/storage/1A2B-3C4D', { mounted: false });
+  await expect(page.getByText('This file is gone')).toBeVisible();
+  await captureState(page, 'preview-gone');
+});
