@@ -1,3 +1,87 @@
 import type { Catalog } from './catalog';
 
-export const MORE_MESSAGES = {} as const satisfies Catalog;
+export const MORE_MESSAGES = {
+  filesSection: { en: 'Files', hi: 'फ़ाइलें', de: 'Dateien', fr: 'Fichiers' },
+  phoneSection: { en: 'Phone', hi: 'फ़ोन', de: 'Telefon', fr: 'Téléphone' },
+  transfers: { en: 'Transfers', hi: 'ट्रांसफ़र', de: 'Übertragungen', fr: 'Transferts' },
+  transfersIdle: { en: 'Nothing running', hi: 'अभी कुछ नहीं चल रहा', de: 'Gerade läuft nichts', fr: 'Aucun en cours' },
+  trash: { en: 'Trash', hi: 'ट्रैश', de: 'Papierkorb', fr: 'Corbeille' },
+  trashEmpty: { en: 'Empty', hi: 'खाली है', de: 'Leer', fr: 'Vide' },
+  nearby: { en: 'Nearby share', hi: 'आस-पास शेयर', de: 'In der Nähe teilen', fr: 'Partage à proximité' },
+  nearbySummary: {
+    en: 'Send or receive without internet',
+    hi: 'बिना इंटरनेट भेजें या पाएँ',
+    de: 'Ohne Internet senden und empfangen',
+    fr: 'Envoyer ou recevoir sans Internet',
+  },
+  openArchive: { en: 'Open an archive', hi: 'आर्काइव खोलें', de: 'Archiv öffnen', fr: 'Ouvrir une archive' },
+  openArchiveSummary: {
+    en: 'ZIP, TAR or GZ from any app',
+    hi: 'किसी भी ऐप से ZIP, TAR या GZ',
+    de: 'ZIP, TAR oder GZ aus jeder App',
+    fr: 'ZIP, TAR ou GZ depuis n’importe quelle appli',
+  },
+  phoneStatus: { en: 'Phone status', hi: 'फ़ोन की स्थिति', de: 'Telefonstatus', fr: 'État du téléphone' },
+  batteryLevel: {
+    en: 'Battery {{percent}}',
+    hi: 'बैटरी {{percent}}',
+    de: 'Akku {{percent}}',
+    fr: 'Batterie {{percent}}',
+  },
+  freeSpace: { en: '{{size}} free', hi: '{{size}} खाली', de: '{{size}} frei', fr: '{{size}} libres' },
+  recorder: { en: 'Recorder', hi: 'रिकॉर्डर', de: 'Rekorder', fr: 'Dictaphone' },
+  recorderIdle: {
+    en: 'Record and transcribe',
+    hi: 'रिकॉर्ड करें और लिखित में पाएँ',
+    de: 'Aufnehmen und transkribieren',
+    fr: 'Enregistrer et transcrire',
+  },
+  recordingNow: { en: 'Recording now', hi: 'रिकॉर्डिंग चल रही है', de: 'Aufnahme läuft', fr: 'Enregistrement en cours' },
+  recordingCount_one: {
+    en: '{{count, number}} recording',
+    hi: '{{count, number}} रिकॉर्डिंग',
+    de: '{{count, number}} Aufnahme',
+    fr: '{{count, number}} enregistrement',
+  },
+  recordingCount_other: {
+    en: '{{count, number}} recordings',
+    hi: '{{count, number}} रिकॉर्डिंग',
+    de: '{{count, number}} Aufnahmen',
+    fr: '{{count, number}} enregistrements',
+  },
+  reminders: { en: 'Reminders', hi: 'रिमाइंडर', de: 'Erinnerungen', fr: 'Rappels' },
+  remindersIdle: { en: 'None set', hi: 'कोई नहीं लगा है', de: 'Keine gestellt', fr: 'Aucun programmé' },
+  reminderCount_one: {
+    en: '{{count, number}} coming up',
+    hi: '{{count, number}} आने वाला है',
+    de: '{{count, number}} steht an',
+    fr: '{{count, number}} à venir',
+  },
+  reminderCount_other: {
+    en: '{{count, number}} coming up',
+    hi: '{{count, number}} आने वाले हैं',
+    de: '{{count, number}} stehen an',
+    fr: '{{count, number}} à venir',
+  },
+  aiModels: { en: 'AI models', hi: 'AI मॉडल', de: 'KI-Modelle', fr: 'Modèles d’IA' },
+  aiModelsIdle: {
+    en: 'Search inside photos and PDFs',
+    hi: 'फ़ोटो और PDF के अंदर खोजें',
+    de: 'In Fotos und PDFs suchen',
+    fr: 'Chercher dans les photos et les PDF',
+  },
+  aiModelsReady: { en: '{{tier}} is ready', hi: '{{tier}} तैयार है', de: '{{tier}} ist bereit', fr: '{{tier}} est prêt' },
+  aiModelsDownloading: {
+    en: 'Downloading · {{percent}}',
+    hi: 'डाउनलोड हो रहा है · {{percent}}',
+    de: 'Lädt · {{percent}}',
+    fr: 'Téléchargement · {{percent}}',
+  },
+  settings: { en: 'Settings', hi: 'सेटिंग', de: 'Einstellungen', fr: 'Réglages' },
+  settingsSummary: {
+    en: 'Language, theme, wake phrase',
+    hi: 'भाषा, थीम, वेक फ़्रेज़',
+    de: 'Sprache, Design, Weckwort',
+    fr: 'Langue, thème, phrase d’activation',
+  },
+} as const satisfies Catalog;

@@ -1,13 +1,129 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useAiModelsSummary,
+  usePhoneStatusSummary,
+  useRecorderSummary,
+  useRemindersSummary,
+  useTransfersSummary,
+  useTrashSummaryText,
+} from './use-summaries';
 
 import { TabBar } from '@/components/tab-bar';
-import { Screen } from '@/components/ui/screen';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useStackNavigation } from '@/hooks/use-navigation';
+
+interface Entry extends Pick<IconTileProps, 'icon' | 'accent'> {
+  title: string;
+  summary: string;
+  onPress(): void;
+}
+
+function EntryList({ title, entries }: { title: string; entries: Entry[] }): ReactElement {
+  return (
+    <Column>
+      <SectionHeader title={title} />
+      <FullBleed>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.title}
+            aria-label={entry.title}
+            accessibilityHint={entry.summary}
+            title={entry.title}
+            subtitle={entry.summary}
+            leading={<IconTile icon={entry.icon} accent={entry.accent} />}
+            trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
+            onPress={entry.onPress}
+          />
+        ))}
+      </FullBleed>
+    </Column>
+  );
+}
 
 export function MoreScreen(): ReactElement {
+  const { t } = useTranslation('more');
+  const { navigate } = useStackNavigation();
+  const fileEntries: Entry[] = [
+    {
+      title: t('transfers'),
+      summary: useTransfersSummary(),
+      icon: 'swap-horiz',
+      accent: 'cyan',
+      onPress: () => navigate('Transfers'),
+    },
+    {
+      title: t('trash'),
+      summary: useTrashSummaryText(),
+      icon: 'delete',
+      accent: 'orange',
+      onPress: () => navigate('Trash'),
+    },
+    {
+      title: t('nearby'),
+      summary: t('nearbySummary'),
+      icon: 'wifi-tethering',
+      accent: 'green',
+      onPress: () => navigate('NearbyShare'),
+    },
+  ];
+  const phoneEntries: Entry[] = [
+    {
+      title: t('phoneStatus'),
+      summary: usePhoneStatusSummary(),
+      icon: 'battery-charging-full',
+      accent: 'lime',
+      onPress: () => navigate('PhoneStatus'),
+    },
+    {
+      title: t('recorder'),
+      summary: useRecorderSummary(),
+      icon: 'mic',
+      accent: 'pink',
+      onPress: () => navigate('Recorder'),
+    },
+    {
+      title: t('reminders'),
+      summary: useRemindersSummary(),
+      icon: 'notifications',
+      accent: 'red',
+      onPress: () => navigate('Reminders'),
+    },
+    {
+      title: t('settings'),
+      summary: t('settingsSummary'),
+      icon: 'settings',
+      accent: 'grey',
+      onPress: () => navigate('Settings'),
+    },
+  ];
+  const aiModelsSummary = useAiModelsSummary();
   return (
     <Screen header={<TabBar />}>
-      <SkeletonRows />
+      <ScrollContent>
+        <Card variant="ai" label={t('aiModels')} onPress={() => navigate('AiModels')}>
+          <Row gap="ms">
+            <IconTile icon="auto-awesome" accent="violet" />
+            <Column isFlexible>
+              <Text variant="subheading">{t('aiModels')}</Text>
+              <Text variant="caption" color="onSurfaceVariant">
+                {aiModelsSummary}
+              </Text>
+            </Column>
+            <Icon name="chevron-right" color="onSurfaceVariant" />
+          </Row>
+        </Card>
+        <EntryList title={t('filesSection')} entries={fileEntries} />
+        <EntryList title={t('phoneSection')} entries={phoneEntries} />
+      </ScrollContent>
     </Screen>
   );
 }
