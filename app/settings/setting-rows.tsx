@@ -12,15 +12,11 @@ interface SettingAppearance {
   accent: AccentName;
 }
 
-export function SettingIcon(appearance: SettingAppearance): ReactElement {
-  return <IconTile {...appearance} size={40} />;
-}
-
 export function SettingRow({ icon, accent, ...rowProps }: SettingAppearance & ListRowProps): ReactElement {
   return (
     <ListRow
       lineCount={3}
-      leading={<SettingIcon icon={icon} accent={accent} />}
+      leading={<IconTile icon={icon} accent={accent} />}
       trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
       {...rowProps}
     />

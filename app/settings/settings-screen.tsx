@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChoiceRow, SettingIcon, SettingRow } from './setting-rows';
+import { ChoiceRow, SettingRow } from './setting-rows';
 
 import { usePickRequestLanguage } from '@/components/ask/use-pick-request-language';
 import { HiddenFilesRow } from '@/components/files/hidden-files-row';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { usePrompts } from '@/components/ui/prompts';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
+import { WakePhraseSetting } from '@/components/voice/wake-phrase-setting';
 import { LANGUAGE_NAMES, UI_LANGUAGES } from '@/constants/languages';
 import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
@@ -33,6 +35,7 @@ function QuickAccessSection(): ReactElement {
   return (
     <>
       <SectionHeader isInList title={t('section_access')} />
+      <WakePhraseSetting />
       <SettingRow
         icon="assistant"
         accent="violet"
@@ -43,7 +46,7 @@ function QuickAccessSection(): ReactElement {
       />
       <SettingRow
         icon="widgets"
-        accent="cyan"
+        accent="pink"
         title={t('widgets')}
         subtitle={t('widgetsHint')}
         hasDivider={false}
@@ -102,7 +105,7 @@ function DisplaySection(): ReactElement {
         ]}
         onChange={(theme) => updateSettings({ theme })}
       />
-      <HiddenFilesRow leading={<SettingIcon icon="visibility" accent="yellow" />} subtitle={t('hiddenFilesHint')} />
+      <HiddenFilesRow leading={<IconTile icon="visibility" accent="yellow" />} subtitle={t('hiddenFilesHint')} />
     </>
   );
 }

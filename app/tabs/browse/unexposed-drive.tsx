@@ -23,7 +23,7 @@ export function UnexposedDrive(): ReactElement {
       confirmLabel: t('fileActions:copyHere'),
     });
     if (!destinationDirectory) return;
-    await runOperation({ kind: 'import', documents, destinationDirectory }, { skipsConfirmation: true });
+    await runOperation({ kind: 'import', documents, destinationDirectory });
   }
 
   return (
