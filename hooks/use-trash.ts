@@ -16,8 +16,9 @@ function useTrashQuery<Data>(name: string, readData: (trash: Trash) => Promise<D
   });
 }
 
-export function useTrashItems(): UseQueryResult<TrashItem[]> {
-  return useTrashQuery('items', (trash) => trash.listItems());
+/** `listedAt` is the time from which the days left are counted. */
+export function useTrashItems(): UseQueryResult<{ items: TrashItem[]; listedAt: number }> {
+  return useTrashQuery('items', async (trash) => ({ items: await trash.listItems(), listedAt: Date.now() }));
 }
 
 export function useTrashSummary(): UseQueryResult<TrashSummary> {

@@ -1,3 +1,119 @@
-export function TransfersScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FailedOperationCard, FinishedOperationRow } from './finished-operations';
+import { OperationDetailsSheet, type OperationCommand } from './operation-details-sheet';
+
+import { ActiveOperationCard } from '@/components/operations/active-operation-card';
+import { NotificationNotice } from '@/components/operations/notification-notice';
+import { useOperationFeedback } from '@/components/operations/use-operation-feedback';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useRuntime } from '@/contexts/runtime';
+import { useOpenSheet } from '@/contexts/sheets';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useRunAction } from '@/hooks/use-run-action';
+import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
+
+function useShowDetails(): (operation: FileOperation) => void {
+  const { operationEngine } = useRuntime();
+  const navigation = useStackNavigation();
+  const openSheet = useOpenSheet();
+  const runAction = useRunAction();
+  const { undoOperation } = useOperationFeedback();
+
+  return (operation) =>
+    runAction(async () => {
+      const { id, destinationDirectory } = operation;
+      const steps = await operationEngine.listSteps(id);
+      const command = await openSheet<OperationCommand>((closeSheet) => (
+        <OperationDetailsSheet operation={operation} steps={steps} onClose={closeSheet} />
+      ));
+      if (command === 'retry') operationEngine.retryOperation(id);
+      if (command === 'undo') undoOperation(id);
+      if (command === 'dismiss') await operationEngine.dismissOperation(id);
+      if (command === 'showDirectory' && destinationDirectory) {
+        navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: destinationDirectory } });
+      }
+    });
+}
+
+function FinishedSection({ operations }: { operations: FileOperation[] }): ReactElement {
+  const { t } = useTranslation('transfers');
+  const { operationEngine } = useRuntime();
+  const runAction = useRunAction();
+  const showDetails = useShowDetails();
+  const failures = operations.filter(
+    (operation) => operation.state === 'failed' && operationEngine.offersRetry(operation),
+  );
+  const others = operations.filter((operation) => !failures.includes(operation));
+
+  async function dismissOthers(): Promise<void> {
+    for (const { id } of others) await operationEngine.dismissOperation(id);
+  }
+
+  const clearAction = { label: t('clearFinished'), onPress: () => runAction(dismissOthers) };
+  return (
+    <>
+      <SectionHeader title={t('finished')} action={others.length > 0 ? clearAction : undefined} />
+      {failures.map((operation) => (
+        <FailedOperationCard key={operation.id} operation={operation} onShowDetails={showDetails} />
+      ))}
+      <FullBleed>
+        {others.map((operation) => (
+          <FinishedOperationRow key={operation.id} operation={operation} onShowDetails={showDetails} />
+        ))}
+      </FullBleed>
+    </>
+  );
+}
+
+function TransfersContent(): ReactElement {
+  const { t } = useTranslation('transfers');
+  const navigation = useStackNavigation();
+  const { isLoaded, operations } = useStore(useRuntime().operationEngine.store);
+  if (!isLoaded) return <SkeletonRows />;
+  if (operations.length === 0) {
+    return (
+      <EmptyState
+        icon="swap-vert"
+        accent="cyan"
+        cornerIcon="folder"
+        cornerAccent="yellow"
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+        action={{ label: t('browseFiles'), onPress: () => navigation.popTo('Tabs', { screen: 'Browse' }) }}
+      />
+    );
+  }
+  // Oldest first, which is the order in which they run.
+  const activeOperations = operations.filter(isOperationActive).reverse();
+  const finishedOperations = operations.filter((operation) => !isOperationActive(operation));
+  return (
+    <ScrollContent>
+      {activeOperations.length > 0 && (
+        <>
+          <NotificationNotice text={t('notificationsOff')} />
+          <SectionHeader title={t('running')} />
+        </>
+      )}
+      {activeOperations.map((operation) => (
+        <ActiveOperationCard key={operation.id} operation={operation} />
+      ))}
+      {finishedOperations.length > 0 && <FinishedSection operations={finishedOperations} />}
+    </ScrollContent>
+  );
+}
+
+export function TransfersScreen(): ReactElement {
+  const { t } = useTranslation('transfers');
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <TransfersContent />
+    </Screen>
+  );
 }

@@ -4,11 +4,13 @@ export const TRANSFERS_MESSAGES = {
   title: { en: 'Transfers', hi: 'ट्रांसफ़र', de: 'Übertragungen', fr: 'Transferts' },
   running: { en: 'Running', hi: 'जारी', de: 'Laufend', fr: 'En cours' },
   finished: { en: 'Finished', hi: 'खत्म हुए', de: 'Beendet', fr: 'Terminés' },
-  clearFinished: {
-    en: 'Clear finished transfers',
-    hi: 'खत्म हुए ट्रांसफ़र हटाएँ',
-    de: 'Beendete Übertragungen entfernen',
-    fr: 'Effacer les transferts terminés',
+  clearFinished: { en: 'Clear', hi: 'साफ़ करें', de: 'Leeren', fr: 'Effacer' },
+  undoChanges: { en: 'Undo', hi: 'पहले जैसा करें', de: 'Rückgängig', fr: 'Revenir en arrière' },
+  moreCount: {
+    en: 'and {{total, number}} more',
+    hi: 'और {{total, number}} अन्य',
+    de: 'und {{total, number}} weitere',
+    fr: 'et {{total, number}} de plus',
   },
   emptyTitle: {
     en: 'No transfers yet',

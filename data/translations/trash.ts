@@ -45,12 +45,6 @@ export const TRASH_MESSAGES = {
     fr: 'Encore {{count, number}} jours',
   },
   restore: { en: 'Restore', hi: 'वापस लाएँ', de: 'Wiederherstellen', fr: 'Restaurer' },
-  restoreItem: {
-    en: 'Restore {{name}}',
-    hi: '{{name}} वापस लाएँ',
-    de: '{{name}} wiederherstellen',
-    fr: 'Restaurer {{name}}',
-  },
   restoreTo: {
     en: 'Back to {{directory}}',
     hi: 'वापस {{directory}} में',
@@ -79,18 +73,7 @@ export const TRASH_MESSAGES = {
     fr: 'Cela supprime {{count, number}} fichiers et libère {{size}}. Cette action est irréversible.',
   },
   deletedOn: { en: 'Deleted {{date}}', hi: '{{date}} को मिटाया', de: 'Gelöscht: {{date}}', fr: 'Supprimé : {{date}}' },
-  selectedCount_one: {
-    en: '{{count, number}} selected',
-    hi: '{{count, number}} चुना गया',
-    de: '{{count, number}} ausgewählt',
-    fr: '{{count, number}} sélectionné',
-  },
-  selectedCount_other: {
-    en: '{{count, number}} selected',
-    hi: '{{count, number}} चुने गए',
-    de: '{{count, number}} ausgewählt',
-    fr: '{{count, number}} sélectionnés',
-  },
+  expiresSoon: { en: 'Last chance', hi: 'आखिरी मौका', de: 'Letzte Chance', fr: 'Dernière chance' },
   remindersOff: {
     en: 'Allow notifications to be reminded before items are deleted.',
     hi: 'आइटम मिटने से पहले याद दिलाने के लिए सूचनाओं की अनुमति दें।',

@@ -16,6 +16,8 @@ export interface OperationDescriber {
   getDestination(operation: FileOperation, volumes: readonly Volume[]): string;
   /** "819 MB of 2 GB · 62 MB/s · 20 s left". */
   getProgress(operation: FileOperation): string;
+  /** "48 files · 96 MB · 9:20 am". */
+  getSummary(operation: FileOperation): string;
   /** What a stopped operation did, and what it left untouched. */
   getOutcome(operation: FileOperation): string;
   /** The cause of a failure or of skipped files, then the outcome. */
@@ -61,6 +63,12 @@ export function createOperationDescriber(i18n: I18n, formatters: Formatters): Op
       }
       return parts.join(PART_SEPARATOR);
     },
+    getSummary: ({ doneFileCount, doneBytes, finishedAt, createdAt }) =>
+      [
+        t('common:fileCount', { count: doneFileCount }),
+        formatBytes(doneBytes),
+        formatters.formatRecentDate(finishedAt ?? createdAt),
+      ].join(PART_SEPARATOR),
     getOutcome,
     getProblem: (operation) =>
       [operation.error && formatErrorDetails(operation.error), getOutcome(operation)].filter(Boolean).join(' '),

@@ -1,4 +1,4 @@
-import { TRASH_RETENTION_MS } from '@/constants/limits';
+import { DAY_MS, TRASH_RETENTION_MS } from '@/constants/limits';
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import { createId } from '@/lib/create-id';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -59,4 +59,9 @@ export function getMetadataPath({ id, trashPath }: Pick<TrashItem, 'id' | 'trash
 /** Returns the item as a file at its trash path, under its original name. */
 export function getTrashedFile({ trashPath, originalPath, isDirectory, sizeBytes, modifiedAt }: TrashItem): FileInfo {
   return { path: trashPath, name: getBaseName(originalPath), isDirectory, sizeBytes, modifiedAt };
+}
+
+/** An item that has expired but is not yet purged counts as on its last day. */
+export function getDaysLeft({ expiresAt }: TrashItem, now: number): number {
+  return Math.max(Math.ceil((expiresAt - now) / DAY_MS), 1);
 }

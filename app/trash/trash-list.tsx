@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TrashActions } from './use-trash-actions';
+
+import { FileRow } from '@/components/files/file-row';
+import type { FileSelection } from '@/components/files/use-file-selection';
+import { NotificationNotice } from '@/components/operations/notification-notice';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Padded } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-locale';
+import { useVolumes } from '@/hooks/use-storage';
+import { groupBy, sumBy } from '@/lib/collections';
+import { getParentPath } from '@/lib/files/paths';
+import { REMINDER_LEAD_DAYS } from '@/lib/trash/expiry-reminder';
+import { getDaysLeft, getTrashedFile, type TrashItem } from '@/lib/trash/trash-item';
+
+interface TrashListProps {
+  items: TrashItem[];
+  /** The time from which days are counted. */
+  now: number;
+  selection: FileSelection;
+  actions: TrashActions;
+}
+
+function SummaryCard({ items, actions }: Pick<TrashListProps, 'items' | 'actions'>): ReactElement {
+  const { t } = useTranslation('trash');
+  const { formatBytes } = useFormatters();
+  return (
+    <Padded>
+      <Card variant="primary">
+        <Column gap="xs">
+          <Row gap="sm" align="baseline" wraps accessible>
+            <Text variant="headline">{formatBytes(sumBy(items, (item) => item.sizeBytes))}</Text>
+            <Text color="onSurfaceVariant">{t('summary', { count: items.length })}</Text>
+          </Row>
+          <Text variant="caption" color="onSurfaceVariant">
+            {t('retentionNote')}
+          </Text>
+        </Column>
+        <Button
+          label={t('emptyTrash')}
+          icon="delete-forever"
+          variant="outlined"
+          onPress={() => void actions.deleteItems(items, t('emptyTrashTitle'))}
+        />
+      </Card>
+      <NotificationNotice text={t('remindersOff')} />
+    </Padded>
+  );
+}
+
+export function TrashList({ items, now, selection, actions }: TrashListProps): ReactElement {
+  const { t } = useTranslation(['trash', 'common']);
+  const { formatBytes, formatDirectory } = useFormatters();
+  const volumes = useVolumes();
+  // A number is the header of the items that have that many days left.
+  const rows = [...groupBy(items, (item) => getDaysLeft(item, now))].flatMap(([dayCount, group]) => [
+    dayCount,
+    ...group,
+  ]);
+
+  function renderHeader(dayCount: number): ReactElement {
+    const badge = dayCount <= REMINDER_LEAD_DAYS && <Badge label={t('expiresSoon')} accent="red" />;
+    return <SectionHeader isInList title={t('daysLeft', { count: dayCount })} control={badge} />;
+  }
+
+  function renderItem(item: TrashItem): ReactElement {
+    const file = getTrashedFile(item);
+    const facts = [formatBytes(item.sizeBytes), formatDirectory(getParentPath(item.originalPath), volumes)];
+    if (item.isDirectory) facts.unshift(t('common:fileCount', { count: item.fileCount }));
+    const showMenu = (): void => void actions.showItemMenu(item);
+    return (
+      <FileRow
+        file={file}
+        subtitle={facts.join(' · ')}
+        isSelected={selection.isActive ? selection.isSelected(file) : undefined}
+        onOpen={showMenu}
+        onShowMenu={showMenu}
+        onToggle={selection.toggleFile}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      extraData={selection}
+      keyExtractor={(row) => (typeof row === 'number' ? String(row) : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item: row }) => (typeof row === 'number' ? renderHeader(row) : renderItem(row))}
+      ListHeaderComponent={<SummaryCard items={items} actions={actions} />}
+    />
+  );
+}
