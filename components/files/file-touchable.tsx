@@ -65,23 +65,23 @@ export function FileTouchable({
   }
 
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View collapsable={false} style={containerStyle}>
-        <Touchable
-          role={isSelecting ? 'checkbox' : 'button'}
-          aria-checked={isSelected}
-          aria-label={file.name}
-          accessibilityHint={description}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={runAccessibilityAction}
-          delayLongPress={LONG_PRESS_MS}
-          onLongPress={onToggle && ignoreLongPress}
-          onPress={() => (isSelecting ? onToggle?.(file) : onOpen(file))}
-          style={style}
-        >
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={file.name}
+      accessibilityHint={description}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={runAccessibilityAction}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={onToggle && ignoreLongPress}
+      onPress={() => (isSelecting ? onToggle?.(file) : onOpen(file))}
+      style={containerStyle}
+    >
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <View collapsable={false} style={style}>
           {children}
-        </Touchable>
-      </View>
-    </GestureDetector>
+        </View>
+      </GestureDetector>
+    </Touchable>
   );
 }

@@ -42,6 +42,12 @@ test('browse menus', async ({ page }) => {
 
 test('browse states', async ({ page }) => {
   await openApp(page, 'usb-read-only');
+  await openDirectory(page, 'DCIM');
+  await pressControl(page, 'Sort by');
+  await pressControl(page, 'Show hidden files', 'switch');
+  await pressControl(page, 'Name, A to Z', 'radio');
+  await captureState(page, 'browse-hidden');
+  await pressControl(page, 'Phone');
   await openDirectory(page, 'Android', 'data');
   await captureState(page, 'browse-unreadable');
   await pressControl(page, 'SD card', 'radio');
@@ -63,9 +69,11 @@ test('search', async ({ page }) => {
   await captureState(page, 'search-no-favourites');
   const field = page.getByRole('textbox', { name: 'Search your files' });
   await field.fill('goa');
+  await page.getByText('Goa packing list.txt').waitFor();
   await captureState(page, 'search-results');
   await pressControl(page, 'PDF', 'checkbox');
   await field.fill('zebra');
+  await page.getByText('No match').waitFor();
   await captureState(page, 'search-no-match');
 });
 
