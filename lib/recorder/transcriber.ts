@@ -59,14 +59,28 @@ export function createTranscriber(dependencies: TranscriberDependencies): Transc
       const file = await getCurrentFile(recording);
       const endOffset = await findSegmentEnd(fileSystem, { ...file, sizeBytes: recording.file.sizeBytes }, startOffset);
       await audioRecorder.copyWavSegment(file.path, startOffset, endOffset - startOffset, wavPath);
+      // The recogniser reports no position within a segment, so its first result counts as the middle.
       const ratio = (startOffset + endOffset) / 2 / dataBytes;
       const onText = (latestText: string): void =>
         store.setState({ progress: { recordingId: recording.id, ratio, latestText } });
-      onText(store.getState().progress?.latestText ?? '');
       text = joinSegments(text, await recognizeText(speechRecognizer, { locale, source: { wavPath }, signal, onText }));
+      store.setState(({ progress }) => ({ progress: progress && { ...progress, ratio: endOffset / dataBytes } }));
       startOffset = endOffset;
     }
     return text;
+  }
+
+  async function indexTranscript(path: string, text: string): Promise<void> {
+    await fileIndex.setRecognizedContent(path, { text, labels: [], docKind: null });
+  }
+
+  /** Deleting the AI model erases all recognised content from the index, transcripts included. */
+  async function restoreIndexedTranscripts(): Promise<void> {
+    const rows = await database.queryRows<{ path: string; transcript: string }>(
+      `SELECT path, transcript FROM recordings CROSS JOIN file_entries ON id = file_id
+       WHERE transcript IS NOT NULL AND id NOT IN (SELECT file_id FROM file_contents)`,
+    );
+    for (const { path, transcript } of rows) await indexTranscript(path, transcript);
   }
 
   /** The row is written first, so the text is kept even when its file cannot be. */
@@ -77,11 +91,10 @@ export function createTranscriber(dependencies: TranscriberDependencies): Transc
       text,
       recording.id,
     ]);
-    const content = { text, labels: [], docKind: null };
-    await fileIndex.setRecognizedContent(path, content);
+    await indexTranscript(path, text);
     const textName = `${name.replace(/\.wav$/i, '')}.txt`;
     const textPath = await operationEngine.createTextFile(getParentPath(path), textName, `${text}\n`);
-    await fileIndex.setRecognizedContent(textPath, content);
+    await indexTranscript(textPath, text);
     return textPath;
   }
 
@@ -102,6 +115,7 @@ export function createTranscriber(dependencies: TranscriberDependencies): Transc
     }
   }
 
+  lifecycle.addStartupTask(restoreIndexedTranscripts);
   lifecycle.stopSignal.addEventListener('abort', cancelTranscription);
   return {
     store,

@@ -218,6 +218,16 @@ describe('transcription', () => {
     expect(files.map((file) => file.path).sort()).toEqual([textPath, recording.file.path]);
   });
 
+  test('makes a recording searchable again after the recognised content was erased', async () => {
+    const { phone, runtime, recording, transcribe } = await createTranscriptionFixture();
+    await transcribe('Bonjour.');
+    await runtime.fileIndex.clearRecognizedContent();
+
+    const { fileIndex } = await phone.startTestRuntime();
+
+    expect(await fileIndex.getRecognizedText(recording.file.path)).toBe('Bonjour.');
+  });
+
   test('joins the segments of a long recording across a silent one', async () => {
     const { phone, transcribe } = await createTranscriptionFixture(createLoudSamples(70));
 
