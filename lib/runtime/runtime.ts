@@ -44,7 +44,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const fileDependencies = { ...core, fileIndex, operationEngine };
   const nearbyShare = createNearbyShare(fileDependencies);
   const phoneStatus = createPhoneStatus(core);
-  const cleaner = createCleaner({ ...fileDependencies, ...{ favourites }, trash, phoneStatus });
+  const cleaner = createCleaner({ ...core, fileIndex, favourites, trash });
   const assistant = createAssistant({ ...core, fileIndex });
   const speech = createSpeech(core);
   const recorder = createRecorder({ ...core, fileIndex, operationEngine, speech });

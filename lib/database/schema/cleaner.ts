@@ -1,1 +1,3 @@
-export const CLEANER_SCHEMA = '';
+export const CLEANER_SCHEMA = `
+  CREATE TABLE excluded_directories (path TEXT PRIMARY KEY COLLATE NOCASE);
+`;

@@ -1,0 +1,172 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CopyRow, KeptFileRow, useDescribeCopy } from './duplicate-rows';
+import { TrashFooter } from './trash-footer';
+
+import { AccessGate } from '@/components/access-gate';
+import { ScanProgress } from '@/components/clean/scan-progress';
+import { SUGGESTION_TILES } from '@/components/clean/suggestion-card';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { usePrompts } from '@/components/ui/prompts';
+import { Padded, Screen } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useDuplicateGroups, useDuplicateScanStatus } from '@/hooks/use-cleaner';
+import { useLabelContext } from '@/hooks/use-filter-labels';
+import { useFormatters } from '@/hooks/use-locale';
+import type { StackScreenProps } from '@/hooks/use-navigation';
+import { useVolumes } from '@/hooks/use-storage';
+import { DEFAULT_CHOICES, reviewGroup, type ReviewedCopy, type ReviewedGroup } from '@/lib/cleaner/duplicate-review';
+import { sumBy } from '@/lib/collections';
+import { getRedundantBytes, KEEP_RULES, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import { describeFilters } from '@/lib/filters/describe-filters';
+
+/** The sheet is not virtualised, and a sticker can have thousands of copies. */
+const MAX_KEPT_FILE_OPTIONS = 50;
+
+type ListItem = ReviewedGroup | ReviewedCopy;
+
+function Summary({
+  groups,
+  keepRule,
+  onChangeRule,
+}: {
+  groups: DuplicateGroup[];
+  keepRule: KeepRule;
+  onChangeRule(rule: KeepRule): void;
+}): ReactElement {
+  const { t } = useTranslation('clean');
+  const { formatBytes } = useFormatters();
+  return (
+    <Column gap="sm">
+      <Row gap="sm" align="baseline" wraps>
+        <Text role="heading" variant="title">
+          {t('groupCount', { count: groups.length })}
+        </Text>
+        <Text variant="label" color="onSurfaceVariant">
+          {t('sizeInCopies', { size: formatBytes(sumBy(groups, getRedundantBytes)) })}
+        </Text>
+      </Row>
+      <Row gap="sm" wraps>
+        <Text variant="captionStrong" color="onSurfaceVariant">
+          {t('keep')}
+        </Text>
+        {KEEP_RULES.map((rule) => (
+          <Chip
+            key={rule}
+            label={t(`keep_${rule}`)}
+            isSelected={rule === keepRule}
+            onPress={() => onChangeRule(rule)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplicates'>): ReactElement {
+  const { t } = useTranslation(['clean', 'fileActions']);
+  const { chooseOption } = usePrompts();
+  const describeCopy = useDescribeCopy();
+  const scanStatus = useDuplicateScanStatus();
+  const filterChips = describeFilters(params?.filters ?? EMPTY_FILTERS, useLabelContext());
+  const rootPath = useVolumes().find(({ id }) => id === params?.volumeId)?.rootPath;
+  const { data, error, refetch, isFetching } = useDuplicateGroups(
+    rootPath,
+    filterChips.length > 0 ? params?.filters : undefined,
+  );
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+
+  const reviewedGroups = data?.groups.map((group) => reviewGroup(group, choices, data.context)) ?? [];
+  const copies = reviewedGroups.flatMap((group) => group.copies);
+  const selectedCopies = copies.filter((copy) => copy.isSelected);
+  const isAllSelected = selectedCopies.length === copies.length;
+
+  function setChecked(changedCopies: ReviewedCopy[], isChecked: boolean): void {
+    const changes = changedCopies.map(({ file }) => [file.path, isChecked] as const);
+    setChoices({ ...choices, checkedStates: new Map([...choices.checkedStates, ...changes]) });
+  }
+
+  async function changeKeptFile({ contentHash, keptFile, copies: otherCopies }: ReviewedGroup): Promise<void> {
+    const options = [keptFile, ...otherCopies.map(({ file }) => file)].slice(0, MAX_KEPT_FILE_OPTIONS).map((file) => ({
+      value: file.path,
+      label: file.name,
+      description: describeCopy(file),
+      isSelected: file === keptFile,
+    }));
+    const keptPath = await chooseOption({ title: t('chooseKeptFile'), options });
+    if (keptPath) setChoices({ ...choices, keptPaths: new Map(choices.keptPaths).set(contentHash, keptPath) });
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if ('keptFile' in item) return <KeptFileRow group={item} onChangeKeptFile={() => void changeKeptFile(item)} />;
+    return <CopyRow copy={item} onToggle={() => setChecked([item], !item.isSelected)} />;
+  }
+
+  function renderEmpty(): ReactElement | null {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (scanStatus === 'paused' || scanStatus === 'failed') return null;
+    if (scanStatus !== 'done' || !data || isFetching) return <SkeletonRows />;
+    return (
+      <EmptyState
+        {...SUGGESTION_TILES.duplicates}
+        cornerIcon="check"
+        cornerAccent="green"
+        title={t('noDuplicatesTitle')}
+        message={t('noDuplicatesMessage')}
+      />
+    );
+  }
+
+  const selectAllButton = copies.length > 0 && (
+    <IconButton
+      icon={isAllSelected ? 'deselect' : 'select-all'}
+      label={t(isAllSelected ? 'fileActions:clearSelection' : 'fileActions:selectAll')}
+      onPress={() => setChecked(copies, !isAllSelected)}
+    />
+  );
+  const listHeader = (
+    <Padded>
+      {filterChips.length > 0 && (
+        <Row gap="sm" wraps>
+          {filterChips.map(({ label }) => (
+            <Chip key={label} label={label} />
+          ))}
+        </Row>
+      )}
+      <ScanProgress />
+      {data && copies.length > 0 && (
+        <Summary
+          groups={data.groups}
+          keepRule={choices.keepRule}
+          onChangeRule={(keepRule) => setChoices({ ...DEFAULT_CHOICES, keepRule })}
+        />
+      )}
+    </Padded>
+  );
+  return (
+    <Screen
+      header={<Header title={t('duplicates')} controls={selectAllButton} />}
+      footer={copies.length > 0 && <TrashFooter removals={selectedCopies} />}
+    >
+      <AccessGate>
+        <FlashList<ListItem>
+          data={reviewedGroups.flatMap((group) => [group, ...group.copies])}
+          renderItem={renderItem}
+          keyExtractor={(item) => ('keptFile' in item ? item.contentHash : item.file.path)}
+          getItemType={(item) => ('keptFile' in item ? 'group' : 'copy')}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={renderEmpty()}
+        />
+      </AccessGate>
+    </Screen>
+  );
+}

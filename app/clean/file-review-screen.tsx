@@ -1,0 +1,118 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer, TrashFooter } from './trash-footer';
+
+import { FileList } from '@/components/files/file-list';
+import { SelectionHeader } from '@/components/files/selection-header';
+import { useFileSelection } from '@/components/files/use-file-selection';
+import { ButtonRow } from '@/components/ui/button-row';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { Padded, Screen } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { FileSearchResult } from '@/hooks/use-file-search';
+import { useFormatters } from '@/hooks/use-locale';
+import type { Settings } from '@/lib/settings/settings';
+
+interface FileReviewScreenProps {
+  title: string;
+  /** One sentence on what the files are. */
+  message: string;
+  source: Pick<FileSearchResult, 'files' | 'totals' | 'isLoading' | 'error' | 'retry'> & Partial<FileSearchResult>;
+  /** Identifies what the list shows. A change clears the selection. */
+  listKey?: string;
+  viewMode?: Settings['viewMode'];
+  /** Shown above the count. */
+  controls?: ReactNode;
+}
+
+/** A list in which nothing is preselected: the user opens files, selects some and moves them to the trash. */
+export function FileReviewScreen({
+  title,
+  message,
+  source,
+  listKey,
+  viewMode,
+  controls,
+}: FileReviewScreenProps): ReactElement {
+  const { t } = useTranslation(['clean', 'common', 'fileActions']);
+  const { formatBytes } = useFormatters();
+  const { files, totals, isLoading, error } = source;
+  const fileSelection = useFileSelection(files, { loadAllFiles: source.listAllFiles, listKey });
+  const [isSelecting, setIsSelecting] = useState(false);
+  const selection = {
+    ...fileSelection,
+    isActive: isSelecting || fileSelection.isActive,
+    clearSelection() {
+      setIsSelecting(false);
+      fileSelection.clearSelection();
+    },
+  };
+
+  function renderFooter(): ReactElement | null {
+    if (selection.isActive) {
+      return (
+        <TrashFooter removals={selection.selectedFiles.map((file) => ({ file }))} onStart={selection.clearSelection} />
+      );
+    }
+    if (files.length === 0) return null;
+    return (
+      <Footer>
+        <ButtonRow
+          buttons={[
+            { label: t('fileActions:selectAll'), variant: 'outlined', onPress: selection.selectAll },
+            { label: t('common:select'), onPress: () => setIsSelecting(true) },
+          ]}
+        />
+      </Footer>
+    );
+  }
+
+  function renderEmpty(): ReactElement {
+    if (error) return <ErrorState error={error} onRetry={source.retry} />;
+    if (isLoading) return <SkeletonRows />;
+    return (
+      <EmptyState icon="cleaning-services" accent="green" title={t('noFilesTitle')} message={t('noFilesMessage')} />
+    );
+  }
+
+  const header = (
+    <Padded>
+      {controls}
+      {totals !== null && files.length > 0 && (
+        <Column>
+          <Row gap="sm" align="baseline" wraps>
+            <Text role="heading" variant="title">
+              {t('common:fileCount', { count: totals.fileCount })}
+            </Text>
+            <Text variant="label" color="onSurfaceVariant">
+              {formatBytes(totals.totalBytes)}
+            </Text>
+          </Row>
+          <Text variant="caption" color="onSurfaceVariant">
+            {message}
+          </Text>
+        </Column>
+      )}
+    </Padded>
+  );
+  return (
+    <Screen
+      header={selection.isActive ? <SelectionHeader selection={selection} /> : <Header title={title} />}
+      footer={renderFooter()}
+    >
+      <FileList
+        files={files}
+        selection={selection}
+        listKey={listKey}
+        viewMode={viewMode}
+        header={header}
+        empty={renderEmpty()}
+        onEndReached={source.loadNextPage}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnusedAppRow } from '@/components/device/app-rows';
+import { UsageAccessCard } from '@/components/device/usage-access-card';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useUnusedApps } from '@/hooks/use-phone-status';
+import { UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
+import { hasErrorCode } from '@/lib/errors';
+
+function UnusedApps(): ReactElement {
+  const { t } = useTranslation('clean');
+  const { data: apps, error, refetch } = useUnusedApps();
+  if (hasErrorCode(error, 'usage_access_denied')) {
+    return (
+      <ScrollContent>
+        <UsageAccessCard topic="unused_apps" />
+      </ScrollContent>
+    );
+  }
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!apps) return <SkeletonRows />;
+  if (apps.length === 0) {
+    return (
+      <EmptyState
+        icon="android"
+        accent="lime"
+        cornerIcon="check"
+        cornerAccent="green"
+        title={t('noUnusedAppsTitle')}
+        message={t('noUnusedAppsMessage', { dayCount: UNUSED_APP_DAY_COUNT })}
+      />
+    );
+  }
+  return (
+    <ScrollContent>
+      <Text color="onSurfaceVariant">{t('unusedAppsMessage', { dayCount: UNUSED_APP_DAY_COUNT })}</Text>
+      <FullBleed>
+        {apps.map((app) => (
+          <UnusedAppRow key={app.packageName} app={app} />
+        ))}
+      </FullBleed>
+    </ScrollContent>
+  );
+}
+
+export function UnusedAppsScreen(): ReactElement {
+  const { t } = useTranslation('clean');
+  return (
+    <Screen header={<Header title={t('unusedApps')} />}>
+      <UnusedApps />
+    </Screen>
+  );
+}

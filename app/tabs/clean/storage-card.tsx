@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getSegmentColor, StorageBar } from '@/components/clean/storage-bar';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { BORDER_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+import { useStorageSegments } from '@/hooks/use-cleaner';
+import { useFormatters } from '@/hooks/use-locale';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { getUsedBytes, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
+import type { Volume } from '@/lib/volumes/volume';
+
+const LEGEND_ROW_HEIGHT = 36;
+const VERTICAL_SLOP = (TOUCH_TARGET_SIZE - LEGEND_ROW_HEIGHT) / 2;
+
+function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegment }): ReactElement {
+  const { t } = useTranslation(['clean', 'common']);
+  const styles = useStyles();
+  const { formatBytes } = useFormatters();
+  const navigation = useStackNavigation();
+  const { type, sizeBytes } = segment;
+  const label = type === 'other' || type === 'app' ? t(`segment_${type}`) : t(`common:type_${type}`);
+  const content = (
+    <>
+      <View style={[styles.swatch, { backgroundColor: getSegmentColor(segment) }]} />
+      <Text variant="caption" numberOfLines={2} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="captionStrong">{formatBytes(sizeBytes)}</Text>
+    </>
+  );
+  if (type === 'other') {
+    return (
+      <View accessible style={[styles.entry, styles.wideEntry]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={`${label}, ${formatBytes(sizeBytes)}`}
+      hitSlop={{ top: VERTICAL_SLOP, bottom: VERTICAL_SLOP }}
+      onPress={() => navigation.navigate('FilesOfType', { volumeId: volume.id, type })}
+      style={styles.entry}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function StorageCard({ volume }: { volume: Volume }): ReactElement {
+  const { t } = useTranslation('clean');
+  const styles = useStyles();
+  const { formatBytes } = useFormatters();
+  const segments = useStorageSegments(volume);
+  return (
+    <Card variant="primary" style={styles.card}>
+      <Row accessible align="baseline" wraps style={styles.figures}>
+        <Text variant="display">{formatBytes(getUsedBytes(volume))}</Text>
+        <Text color="onSurfaceVariant">{t('ofTotalUsed', { total: formatBytes(volume.totalBytes) })}</Text>
+      </Row>
+      <StorageBar volume={volume} segments={segments} height={32} />
+      <Row wraps style={styles.legend}>
+        {segments.map((segment) => (
+          <LegendEntry key={segment.type} volume={volume} segment={segment} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
+  figures: { columnGap: SPACING.sm },
+  legend: { columnGap: SPACING.md },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: LEGEND_ROW_HEIGHT,
+  },
+  wideEntry: { flexBasis: '100%' },
+  swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenStep } from '@/components/clean/plan-card';
+import { DuplicatesCard, ReviewCards } from '@/components/clean/review-cards';
+import { SuggestionCard } from '@/components/clean/suggestion-card';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
+import { FullBleed } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useDuplicateScanStatus, useExcludedDirectories, useFreeSpacePlan } from '@/hooks/use-cleaner';
+import { useFormatters } from '@/hooks/use-locale';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import type { Suggestions } from '@/lib/cleaner/suggestions';
+import { sumBy } from '@/lib/collections';
+import { UNUSED_APP_DAY_COUNT, type InstalledApp } from '@/lib/device/phone-status';
+import type { Volume } from '@/lib/volumes/volume';
+
+function hasFilesToClean({ duplicateGroups, installedPackages, largeFiles, chatMedia, trash }: Suggestions): boolean {
+  return (
+    duplicateGroups.length + installedPackages.length + largeFiles.length + chatMedia.fileCount + trash.fileCount > 0
+  );
+}
+
+/** `apps` is `null` without usage access. */
+function UnusedAppsCard({ apps, onPress }: { apps: InstalledApp[] | null; onPress(): void }): ReactElement | null {
+  const { t } = useTranslation('clean');
+  if (apps?.length === 0) return null;
+  return (
+    <SuggestionCard
+      kind="unusedApps"
+      title={t('unusedApps')}
+      subtitle={
+        apps ? t('unusedAppCount', { count: apps.length, dayCount: UNUSED_APP_DAY_COUNT }) : t('needsUsageAccess')
+      }
+      sizeBytes={sumBy(apps ?? [], (app) => app.sizeBytes ?? 0)}
+      isSafe
+      onPress={onPress}
+    />
+  );
+}
+
+function ExclusionsCard(): ReactElement {
+  const { t } = useTranslation('clean');
+  const navigation = useStackNavigation();
+  const directoryCount = useExcludedDirectories().data?.length ?? 0;
+  return (
+    <SuggestionCard
+      kind="exclusions"
+      title={t('exclusions')}
+      subtitle={directoryCount > 0 ? t('exclusionCount', { count: directoryCount }) : t('exclusionsHint')}
+      onPress={() => navigation.navigate('ExcludedDirectories')}
+    />
+  );
+}
+
+export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
+  const { t } = useTranslation(['clean', 'common']);
+  const { formatBytes } = useFormatters();
+  const openStep = useOpenStep(volume.id);
+  const { suggestionsQuery, unusedApps, plan } = useFreeSpacePlan(volume);
+  const scanStatus = useDuplicateScanStatus();
+  const suggestions = suggestionsQuery.data;
+  if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
+  const isEmpty = !suggestions || (!hasFilesToClean(suggestions) && !unusedApps?.length);
+  if (!suggestions || !plan || (isEmpty && (scanStatus === 'unscanned' || scanStatus === 'scanning'))) {
+    return (
+      <FullBleed>
+        <SkeletonRows rowCount={4} />
+      </FullBleed>
+    );
+  }
+
+  const { installedPackages, safeRemovals, trash } = suggestions;
+  const safePackageBytes = sumBy(safeRemovals.packages, ({ file }) => file.sizeBytes);
+  return (
+    <>
+      {isEmpty && scanStatus === 'done' && (
+        <EmptyState
+          icon="cleaning-services"
+          accent="green"
+          cornerIcon="check"
+          cornerAccent="yellow"
+          title={t('nothingToCleanTitle')}
+          message={t('nothingToCleanMessage')}
+        />
+      )}
+      {!isEmpty && (
+        <SectionHeader
+          title={plan.safeBytes > 0 ? t('safeToFree', { size: formatBytes(plan.safeBytes) }) : t('worthALook')}
+        />
+      )}
+      <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />
+      {installedPackages.length > 0 && (
+        <SuggestionCard
+          kind="packages"
+          title={t('installedPackages')}
+          subtitle={t('installedPackageCount', { count: installedPackages.length })}
+          sizeBytes={safePackageBytes || sumBy(installedPackages, (file) => file.sizeBytes)}
+          isSafe={safePackageBytes > 0}
+          files={installedPackages}
+          onPress={() => openStep('packages')}
+        />
+      )}
+      {trash.fileCount > 0 && (
+        <SuggestionCard
+          kind="trash"
+          title={t('trash')}
+          subtitle={t('common:itemCount', { count: trash.fileCount })}
+          sizeBytes={trash.totalBytes}
+          isSafe
+          onPress={() => openStep('trash')}
+        />
+      )}
+      <ReviewCards volumeId={volume.id} suggestions={suggestions} />
+      <UnusedAppsCard apps={unusedApps} onPress={() => openStep('unusedApps')} />
+      <ExclusionsCard />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccessGate } from '@/components/access-gate';
+import { PlanCard } from '@/components/clean/plan-card';
+import { DuplicatesCard, ReviewCards } from '@/components/clean/review-cards';
+import { ScanProgress } from '@/components/clean/scan-progress';
+import { SuggestionCard } from '@/components/clean/suggestion-card';
+import { useRunOperation } from '@/components/operations/use-run-operation';
+import { ErrorState } from '@/components/ui/empty-state';
+import { FullBleed } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useDuplicateScanStatus, useFreeSpacePlan } from '@/hooks/use-cleaner';
+import { useVolumes } from '@/hooks/use-storage';
+import { chooseFilesToMove } from '@/lib/cleaner/free-space-plan';
+import { sumBy } from '@/lib/collections';
+import type { ListedFile } from '@/lib/files/file-info';
+import type { Query } from '@/lib/history/query';
+
+/** Renders nothing without a writable SD card or a file that fits on it. */
+function SdCardOffer({
+  largeFiles,
+  targetBytes,
+}: {
+  largeFiles: ListedFile[];
+  targetBytes: number | null;
+}): ReactElement | null {
+  const { t } = useTranslation('clean');
+  const runOperation = useRunOperation();
+  const sdCard = useVolumes().find((volume) => volume.kind === 'sd' && volume.isPathAccessible && !volume.readOnly);
+  const files = sdCard ? chooseFilesToMove(largeFiles, sdCard, targetBytes) : [];
+  if (!sdCard || files.length === 0) return null;
+  const sourcePaths = files.map((file) => file.path);
+  return (
+    <SuggestionCard
+      kind="sdCard"
+      title={t('moveToSdCard')}
+      subtitle={t('movableFileCount', { count: files.length })}
+      sizeBytes={sumBy(files, (file) => file.sizeBytes)}
+      onPress={() =>
+        void runOperation({
+          kind: 'move',
+          sourcePaths,
+          destinationDirectory: sdCard.rootPath,
+          keepsRelativePaths: true,
+        })
+      }
+    />
+  );
+}
+
+function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactElement {
+  const { t } = useTranslation('clean');
+  const [volume] = useVolumes();
+  const { suggestionsQuery, plan } = useFreeSpacePlan(volume, targetBytes);
+  const scanStatus = useDuplicateScanStatus();
+  const suggestions = suggestionsQuery.data;
+  if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
+  // A plan that is still growing would state a shortfall that may not exist.
+  if (!suggestions || !plan || scanStatus === 'unscanned' || scanStatus === 'scanning') {
+    return (
+      <>
+        <ScanProgress />
+        <FullBleed>
+          <SkeletonRows rowCount={4} />
+        </FullBleed>
+      </>
+    );
+  }
+  const hasOnlyProtectedCopies =
+    suggestions.duplicateGroups.length > 0 && suggestions.safeRemovals.duplicates.length === 0;
+  const hasFilesToReview =
+    hasOnlyProtectedCopies || suggestions.largeFiles.length + suggestions.chatMedia.fileCount > 0;
+  return (
+    <>
+      <ScanProgress />
+      <PlanCard volume={volume} plan={plan} targetBytes={targetBytes} />
+      {hasFilesToReview && <SectionHeader title={t('toFreeMore')} />}
+      <SdCardOffer largeFiles={suggestions.largeFiles} targetBytes={plan.shortfallBytes || null} />
+      {hasOnlyProtectedCopies && <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />}
+      <ReviewCards volumeId={volume.id} suggestions={suggestions} />
+    </>
+  );
+}
+
+/** The reply to "free up space" and "free 2 GB": a plan for internal storage. */
+export function FreeSpaceReply({ query }: { query: Query }): ReactElement {
+  return (
+    <AccessGate>
+      <FreeSpacePlan targetBytes={query.intent.targetBytes} />
+    </AccessGate>
+  );
+}

@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useUnusedApps } from './use-phone-status';
+
+import { useRuntime } from '@/contexts/runtime';
+import type { ChatDirection } from '@/lib/cleaner/chat-media';
+import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-space-plan';
+import type { ProtectionContext } from '@/lib/cleaner/protection';
+import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
+import type { Suggestions } from '@/lib/cleaner/suggestions';
+import type { InstalledApp } from '@/lib/device/phone-status';
+import type { DuplicateScanState } from '@/lib/duplicates/duplicate-finder';
+import type { DuplicateGroup } from '@/lib/duplicates/duplicate-group';
+import { hasErrorCode } from '@/lib/errors';
+import type { FileSearch } from '@/lib/file-index/file-search';
+import type { FileFilters } from '@/lib/files/file-filters';
+import { isSameOrDescendant } from '@/lib/files/paths';
+import type { TrashItem } from '@/lib/trash/trash-item';
+import type { Volume } from '@/lib/volumes/volume';
+
+/** Reads again when the suggestions change, but only while the screen is focused: the tabs stay mounted. */
+function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => Promise<Data>): UseQueryResult<Data> {
+  const revision = useStore(useRuntime().cleaner.store, (state) => state.revision);
+  return useQuery({
+    queryKey: ['cleaner', name, argument, revision],
+    queryFn: readData,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export interface DuplicateScan extends DuplicateScanState {
+  isRunning: boolean;
+  pauseScan(): void;
+  resumeScan(): void;
+}
+
+/** Keeps the duplicate scan up with the index while the screen is focused, unless the user has paused it. */
+export function useAutomaticDuplicateScan(): void {
+  const { cleaner, fileIndex, lifecycle } = useRuntime();
+  const { duplicateFinder } = cleaner;
+  const fileRevision = useStore(fileIndex.store, (state) => state.fileRevision);
+  const exclusionRevision = useStore(cleaner.store, (state) => state.exclusionRevision);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && duplicateFinder.store.getState().status !== 'paused')
+      lifecycle.runInBackground(duplicateFinder.runScan);
+  }, [duplicateFinder, lifecycle, isFocused, fileRevision, exclusionRevision]);
+}
+
+export function useDuplicateScanStatus(): DuplicateScanState['status'] {
+  return useStore(useRuntime().cleaner.duplicateFinder.store, (state) => state.status);
+}
+
+export function useDuplicateScan(): DuplicateScan {
+  const { cleaner, lifecycle } = useRuntime();
+  const { store, pauseScan, runScan } = cleaner.duplicateFinder;
+  const state = useStore(store);
+  const isRunning = state.status === 'unscanned' || state.status === 'scanning';
+  return { ...state, isRunning, pauseScan, resumeScan: () => lifecycle.runInBackground(runScan) };
+}
+
+export function useDuplicateGroups(
+  rootPath?: string,
+  filters?: FileFilters,
+): UseQueryResult<{ groups: DuplicateGroup[]; context: ProtectionContext }> {
+  const { cleaner, fileIndex } = useRuntime();
+  useAutomaticDuplicateScan();
+  return useCleanerQuery('duplicateGroups', { rootPath, filters }, async () => {
+    const matchingPaths = filters && new Set((await fileIndex.listMatches({ filters })).map((file) => file.path));
+    const isShown = ({ path }: { path: string }): boolean =>
+      (!rootPath || isSameOrDescendant(path, rootPath)) && (matchingPaths?.has(path) ?? true);
+    const groups = (await cleaner.duplicateFinder.listGroups()).filter((group) => group.files.some(isShown));
+    return { groups, context: cleaner.getProtectionContext() };
+  });
+}
+
+export function useSuggestions(volume: Volume): UseQueryResult<Suggestions> {
+  const { cleaner } = useRuntime();
+  return useCleanerQuery('suggestions', volume.id, () => cleaner.getSuggestions(volume));
+}
+
+interface FreeSpaceState {
+  suggestionsQuery: UseQueryResult<Suggestions>;
+  /** `null` without usage access. Apps count on internal storage only. */
+  unusedApps: InstalledApp[] | null;
+  plan: FreeSpacePlan | undefined;
+}
+
+export function useFreeSpacePlan(volume: Volume, targetBytes: number | null = null): FreeSpaceState {
+  useAutomaticDuplicateScan();
+  const suggestionsQuery = useSuggestions(volume);
+  const { data: apps = [], error } = useUnusedApps();
+  const appsWithAccess = hasErrorCode(error, 'usage_access_denied') ? null : apps;
+  const unusedApps = volume.kind === 'internal' ? appsWithAccess : [];
+  const plan = suggestionsQuery.data && createFreeSpacePlan(suggestionsQuery.data, unusedApps ?? [], targetBytes);
+  return { suggestionsQuery, unusedApps, plan };
+}
+
+export function useStorageSegments(volume: Volume): StorageSegment[] {
+  const { fileIndex } = useRuntime();
+  const { data = [] } = useCleanerQuery('categoryTotals', volume.id, () => fileIndex.getCategoryTotals(volume.id));
+  return listStorageSegments(volume, data);
+}
+
+export function useChatSearches(volume: Volume): UseQueryResult<Record<ChatDirection, FileSearch>> {
+  const { cleaner } = useRuntime();
+  return useCleanerQuery('chatSearches', volume.id, () => cleaner.getChatSearches(volume));
+}
+
+export function useExcludedDirectories(): UseQueryResult<string[]> {
+  return useCleanerQuery('excludedDirectories', null, useRuntime().cleaner.listExcludedDirectories);
+}
+
+/** Returns what is still in the trash of the files that one operation put there. */
+export function useTrashedBatch(operationId: string): UseQueryResult<TrashItem[]> {
+  const { trash } = useRuntime();
+  return useCleanerQuery('trashedBatch', operationId, () => trash.listItems(operationId));
+}
