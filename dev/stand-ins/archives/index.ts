@@ -1,8 +1,61 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import { APP_ROOT, INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import { sumBy } from '@/lib/collections';
+import { AppError } from '@/lib/errors';
+import { getFileCategory } from '@/lib/files/file-types';
 import type { ArchivesServices } from '@/lib/services/archives';
+import type { ArchiveCodec } from '@/lib/services/archives/archive-codec';
+import type { ArchivePicker } from '@/lib/services/archives/archive-picker';
 
-export type ArchivesStandIns = ArchivesServices;
+export interface ArchivesStandIns extends ArchivesServices {
+  archiveCodec: ArchiveCodec & {
+    /** While true, an extraction reports some progress and then waits to be cancelled, as a long one would. */
+    isExtractionStalled: boolean;
+  };
+}
 
-export function createArchivesStandIns(_context: StandInContext): ArchivesStandIns {
-  return {};
+const STALLED_PROGRESS_RATIO = 0.4;
+
+/** Offers the archives in Download and, like the system picker, returns a copy in the app's cache. */
+function createArchivePicker({ storage, systemUi }: StandInContext): ArchivePicker {
+  const directoryPath = `${INTERNAL_ROOT}/Download`;
+  return {
+    async pickArchive() {
+      const hostDirectory = storage.resolveHostPath(directoryPath);
+      const allNames = fs.existsSync(hostDirectory) ? fs.readdirSync(hostDirectory) : [];
+      const names = allNames.filter((name) => getFileCategory(name) === 'archive');
+      const name = await systemUi.requestChoice({ title: 'Files', message: 'Downloads', choices: [...names, 'Cancel'] });
+      if (!names.includes(name)) return null;
+      const path = `${APP_ROOT}/cache/${name}`;
+      fs.copyFileSync(storage.resolveHostPath(`${directoryPath}/${name}`), storage.resolveHostPath(path));
+      return path;
+    },
+  };
+}
+
+export function createArchivesStandIns(context: StandInContext): ArchivesStandIns {
+  const loadCodec = async (): Promise<ArchiveCodec> =>
+    (await import('./archive-codec')).createArchiveCodec(context.storage);
+
+  const archiveCodec: ArchivesStandIns['archiveCodec'] = {
+    isExtractionStalled: false,
+    listArchive: async (...args) => (await loadCodec()).listArchive(...args),
+    verifyPassword: async (...args) => (await loadCodec()).verifyPassword(...args),
+    createZip: async (...args) => (await loadCodec()).createZip(...args),
+    async extractArchive(request, options) {
+      await (await loadCodec()).extractArchive(request, archiveCodec.isExtractionStalled ? {} : options);
+      if (!archiveCodec.isExtractionStalled) return;
+      options.onProgress?.(Math.round(STALLED_PROGRESS_RATIO * sumBy(request.targets, (target) => target.sizeBytes)));
+      if (options.signal && !options.signal.aborted) await once(options.signal, 'abort');
+      throw new AppError('cancelled');
+    },
+  };
+  return {
+    archiveCodec,
+    archivePicker: createArchivePicker(context),
+    zipExtractor: { extractZip: (request, options) => archiveCodec.extractArchive(request, options) },
+  };
 }

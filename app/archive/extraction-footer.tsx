@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useArchiveActions } from '@/components/archives/use-archive-actions';
+import { usePickDirectory } from '@/components/files/directory-picker';
+import type { FileSelection } from '@/components/files/use-file-selection';
+import { ActiveOperationCard } from '@/components/operations/active-operation-card';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Padded } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-locale';
+import { useActiveOperations } from '@/hooks/use-operations';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useVolumes } from '@/hooks/use-storage';
+import { getArchiveProblem, type Archive } from '@/lib/archives/archive';
+import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
+import type { ErrorDetails } from '@/lib/errors';
+
+interface ExtractionFooterProps {
+  archive: Archive;
+  selection: FileSelection;
+  onArchiveError(error: ErrorDetails): void;
+}
+
+/** Extracts the selection, or else the whole archive, and shows the progress while that runs. */
+export function ExtractionFooter({ archive, selection, onArchiveError }: ExtractionFooterProps): ReactElement {
+  const { t } = useTranslation('archives');
+  const { formatDirectory } = useFormatters();
+  const { extractArchive } = useArchiveActions();
+  const pickDirectory = usePickDirectory();
+  const runAction = useRunAction();
+  const volumes = useVolumes();
+  const [operationId, setOperationId] = useState<string | null>(null);
+  const activeOperation = useActiveOperations().find((operation) => operation.id === operationId);
+  const defaultDirectory = getDefaultOutputDirectory(archive.file.path, volumes);
+
+  async function extractTo(destinationDirectory: string): Promise<void> {
+    const operation = await extractArchive(archive, {
+      destinationDirectory,
+      selectedPaths: selection.isActive ? selection.selectedFiles.map((node) => node.path) : undefined,
+      onStart(id) {
+        setOperationId(id);
+        selection.clearSelection();
+      },
+    });
+    if (operation?.error && getArchiveProblem(operation.error.code)) onArchiveError(operation.error);
+  }
+
+  async function extractToPickedDirectory(): Promise<void> {
+    const path = await pickDirectory({ title: t('extractTo'), confirmLabel: t('extractHere'), initialPath: defaultDirectory });
+    if (path) await extractTo(path);
+  }
+
+  if (activeOperation) {
+    return (
+      <Padded>
+        <ActiveOperationCard operation={activeOperation} />
+      </Padded>
+    );
+  }
+  return (
+    <Padded>
+      <Text variant="caption" color="onSurfaceVariant" isCentered>
+        {t(selection.isActive ? 'selectionDestination' : 'archiveDestination', {
+          directory: formatDirectory(defaultDirectory, volumes),
+        })}
+      </Text>
+      <ButtonRow
+        buttons={[
+          { label: t('extractTo'), variant: 'outlined', onPress: () => runAction(extractToPickedDirectory) },
+          { label: t('extractHere'), onPress: () => runAction(() => extractTo(defaultDirectory)) },
+        ]}
+      />
+    </Padded>
+  );
+}

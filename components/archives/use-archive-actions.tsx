@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { CreateZipSheet } from './create-zip-sheet';
+import { PasswordSheet } from './password-sheet';
+
+import { useRunOperation } from '@/components/operations/use-run-operation';
+import { useRuntime } from '@/contexts/runtime';
+import { useOpenSheet } from '@/contexts/sheets';
+import { useShowSnackbar } from '@/contexts/snackbar';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useVolumes } from '@/hooks/use-storage';
+import type { Archive } from '@/lib/archives/archive';
+import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
+import type { ZipOptions } from '@/lib/archives/zip-creation';
+import type { FileInfo } from '@/lib/files/file-info';
+import type { FileOperation } from '@/lib/operations/operation';
+
+interface ActionOptions {
+  /** Defaults to the directory of the source. */
+  destinationDirectory?: string;
+  onStart?(operationId: string): void;
+}
+
+/** An action resolves when its operation has ended, or to `undefined` when the user backs out. */
+export interface ArchiveActions {
+  /** Asks for the name, the directory and an optional password. That sheet is the confirmation. */
+  createZip(files: readonly FileInfo[], options?: ActionOptions): Promise<FileOperation | undefined>;
+  /** Asks for the password when there is one. */
+  extractArchive(archive: Archive, options?: ActionOptions & { selectedPaths?: string[] }): Promise<FileOperation | undefined>;
+  /** Extracts `files` in turn, without a confirmation, and stops at the first that is not done. */
+  extractFiles(files: readonly FileInfo[], options?: ActionOptions): Promise<FileOperation | undefined>;
+  /** Opens the system picker, then the Archive screen. */
+  pickArchive(): Promise<void>;
+}
+
+export function useArchiveActions(): ArchiveActions {
+  const { t } = useTranslation('archives');
+  const { archives, services } = useRuntime();
+  const navigation = useStackNavigation();
+  const openSheet = useOpenSheet();
+  const runOperation = useRunOperation();
+  const showSnackbar = useShowSnackbar();
+  const volumes = useVolumes();
+
+  const createZip: ArchiveActions['createZip'] = async (files, { destinationDirectory, onStart } = {}) => {
+    const zipOptions = await openSheet<ZipOptions>((closeSheet) => (
+      <CreateZipSheet files={files} initialDirectory={destinationDirectory} closeSheet={closeSheet} />
+    ));
+    return zipOptions && runOperation(await archives.createZipRequest(files, zipOptions), { onStart });
+  };
+
+  const extractArchive: ArchiveActions['extractArchive'] = async (archive, { onStart, ...options } = {}) => {
+    const password = archive.isEncrypted
+      ? await openSheet<string>((closeSheet) => <PasswordSheet archive={archive} closeSheet={closeSheet} />)
+      : undefined;
+    if (archive.isEncrypted && password === undefined) return undefined;
+    const destinationDirectory = options.destinationDirectory ?? getDefaultOutputDirectory(archive.file.path, volumes);
+    return runOperation(archives.createExtractRequest(archive, { ...options, destinationDirectory, password }), { onStart });
+  };
+
+  const extractFiles: ArchiveActions['extractFiles'] = async (files, options) => {
+    let operation: FileOperation | undefined;
+    for (const { path, name } of files) {
+      showSnackbar({ text: t('reading', { name }) });
+      operation = await extractArchive(await archives.openArchive(path), options);
+      if (operation?.state !== 'done') break;
+    }
+    return operation;
+  };
+
+  async function pickArchive(): Promise<void> {
+    const path = await services.archivePicker.pickArchive();
+    if (path) navigation.navigate('Archive', { path });
+  }
+
+  return { createZip, extractArchive, extractFiles, pickArchive };
+}

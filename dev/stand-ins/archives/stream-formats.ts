@@ -1,0 +1,78 @@
+import fs from 'node:fs';
+import { PassThrough, pipeline, Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+import { extract, type Headers } from 'tar-stream';
+import unbzip2 from 'unbzip2-stream';
+import { XzReadableStream } from 'xz-decompress';
+
+import { UNKNOWN_SIZE, type EntryReader } from './entry-reader';
+
+import type { ArchiveEntry } from '@/lib/services/archives/archive-codec';
+
+const TAR_MAGIC_OFFSET = 257;
+const TAR_RECORD_BYTES = 512;
+
+const ignoreResult = (): void => undefined;
+
+// pipeline destroys its last stream with any failure, which is where the reader meets it.
+const COMPRESSIONS = [
+  { name: 'gz', signature: '\x1f\x8b', decode: (input: Readable) => pipeline(input, createGunzip(), ignoreResult) },
+  {
+    name: 'bz2',
+    signature: 'BZh',
+    decode: (input: Readable) => pipeline(input, unbzip2(), new PassThrough(), ignoreResult),
+  },
+  {
+    name: 'xz',
+    signature: '\xfd7zXZ',
+    decode: (input: Readable) => Readable.fromWeb(new XzReadableStream(Readable.toWeb(input) as never) as never),
+  },
+] as const;
+
+const ENTRY_KINDS: Partial<Record<NonNullable<Headers['type']>, ArchiveEntry['kind']>> = {
+  file: 'file',
+  'contiguous-file': 'file',
+  directory: 'directory',
+  link: 'hard_link',
+};
+
+/** Returns the first record of `input` as Latin-1 text, and closes `input`. */
+export async function readHeader(input: Readable): Promise<string> {
+  let header = '';
+  for await (const chunk of input) {
+    header += Buffer.from(chunk.subarray(0, TAR_RECORD_BYTES)).toString('latin1');
+    if (header.length >= TAR_RECORD_BYTES) break;
+  }
+  return header;
+}
+
+async function* readTarEntries(input: Readable): EntryReader['entries'] {
+  const tar = extract({ allowUnknownFormat: true });
+  input.on('error', (error) => tar.destroy(error)).pipe(tar);
+  try {
+    for await (const content of tar) {
+      const { name, type, size = 0, mtime, linkname } = content.header;
+      const kind = ENTRY_KINDS[type ?? 'file'] ?? 'special';
+      const linkTarget = kind === 'hard_link' ? (linkname ?? '') : undefined;
+      yield { entry: { name, kind, sizeBytes: size, modifiedAt: Number(mtime), linkTarget }, openContent: () => content };
+      content.resume();
+    }
+  } finally {
+    input.destroy();
+  }
+}
+
+/** Returns `null` when `header` is that of neither a TAR nor a compressed file. */
+export async function openStream(hostPath: string, header: string): Promise<EntryReader | null> {
+  const isTarHeader = (text: string): boolean => text.startsWith('ustar', TAR_MAGIC_OFFSET);
+  if (isTarHeader(header)) return { format: 'tar', entries: readTarEntries(fs.createReadStream(hostPath)) };
+  const compression = COMPRESSIONS.find(({ signature }) => header.startsWith(signature));
+  if (!compression) return null;
+  const openContent = (): Readable => compression.decode(fs.createReadStream(hostPath));
+  if (isTarHeader(await readHeader(openContent()))) {
+    return { format: `tar.${compression.name}`, entries: readTarEntries(openContent()) };
+  }
+  const entry = { name: '', kind: 'file', sizeBytes: UNKNOWN_SIZE, modifiedAt: fs.statSync(hostPath).mtimeMs };
+  return { format: compression.name, entries: Readable.from([{ entry, openContent }]) };
+}
