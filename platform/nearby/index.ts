@@ -1,5 +1,9 @@
+import { peerSockets } from './peer-sockets';
+import { shareTarget } from './share-target';
+import { wifiDirect } from './wifi-direct';
+
 import type { NearbyServices } from '@/lib/services/nearby';
 
 export function createNearbyAdapters(): NearbyServices {
-  return {};
+  return { peerSockets, shareTarget, wifiDirect };
 }
