@@ -8,8 +8,12 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/use-locale';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
 
+interface TreeNodeRowProps extends Omit<ListRowProps, 'title'> {
+  node: Omit<TreeNode, 'itemIndex' | 'children'>;
+}
+
 /** A file or directory that is not on this phone's storage: an entry of an archive or of a nearby offer. */
-export function TreeNodeRow({ node, ...rowProps }: { node: TreeNode } & Omit<ListRowProps, 'title'>): ReactElement {
+export function TreeNodeRow({ node, ...rowProps }: TreeNodeRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes, formatDate } = useFormatters();
   const details = node.isDirectory

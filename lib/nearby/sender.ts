@@ -7,6 +7,7 @@ import { buildOfferTree, describeNodes } from './transfer-plan';
 
 import { createId } from '@/lib/create-id';
 import { AppError } from '@/lib/errors';
+import type { TreeNode } from '@/lib/files/untrusted-tree';
 import type { TaskContext } from '@/lib/operations/operation-request';
 import type { Group, Peer } from '@/lib/services/nearby/wifi-direct';
 
@@ -21,6 +22,8 @@ interface SendPayload {
 }
 
 export interface Sender {
+  /** Returns the top-level nodes that `sources` would offer, or rejects when they pass a limit. */
+  previewOffer(sources: SendSources): Promise<TreeNode[]>;
   /** Starts the operation and returns its id. */
   sendToPeer(peer: Peer, sources: SendSources): Promise<string>;
 }
@@ -67,13 +70,17 @@ export function createSender(context: NearbyContext): Sender {
 
   operationEngine.registerRunner('send', { runTask, startsAtOnce: true });
 
+  async function previewOffer(sources: SendSources): Promise<TreeNode[]> {
+    return buildOfferTree((await createOffer(services.fileWriter, sources, createId())).message.items);
+  }
+
   return {
+    previewOffer,
     async sendToPeer(peer, sources) {
       const payload: SendPayload = { transferId: createId(), peer, sources };
-      const topNodes = buildOfferTree((await createOffer(services.fileWriter, sources, payload.transferId)).message.items);
       const plan = await operationEngine.planOperation({
         kind: 'send',
-        ...describeNodes(topNodes),
+        ...describeNodes(await previewOffer(sources)),
         sourcePaths: 'paths' in sources ? sources.paths : [],
         destinationDirectory: null,
         peerName: peer.name,

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatTotals } from './files-summary';
+import { TransferRows } from './transfer-rows';
+
+import type { ButtonProps } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Illustration } from '@/components/ui/empty-state';
+import { Padded, ScrollContent } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useRuntime } from '@/contexts/runtime';
+import { useFormatters } from '@/hooks/use-locale';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useVolumes } from '@/hooks/use-storage';
+import type { ErrorCode } from '@/lib/errors';
+import { getReceivingDirectory } from '@/lib/nearby/inbox';
+import type { Session } from '@/lib/nearby/session';
+
+const OUTCOME_ICONS = {
+  send: 'check',
+  receive: 'check',
+  declined: 'block',
+  cancelled: 'close',
+  linkLost: 'link-off',
+  noSpace: 'sd-card-alert',
+  failed: 'priority-high',
+} as const;
+
+const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorCode, keyof typeof OUTCOME_ICONS>> = {
+  nearby_declined: 'declined',
+  nearby_declined_here: 'declined',
+  cancelled: 'cancelled',
+  nearby_peer_cancelled: 'cancelled',
+  nearby_link_lost: 'linkLost',
+  nearby_peer_silent: 'linkLost',
+  nearby_no_space: 'noSpace',
+  nearby_peer_full: 'noSpace',
+  storage_full: 'noSpace',
+};
+
+function ResultSummary({ session: { direction, peerName, rows, error } }: { session: Session }): ReactElement {
+  const { t } = useTranslation('nearby');
+  const { formatErrorDetails } = useFormatters();
+  const formatTotals = useFormatTotals();
+  const outcome = error ? (OUTCOMES_BY_ERROR_CODE[error.code] ?? 'failed') : direction;
+  const totals = formatTotals(rows.map((row) => row.node));
+  const sentences = error
+    ? [
+        error.code !== 'cancelled' && formatErrorDetails(error),
+        t(rows.length === 0 ? 'nothingTransferred' : 'finishedFilesKept'),
+        rows.length > 0 && outcome !== 'cancelled' && t(`retryHint_${direction}`),
+      ]
+    : [t(`doneMessage_${direction}`, { name: peerName, totals })];
+  return (
+    <Column gap="ms" aria-live="polite">
+      <Illustration icon="wifi-tethering" accent="cyan" cornerIcon={OUTCOME_ICONS[outcome]} cornerAccent={error ? 'red' : 'green'} />
+      <Text role="heading" variant="title" isCentered>
+        {t(`outcome_${outcome}`)}
+      </Text>
+      <Text color="onSurfaceVariant" isCentered>
+        {sentences.filter(Boolean).join(' ')}
+      </Text>
+    </Column>
+  );
+}
+
+function useResultButtons({ direction, error, operationId, savedCount }: Session): ButtonProps[] {
+  const { t } = useTranslation(['nearby', 'common']);
+  const { nearbyShare, operationEngine } = useRuntime();
+  const navigation = useStackNavigation();
+  const runAction = useRunAction();
+  const directoryPath = getReceivingDirectory(useVolumes()[0].rootPath);
+  const closeButton = { label: t('common:close'), onPress: nearbyShare.dismissSession };
+  const doneButton = { label: t('common:done'), onPress: navigation.goBack };
+  if (direction === 'receive') {
+    const showFiles = (): void => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } });
+    return error && savedCount === 0 ? [closeButton] : [closeButton, { label: t('showFiles'), onPress: showFiles }];
+  }
+  if (!error) return [{ label: t('sendToAnother'), onPress: nearbyShare.dismissSession }, doneButton];
+  if (error.code === 'cancelled' || !operationId) return [closeButton];
+  return [closeButton, { label: t('common:retry'), onPress: () => runAction(() => operationEngine.retryOperation(operationId)) }];
+}
+
+export function SessionResult({ session }: { session: Session }): ReactElement {
+  const buttons = useResultButtons(session);
+  const summary = <ResultSummary session={session} />;
+  return (
+    <>
+      {session.rows.length > 0 ? (
+        <TransferRows session={session} header={<Padded>{summary}</Padded>} />
+      ) : (
+        <ScrollContent contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>{summary}</ScrollContent>
+      )}
+      <Padded>
+        <ButtonRow
+          buttons={buttons.map((button) => ({ ...button, size: 'large', variant: button === buttons.at(-1) ? 'primary' : 'outlined' }))}
+        />
+      </Padded>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Beacon } from './beacon';
+import { FilesSummary } from './files-summary';
+import { IncomingOffer } from './incoming-offer';
+import { PairingCode } from './pairing-code';
+import { SessionResult } from './session-result';
+import { TransferRows } from './transfer-rows';
+
+import { ActiveOperationCard } from '@/components/operations/active-operation-card';
+import { Button } from '@/components/ui/button';
+import { Padded, ScrollContent } from '@/components/ui/screen';
+import { useRuntime } from '@/contexts/runtime';
+import { useOperations } from '@/hooks/use-operations';
+import { useRunAction } from '@/hooks/use-run-action';
+import { isSessionActive, type Session } from '@/lib/nearby/session';
+
+function SessionWaiting({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation(['nearby', 'common']);
+  const { operationEngine } = useRuntime();
+  const runAction = useRunAction();
+  const { direction, phase, peerName, code, operationId, offeredNodes } = session;
+  const sendMessageKey = phase === 'answering' ? 'waitingMessage' : 'invitingMessage';
+  return (
+    <>
+      <ScrollContent contentContainerStyle={{ flexGrow: 1 }}>
+        {offeredNodes.length > 0 && <FilesSummary nodes={offeredNodes} />}
+        <Beacon
+          icon="smartphone"
+          accent="cyan"
+          title={t(phase === 'answering' ? 'waitingTitle' : 'connectingTitle')}
+          message={t(direction === 'send' ? sendMessageKey : 'incomingMessage', { name: peerName })}
+        >
+          {phase === 'answering' && code && <PairingCode code={code} />}
+        </Beacon>
+      </ScrollContent>
+      {operationId && (
+        <Padded>
+          <Button
+            label={t('common:cancel')}
+            variant="outlined"
+            size="large"
+            onPress={() => runAction(async () => operationEngine.cancelOperation(operationId))}
+          />
+        </Padded>
+      )}
+    </>
+  );
+}
+
+function SessionProgress({ session }: { session: Session }): ReactElement {
+  const operation = useOperations().find(({ id }) => id === session.operationId);
+  return <TransferRows session={session} header={<Padded>{operation && <ActiveOperationCard operation={operation} />}</Padded>} />;
+}
+
+export function SessionView({ session }: { session: Session }): ReactElement {
+  if (!isSessionActive(session)) return <SessionResult session={session} />;
+  if (session.phase === 'transferring') return <SessionProgress session={session} />;
+  if (session.phase === 'answering' && session.direction === 'receive') return <IncomingOffer session={session} />;
+  return <SessionWaiting session={session} />;
+}
