@@ -69,12 +69,18 @@ export function ArchiveBrowser({ archive, onArchiveError }: ArchiveBrowserProps)
   const selection = useFileSelection(nodes, { listKey: directory.path });
 
   const directoryTitle = [archive.file.name, ...openDirectories.map((node) => node.name)].slice(-2).join(' › ');
-  const header = isAtRoot ? <Header title={t('title')} /> : <Header title={directoryTitle} isFileName onBack={closeDirectory} />;
+  const header = isAtRoot ? (
+    <Header title={t('title')} />
+  ) : (
+    <Header title={directoryTitle} isFileName onBack={closeDirectory} />
+  );
   const hasEntries = archive.root.children.length > 0;
   return (
     <Screen
       header={selection.isActive ? <SelectionHeader selection={selection} /> : header}
-      footer={hasEntries && <ExtractionFooter archive={archive} selection={selection} onArchiveError={onArchiveError} />}
+      footer={
+        hasEntries && <ExtractionFooter archive={archive} selection={selection} onArchiveError={onArchiveError} />
+      }
     >
       {nodes.length === 0 ? (
         <>
@@ -95,7 +101,11 @@ export function ArchiveBrowser({ archive, onArchiveError }: ArchiveBrowserProps)
           keyExtractor={(node) => node.path}
           ListHeaderComponent={isAtRoot ? <ArchiveSummary archive={archive} /> : null}
           renderItem={({ item }) => (
-            <EntryRow node={item} selection={selection} onOpenDirectory={(node) => setOpenDirectories([...openDirectories, node])} />
+            <EntryRow
+              node={item}
+              selection={selection}
+              onOpenDirectory={(node) => setOpenDirectories([...openDirectories, node])}
+            />
           )}
         />
       )}

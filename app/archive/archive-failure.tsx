@@ -64,7 +64,12 @@ export function ArchiveFailure({ path, error, onRetry }: ArchiveFailureProps): R
             <Button label={t('moveToTrash')} variant="outlined" size="large" onPress={trashArchive} />
           )}
           {problem === 'unsupported' && (
-            <Button label={t('openWithOtherApp')} variant="outlined" size="large" onPress={() => runAction(openWithOtherApp)} />
+            <Button
+              label={t('openWithOtherApp')}
+              variant="outlined"
+              size="large"
+              onPress={() => runAction(openWithOtherApp)}
+            />
           )}
         </Padded>
       }

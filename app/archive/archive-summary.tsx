@@ -26,7 +26,8 @@ export function ArchiveSummary({ archive }: { archive: Archive }): ReactElement 
               {file.name}
             </Text>
             <Text variant="caption" color="onSurfaceVariant">
-              {t('common:fileCount', { count: root.fileCount })} · {t('unpackedSize', { size: formatBytes(root.sizeBytes) })}
+              {t('common:fileCount', { count: root.fileCount })} ·{' '}
+              {t('unpackedSize', { size: formatBytes(root.sizeBytes) })}
             </Text>
             <Row gap="sm" wraps>
               <Badge label={listing.format} accent="grey" />

@@ -47,7 +47,11 @@ export function ExtractionFooter({ archive, selection, onArchiveError }: Extract
   }
 
   async function extractToPickedDirectory(): Promise<void> {
-    const path = await pickDirectory({ title: t('extractTo'), confirmLabel: t('extractHere'), initialPath: defaultDirectory });
+    const path = await pickDirectory({
+      title: t('extractTo'),
+      confirmLabel: t('extractHere'),
+      initialPath: defaultDirectory,
+    });
     if (path) await extractTo(path);
   }
 

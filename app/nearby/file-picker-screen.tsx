@@ -21,7 +21,10 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
   const { t } = useTranslation('nearby');
   const showSnackbar = useShowSnackbar();
   const { openFile } = useFileActions();
-  const { files, isLoading, error, loadNextPage, retry } = useFileSearch({ filters: EMPTY_FILTERS }, { field: 'date', isDescending: true });
+  const { files, isLoading, error, loadNextPage, retry } = useFileSearch(
+    { filters: EMPTY_FILTERS },
+    { field: 'date', isDescending: true },
+  );
   const selection = useFileSelection(files);
   const paths = selection.selectedFiles.map((file) => file.path);
 
@@ -33,7 +36,8 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
   function renderContent(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (isLoading) return <SkeletonRows />;
-    if (files.length === 0) return <EmptyState icon="folder-open" accent="yellow" title={t('noFilesTitle')} message={t('browseHint')} />;
+    if (files.length === 0)
+      return <EmptyState icon="folder-open" accent="yellow" title={t('noFilesTitle')} message={t('browseHint')} />;
     return (
       <FlashList
         data={files}
@@ -41,7 +45,14 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
         keyExtractor={(file) => file.path}
         ListHeaderComponent={<SectionHeader isInList title={t('newestFiles')} />}
         onEndReached={loadNextPage}
-        renderItem={({ item }) => <FileRow file={item} isSelected={selection.isSelected(item)} onOpen={openFile} onToggle={selection.toggleFile} />}
+        renderItem={({ item }) => (
+          <FileRow
+            file={item}
+            isSelected={selection.isSelected(item)}
+            onOpen={openFile}
+            onToggle={selection.toggleFile}
+          />
+        )}
       />
     );
   }

@@ -29,7 +29,10 @@ export function FilesSummary({ nodes }: { nodes: readonly TreeNode[] }): ReactEl
         <Column isFlexible>
           <Text variant="labelStrong">{formatTotals(nodes)}</Text>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {nodes.slice(0, MAX_NAMED_NODE_COUNT).map((node) => node.name).join(', ')}
+            {nodes
+              .slice(0, MAX_NAMED_NODE_COUNT)
+              .map((node) => node.name)
+              .join(', ')}
           </Text>
         </Column>
       </Row>

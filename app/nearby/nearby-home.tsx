@@ -54,7 +54,13 @@ export function NearbyHome({ onReceive }: { onReceive(): void }): ReactElement {
         description={t('sendDescription')}
         onPress={() => navigation.navigate('NearbyFilePicker')}
       />
-      <ModeCard icon="south-west" accent="green" title={t('receive')} description={t('receiveDescription')} onPress={onReceive} />
+      <ModeCard
+        icon="south-west"
+        accent="green"
+        title={t('receive')}
+        description={t('receiveDescription')}
+        onPress={onReceive}
+      />
     </ScrollContent>
   );
 }

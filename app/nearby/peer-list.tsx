@@ -38,7 +38,12 @@ export function PeerList({ sources, peers }: { sources: SendSources; peers: Peer
         <>
           <SectionHeader title={t('peers')} control={<Spinner />} />
           {peers.map((peer, peerIndex) => (
-            <Card key={peer.address} variant={peerIndex === 0 ? 'primary' : 'flat'} label={peer.name} onPress={() => sending.mutate(peer)}>
+            <Card
+              key={peer.address}
+              variant={peerIndex === 0 ? 'primary' : 'flat'}
+              label={peer.name}
+              onPress={() => sending.mutate(peer)}
+            >
               <Row gap="ms">
                 <IconTile icon="smartphone" accent="cyan" size={56} />
                 <Column isFlexible>

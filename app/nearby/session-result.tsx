@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import type { ErrorCode } from '@/lib/errors';
 import { getReceivingDirectory } from '@/lib/nearby/inbox';
@@ -56,7 +55,12 @@ function ResultSummary({ session: { direction, peerName, rows, error } }: { sess
     : [t(`doneMessage_${direction}`, { name: peerName, totals })];
   return (
     <Column gap="ms" aria-live="polite">
-      <Illustration icon="wifi-tethering" accent="cyan" cornerIcon={OUTCOME_ICONS[outcome]} cornerAccent={error ? 'red' : 'green'} />
+      <Illustration
+        icon="wifi-tethering"
+        accent="cyan"
+        cornerIcon={OUTCOME_ICONS[outcome]}
+        cornerAccent={error ? 'red' : 'green'}
+      />
       <Text role="heading" variant="title" isCentered>
         {t(`outcome_${outcome}`)}
       </Text>
@@ -71,7 +75,6 @@ function useResultButtons({ direction, error, operationId, savedCount }: Session
   const { t } = useTranslation(['nearby', 'common']);
   const { nearbyShare, operationEngine } = useRuntime();
   const navigation = useStackNavigation();
-  const runAction = useRunAction();
   const directoryPath = getReceivingDirectory(useVolumes()[0].rootPath);
   const closeButton = { label: t('common:close'), onPress: nearbyShare.dismissSession };
   const doneButton = { label: t('common:done'), onPress: navigation.goBack };
@@ -81,7 +84,10 @@ function useResultButtons({ direction, error, operationId, savedCount }: Session
   }
   if (!error) return [{ label: t('sendToAnother'), onPress: nearbyShare.dismissSession }, doneButton];
   if (error.code === 'cancelled' || !operationId) return [closeButton];
-  return [closeButton, { label: t('common:retry'), onPress: () => runAction(() => operationEngine.retryOperation(operationId)) }];
+  return [
+    closeButton,
+    { label: t('common:retry'), onPress: () => operationEngine.retryOperation(operationId) },
+  ];
 }
 
 export function SessionResult({ session }: { session: Session }): ReactElement {
@@ -96,7 +102,11 @@ export function SessionResult({ session }: { session: Session }): ReactElement {
       )}
       <Padded>
         <ButtonRow
-          buttons={buttons.map((button) => ({ ...button, size: 'large', variant: button === buttons.at(-1) ? 'primary' : 'outlined' }))}
+          buttons={buttons.map((button) => ({
+            ...button,
+            size: 'large',
+            variant: button === buttons.at(-1) ? 'primary' : 'outlined',
+          }))}
         />
       </Padded>
     </>

@@ -13,13 +13,11 @@ import { Button } from '@/components/ui/button';
 import { Padded, ScrollContent } from '@/components/ui/screen';
 import { useRuntime } from '@/contexts/runtime';
 import { useOperations } from '@/hooks/use-operations';
-import { useRunAction } from '@/hooks/use-run-action';
 import { isSessionActive, type Session } from '@/lib/nearby/session';
 
 function SessionWaiting({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);
   const { operationEngine } = useRuntime();
-  const runAction = useRunAction();
   const { direction, phase, peerName, code, operationId, offeredNodes } = session;
   const sendMessageKey = phase === 'answering' ? 'waitingMessage' : 'invitingMessage';
   return (
@@ -41,7 +39,7 @@ function SessionWaiting({ session }: { session: Session }): ReactElement {
             label={t('common:cancel')}
             variant="outlined"
             size="large"
-            onPress={() => runAction(async () => operationEngine.cancelOperation(operationId))}
+            onPress={() => operationEngine.cancelOperation(operationId)}
           />
         </Padded>
       )}
@@ -51,7 +49,12 @@ function SessionWaiting({ session }: { session: Session }): ReactElement {
 
 function SessionProgress({ session }: { session: Session }): ReactElement {
   const operation = useOperations().find(({ id }) => id === session.operationId);
-  return <TransferRows session={session} header={<Padded>{operation && <ActiveOperationCard operation={operation} />}</Padded>} />;
+  return (
+    <TransferRows
+      session={session}
+      header={<Padded>{operation && <ActiveOperationCard operation={operation} />}</Padded>}
+    />
+  );
 }
 
 export function SessionView({ session }: { session: Session }): ReactElement {

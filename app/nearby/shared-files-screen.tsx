@@ -31,7 +31,10 @@ export function SharedFilesScreen({ route, navigation }: StackScreenProps<'Share
     if (!directoryPath) return;
     await runOperation(
       { kind: 'import', documents, destinationDirectory: directoryPath },
-      { skipsConfirmation: true, onStart: () => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } }) },
+      {
+        
+        onStart: () => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } }),
+      },
     );
   }
 
@@ -53,8 +56,19 @@ export function SharedFilesScreen({ route, navigation }: StackScreenProps<'Share
             renderItem={({ item }) => <TreeNodeRow node={item} />}
           />
           <Padded>
-            <Button label={t('sendNearby')} icon="wifi-tethering" size="large" onPress={() => navigation.navigate('NearbyShare', { documents })} />
-            <Button label={t('saveToDirectory')} icon="folder" variant="outlined" size="large" onPress={() => runAction(saveDocuments)} />
+            <Button
+              label={t('sendNearby')}
+              icon="wifi-tethering"
+              size="large"
+              onPress={() => navigation.navigate('NearbyShare', { documents })}
+            />
+            <Button
+              label={t('saveToDirectory')}
+              icon="folder"
+              variant="outlined"
+              size="large"
+              onPress={() => runAction(saveDocuments)}
+            />
           </Padded>
         </AccessGate>
       )}

@@ -30,7 +30,9 @@ export function TransferRows({ session, header }: { session: Session; header: Re
       extraData={session}
       keyExtractor={(row) => row.node.path}
       ListHeaderComponent={header}
-      renderItem={({ item: row }) => <TreeNodeRow node={row.node} trailing={<RowState row={row} session={session} />} />}
+      renderItem={({ item: row }) => (
+        <TreeNodeRow node={row.node} trailing={<RowState row={row} session={session} />} />
+      )}
     />
   );
 }

@@ -48,7 +48,11 @@ export function CreateZipSheet({ files, initialDirectory, closeSheet }: CreateZi
     : `${t('common:fileCount', { count: files.length })} · ${formatBytes(sumBy(files, (file) => file.sizeBytes))}`;
 
   async function changeDirectory(): Promise<void> {
-    const path = await pickDirectory({ title: t('saveTo'), confirmLabel: t('saveHere'), initialPath: destinationDirectory });
+    const path = await pickDirectory({
+      title: t('saveTo'),
+      confirmLabel: t('saveHere'),
+      initialPath: destinationDirectory,
+    });
     if (path) setDestinationDirectory(path);
   }
 

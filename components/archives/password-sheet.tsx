@@ -11,7 +11,13 @@ import { useFormatters } from '@/hooks/use-locale';
 import type { Archive } from '@/lib/archives/archive';
 
 /** Closes with a password that decrypts `archive`, and stays open after a wrong one. */
-export function PasswordSheet({ archive, closeSheet }: { archive: Archive; closeSheet: CloseSheet<string> }): ReactElement {
+export function PasswordSheet({
+  archive,
+  closeSheet,
+}: {
+  archive: Archive;
+  closeSheet: CloseSheet<string>;
+}): ReactElement {
   const { t } = useTranslation(['archives', 'common']);
   const { archives } = useRuntime();
   const { formatError } = useFormatters();

@@ -26,7 +26,10 @@ export interface ArchiveActions {
   /** Asks for the name, the directory and an optional password. That sheet is the confirmation. */
   createZip(files: readonly FileInfo[], options?: ActionOptions): Promise<FileOperation | undefined>;
   /** Asks for the password when there is one. */
-  extractArchive(archive: Archive, options?: ActionOptions & { selectedPaths?: string[] }): Promise<FileOperation | undefined>;
+  extractArchive(
+    archive: Archive,
+    options?: ActionOptions & { selectedPaths?: string[] },
+  ): Promise<FileOperation | undefined>;
   /** Extracts `files` in turn, without a confirmation, and stops at the first that is not done. */
   extractFiles(files: readonly FileInfo[], options?: ActionOptions): Promise<FileOperation | undefined>;
   /** Opens the system picker, then the Archive screen. */
@@ -55,7 +58,9 @@ export function useArchiveActions(): ArchiveActions {
       : undefined;
     if (archive.isEncrypted && password === undefined) return undefined;
     const destinationDirectory = options.destinationDirectory ?? getDefaultOutputDirectory(archive.file.path, volumes);
-    return runOperation(archives.createExtractRequest(archive, { ...options, destinationDirectory, password }), { onStart });
+    return runOperation(archives.createExtractRequest(archive, { ...options, destinationDirectory, password }), {
+      onStart,
+    });
   };
 
   const extractFiles: ArchiveActions['extractFiles'] = async (files, options) => {

@@ -51,7 +51,8 @@ export async function createZipRequest(
   const sourcePaths = files.map((file) => file.path);
   const sources = await listSourceTree(services.fileWriter, sourcePaths);
   const path = joinPath(destinationDirectory, name);
-  if (sources.length > MAX_ENTRY_COUNT) throw new AppError('archive_too_many_entries', { path, maxCount: MAX_ENTRY_COUNT });
+  if (sources.length > MAX_ENTRY_COUNT)
+    throw new AppError('archive_too_many_entries', { path, maxCount: MAX_ENTRY_COUNT });
   const totalBytes = sumBy(sources, (source) => source.sizeBytes);
   const subject = { path, name, isDirectory: false, sizeBytes: totalBytes, modifiedAt: truncateToSeconds(Date.now()) };
   return {
@@ -61,7 +62,6 @@ export async function createZipRequest(
     sourcePaths,
     destinationDirectory,
     totalBytes,
-    requiredBytes: totalBytes,
     fileCount: sources.filter((source) => !source.isDirectory).length,
     payload: { name, isEncrypted: password !== undefined },
     secret: password,

@@ -33,7 +33,10 @@ export class Channel {
   }
 
   /** Rejects with the peer's reason when it aborts, and for any message whose type is not in `types`. */
-  async readMessage<Type extends Message['type']>(types: Type[], timeoutMs = SILENCE_TIMEOUT_MS): Promise<MessageOf<Type>> {
+  async readMessage<Type extends Message['type']>(
+    types: Type[],
+    timeoutMs = SILENCE_TIMEOUT_MS,
+  ): Promise<MessageOf<Type>> {
     const message = parseMessage(await this.sockets.readMessage(this.connectionId, timeoutMs));
     if (message.type === 'abort') {
       this.hasPeerAborted = true;
@@ -41,7 +44,9 @@ export class Channel {
     }
     if (types.some((type) => type === message.type)) return message as MessageOf<Type>;
     // An offer in answer to an offer: both users chose Send.
-    throw new AppError(message.type === 'offer' && types.includes('accept' as Type) ? 'nearby_busy' : 'nearby_protocol_error');
+    throw new AppError(
+      message.type === 'offer' && types.includes('accept' as Type) ? 'nearby_busy' : 'nearby_protocol_error',
+    );
   }
 
   /** Returns the peer's name and the code that both phones show. */
@@ -68,9 +73,9 @@ export class Channel {
   /** With an `error` that the peer does not know of, sends its reason first. Later calls do nothing more. */
   close(error?: unknown): Promise<void> {
     const isUnknownToPeer = error !== undefined && !this.hasPeerAborted && !hasErrorCode(error, 'nearby_link_lost');
-    this.closing ??= Promise.allSettled([isUnknownToPeer && raceWithTimeout(this.sendAbort(error), ABORT_TIMEOUT_MS, error)]).then(
-      () => this.sockets.closeConnection(this.connectionId),
-    );
+    this.closing ??= Promise.allSettled([
+      isUnknownToPeer && raceWithTimeout(this.sendAbort(error), ABORT_TIMEOUT_MS, error),
+    ]).then(() => this.sockets.closeConnection(this.connectionId));
     return this.closing;
   }
 

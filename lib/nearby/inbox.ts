@@ -56,7 +56,9 @@ export class Inbox {
   async describeFiles(topNodes: readonly TreeNode[]): Promise<AcceptedFile[]> {
     const { savedPaths, verifiedOffsets } = this.record;
     const files = listFiles(topNodes);
-    const knownFiles = files.filter((file) => savedPaths.has(getFileKey(file)) || verifiedOffsets.has(getPartialFileName(file)));
+    const knownFiles = files.filter(
+      (file) => savedPaths.has(getFileKey(file)) || verifiedOffsets.has(getPartialFileName(file)),
+    );
     const stats = await this.services.fileWriter.statPaths(
       knownFiles.map((file) => savedPaths.get(getFileKey(file)) ?? this.getPartialPath(file)),
     );
@@ -86,7 +88,11 @@ export class Inbox {
       topNames.set(name, freeName);
     }
     await this.saveRecord();
-    await this.createDirectories(flattenTree(topNodes).filter(isEmptyDirectory).map((node) => this.getTargetPath(node)));
+    await this.createDirectories(
+      flattenTree(topNodes)
+        .filter(isEmptyDirectory)
+        .map((node) => this.getTargetPath(node)),
+    );
   }
 
   /** Makes every file that `verifiedRanges` complete durable and visible. Returns how many that is. */
@@ -111,7 +117,9 @@ export class Inbox {
     const { fileSystem, fileWriter } = this.services;
     const { verifiedOffsets } = this.record;
     if (!keepsVerifiedRanges) verifiedOffsets.clear();
-    const partialFiles = (await fileSystem.listDirectory(this.stagingDirectory)).filter(({ name }) => name.endsWith('.partial'));
+    const partialFiles = (await fileSystem.listDirectory(this.stagingDirectory)).filter(({ name }) =>
+      name.endsWith('.partial'),
+    );
     await fileWriter.deletePaths(partialFiles.filter(({ name }) => !verifiedOffsets.has(name)).map(({ path }) => path));
     await fileWriter.syncPaths(partialFiles.filter(({ name }) => verifiedOffsets.has(name)).map(({ path }) => path));
     await this.saveRecord();
@@ -128,7 +136,9 @@ export class Inbox {
   private getTargetPath({ path }: TreeNode, number = 0): string {
     const [topName, ...segments] = path.split('/');
     const targetPath = joinPath(this.receivingDirectory, this.record.topNames.get(topName) ?? topName, ...segments);
-    return number === 0 ? targetPath : joinPath(getParentPath(targetPath), getNumberedName(getBaseName(targetPath), number));
+    return number === 0
+      ? targetPath
+      : joinPath(getParentPath(targetPath), getNumberedName(getBaseName(targetPath), number));
   }
 
   private async createDirectories(paths: readonly string[]): Promise<void> {
@@ -137,7 +147,10 @@ export class Inbox {
 
   /** A file whose name has been taken since prepareFor gets the next number. */
   private async renameFiles(files: readonly TreeNode[], number: number): Promise<void> {
-    const renames = files.map((file) => ({ sourcePath: this.getPartialPath(file), targetPath: this.getTargetPath(file, number) }));
+    const renames = files.map((file) => ({
+      sourcePath: this.getPartialPath(file),
+      targetPath: this.getTargetPath(file, number),
+    }));
     const errors = await this.services.fileWriter.renamePaths(renames);
     const addedPaths: string[] = [];
     files.forEach((file, index) => {

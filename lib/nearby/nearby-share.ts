@@ -20,7 +20,8 @@ export function createNearbyShare(dependencies: NearbyDependencies): NearbyShare
 
   async function purgeStaging(): Promise<void> {
     const { hasAllFilesAccess, volumes } = storageMonitor.store.getState();
-    if (hasAllFilesAccess && !isSessionActive(store.getState().session)) await removeExpiredStaging(services, volumes[0].rootPath);
+    if (hasAllFilesAccess && !isSessionActive(store.getState().session))
+      await removeExpiredStaging(services, volumes[0].rootPath);
   }
 
   lifecycle.addStartupTask(purgeStaging);

@@ -35,5 +35,7 @@ export async function waitForState<State, Value>(
     unsubscribe = store.subscribe(checkState);
     checkState(store.getState());
   });
-  return raceWithTimeout(raceWithSignal(selection, signal), timeoutMs, new AppError('nearby_no_answer')).finally(unsubscribe);
+  return raceWithTimeout(raceWithSignal(selection, signal), timeoutMs, new AppError('nearby_no_answer')).finally(
+    unsubscribe,
+  );
 }

@@ -19,7 +19,9 @@ export interface AcceptedOffer {
 export async function checkFreeSpace(inbox: Inbox, topNodes: readonly TreeNode[], freeBytes: number): Promise<void> {
   const files = listFiles(topNodes);
   const descriptions = await inbox.describeFiles(topNodes);
-  const missingSizes = descriptions.map(({ isSaved, offsetBytes }, index) => (isSaved ? 0 : files[index].sizeBytes - offsetBytes));
+  const missingSizes = descriptions.map(({ isSaved, offsetBytes }, index) =>
+    isSaved ? 0 : files[index].sizeBytes - offsetBytes,
+  );
   const requiredBytes = sumBy(missingSizes, Number);
   if (requiredBytes > freeBytes) throw new AppError('nearby_no_space', { requiredBytes, freeBytes });
 }

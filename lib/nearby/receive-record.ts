@@ -60,5 +60,8 @@ export async function removeExpiredStaging({ fileSystem, fileWriter }: Services,
   if (!(await fileSystem.getFileInfo(parentPath))) return;
   const directories = await fileSystem.listDirectory(parentPath);
   const expiredDirectories = directories.filter(({ modifiedAt }) => Date.now() - modifiedAt > STAGING_RETENTION_MS);
-  await fileWriter.deleteTrees(expiredDirectories.map(({ path }) => path), {});
+  await fileWriter.deleteTrees(
+    expiredDirectories.map(({ path }) => path),
+    {},
+  );
 }

@@ -23,7 +23,11 @@ export function createReceiver(context: NearbyContext): Receiver {
   let resolveAnswer: ((acceptedPaths: readonly string[]) => void) | undefined;
   let pendingTask: (task: TaskContext) => Promise<void>;
 
-  operationEngine.registerRunner('receive', { runTask: (task) => pendingTask(task), startsAtOnce: true, hidesRetry: true });
+  operationEngine.registerRunner('receive', {
+    runTask: (task) => pendingTask(task),
+    startsAtOnce: true,
+    hidesRetry: true,
+  });
 
   /** Lists `runTask` in Transfers, and rejects as it does. */
   async function runAsOperation(topNodes: TreeNode[], peerName: string, runTask: typeof pendingTask): Promise<void> {
@@ -36,7 +40,11 @@ export function createReceiver(context: NearbyContext): Receiver {
     if (state !== 'done') throw new AppError(error?.code ?? 'cancelled', error?.parameters);
   }
 
-  async function waitForAcceptance(channel: Channel, transferId: string, offeredNodes: TreeNode[]): Promise<AcceptedOffer> {
+  async function waitForAcceptance(
+    channel: Channel,
+    transferId: string,
+    offeredNodes: TreeNode[],
+  ): Promise<AcceptedOffer> {
     const [volume] = (await storageMonitor.refreshState()).volumes;
     const inbox = await Inbox.open(context, volume.rootPath, transferId);
     await checkFreeSpace(inbox, offeredNodes, volume.freeBytes);
@@ -46,7 +54,9 @@ export function createReceiver(context: NearbyContext): Receiver {
       startMessage.then(() => reject(new AppError('nearby_protocol_error')), reject);
     });
     updateSession({ phase: 'answering', offeredNodes });
-    const acceptedPaths = new Set(await raceWithTimeout(answer, ANSWER_TIMEOUT_MS, new AppError('nearby_offer_expired')));
+    const acceptedPaths = new Set(
+      await raceWithTimeout(answer, ANSWER_TIMEOUT_MS, new AppError('nearby_offer_expired')),
+    );
     const topNodes = offeredNodes.filter((node) => acceptedPaths.has(node.path));
     if (topNodes.length === 0) throw new AppError('nearby_declined_here');
     return { channel, inbox, topNodes, startMessage };
@@ -87,7 +97,9 @@ export function createReceiver(context: NearbyContext): Receiver {
     const abortWithoutGroup = (): void => void (store.getState().status?.group || controller.abort());
     const unsubscribe = store.subscribe(abortWithoutGroup);
     abortWithoutGroup();
-    const opening = services.peerSockets.openConnection(group, SILENCE_TIMEOUT_MS, controller.signal).finally(unsubscribe);
+    const opening = services.peerSockets
+      .openConnection(group, SILENCE_TIMEOUT_MS, controller.signal)
+      .finally(unsubscribe);
     const channel = new Channel(services.peerSockets, await opening);
     await serveChannel(channel).finally(() => channel.close());
   }

@@ -19,7 +19,11 @@ export interface Offer {
   sources: SourceFile[];
 }
 
-export async function createOffer(fileWriter: FileWriter, sendSources: SendSources, transferId: string): Promise<Offer> {
+export async function createOffer(
+  fileWriter: FileWriter,
+  sendSources: SendSources,
+  transferId: string,
+): Promise<Offer> {
   const allSources =
     'paths' in sendSources
       ? await listSourceTree(fileWriter, sendSources.paths)
@@ -64,7 +68,11 @@ async function waitForCompletion(channel: Channel, updateSession: UpdateSession)
 }
 
 /** The sender's side after `hello`. Resolves when the receiver has saved every file that it accepted. */
-export async function sendFiles(channel: Channel, { message, sources }: Offer, updateSession: UpdateSession): Promise<void> {
+export async function sendFiles(
+  channel: Channel,
+  { message, sources }: Offer,
+  updateSession: UpdateSession,
+): Promise<void> {
   await channel.writeMessage(message);
   const { files } = await channel.readMessage(['accept'], ANSWER_TIMEOUT_MS + SILENCE_TIMEOUT_MS);
   const plan = planTransfer(buildOfferTree(message.items), files);

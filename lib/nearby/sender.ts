@@ -58,7 +58,10 @@ export function createSender(context: NearbyContext): Sender {
       const offer = await createOffer(services.fileWriter, sources, transferId);
       updateSession({ offeredNodes: buildOfferTree(offer.message.items) });
       const group = await formGroup(peer, signal);
-      const channel = new Channel(services.peerSockets, await services.peerSockets.openConnection(group, SILENCE_TIMEOUT_MS, signal));
+      const channel = new Channel(
+        services.peerSockets,
+        await services.peerSockets.openConnection(group, SILENCE_TIMEOUT_MS, signal),
+      );
       await channel.runGuarded(signal, async () => {
         const { code } = await channel.exchangeHello(store.getState().status?.deviceName ?? '');
         updateSession({ phase: 'answering', code });

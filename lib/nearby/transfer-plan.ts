@@ -97,7 +97,11 @@ export function getRowDoneBytes({ node, startBytes, byteCount }: TransferRow, do
 }
 
 /** Returns the fields by which Transfers lists an operation on `topNodes`. */
-export function describeNodes(topNodes: readonly TreeNode[]): { subject: FileInfo; totalBytes: number; fileCount: number } {
+export function describeNodes(topNodes: readonly TreeNode[]): {
+  subject: FileInfo;
+  totalBytes: number;
+  fileCount: number;
+} {
   const [{ name, isDirectory, sizeBytes, modifiedAt }] = topNodes;
   return {
     subject: { path: '', name, isDirectory, sizeBytes, modifiedAt },

@@ -34,7 +34,9 @@ export const zipExtractor: ZipExtractor = {
       const cancelExtraction = (): void => void cancel();
       signal?.addEventListener('abort', cancelExtraction);
       try {
-        await (password ? unzipWithPassword(archivePath, outputDirectory, password) : unzip(archivePath, outputDirectory));
+        await (password
+          ? unzipWithPassword(archivePath, outputDirectory, password)
+          : unzip(archivePath, outputDirectory));
       } catch (cause) {
         throw new AppError(getErrorCode(cause as Error), { path: archivePath }, { cause });
       } finally {

@@ -12,7 +12,12 @@ declare class NearbyModule extends NativeModule {
   writeMessage(connectionId: string, text: string): NativeResult<void>;
   readMessage(connectionId: string, timeoutMs: number): NativeResult<string>;
   sendRanges(connectionId: string, ranges: FileRange[]): NativeResult<void>;
-  receiveRanges(taskId: string, connectionId: string, ranges: FileRange[], timeoutMs: number): NativeResult<ReceiveResult>;
+  receiveRanges(
+    taskId: string,
+    connectionId: string,
+    ranges: FileRange[],
+    timeoutMs: number,
+  ): NativeResult<ReceiveResult>;
 }
 
 export const nearbyModule = requireNativeModule<NearbyModule>('AlmariNearby');

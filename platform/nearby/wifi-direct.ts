@@ -12,7 +12,10 @@ const DISCOVERY_INTERVAL_MS = 15_000;
 /** The Wi-Fi Simple Configuration categories of computers and telephones; printers and displays have others. */
 const PEER_DEVICE_TYPE = /^(1|10)-/;
 
-const SETTING_ACTIONS = { wifi: 'android.settings.panel.action.WIFI', location: 'android.settings.LOCATION_SOURCE_SETTINGS' };
+const SETTING_ACTIONS = {
+  wifi: 'android.settings.panel.action.WIFI',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
 
 let isInitialized = false;
 /** `null` while the phone should not search: discovery slows a transfer and disturbs an invitation. */
@@ -37,7 +40,8 @@ async function readStatus(previousStatus: WifiDirectStatus | null): Promise<Wifi
     peers: devices
       .filter((device) => PEER_DEVICE_TYPE.test(device.primaryDeviceType ?? ''))
       .map((device) => ({ address: device.deviceAddress, name: device.deviceName })),
-    group: groupFormed && groupOwnerAddress ? { isOwner: isGroupOwner, ownerAddress: groupOwnerAddress.hostAddress } : null,
+    group:
+      groupFormed && groupOwnerAddress ? { isOwner: isGroupOwner, ownerAddress: groupOwnerAddress.hostAddress } : null,
   };
 }
 

@@ -81,7 +81,8 @@ export function createArchiveCodec(storage: SimulatedStorage): ArchiveCodec {
           if (entries.push(entry) > limits.maxEntryCount || totalNameLength > limits.maxTotalNameLength) {
             throw new AppError('archive_too_many_entries', { path, maxCount: limits.maxEntryCount });
           }
-          if (entry.sizeBytes === UNKNOWN_SIZE) entry.sizeBytes = await measureContent(openContent(), limits.maxExpandedBytes);
+          if (entry.sizeBytes === UNKNOWN_SIZE)
+            entry.sizeBytes = await measureContent(openContent(), limits.maxExpandedBytes);
           if (format !== 'zip' && format !== 'tar') expandedBytes += entry.sizeBytes;
           if (expandedBytes > limits.maxExpandedBytes) throw new AppError('archive_too_large', { path });
         }

@@ -27,7 +27,11 @@ function createArchivePicker({ storage, systemUi }: StandInContext): ArchivePick
       const hostDirectory = storage.resolveHostPath(directoryPath);
       const allNames = fs.existsSync(hostDirectory) ? fs.readdirSync(hostDirectory) : [];
       const names = allNames.filter((name) => getFileCategory(name) === 'archive');
-      const name = await systemUi.requestChoice({ title: 'Files', message: 'Downloads', choices: [...names, 'Cancel'] });
+      const name = await systemUi.requestChoice({
+        title: 'Files',
+        message: 'Downloads',
+        choices: [...names, 'Cancel'],
+      });
       if (!names.includes(name)) return null;
       const path = `${APP_ROOT}/cache/${name}`;
       fs.copyFileSync(storage.resolveHostPath(`${directoryPath}/${name}`), storage.resolveHostPath(path));

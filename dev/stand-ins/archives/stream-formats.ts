@@ -2,11 +2,11 @@ import fs from 'node:fs';
 import { PassThrough, pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
-import { extract, type Headers } from 'tar-stream';
+import { extract, type Header } from 'tar-stream';
 import unbzip2 from 'unbzip2-stream';
 import { XzReadableStream } from 'xz-decompress';
 
-import { UNKNOWN_SIZE, type EntryReader } from './entry-reader';
+import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
 
 import type { ArchiveEntry } from '@/lib/services/archives/archive-codec';
 
@@ -30,7 +30,7 @@ const COMPRESSIONS = [
   },
 ] as const;
 
-const ENTRY_KINDS: Partial<Record<NonNullable<Headers['type']>, ArchiveEntry['kind']>> = {
+const ENTRY_KINDS: Partial<Record<NonNullable<Header['type']>, ArchiveEntry['kind']>> = {
   file: 'file',
   'contiguous-file': 'file',
   directory: 'directory',
@@ -48,14 +48,17 @@ export async function readHeader(input: Readable): Promise<string> {
 }
 
 async function* readTarEntries(input: Readable): EntryReader['entries'] {
-  const tar = extract({ allowUnknownFormat: true });
+  const tar = extract();
   input.on('error', (error) => tar.destroy(error)).pipe(tar);
   try {
     for await (const content of tar) {
       const { name, type, size = 0, mtime, linkname } = content.header;
       const kind = ENTRY_KINDS[type ?? 'file'] ?? 'special';
       const linkTarget = kind === 'hard_link' ? (linkname ?? '') : undefined;
-      yield { entry: { name, kind, sizeBytes: size, modifiedAt: Number(mtime), linkTarget }, openContent: () => content };
+      yield {
+        entry: { name, kind, sizeBytes: size, modifiedAt: Number(mtime), linkTarget },
+        openContent: () => content as Content,
+      };
       content.resume();
     }
   } finally {

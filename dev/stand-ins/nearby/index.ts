@@ -50,18 +50,29 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
   let promptTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function answerOffer(): Promise<void> {
-    const dialog = { title: SECOND_PHONE_TITLE, message: 'Ravi sees your files and the code.', choices: ['Accept', 'Decline'] };
-    const choice = controls.behavior === 'ask' ? (await systemUi.requestChoice(dialog)).toLowerCase() : controls.behavior;
+    const dialog = {
+      title: SECOND_PHONE_TITLE,
+      message: 'Ravi sees your files and the code.',
+      choices: ['Accept', 'Decline'],
+    };
+    const choice =
+      controls.behavior === 'ask' ? (await systemUi.requestChoice(dialog)).toLowerCase() : controls.behavior;
     if (choice !== 'ignore') (await getSecondPhone()).answerOffer(choice === 'accept');
   }
 
   async function offerToSend(): Promise<void> {
-    const dialog = { title: SECOND_PHONE_TITLE, message: 'Ravi can send you some files.', choices: ['Not now', 'Send them'] };
+    const dialog = {
+      title: SECOND_PHONE_TITLE,
+      message: 'Ravi can send you some files.',
+      choices: ['Not now', 'Send them'],
+    };
     if ((await systemUi.requestChoice(dialog)) === 'Send them') await controls.sendFiles();
   }
 
   function getSecondPhone(): Promise<SecondPhone> {
-    secondPhone ??= import('./second-phone').then((module) => module.startSecondPhone(context, wifiDirect, answerOffer));
+    secondPhone ??= import('./second-phone').then((module) =>
+      module.startSecondPhone(context, wifiDirect, answerOffer),
+    );
     return secondPhone;
   }
 
@@ -78,7 +89,8 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
     clearTimeout(promptTimer);
     if (!isSearching || controls.behavior === 'absent' || (wifiDirect.otherPhone && !secondPhone)) return;
     void getSecondPhone();
-    const shouldPrompt = controls.behavior === 'ask' && !systemUi.shownDialogs.some(({ title }) => title === SECOND_PHONE_TITLE);
+    const shouldPrompt =
+      controls.behavior === 'ask' && !systemUi.shownDialogs.some(({ title }) => title === SECOND_PHONE_TITLE);
     if (shouldPrompt) promptTimer = setTimeout(offerToSend, SEND_PROMPT_DELAY_MS);
   };
   context.addDisposer(() => clearTimeout(promptTimer));

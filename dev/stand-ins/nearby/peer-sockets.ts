@@ -2,7 +2,14 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import type { Socket } from 'node:net';
 
-import { DATA_FRAME, DIGEST_FRAME, FrameConnection, MAX_DATA_BYTES, MESSAGE_FRAME, type FrameFilter } from './frame-connection';
+import {
+  DATA_FRAME,
+  DIGEST_FRAME,
+  FrameConnection,
+  MAX_DATA_BYTES,
+  MESSAGE_FRAME,
+  type FrameFilter,
+} from './frame-connection';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
@@ -33,7 +40,7 @@ export function createPeerSockets(
   }
 
   async function sendRange(connection: FrameConnection, { path, offsetBytes, byteCount, modifiedAt }: FileRange) {
-    const hostPath = storage.resolveDocumentHostPath(path);
+    const hostPath = storage.resolveSourceHostPath(path);
     const hash = createHash('sha256');
     let sentBytes = 0;
     const streamOptions = { start: offsetBytes, end: offsetBytes + byteCount - 1, highWaterMark: MAX_DATA_BYTES };
@@ -48,7 +55,12 @@ export function createPeerSockets(
   }
 
   /** Resolves to false when a message interrupts the range. */
-  async function receiveRange(connection: FrameConnection, range: FileRange, timeoutMs: number, onData: (byteCount: number) => void) {
+  async function receiveRange(
+    connection: FrameConnection,
+    range: FileRange,
+    timeoutMs: number,
+    onData: (byteCount: number) => void,
+  ) {
     const hostPath = storage.resolveWritableHostPath(range.path);
     const hash = createHash('sha256');
     fs.appendFileSync(hostPath, '');
@@ -76,14 +88,18 @@ export function createPeerSockets(
     cutLink: () => connections.forEach(({ socket }) => socket.destroy()),
     async openConnection(_group, _timeoutMs, signal) {
       const connectionId = createId();
-      connections.set(connectionId, new FrameConnection(await openSocket(signal), (...args) => peerSockets.filterFrame(...args)));
+      connections.set(
+        connectionId,
+        new FrameConnection(await openSocket(signal), (...args) => peerSockets.filterFrame(...args)),
+      );
       return connectionId;
     },
     async closeConnection(connectionId) {
       connections.get(connectionId)?.socket.destroy();
       connections.delete(connectionId);
     },
-    writeMessage: async (connectionId, text) => getConnection(connectionId).writeFrame(MESSAGE_FRAME, Buffer.from(text)),
+    writeMessage: async (connectionId, text) =>
+      getConnection(connectionId).writeFrame(MESSAGE_FRAME, Buffer.from(text)),
     async readMessage(connectionId, timeoutMs) {
       const connection = getConnection(connectionId);
       return connection.readMutex.runExclusive(async () => {
@@ -108,7 +124,8 @@ export function createPeerSockets(
       return connection.readMutex.runExclusive(async () => {
         for (const [verifiedCount, range] of ranges.entries()) {
           try {
-            if (!(await receiveRange(connection, range, readTimeoutMs, addProgress))) return { verifiedCount, error: null };
+            if (!(await receiveRange(connection, range, readTimeoutMs, addProgress)))
+              return { verifiedCount, error: null };
           } catch (error) {
             return { verifiedCount, error: getErrorDetails(convertNodeError(error, range.path)) };
           }

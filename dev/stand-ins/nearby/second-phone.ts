@@ -37,7 +37,10 @@ export async function startSecondPhone(
     fs.mkdirSync(nodePath.dirname(nodePath.join(internalDirectory, path)), { recursive: true });
     fs.writeFileSync(nodePath.join(internalDirectory, path), Buffer.alloc(sizeBytes, 'Sample content\n'));
   }
-  const { services, disposePhone } = createSimulatedPhone({ stateDirectory: nodePath.join(phoneDirectory, 'state'), internalDirectory });
+  const { services, disposePhone } = createSimulatedPhone({
+    stateDirectory: nodePath.join(phoneDirectory, 'state'),
+    internalDirectory,
+  });
   services.storageAccess.setAllFilesAccess(true);
   services.wifiDirect.deviceName = 'Ravi’s Pixel 8';
   services.wifiDirect.placeNextTo(wifiDirect);
@@ -45,7 +48,12 @@ export async function startSecondPhone(
   const { store } = nearbyShare;
   const closeSharing = nearbyShare.openSharing();
   store.subscribe(({ session }, previousState) => {
-    if (session?.direction === 'receive' && session.phase === 'answering' && previousState.session?.phase !== 'answering') onOffer();
+    if (
+      session?.direction === 'receive' &&
+      session.phase === 'answering' &&
+      previousState.session?.phase !== 'answering'
+    )
+      onOffer();
   });
   context.addDisposer(async () => {
     closeSharing();
@@ -55,7 +63,10 @@ export async function startSecondPhone(
 
   return {
     async sendFiles() {
-      const peer = await waitForState(store, ({ status }) => status?.peers[0], { timeoutMs: 30_000, signal: lifecycle.stopSignal });
+      const peer = await waitForState(store, ({ status }) => status?.peers[0], {
+        timeoutMs: 30_000,
+        signal: lifecycle.stopSignal,
+      });
       const paths = [...new Set(Object.keys(SIZES_BY_PATH).map((path) => `${INTERNAL_ROOT}/${path.split('/')[0]}`))];
       await nearbyShare.sendToPeer(peer, { paths });
     },
@@ -67,7 +78,8 @@ export async function startSecondPhone(
       let writtenBytes = 0;
       services.peerSockets.filterFrame = async (frame, socket) => {
         writtenBytes += frame.length;
-        if (writtenBytes > byteCount && !socket.destroyed) await new Promise((resolve) => socket.once('close', resolve));
+        if (writtenBytes > byteCount && !socket.destroyed)
+          await new Promise((resolve) => socket.once('close', resolve));
         return frame;
       };
     },

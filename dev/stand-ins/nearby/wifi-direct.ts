@@ -68,13 +68,21 @@ export class WifiDirectStandIn implements WifiDirect {
 
   async requestPermission(): Promise<PermissionStatus> {
     const message = 'Allow Almari to find and connect to nearby devices?';
-    const choice = await this.systemUi.requestChoice({ title: 'Nearby devices', message, choices: Object.keys(PERMISSION_CHOICES) });
+    const choice = await this.systemUi.requestChoice({
+      title: 'Nearby devices',
+      message,
+      choices: Object.keys(PERMISSION_CHOICES),
+    });
     if (choice === 'Allow') this.setAvailability('ready');
     return PERMISSION_CHOICES[choice];
   }
 
   async openSystemSetting(setting: 'wifi' | 'location'): Promise<void> {
-    const dialog = { title: setting === 'wifi' ? 'Wi-Fi' : 'Location', message: 'It is off.', choices: ['Turn on', 'Back'] };
+    const dialog = {
+      title: setting === 'wifi' ? 'Wi-Fi' : 'Location',
+      message: 'It is off.',
+      choices: ['Turn on', 'Back'],
+    };
     void this.systemUi.showActivity(dialog, (choice) => choice === 'Turn on' && this.setAvailability('ready'));
   }
 
@@ -103,7 +111,8 @@ export class WifiDirectStandIn implements WifiDirect {
   private publishStatus(): void {
     for (const phone of this.otherPhone ? [this, this.otherPhone] : [this]) {
       const { availability, deviceName, membership, otherPhone, isSearching } = phone;
-      const peers = isSearching && otherPhone?.isSearching ? [{ address: otherPhone.address, name: otherPhone.deviceName }] : [];
+      const peers =
+        isSearching && otherPhone?.isSearching ? [{ address: otherPhone.address, name: otherPhone.deviceName }] : [];
       const status = { availability, deviceName, peers, group: membership?.group ?? null };
       // Android reports asynchronously.
       queueMicrotask(() => phone.listeners.forEach((listener) => listener(status)));
