@@ -84,10 +84,7 @@ function useResultButtons({ direction, error, operationId, savedCount }: Session
   }
   if (!error) return [{ label: t('sendToAnother'), onPress: nearbyShare.dismissSession }, doneButton];
   if (error.code === 'cancelled' || !operationId) return [closeButton];
-  return [
-    closeButton,
-    { label: t('common:retry'), onPress: () => operationEngine.retryOperation(operationId) },
-  ];
+  return [closeButton, { label: t('common:retry'), onPress: () => operationEngine.retryOperation(operationId) }];
 }
 
 export function SessionResult({ session }: { session: Session }): ReactElement {

@@ -32,7 +32,6 @@ export function SharedFilesScreen({ route, navigation }: StackScreenProps<'Share
     await runOperation(
       { kind: 'import', documents, destinationDirectory: directoryPath },
       {
-        
         onStart: () => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } }),
       },
     );

@@ -17,7 +17,8 @@ const TWO_FILES = [
 async function setUp(files: Record<string, FileSpec>) {
   const phone = await createTestPhone({ [`${OUTPUT}/`]: '', ...files });
   const runtime = await phone.startTestRuntime();
-  const readOutput = () => Object.fromEntries(phone.listFiles(OUTPUT).map((path) => [path, phone.readText(`${OUTPUT}/${path}`)]));
+  const readOutput = () =>
+    Object.fromEntries(phone.listFiles(OUTPUT).map((path) => [path, phone.readText(`${OUTPUT}/${path}`)]));
   const listOutputNames = () => fs.readdirSync(phone.storage.resolveHostPath(OUTPUT));
   return { phone, runtime, readOutput, listOutputNames };
 }
@@ -25,7 +26,8 @@ async function setUp(files: Record<string, FileSpec>) {
 async function setUpArchive(content: Uint8Array, name = 'Trip.zip') {
   const path = `${INTERNAL_ROOT}/${name}`;
   const context = await setUp({ [path]: { content } });
-  const extract = (options: Partial<ExtractOptions> = {}) => extractFile(context.runtime, path, { destinationDirectory: OUTPUT, ...options });
+  const extract = (options: Partial<ExtractOptions> = {}) =>
+    extractFile(context.runtime, path, { destinationDirectory: OUTPUT, ...options });
   return { ...context, path, extract };
 }
 
@@ -64,8 +66,15 @@ describe('extraction', () => {
   });
 
   test('keeps entries with Chinese legacy names distinct', async () => {
-    const entries = ['d6d0cec4', 'b2e2cad4', 'd5d5c6ac'].map((hex) => ({ name: Buffer.from(hex, 'hex'), content: hex }));
-    expect(Object.values(await extractToMap(createRawZip(entries))).sort()).toEqual(['b2e2cad4', 'd5d5c6ac', 'd6d0cec4']);
+    const entries = ['d6d0cec4', 'b2e2cad4', 'd5d5c6ac'].map((hex) => ({
+      name: Buffer.from(hex, 'hex'),
+      content: hex,
+    }));
+    expect(Object.values(await extractToMap(createRawZip(entries))).sort()).toEqual([
+      'b2e2cad4',
+      'd5d5c6ac',
+      'd6d0cec4',
+    ]);
   });
 
   test('reads the unflagged UTF-8 name of a stored macOS entry with a data descriptor', async () => {
@@ -80,7 +89,10 @@ describe('extraction', () => {
 
   test('gives names that Android rejects or equates valid, distinct names', async () => {
     const entries = ['a:b.txt', 'A_B.txt'].map((name) => ({ name, content: name }));
-    expect(await extractToMap(createRawZip(entries))).toEqual({ 'Trip/a_b.txt': 'a:b.txt', 'Trip/A_B (1).txt': 'A_B.txt' });
+    expect(await extractToMap(createRawZip(entries))).toEqual({
+      'Trip/a_b.txt': 'a:b.txt',
+      'Trip/A_B (1).txt': 'A_B.txt',
+    });
   });
 
   test('copies a hard link and skips a symbolic link', async () => {
@@ -106,7 +118,9 @@ describe('extraction', () => {
     ['a CRC error in the last entry', 'archive_damaged', { crc: 1 }],
     ['an unknown compression method', 'archive_unsupported', { method: 98 }],
   ])('leaves nothing after %s', async (_description, code, fault) => {
-    const { extract, listOutputNames } = await setUpArchive(createRawZip([TWO_FILES[0], { ...TWO_FILES[1], ...fault }]));
+    const { extract, listOutputNames } = await setUpArchive(
+      createRawZip([TWO_FILES[0], { ...TWO_FILES[1], ...fault }]),
+    );
     expect(await extract()).toMatchObject({ state: 'failed', error: { code } });
     expect(listOutputNames()).toEqual([]);
   });
@@ -125,7 +139,10 @@ describe('extraction', () => {
   test('refuses output beyond the free space before writing', async () => {
     const { phone, extract, listOutputNames } = await setUpArchive(createRawZip(TWO_FILES));
     phone.storage.updateVolume(SD_ROOT, { freeBytes: 5 });
-    const error = await extract().then((operation) => operation.error, (rejection) => rejection);
+    const error = await extract().then(
+      (operation) => operation.error,
+      (rejection) => rejection,
+    );
     expect(error.parameters).toMatchObject({ requiredBytes: 11, freeBytes: 5 });
     expect(listOutputNames()).toEqual([]);
   });
@@ -151,16 +168,26 @@ describe('ZIP creation', () => {
   async function createZip(sourcePaths: string[], password?: string, destinationDirectory = INTERNAL_ROOT) {
     const context = await setUp(SOURCES);
     const { archives, operationEngine, services } = context.runtime;
-    const files = (await services.fileWriter.statPaths(sourcePaths.map((path) => `${INTERNAL_ROOT}/${path}`))).flatMap((file) => file ?? []);
-    await operationEngine.runOperation(await archives.createZipRequest(files, { name: 'New.zip', destinationDirectory, password }));
+    const files = (await services.fileWriter.statPaths(sourcePaths.map((path) => `${INTERNAL_ROOT}/${path}`))).flatMap(
+      (file) => file ?? [],
+    );
+    await operationEngine.runOperation(
+      await archives.createZipRequest(files, { name: 'New.zip', destinationDirectory, password }),
+    );
     const path = `${destinationDirectory}/New.zip`;
     const entryNames = (await archives.openArchive(path)).listing.entries.map((entry) => entry.name).sort();
-    const extract = (candidate?: string) => extractFile(context.runtime, path, { destinationDirectory: OUTPUT, password: candidate });
+    const extract = (candidate?: string) =>
+      extractFile(context.runtime, path, { destinationDirectory: OUTPUT, password: candidate });
     return { ...context, entryNames, extract };
   }
 
   test('keeps the selected directory, Hindi names and empty directories', async () => {
-    expect((await createZip(['Papers'])).entryNames).toEqual(['Papers/', 'Papers/empty/', 'Papers/sub/', 'Papers/sub/बिल.pdf']);
+    expect((await createZip(['Papers'])).entryNames).toEqual([
+      'Papers/',
+      'Papers/empty/',
+      'Papers/sub/',
+      'Papers/sub/बिल.pdf',
+    ]);
   });
 
   test('numbers selected directories that have one name', async () => {
@@ -182,7 +209,11 @@ describe('ZIP creation', () => {
   test('stores the password nowhere', async () => {
     const { phone, extract } = await createZip(['Papers'], 'correct horse');
     await extract('correct horse');
-    const storedFiles = fs.readdirSync(phone.rootDirectory, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
-    expect(storedFiles.filter((file) => fs.readFileSync(`${file.parentPath}/${file.name}`).includes('correct horse'))).toEqual([]);
+    const storedFiles = fs
+      .readdirSync(phone.rootDirectory, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile());
+    expect(
+      storedFiles.filter((file) => fs.readFileSync(`${file.parentPath}/${file.name}`).includes('correct horse')),
+    ).toEqual([]);
   });
 });

@@ -30,7 +30,9 @@ test('gives every node a valid name', () => {
 });
 
 test('gives no two nodes paths that Android equates', () => {
-  assertForAllTrees((nodes) => expect(new Set(nodes.map((node) => node.path.normalize().toLowerCase())).size).toBe(nodes.length));
+  assertForAllTrees((nodes) =>
+    expect(new Set(nodes.map((node) => node.path.normalize().toLowerCase())).size).toBe(nodes.length),
+  );
 });
 
 test('drops no file', () => {

@@ -16,9 +16,15 @@ export interface ArchivePhone extends SimulatedPhone {
 }
 
 /** Serves the archive services from the Kotlin core and zip4j, in a JVM with a 128 MB heap. */
-function startJvmServices({ storage, addDisposer }: SimulatedPhone, jvmCalls: string[]): Omit<ArchivesServices, 'archivePicker'> {
+function startJvmServices(
+  { storage, addDisposer }: SimulatedPhone,
+  jvmCalls: string[],
+): Omit<ArchivesServices, 'archivePicker'> {
   const javaArguments = ['-Xmx128m', '-cp', compileModule('almari-archives'), 'app.almari.archives.core.CoreDriverKt'];
-  const jvm = spawn('java', javaArguments, { stdio: ['pipe', 'pipe', 'inherit'], env: { ...process.env, LC_ALL: 'C.UTF-8' } });
+  const jvm = spawn('java', javaArguments, {
+    stdio: ['pipe', 'pipe', 'inherit'],
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
+  });
   const outputLines = createInterface(jvm.stdout)[Symbol.asyncIterator]();
   addDisposer(() => void jvm.stdin.end());
 
@@ -33,7 +39,10 @@ function startJvmServices({ storage, addDisposer }: SimulatedPhone, jvmCalls: st
   }
 
   const createExtractor = (method: string) => (request: ExtractionRequest) =>
-    callJvm(method, request.archivePath, { ...request, outputDirectory: storage.resolveHostPath(request.outputDirectory) });
+    callJvm(method, request.archivePath, {
+      ...request,
+      outputDirectory: storage.resolveHostPath(request.outputDirectory),
+    });
 
   return {
     archiveCodec: {

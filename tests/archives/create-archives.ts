@@ -38,7 +38,15 @@ export function createRawZip(entries: RawZipEntry[]): Buffer {
       ? [Buffer.alloc(12), Buffer.concat([Buffer.from('PK\x07\x08'), sizes])]
       : [sizes, Buffer.alloc(0)];
     centralRecords.push(Buffer.concat([Buffer.from('PK\x01\x02\x14\x00'), start, sizes, lengths, location, nameBytes]));
-    const localRecord = Buffer.concat([Buffer.from('PK\x03\x04'), start, localSizes, lengths, nameBytes, data, descriptor]);
+    const localRecord = Buffer.concat([
+      Buffer.from('PK\x03\x04'),
+      start,
+      localSizes,
+      lengths,
+      nameBytes,
+      data,
+      descriptor,
+    ]);
     localRecords.push(localRecord);
     offset += localRecord.length;
   }

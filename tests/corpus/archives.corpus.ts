@@ -41,7 +41,11 @@ function readTree(directory: string): Tree {
     const stat = fs.lstatSync(hostPath);
     assert(!stat.isSymbolicLink(), `${path} is a link`);
     if (stat.isFile()) {
-      tree.entries.push({ path, size: stat.size, sha256: createHash('sha256').update(fs.readFileSync(hostPath)).digest('hex') });
+      tree.entries.push({
+        path,
+        size: stat.size,
+        sha256: createHash('sha256').update(fs.readFileSync(hostPath)).digest('hex'),
+      });
     } else if (fs.readdirSync(hostPath).length === 0) {
       tree.emptyDirectories.push(path);
     }
@@ -55,7 +59,10 @@ async function checkArchive({ runtime, storage }: ArchivePhone, corpusDirectory:
   const hostDirectory = storage.resolveHostPath(destinationDirectory);
   fs.copyFileSync(nodePath.join(corpusDirectory, file), storage.resolveHostPath(path));
   fs.mkdirSync(hostDirectory);
-  const error = await extractFile(runtime, path, { destinationDirectory, password }).then((operation) => operation.error, getErrorDetails);
+  const error = await extractFile(runtime, path, { destinationDirectory, password }).then(
+    (operation) => operation.error,
+    getErrorDetails,
+  );
   if (expected.error) {
     assert.equal(error && getArchiveProblem(error.code), expected.error);
     return assert.deepEqual(fs.readdirSync(hostDirectory), []);
@@ -65,7 +72,8 @@ async function checkArchive({ runtime, storage }: ArchivePhone, corpusDirectory:
   assert.equal(archive.listing.format, record.format);
   assert.equal(archive.skippedCount, expected.symlinks?.length ?? 0);
   assert.deepEqual(readTree(nodePath.join(hostDirectory, planExtraction(archive).wrapperName)), sortTree(expected));
-  if (password) await assert.rejects(runtime.archives.verifyPassword(archive, 'wrong'), { code: 'archive_wrong_password' });
+  if (password)
+    await assert.rejects(runtime.archives.verifyPassword(archive, 'wrong'), { code: 'archive_wrong_password' });
 }
 
 /** Zips a tree, and expects `command` to reproduce it in its working directory. */
@@ -77,7 +85,8 @@ async function checkCreatedZip({ runtime, storage }: ArchivePhone, command: stri
     fs.mkdirSync(nodePath.join(hostDirectory, path), { recursive: true });
   }
   const contents = { 'sub/बिल.pdf': 'bill '.repeat(50_000), 'photo.jpg': 'photo '.repeat(50_000), 'empty.txt': '' };
-  for (const [path, content] of Object.entries(contents)) fs.writeFileSync(`${sourceDirectory}/Trip 🏖️/${path}`, content);
+  for (const [path, content] of Object.entries(contents))
+    fs.writeFileSync(`${sourceDirectory}/Trip 🏖️/${path}`, content);
   const files = await runtime.services.fileSystem.listDirectory(`${directoryPath}/source`);
   const options = { name: 'new.zip', destinationDirectory: directoryPath, password };
   await runtime.operationEngine.runOperation(await runtime.archives.createZipRequest(files, options));
@@ -85,10 +94,17 @@ async function checkCreatedZip({ runtime, storage }: ArchivePhone, command: stri
   execFileSync(command[0], [...command.slice(1), '../new.zip'], { cwd: outputDirectory, env });
   assert.deepEqual(readTree(outputDirectory), readTree(sourceDirectory));
   const { entries } = (await runtime.archives.openArchive(`${directoryPath}/new.zip`)).listing;
-  assert(entries.every((entry) => entry.zip?.isNameUtf8), 'An entry lacks the UTF-8 flag');
+  assert(
+    entries.every((entry) => entry.zip?.isNameUtf8),
+    'An entry lacks the UTF-8 flag',
+  );
 }
 
-async function checkCodec(codec: 'jvm' | 'stand-in', corpusDirectory: string, records: ManifestRecord[]): Promise<number> {
+async function checkCodec(
+  codec: 'jvm' | 'stand-in',
+  corpusDirectory: string,
+  records: ManifestRecord[],
+): Promise<number> {
   const directory = fs.mkdtempSync(nodePath.join(os.tmpdir(), 'almari-corpus-'));
   const phone = await openArchivePhone(directory, codec);
   let failureCount = 0;
@@ -117,6 +133,8 @@ export async function checkCorpus(dataDirectory: string): Promise<void> {
   const corpusDirectory = nodePath.join(dataDirectory, 'archives');
   const records: ManifestRecord[] = JSON.parse(fs.readFileSync(`${corpusDirectory}/manifest.json`, 'utf8')).archives;
   const standInRecords = records.filter(({ file }) => !STAND_IN_GAPS.includes(file));
-  const failureCount = (await checkCodec('jvm', corpusDirectory, records)) + (await checkCodec('stand-in', corpusDirectory, standInRecords));
+  const failureCount =
+    (await checkCodec('jvm', corpusDirectory, records)) +
+    (await checkCodec('stand-in', corpusDirectory, standInRecords));
   assert.equal(failureCount, 0, `${failureCount} archives differ from the manifest`);
 }

@@ -3,7 +3,7 @@ import nodePath from 'node:path';
 
 import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
 import { openStream, readHeader } from './stream-formats';
-import { ERROR_CODES_BY_ZIP_MESSAGE, openZip, writeZip } from './zip-format';
+import { findZipErrorCode, openZip, writeZip } from './zip-format';
 
 import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
@@ -18,7 +18,7 @@ const UNSUPPORTED_SIGNATURES = ['7z\xbc\xaf', 'Rar!', '(\xb5/\xfd', '\x04"M\x18'
 function convertDecoderError(error: NodeJS.ErrnoException, path: string): AppError {
   if (error instanceof AppError || error.syscall) return convertNodeError(error, path);
   const fallbackCode = /unexpected end/i.test(error.message) ? 'archive_truncated' : 'archive_damaged';
-  return new AppError(ERROR_CODES_BY_ZIP_MESSAGE[error.message] ?? fallbackCode, { path }, { cause: error });
+  return new AppError(findZipErrorCode(error.message) ?? fallbackCode, { path }, { cause: error });
 }
 
 function createByteCounter({ signal, onProgress }: TaskOptions): (byteCount: number) => void {

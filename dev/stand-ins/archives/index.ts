@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import fs from 'node:fs';
 
+import { createArchiveCodec } from './archive-codec';
+
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { APP_ROOT, INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { sumBy } from '@/lib/collections';
@@ -41,16 +43,12 @@ function createArchivePicker({ storage, systemUi }: StandInContext): ArchivePick
 }
 
 export function createArchivesStandIns(context: StandInContext): ArchivesStandIns {
-  const loadCodec = async (): Promise<ArchiveCodec> =>
-    (await import('./archive-codec')).createArchiveCodec(context.storage);
-
+  const codec = createArchiveCodec(context.storage);
   const archiveCodec: ArchivesStandIns['archiveCodec'] = {
+    ...codec,
     isExtractionStalled: false,
-    listArchive: async (...args) => (await loadCodec()).listArchive(...args),
-    verifyPassword: async (...args) => (await loadCodec()).verifyPassword(...args),
-    createZip: async (...args) => (await loadCodec()).createZip(...args),
     async extractArchive(request, options) {
-      await (await loadCodec()).extractArchive(request, archiveCodec.isExtractionStalled ? {} : options);
+      await codec.extractArchive(request, archiveCodec.isExtractionStalled ? {} : options);
       if (!archiveCodec.isExtractionStalled) return;
       options.onProgress?.(Math.round(STALLED_PROGRESS_RATIO * sumBy(request.targets, (target) => target.sizeBytes)));
       if (options.signal && !options.signal.aborted) await once(options.signal, 'abort');

@@ -2,12 +2,11 @@ import fs from 'node:fs';
 import { PassThrough, pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
-import { extract, type Header } from 'tar-stream';
-import unbzip2 from 'unbzip2-stream';
-import { XzReadableStream } from 'xz-decompress';
+import type { Header } from 'tar-stream';
 
 import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
 
+import { requireOutsideJest } from '@/dev/require-outside-jest';
 import type { ArchiveEntry } from '@/lib/services/archives/archive-codec';
 
 const TAR_MAGIC_OFFSET = 257;
@@ -16,18 +15,24 @@ const TAR_RECORD_BYTES = 512;
 const ignoreResult = (): void => undefined;
 
 // pipeline destroys its last stream with any failure, which is where the reader meets it.
+function decodeGzip(input: Readable): Readable {
+  return pipeline(input, createGunzip(), ignoreResult);
+}
+
+function decodeBzip2(input: Readable): Readable {
+  const unbzip2: typeof import('unbzip2-stream') = requireOutsideJest('unbzip2-stream');
+  return pipeline(input, unbzip2(), new PassThrough(), ignoreResult);
+}
+
+function decodeXz(input: Readable): Readable {
+  const { XzReadableStream } = requireOutsideJest('xz-decompress');
+  return Readable.fromWeb(new XzReadableStream(Readable.toWeb(input)));
+}
+
 const COMPRESSIONS = [
-  { name: 'gz', signature: '\x1f\x8b', decode: (input: Readable) => pipeline(input, createGunzip(), ignoreResult) },
-  {
-    name: 'bz2',
-    signature: 'BZh',
-    decode: (input: Readable) => pipeline(input, unbzip2(), new PassThrough(), ignoreResult),
-  },
-  {
-    name: 'xz',
-    signature: '\xfd7zXZ',
-    decode: (input: Readable) => Readable.fromWeb(new XzReadableStream(Readable.toWeb(input) as never) as never),
-  },
+  { name: 'gz', signature: '\x1f\x8b', decode: decodeGzip },
+  { name: 'bz2', signature: 'BZh', decode: decodeBzip2 },
+  { name: 'xz', signature: '\xfd7zXZ', decode: decodeXz },
 ] as const;
 
 const ENTRY_KINDS: Partial<Record<NonNullable<Header['type']>, ArchiveEntry['kind']>> = {
@@ -48,6 +53,7 @@ export async function readHeader(input: Readable): Promise<string> {
 }
 
 async function* readTarEntries(input: Readable): EntryReader['entries'] {
+  const { extract }: typeof import('tar-stream') = requireOutsideJest('tar-stream');
   const tar = extract();
   input.on('error', (error) => tar.destroy(error)).pipe(tar);
   try {

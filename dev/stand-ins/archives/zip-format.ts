@@ -1,27 +1,37 @@
 import { isUtf8 } from 'node:buffer';
 import fs from 'node:fs';
 import { Readable } from 'node:stream';
+import { TransformStream, WritableStream } from 'node:stream/web';
 
-import * as zip from '@zip.js/zip.js';
+import type { Entry } from '@zip.js/zip.js';
 
 import type { Content, EntryReader } from './entry-reader';
 
+import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError, type ErrorCode } from '@/lib/errors';
 import type { ArchiveEntry, ZipSource } from '@/lib/services/archives/archive-codec';
 
-zip.configure({ useWebWorkers: false });
+function loadZipLibrary(): typeof import('@zip.js/zip.js') {
+  const zip: typeof import('@zip.js/zip.js') = requireOutsideJest('@zip.js/zip.js');
+  zip.configure({ useWebWorkers: false });
+  return zip;
+}
 
-export const ERROR_CODES_BY_ZIP_MESSAGE: Record<string, ErrorCode> = {
-  [zip.ERR_INVALID_PASSWORD]: 'archive_wrong_password',
-  [zip.ERR_ENCRYPTED]: 'archive_wrong_password',
-  [zip.ERR_UNSUPPORTED_COMPRESSION]: 'archive_unsupported',
-  [zip.ERR_UNSUPPORTED_ENCRYPTION]: 'archive_unsupported',
-  [zip.ERR_SPLIT_ZIP_FILE]: 'archive_unsupported',
-  [zip.ERR_EOCDR_NOT_FOUND]: 'archive_truncated',
-  [zip.ERR_BAD_FORMAT]: 'archive_truncated',
-};
+export function findZipErrorCode(message: string): ErrorCode | undefined {
+  const zip = loadZipLibrary();
+  const errorCodes: Record<string, ErrorCode> = {
+    [zip.ERR_INVALID_PASSWORD]: 'archive_wrong_password',
+    [zip.ERR_ENCRYPTED]: 'archive_wrong_password',
+    [zip.ERR_UNSUPPORTED_COMPRESSION]: 'archive_unsupported',
+    [zip.ERR_UNSUPPORTED_ENCRYPTION]: 'archive_unsupported',
+    [zip.ERR_SPLIT_ZIP_FILE]: 'archive_unsupported',
+    [zip.ERR_EOCDR_NOT_FOUND]: 'archive_truncated',
+    [zip.ERR_BAD_FORMAT]: 'archive_truncated',
+  };
+  return errorCodes[message];
+}
 
-function convertEntry(entry: zip.Entry): ArchiveEntry {
+function convertEntry(entry: Entry): ArchiveEntry {
   const rawName = Buffer.from(entry.rawFilename);
   const name = isUtf8(rawName) && !entry.extraFieldUnicodePath ? rawName.toString() : entry.filename;
   const plainKind = entry.directory ? 'directory' : 'file';
@@ -39,10 +49,10 @@ function convertEntry(entry: zip.Entry): ArchiveEntry {
   };
 }
 
-async function* readContent(entry: zip.Entry, path: string, password?: string): Content {
+async function* readContent(entry: Entry, path: string, password?: string): Content {
   if (entry.directory) return;
   const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
-  const content = Readable.fromWeb(readable as Parameters<typeof Readable.fromWeb>[0]);
+  const content = Readable.fromWeb(readable);
   entry.getData(writable, { password, checkCrc32: true }).catch((error: Error) => content.destroy(error));
   try {
     yield* content;
@@ -53,6 +63,7 @@ async function* readContent(entry: zip.Entry, path: string, password?: string): 
 }
 
 export async function openZip(hostPath: string, path: string, password?: string): Promise<EntryReader> {
+  const zip = loadZipLibrary();
   const blobReader = new zip.BlobReader(await fs.openAsBlob(hostPath));
   const reader = new zip.ZipReader(blobReader, { strictness: 'tolerant', filenameValidation: 'tolerant' });
   async function* readEntries(): EntryReader['entries'] {
@@ -71,6 +82,7 @@ interface ZipOutput {
 
 /** The `path` of each source is a host path. */
 export async function writeZip(sources: ZipSource[], password: string | undefined, output: ZipOutput): Promise<void> {
+  const zip = loadZipLibrary();
   const writer = new zip.ZipWriter(new WritableStream({ write: output.writeChunk }), { useUnicodeFileNames: true });
   for (const { path, entryName, isCompressible } of sources) {
     const stat = fs.statSync(path);

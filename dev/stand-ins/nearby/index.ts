@@ -1,5 +1,5 @@
 import { createPeerSockets, type PeerSocketsStandIn } from './peer-sockets';
-import type { SecondPhone } from './second-phone';
+import { startSecondPhone, type SecondPhone } from './second-phone';
 import { WifiDirectStandIn } from './wifi-direct';
 
 import { readFileInfo } from '@/dev/stand-ins/core/file-system';
@@ -70,9 +70,8 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
   }
 
   function getSecondPhone(): Promise<SecondPhone> {
-    secondPhone ??= import('./second-phone').then((module) =>
-      module.startSecondPhone(context, wifiDirect, answerOffer),
-    );
+    // Deferred, because placing the phone calls onSearchChange, which reads secondPhone.
+    secondPhone ??= Promise.resolve().then(() => startSecondPhone(context, wifiDirect, answerOffer));
     return secondPhone;
   }
 
