@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listHistory } from '@/lib/history/history';
 import { listReports, saveReport } from '@/lib/history/reported-replies';
 import { loadSettings } from '@/lib/settings/settings';
-import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { pressTopControl } from '@/tests/utilities/file-lists';
+import { renderApp } from '@/tests/utilities/render-app';
 import { submitRequest } from '@/tests/utilities/submit-request';
 import { createTestPhone, type TestPhone } from '@/tests/utilities/test-phone';
 
@@ -20,23 +21,23 @@ async function openReports(phone: TestPhone) {
 
 test('choosing an app language translates the screen', async () => {
   await renderApp(await createTestPhone(), { name: 'Settings' });
-  await pressControl(/App language/);
-  await pressControl('Deutsch', 'radio');
+  await pressTopControl(/App language/);
+  await pressTopControl('Deutsch', 'radio');
   expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
 });
 
 test('the theme is stored for the next start', async () => {
   const phone = await createTestPhone();
   await renderApp(phone, { name: 'Settings' });
-  await pressControl(/Theme/);
-  await pressControl('Dark', 'radio');
+  await pressTopControl(/Theme/);
+  await pressTopControl('Dark', 'radio');
   await waitFor(async () => expect(await readStoredSettings(phone)).toMatchObject({ theme: 'dark' }));
 });
 
 test('the assistant row shows the role after the return from the system setting', async () => {
   await renderApp(await createTestPhone(), { name: 'Settings' });
   await screen.findByText('No saved requests');
-  await pressControl(/Default assistant/);
+  await pressTopControl(/Default assistant/);
   expect(await screen.findByText(/Almari is your assistant/)).toBeOnTheScreen();
 });
 
@@ -47,9 +48,9 @@ test('clearing the history deletes past requests', async () => {
   await waitFor(async () => expect(await listHistory(runtime.database)).toHaveLength(1));
   screen.unmount();
   await renderApp(phone, { name: 'Settings' }, runtime);
-  await pressControl(/Forget everything/);
+  await pressTopControl(/Forget everything/);
   await screen.findByText('Clear history?');
-  await pressControl(/^Clear history$/);
+  await pressTopControl(/^Clear history$/);
   await screen.findByText('History cleared');
   expect(await listHistory(runtime.database)).toEqual([]);
 });
@@ -57,15 +58,15 @@ test('clearing the history deletes past requests', async () => {
 test('sharing a report hands its request and reply to the share sheet', async () => {
   const phone = await createTestPhone();
   await openReports(phone);
-  await pressControl('Share');
+  await pressTopControl('Share');
   await waitFor(() => expect(phone.systemUi.shownDialogs[0].message).toMatch(/my light bill\nReply: 0 files$/));
 });
 
 test('a report is deleted after a confirmation', async () => {
   const runtime = await openReports(await createTestPhone());
-  await pressControl('Delete');
+  await pressTopControl('Delete');
   await screen.findByText('Delete this report?');
-  await pressControl('Delete');
+  await pressTopControl('Delete');
   await screen.findByText('Nothing reported');
   expect(await listReports(runtime.database)).toEqual([]);
 });
@@ -74,6 +75,6 @@ test('without a system prompt for tiles, the manual steps are shown', async () =
   const phone = await createTestPhone();
   phone.services.systemShortcuts.hasAddPrompts = false;
   await renderApp(phone, { name: 'WidgetHelp' });
-  await pressControl('Add tile');
+  await pressTopControl('Add tile');
   expect(await screen.findByText(/tap the pencil/)).toBeOnTheScreen();
 });

@@ -2,8 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseFileCommand, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
-import { pressControl } from '@/tests/utilities/render-app';
+import { chooseFileCommand, pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
 import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
@@ -25,14 +24,14 @@ async function enterName(name: string): Promise<void> {
 test('a selection moves into a directory that is created in the picker', async () => {
   const phone = await openDownloads();
   await selectFile('a.txt');
-  await pressControl('b.txt', 'checkbox');
-  await pressControl('Move');
+  await pressTopControl('b.txt', 'checkbox');
+  await pressTopControl('Move');
   await screen.findByRole('button', { name: 'Move here' });
-  await pressControl('New folder');
+  await pressTopControl('New folder');
   await enterName('Notes');
-  await pressControl('Create');
+  await pressTopControl('Create');
   await screen.findByRole('heading', { name: 'Notes' });
-  await pressControl('Move here');
+  await pressTopControl('Move here');
   await screen.findByText(/moved/i);
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Notes/a.txt', 'Notes/b.txt', 'Tax/2026/form.txt']);
 });
@@ -40,8 +39,8 @@ test('a selection moves into a directory that is created in the picker', async (
 test('dismissing the picker keeps the selection', async () => {
   await openDownloads();
   await selectFile('a.txt');
-  await pressControl('Copy');
-  await pressControl('Cancel');
+  await pressTopControl('Copy');
+  await pressTopControl('Cancel');
   expect(await screen.findByRole('checkbox', { name: 'a.txt' })).toBeChecked();
 });
 
@@ -49,7 +48,7 @@ test('a renamed file is listed under its new name', async () => {
   await openDownloads();
   await chooseFileCommand('a.txt', 'Rename');
   await enterName('A.txt');
-  await pressControl('Rename');
+  await pressTopControl('Rename');
   expect(await screen.findByText('A.txt')).toBeOnTheScreen();
 });
 
@@ -57,14 +56,14 @@ test('a name that is taken is refused beside the field, which keeps its text', a
   await openDownloads();
   await chooseFileCommand('a.txt', 'Rename');
   await enterName('B.txt');
-  await pressControl('Rename');
+  await pressTopControl('Rename');
   expect(await screen.findByText('“B.txt” already exists here.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('B.txt')).toBeOnTheScreen();
 });
 
 test('a name with an illegal character cannot be submitted', async () => {
   await openDownloads();
-  await pressControl('New folder');
+  await pressTopControl('New folder');
   await enterName('a/b');
   expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
 });
@@ -72,7 +71,7 @@ test('a name with an illegal character cannot be submitted', async () => {
 test('a marked file shows its badge', async () => {
   await openDownloads();
   await chooseFileCommand('a.txt', 'Mark as…');
-  await pressControl('Passport', 'radio');
+  await pressTopControl('Passport', 'radio');
   await screen.findByText('Marked as Passport');
   expect(await screen.findByText('Passport')).toBeOnTheScreen();
 });
@@ -87,8 +86,8 @@ test('Copy path puts the absolute path on the clipboard', async () => {
 test('Share hands every selected file to Android', async () => {
   const phone = await openDownloads();
   await selectFile('a.txt');
-  await pressControl('b.txt', 'checkbox');
-  await pressControl('Share');
+  await pressTopControl('b.txt', 'checkbox');
+  await pressTopControl('Share');
   await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull());
   expect(phone.services.fileIntents.startedIntents[0].paths).toEqual([`${DOWNLOAD}/a.txt`, `${DOWNLOAD}/b.txt`]);
 });
@@ -102,6 +101,6 @@ test('the properties of a directory count its whole tree', async () => {
 test('the properties of a file give its SHA-256 on demand', async () => {
   await openDownloads();
   await chooseFileCommand('b.txt', 'Properties');
-  await pressControl('Calculate SHA-256');
+  await pressTopControl('Calculate SHA-256');
   expect(await screen.findByText(createHash('sha256').update('bbb').digest('hex'))).toBeOnTheScreen();
 });

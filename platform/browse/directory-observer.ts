@@ -1,29 +1,32 @@
 import { requireNativeModule, type NativeModule } from 'expo';
 
-import { createId } from '@/lib/create-id';
 import type { DirectoryObserver } from '@/lib/services/browse/directory-observer';
 import { unwrapNativeResult, type NativeResult } from '@/platform/native-call';
 
-declare class DirectoriesModule extends NativeModule<{ onDirectoryChange(event: { observerId: string }): void }> {
+declare class DirectoriesModule extends NativeModule<{ onDirectoryChange(event: { directoryPath: string }): void }> {
   countEntries(directoryPath: string, includesHidden: boolean): NativeResult<number>;
-  startWatching(observerId: string, directoryPath: string): void;
-  stopWatching(observerId: string): void;
+  startWatching(directoryPath: string): void;
+  stopWatching(directoryPath: string): void;
 }
 
 const directoriesModule = requireNativeModule<DirectoriesModule>('AlmariDirectories');
+
+/** One entry per subscriber. FileObservers of one path share an inotify watch, so stopping one would stop them all. */
+const watchedPaths: string[] = [];
 
 export const directoryObserver: DirectoryObserver = {
   countEntries: (directoryPath, includesHidden) =>
     unwrapNativeResult(directoriesModule.countEntries(directoryPath, includesHidden)),
   subscribeToDirectoryChanges(directoryPath, listener) {
-    const observerId = createId();
     const subscription = directoriesModule.addListener('onDirectoryChange', (event) => {
-      if (event.observerId === observerId) listener();
+      if (event.directoryPath === directoryPath) listener();
     });
-    directoriesModule.startWatching(observerId, directoryPath);
+    if (!watchedPaths.includes(directoryPath)) directoriesModule.startWatching(directoryPath);
+    watchedPaths.push(directoryPath);
     return () => {
-      directoriesModule.stopWatching(observerId);
       subscription.remove();
+      watchedPaths.splice(watchedPaths.indexOf(directoryPath), 1);
+      if (!watchedPaths.includes(directoryPath)) directoriesModule.stopWatching(directoryPath);
     };
   },
 };

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseFileCommand, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
-import { pressControl } from '@/tests/utilities/render-app';
+import { chooseFileCommand, pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
 import { createTestPhone, INTERNAL_ROOT, USB_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
 
 const READ_ONLY_NOTICE = /USB drive is read-only/;
@@ -24,7 +23,7 @@ test('acceptance 10: rename, move and trash are disabled on a read-only USB driv
   await selectFile('song.mp3');
   expect(screen.getByRole('button', { name: 'Move' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Trash' })).toBeDisabled();
-  await pressControl('More');
+  await pressTopControl('More');
   expect(await screen.findByRole('button', { name: 'Rename' })).toBeDisabled();
 });
 
@@ -32,7 +31,7 @@ test('acceptance 10: nothing can be pasted onto a read-only USB drive', async ()
   await renderBrowse(await createPhoneWithReadOnlyUsb(), INTERNAL_ROOT);
   await chooseFileCommand('notes.txt', 'Copy');
   await screen.findByRole('button', { name: 'Copy here' });
-  await pressControl('USB drive', 'radio');
+  await pressTopControl('USB drive', 'radio');
   expect(await screen.findByText(READ_ONLY_NOTICE)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Copy here' })).toBeDisabled();
 });
@@ -41,7 +40,7 @@ test('acceptance 10: a file can be copied from a read-only USB drive', async () 
   const phone = await createPhoneWithReadOnlyUsb();
   await renderBrowse(phone, USB_ROOT);
   await chooseFileCommand('song.mp3', 'Copy');
-  await pressControl('Copy here');
+  await pressTopControl('Copy here');
   await screen.findByText(/copied/i);
   expect(phone.readText(`${INTERNAL_ROOT}/song.mp3`)).toBe('song');
 });

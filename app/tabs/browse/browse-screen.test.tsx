@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseFileCommand, pressSystemBack, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
-import { pressControl } from '@/tests/utilities/render-app';
+import {
+  chooseFileCommand,
+  pressTopControl,
+  pressSystemBack,
+  renderBrowse,
+  selectFile,
+} from '@/tests/utilities/file-lists';
 import { createTestPhone, INTERNAL_ROOT, USB_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
@@ -24,14 +29,14 @@ function attachUsb(phone: TestPhone, isPathAccessible = true): Promise<void> {
 
 test('pressing a directory opens it', async () => {
   await openDownloads();
-  await pressControl(/^Tax$/);
+  await pressTopControl(/^Tax$/);
   expect(await screen.findByText('form.pdf')).toBeOnTheScreen();
 });
 
 test('the directory stays open across a visit to another tab', async () => {
   await openDownloads();
-  await pressControl('More', 'tab');
-  await pressControl('Browse', 'tab');
+  await pressTopControl('More', 'tab');
+  await pressTopControl('Browse', 'tab');
   expect(await screen.findByRole('heading', { name: 'Download' })).toBeOnTheScreen();
 });
 
@@ -48,14 +53,14 @@ test('Back leaves the selection first, then goes up', async () => {
 test('the selection header counts the files and their bytes', async () => {
   await openDownloads();
   await selectFile('a.txt');
-  await pressControl('b.txt', 'checkbox');
+  await pressTopControl('b.txt', 'checkbox');
   expect(screen.getByText('2 selected · 4 B')).toBeOnTheScreen();
 });
 
 test('hidden files appear on demand', async () => {
   await renderBrowse(await createTestPhone({ [`${DOWNLOAD}/.secret`]: '' }), DOWNLOAD);
   await screen.findByText('This folder holds only 1 hidden item.');
-  await pressControl('Show hidden files');
+  await pressTopControl('Show hidden files');
   expect(await screen.findByText('.secret')).toBeOnTheScreen();
 });
 
@@ -96,8 +101,8 @@ test('a USB drive that is attached while the app is open can be copied to', asyn
   await attachUsb(phone);
   await chooseFileCommand('a.txt', 'Copy');
   await screen.findByRole('button', { name: 'Copy here' });
-  await pressControl('USB drive', 'radio');
-  await pressControl('Copy here');
+  await pressTopControl('USB drive', 'radio');
+  await pressTopControl('Copy here');
   await screen.findByText(/copied/i);
   expect(phone.readText(`${USB_ROOT}/a.txt`)).toBe('a');
 });
@@ -105,7 +110,7 @@ test('a USB drive that is attached while the app is open can be copied to', asyn
 test('detaching the drive on screen returns to the phone with a notice', async () => {
   const phone = await openDownloads();
   await attachUsb(phone);
-  await pressControl('USB drive', 'radio');
+  await pressTopControl('USB drive', 'radio');
   await screen.findByText('song.mp3');
   await act(async () => phone.storage.updateVolume(USB_ROOT, { mounted: false }));
   expect(await screen.findByText(/USB drive was removed/)).toBeOnTheScreen();
@@ -115,8 +120,8 @@ test('detaching the drive on screen returns to the phone with a notice', async (
 test('files of a drive without a path are copied through the system picker', async () => {
   const phone = await openDownloads();
   await attachUsb(phone, false);
-  await pressControl('USB drive', 'radio');
-  await pressControl('Copy files from it');
-  await pressControl('Copy here');
+  await pressTopControl('USB drive', 'radio');
+  await pressTopControl('Copy files from it');
+  await pressTopControl('Copy here');
   await waitFor(() => expect(phone.readText(`${INTERNAL_ROOT}/song.mp3`)).toBe('song'));
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseFileCommand, selectFile } from '@/tests/utilities/file-lists';
-import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { chooseFileCommand, pressTopControl, selectFile } from '@/tests/utilities/file-lists';
+import { renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 
 const OLD = { ageDays: 30 };
@@ -46,13 +46,13 @@ test('Hindi words that differ in a vowel sign stay distinct', async () => {
 test('a type chip narrows the results', async () => {
   await openSearch({ 'goa.jpg': OLD, 'goa.mp4': OLD });
   typeSearch('goa');
-  await pressControl('Videos', 'checkbox');
+  await pressTopControl('Videos', 'checkbox');
   await expectListedNames(['goa.mp4']);
 });
 
 test('the PDF finder lists every PDF in one tap', async () => {
   await openSearch({ 'a.pdf': OLD, 'Deep/b.pdf': OLD, 'c.txt': OLD });
-  await pressControl('PDF finder');
+  await pressTopControl('PDF finder');
   await expectListedNames(['a.pdf', 'b.pdf']);
 });
 
@@ -61,14 +61,14 @@ test('Select all includes the matches that are not loaded yet', async () => {
     Object.fromEntries(Array.from({ length: 250 }, (_, index) => [`${index}.txt`, { ageDays: index / 100 }])),
   );
   await selectFile('0.txt');
-  await pressControl('Select all');
+  await pressTopControl('Select all');
   expect(await screen.findByText(/^250 selected/)).toBeOnTheScreen();
 });
 
 test('a search without a match can be carried over to Ask', async () => {
   await openSearch({});
   typeSearch('big videos');
-  await pressControl('Ask instead');
+  await pressTopControl('Ask instead');
   await waitFor(() => expect(screen.getByLabelText('Request')).toHaveDisplayValue('big videos'));
 });
 
@@ -82,7 +82,7 @@ test('a favourite on an ejected card is kept and explained', async () => {
   const phone = await openSearch({ 'song.mp3': 'song' }, SD_ROOT);
   await chooseFileCommand('song.mp3', 'Add to favourites');
   await screen.findByText('Added to favourites');
-  await pressControl('Favourites', 'tab');
+  await pressTopControl('Favourites', 'tab');
   await act(async () => phone.storage.updateVolume(SD_ROOT, { mounted: false }));
   expect(await screen.findByText('On a card or drive that isn’t connected')).toBeOnTheScreen();
 });
