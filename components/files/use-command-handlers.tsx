@@ -4,6 +4,7 @@ import { usePickDirectory } from './directory-picker';
 import { useRequestNewName } from './name-prompt';
 import { PropertiesSheet } from './properties-sheet';
 
+import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { useRunOperation } from '@/components/operations/use-run-operation';
 import { useFileHandOff } from '@/components/preview/use-file-hand-off';
 import { usePrompts } from '@/components/ui/prompts';
@@ -39,6 +40,7 @@ function useOperationHandlers() {
   const runOperation = useRunOperation();
   const pickDirectory = usePickDirectory();
   const requestNewName = useRequestNewName();
+  const { createZip, extractFiles } = useArchiveActions();
 
   function createTransferHandler(kind: 'copy' | 'move'): CommandHandler {
     return async (files, onStart) => {
@@ -64,6 +66,8 @@ function useOperationHandlers() {
       const newName = await requestNewName(file);
       if (newName) await runOperation({ kind: 'rename', sourcePath: file.path, newName }, { onStart });
     },
+    zip: (files, onStart) => createZip([...files], { onStart }),
+    extract: (files, onStart) => extractFiles([...files], { onStart }),
   } satisfies Partial<Record<FileCommand, CommandHandler>>;
 }
 

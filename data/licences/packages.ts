@@ -2,12 +2,10 @@
 export const PACKAGES_BY_LICENCE: Record<string, string[]> = {
   MIT: [
     '@dr.pogodin/react-native-fs',
-    '@exodus/bytes',
     '@expo/vector-icons',
     '@react-native-async-storage/async-storage',
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
-    '@react-native-community/slider',
     '@react-navigation/bottom-tabs',
     '@react-navigation/native',
     '@react-navigation/native-stack',

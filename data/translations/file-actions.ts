@@ -53,7 +53,7 @@ export const FILE_ACTIONS_MESSAGES = {
     fr: 'Envoyer à un téléphone proche',
   },
   action_zip: { en: 'Make a ZIP', hi: 'ZIP बनाएँ', de: 'ZIP erstellen', fr: 'Créer un ZIP' },
-  action_extract: { en: 'Extract here', hi: 'यहीं निकालें', de: 'Hier entpacken', fr: 'Extraire ici' },
+  action_extract: { en: 'Extract', hi: 'निकालें', de: 'Entpacken', fr: 'Extraire' },
   action_addFavourite: {
     en: 'Add to favourites',
     hi: 'पसंदीदा में जोड़ें',
