@@ -1,1 +1,5 @@
-export type LanguageModelServices = object;
+import type { LanguageModel } from './language-model';
+
+export interface LanguageModelServices {
+  languageModel: LanguageModel;
+}

@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FailureRow } from './failure-row';
+
+import { useReportReply } from '@/components/reports/use-report-reply';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Spinner } from '@/components/ui/spinner';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { BORDER_WIDTH, SPACING } from '@/constants/theme';
+import { useRuntime } from '@/contexts/runtime';
+import { useShowSnackbar } from '@/contexts/snackbar';
+import { createThemedStyles } from '@/contexts/theme';
+import { useAiStatus } from '@/hooks/use-ai-models';
+import type { GeneratedReply } from '@/hooks/use-generated-reply';
+import { useFormatters } from '@/hooks/use-locale';
+import { useRunAction } from '@/hooks/use-run-action';
+import type { NewReport } from '@/lib/history/reported-replies';
+
+interface ReplyCardProps {
+  query: NewReport['query'];
+  reply: GeneratedReply<unknown>;
+  /** What Copy and Report take. */
+  replyText: string;
+  /** Shown while the reply is being generated. */
+  activityText: string;
+  warningText: string;
+  children: ReactNode;
+}
+
+function GenerationStatus({
+  reply,
+  activityText,
+}: Pick<ReplyCardProps, 'reply' | 'activityText'>): ReactElement | null {
+  const { t } = useTranslation(['answers', 'common']);
+  const { formatError } = useFormatters();
+  const styles = useStyles();
+  if (reply.status === 'done') return null;
+  if (reply.status === 'failed')
+    return <FailureRow message={formatError(reply.error)} onRetry={reply.restartGeneration} />;
+  const isRunning = reply.status === 'running';
+  const runningText = reply.partialText ? t('writing') : activityText;
+  return (
+    <Row gap="ms">
+      {isRunning && <Spinner color="secondary" />}
+      <Text aria-live="polite" color="onSurfaceVariant" style={styles.flexibleText}>
+        {isRunning ? runningText : t('stopped')}
+      </Text>
+      {isRunning ? (
+        <Button variant="outlined" icon="stop" label={t('common:stop')} onPress={reply.stopGeneration} />
+      ) : (
+        <Button variant="outlined" label={t('common:retry')} onPress={reply.restartGeneration} />
+      )}
+    </Row>
+  );
+}
+
+/** The frame of everything that the language model writes: its tier, Copy, Stop, the warning and Report. */
+export function ReplyCard({
+  query,
+  reply,
+  replyText,
+  activityText,
+  warningText,
+  children,
+}: ReplyCardProps): ReactElement {
+  const { t } = useTranslation(['answers', 'models']);
+  const styles = useStyles();
+  const { clipboard } = useRuntime().services;
+  const { readyTier } = useAiStatus();
+  const reportReply = useReportReply();
+  const showSnackbar = useShowSnackbar();
+  const runAction = useRunAction();
+  const hasReply = replyText !== '';
+
+  async function copyReply(): Promise<void> {
+    await clipboard.copyText(replyText);
+    showSnackbar({ text: t('copied') });
+  }
+
+  return (
+    <Card variant="ai">
+      <Row gap="sm" justify="space-between">
+        <View style={styles.badge}>
+          {readyTier && <Badge accent="violet" label={t('onThisPhone', { tier: t(`models:tier_${readyTier}`) })} />}
+        </View>
+        {hasReply && (
+          <View style={styles.cornerControl}>
+            <IconButton
+              icon="content-copy"
+              color="onSurfaceVariant"
+              label={t('copy')}
+              onPress={() => runAction(copyReply)}
+            />
+          </View>
+        )}
+      </Row>
+      {hasReply && children}
+      <GenerationStatus reply={reply} activityText={activityText} />
+      {hasReply && (
+        <Row gap="sm" style={styles.footer}>
+          <Icon name="info" size={18} color="onSurfaceVariant" />
+          <Text variant="caption" color="onSurfaceVariant" style={styles.flexibleText}>
+            {warningText}
+          </Text>
+          <Button
+            variant="outlined"
+            size="small"
+            icon="flag"
+            label={t('report')}
+            onPress={() => reportReply(query, replyText)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: { flexShrink: 1 },
+  cornerControl: { marginVertical: -SPACING.ms, marginRight: -SPACING.ms },
+  flexibleText: { flex: 1 },
+  footer: { paddingTop: SPACING.ms, borderTopWidth: BORDER_WIDTH.divider, borderColor: colors.outlineVariant },
+}));

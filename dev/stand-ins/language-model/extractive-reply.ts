@@ -1,0 +1,48 @@
+// No trained language model is available offline. These replies only let the preview show its screens.
+import { scoreTexts } from '@/lib/ai/language-model/retrieve-passages';
+import type { Intent } from '@/lib/intent/intent';
+import { parseRequest } from '@/lib/intent/parse-request';
+import type { ChatRequest } from '@/lib/services/language-model/language-model';
+
+const SUMMARY_LINE_COUNT = 7;
+
+function listDocumentLines(userPrompt: string): string[][] {
+  return [...userPrompt.matchAll(/<document>\n.*\n([^<]*)<\/document>/g)].map(([, text]) =>
+    text.split('\n').filter(Boolean),
+  );
+}
+
+/** Quotes the line that shares most with the question, and prefers one with a number. */
+function quoteBestLine(userPrompt: string): object {
+  const question = userPrompt.slice(userPrompt.lastIndexOf('Question: ') + 'Question: '.length);
+  const lines = listDocumentLines(userPrompt).flatMap((texts, documentIndex) =>
+    texts.map((text) => ({ text, documentIndex })),
+  );
+  const scores = scoreTexts(
+    lines.map(({ text }) => text),
+    question,
+  ).map((score, lineIndex) => score * (/\d/.test(lines[lineIndex].text) ? 2 : 1));
+  const bestScore = Math.max(...scores);
+  const { text, documentIndex } = lines[scores.indexOf(bestScore)];
+  return bestScore > 0 ? { sources: [documentIndex + 1], answer: text.slice(0, 300) } : { sources: [], answer: '' };
+}
+
+function describeStep({ action, filters, destination, contactQuery }: Intent, stepIndex: number): object {
+  const { types, docKind, text: words, storageLocation: location, after, before } = filters;
+  const hasOwnFiles = stepIndex === 0 || types.length > 0 || docKind !== null;
+  const files = hasOwnFiles ? { types, docKind, words, location, after, before } : 'result';
+  return { action, files, destination, contact: contactQuery };
+}
+
+/** Parses each clause with the rules. */
+function planClauses(requestText: string): object {
+  const clauses = requestText.split(/,? (?:and then|and|then|aur|phir|und|puis|et) /i);
+  return { steps: clauses.map((clause) => parseRequest(clause, { now: new Date() })).map(describeStep) };
+}
+
+export function createExtractiveReply({ systemPrompt, userPrompt, jsonSchema }: ChatRequest): string {
+  if (!jsonSchema) return listDocumentLines(userPrompt)[0].slice(0, SUMMARY_LINE_COUNT).join('. ').slice(0, 500);
+  if (systemPrompt.includes('"sources"')) return JSON.stringify(quoteBestLine(userPrompt));
+  const reply = systemPrompt.includes('"steps"') ? planClauses(userPrompt) : { kind: 'unknown' };
+  return JSON.stringify(reply, (_key, value) => value ?? undefined);
+}

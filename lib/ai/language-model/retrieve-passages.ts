@@ -1,0 +1,114 @@
+import { splitText } from './prompt-text';
+import { matchesEveryFile } from './request-schema';
+
+import { getContentFormat } from '@/lib/ai/recognition/content-format';
+import { PAGE_SEPARATOR } from '@/lib/ai/recognition/read-text';
+import type { Recognition } from '@/lib/ai/recognition/recognition';
+import { MAX_INDEXED_PAGE_COUNT } from '@/lib/ai/recognition/run-job';
+import { sumBy } from '@/lib/collections';
+import { throwIfCancelled } from '@/lib/errors';
+import type { FileIndex } from '@/lib/file-index/file-index';
+import { RELEVANCE_SORT, type FileSearch } from '@/lib/file-index/file-search';
+import { parseSearchTerms } from '@/lib/file-index/search-terms';
+import type { FileFilters } from '@/lib/files/file-filters';
+import type { ListedFile } from '@/lib/files/file-info';
+import { foldText } from '@/lib/text/fold-text';
+
+const READABLE_TYPES: FileFilters['types'] = ['document', 'image'];
+const SEARCH_LIMIT = 20;
+const MAX_FILE_COUNT = 6;
+const PASSAGE_TOKEN_COUNT = 350;
+const MAX_PASSAGE_COUNT = 5;
+/** Shorter words would match inside unrelated ones. */
+const MIN_TERM_LENGTH = 3;
+
+export interface Passage {
+  file: ListedFile;
+  /** Set for a PDF. */
+  pageNumber: number | null;
+  text: string;
+}
+
+interface RetrievalSources {
+  fileIndex: FileIndex;
+  recognition: Recognition;
+}
+
+/** Returns ever wider searches: a question has words that its document lacks, or is in another language. */
+function listSearches(requestFilters: FileFilters): FileSearch[] {
+  const filters = { ...requestFilters, types: requestFilters.types.length > 0 ? requestFilters.types : READABLE_TYPES };
+  const searches: FileSearch[] = [{ filters }, { filters, matchesAnyWord: true }];
+  if (!filters.docKind || !filters.text) return searches;
+  return [
+    ...searches,
+    { filters: { ...filters, text: null } },
+    { filters: { ...filters, docKind: null }, matchesAnyWord: true },
+  ];
+}
+
+/** Returns files with readable text, best first. It widens the search until it has `minFileCount`. */
+export async function findDocuments(
+  fileIndex: FileIndex,
+  filters: FileFilters,
+  minFileCount = 1,
+): Promise<ListedFile[]> {
+  const filesByPath = new Map<string, ListedFile>();
+  for (const search of listSearches(filters)) {
+    const { files } = await fileIndex.searchFiles(search, { sort: RELEVANCE_SORT, limit: SEARCH_LIMIT });
+    for (const file of files) if (getContentFormat(file.name)) filesByPath.set(file.path, file);
+    if (filesByPath.size >= minFileCount) break;
+  }
+  return [...filesByPath.values()].slice(0, MAX_FILE_COUNT);
+}
+
+/** Reads a file that the queue has not reached. An unreadable file has no passages. */
+async function readPassages(sources: RetrievalSources, file: ListedFile, signal: AbortSignal): Promise<Passage[]> {
+  const text =
+    (await sources.fileIndex.getRecognizedText(file.path)) ??
+    (await sources.recognition.readText(file, { maxPageCount: MAX_INDEXED_PAGE_COUNT, signal }).then(
+      (document) => document.text,
+      () => '',
+    ));
+  throwIfCancelled(signal);
+  const hasPages = getContentFormat(file.name) === 'pdf';
+  return text.split(PAGE_SEPARATOR).flatMap((pageText, pageIndex) =>
+    splitText(pageText, PASSAGE_TOKEN_COUNT).map((part) => ({
+      file,
+      pageNumber: hasPages ? pageIndex + 1 : null,
+      text: part,
+    })),
+  );
+}
+
+/** Scores each of `texts` by the words of `query` that it holds; a word that few of them hold counts more. */
+export function scoreTexts(texts: string[], query: string): number[] {
+  const foldedTexts = texts.map(foldText);
+  const terms = parseSearchTerms(query, { includesSynonyms: true }).filter(([word]) => word.length >= MIN_TERM_LENGTH);
+  const scoresByTerm = terms.map((spellings) => {
+    const matches = foldedTexts.map((text) => spellings.some((spelling) => text.includes(spelling)));
+    const weight = Math.log(1 + texts.length / matches.filter(Boolean).length);
+    return matches.map((isMatch) => (isMatch ? weight : 0));
+  });
+  return texts.map((_text, textIndex) => sumBy(scoresByTerm, (scores) => scores[textIndex]));
+}
+
+/** Returns the passages most likely to answer `question`. Ties keep the order of the search and of the pages. */
+export async function retrievePassages(
+  sources: RetrievalSources,
+  { question, filters, signal }: { question: string; filters: FileFilters; signal: AbortSignal },
+): Promise<Passage[]> {
+  const passages: Passage[] = [];
+  const searchFilters = matchesEveryFile(filters) ? { ...filters, text: question } : filters;
+  for (const file of await findDocuments(sources.fileIndex, searchFilters, MAX_FILE_COUNT)) {
+    passages.push(...(await readPassages(sources, file, signal)));
+  }
+  const scores = scoreTexts(
+    passages.map(({ file, text }) => `${file.name} ${text}`),
+    `${filters.text ?? ''} ${question}`,
+  );
+  return passages
+    .map((passage, passageIndex) => ({ passage, score: scores[passageIndex] }))
+    .sort((left, right) => right.score - left.score)
+    .slice(0, MAX_PASSAGE_COUNT)
+    .map(({ passage }) => passage);
+}

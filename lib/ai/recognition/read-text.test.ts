@@ -1,0 +1,90 @@
+import { buffer } from 'node:stream/consumers';
+
+import { PAGE_SEPARATOR } from './read-text';
+
+import { requireOutsideJest } from '@/dev/require-outside-jest';
+import { RENT_AGREEMENT, WIFI_DETAILS } from '@/dev/sample-phone/document-contents';
+import { createPdfFile, createPhoneWithTiers, createPhotoFile, createZipFile } from '@/tests/utilities/document-files';
+import { INTERNAL_ROOT, type FileSpec, type TestPhone } from '@/tests/utilities/test-phone';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createPhoneWithTiers(['basic']);
+});
+
+async function readText(name: string, spec: FileSpec, maxPageCount = 100) {
+  const { recognition, lifecycle } = await phone.startTestRuntime();
+  const path = `${INTERNAL_ROOT}/${name}`;
+  phone.writeFiles({ [path]: spec });
+  const file = await phone.services.fileSystem.getFileInfo(path);
+  return recognition.readText(file!, { maxPageCount, signal: lifecycle.stopSignal });
+}
+
+test('a PDF’s text layer is read without OCR', async () => {
+  const recognizeText = jest.spyOn(phone.services.textRecognizer, 'recognizeText');
+
+  const { text } = await readText('a.pdf', await createPdfFile(RENT_AGREEMENT));
+
+  expect(text.split(PAGE_SEPARATOR)[1]).toContain('two months');
+  expect(recognizeText).not.toHaveBeenCalled();
+});
+
+test('a scanned PDF is read by OCR', async () => {
+  const PdfDocument: typeof import('pdfkit') = requireOutsideJest('pdfkit');
+  const pdf = new PdfDocument({ size: [450, 220] });
+  pdf.image((await createPhotoFile(WIFI_DETAILS)).content, 0, 0, { width: 450 }).end();
+
+  expect((await readText('a.pdf', { content: await buffer(pdf) })).text).toContain('Gulmohar');
+});
+
+test('a text layer in glyph order is replaced by OCR', async () => {
+  jest
+    .spyOn(phone.services.documentReader, 'readPdfText')
+    .mockResolvedValue({ pageCount: 1, pageTexts: ['िबजली का िबल '.repeat(9)] });
+  jest.spyOn(phone.services.textRecognizer, 'recognizeText').mockResolvedValue('बिजली का बिल');
+
+  expect((await readText('a.pdf', '')).text).toBe('बिजली का बिल');
+});
+
+test('pages after the limit are left out, and the result says so', async () => {
+  const { text, isTruncated } = await readText('a.pdf', await createPdfFile(RENT_AGREEMENT), 2);
+
+  expect([text.split(PAGE_SEPARATOR).length, isTruncated]).toEqual([2, true]);
+});
+
+test('a DOCX gives its visible text, with words joined across runs', async () => {
+  const body =
+    '<w:p><w:r><w:t>Mül</w:t></w:r><w:r><w:t>ler &amp; S&#246;hne</w:t><w:tab/><w:t>GmbH</w:t></w:r></w:p>' +
+    '<w:p><w:r><w:instrText>PAGE</w:instrText><w:delText>old</w:delText><w:t>बिल &lt;1&gt;</w:t></w:r></w:p>';
+  const docx = await createZipFile({ 'word/document.xml': `<?xml version="1.0"?><w:document>${body}</w:document>` });
+
+  expect(await readText('a.docx', docx)).toEqual({ text: 'Müller & Söhne GmbH\nबिल <1>', isTruncated: false });
+});
+
+test('an ODT gives its headings and paragraphs', async () => {
+  const body = '<text:h text:outline-level="1">Bail</text:h><text:p>Loyer<text:s text:c="2"/>800 &#x20AC;</text:p>';
+  const odt = await createZipFile({ 'content.xml': `<office:document-content>${body}</office:document-content>` });
+
+  expect(await readText('a.odt', odt)).toEqual({ text: 'Bail\nLoyer 800 €', isTruncated: false });
+});
+
+test('a UTF-16 text file with CRLF is decoded', async () => {
+  const content = Buffer.from('\ufeffबिल\r\nMärz', 'utf16le');
+
+  expect((await readText('a.txt', { content })).text).toBe('बिल\nMärz');
+});
+
+test('a huge text file is read only up to the limit', async () => {
+  const { text, isTruncated } = await readText('a.txt', { content: 'word '.repeat(2000), sizeBytes: 2 ** 32 }, 1);
+
+  expect([text.length, isTruncated]).toEqual([4096, true]);
+});
+
+test.each([
+  ['a.pdf', () => createPdfFile(RENT_AGREEMENT, 'secret')],
+  ['a.docx', () => createZipFile({ 'other.xml': '' })],
+  ['a.txt', async () => ({ sizeBytes: 100 })],
+])('a locked, damaged or binary %s is unreadable', async (name, createFile) => {
+  await expect(readText(name, await createFile())).rejects.toMatchObject({ code: 'content_unreadable' });
+});
