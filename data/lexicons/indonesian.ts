@@ -94,6 +94,7 @@ export const INDONESIAN: Lexicon = {
     add: 'tambah(kan|)',
     music: 'lagu, lagu lagu, musik, daftar putar',
     directions: 'petunjuk, arah(an|kan|), rute, jalan (ke|menuju), cara (ke|menuju|pergi), navigasi',
+    roadConditions: 'macet, lalu lintas',
     start: 'setel, nyalakan, pasang, mulai, hidupkan',
     negation: 'jangan, tidak, bukan, tak, nggak, kecuali, selain, tanpa, tapi, tetapi',
     qualifier: 'buram, sudah, jika',

@@ -91,12 +91,14 @@ export const ITALIAN: Lexicon = {
     reminder: 'promemoria',
     remind: 'ricorda(mi|re|rmi|melo|), ricordi, avvisami',
     create: `
-      impost(a|are|ami|i), mett(i|ere|imi), crea(re|), fissa(re|), programma(re|), attiva(re|), punta(re|), fai`,
+      impost(a|are|ami|i), mett(i|ere|imi), crea(re|), fissa(re|), programma(re|), attiva(re|), punta(re|), fai,
+      impostarmi, mettermi`,
     add: 'aggiung(i|ere)',
     music: 'musica, canzon(e|i), bran(o|i)',
     directions: `
       indicazioni, direzion(e|i), percorso, strada per,
-      come (arrivo|arrivare|raggiungo|raggiungere|si arriva|vado|posso arrivare), portami`,
+      come (arrivo|arrivare|raggiungo|raggiungere|si arriva|vado|posso arrivare), portami, per arrivare`,
+    roadConditions: 'traffico',
     start: 'mett(i|ere|imi), fai partire, avvia(re|), voglio',
     negation: 'non, mai, tranne, eccetto, salvo, senza, ma, a parte',
     qualifier: 'sfocat(e|i), mosse, già, se',

@@ -101,7 +101,8 @@ export const POLISH: Lexicon = {
     music: 'muzyk(a|ę|i), piosen(ka|ki|kę|ek), utw(ór|ory), playlist(a|ę|y), kawałek',
     directions: `
       tras(a|ę|y), wskazówki, drog(a|ę) do, jak (dojechać|dojadę|dojść|dotrzeć|dostać|trafić), jak się dostać,
-      nawiguj, (po|za|)prowadź`,
+      nawiguj, (po|za|)prowadź, jak się dostanę, kierunki, drogę na`,
+    roadConditions: 'kork(i|a)',
     start: 'włącz(yć|), zapuść',
     negation: 'nie, nigdy, oprócz, poza, bez, ale, z wyjątkiem, prócz',
     qualifier: 'rozmazane, nieostre, już, jeśli',

@@ -95,11 +95,13 @@ export const PORTUGUESE: Lexicon = {
     remind: '(re|)lembr(a|ar|e|es|ares), record(a|ar|e), avisa me, me avise',
     create: `
       defin(e|ir|a|ido), cri(a|ar|e), pôr, põe(s|), ponha, coloc(a|ar), coloque, configur(a|ar|e), marc(a|ar),
-      program(a|ar|e), ativ(a|ar|e), faz(er|), mete(r|), agend(a|ar|e)`,
+      program(a|ar|e), ativ(a|ar|e), faz(er|), mete(r|), agend(a|ar|e), definas, a(c|cc)ionar, liga o, ligar o`,
     add: 'adicion(a|ar|e)',
     music: 'música(s|), canç(ão|ões), lista de reprodução',
     directions: `
-      direç(ão|ões), indicações, rota, caminho, trajeto, como (chegar|chego|vou|ir|posso chegar), leva me, me leve`,
+      direç(ão|ões), indicações, rota, caminho, trajeto, como (chegar|chego|vou|ir|posso chegar), leva me, me leve,
+      como é que (chego|vou), destino`,
+    roadConditions: 'trânsito',
     start: 'pôr, põe(s|), ponha, coloc(a|ar), coloque, mete(r|), passa(r|)',
     negation: 'não, nunca, exceto, excepto, salvo, sem, mas, nem, menos (o|a|os|as)',
     qualifier: 'desfocad(o|a)s, borrad(o|a)s, já, se',

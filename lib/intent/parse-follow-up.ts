@@ -1,10 +1,12 @@
 import type { Intent } from './intent';
 import { completeReading, parseRequest, type ParseOptions } from './parse-request';
+import { isDestructive, isUnambiguous } from './rules/destructive-guards';
 import { describeDocuments } from './rules/document-question';
-import { createCommandReading, isDestructive, parseFileCommand, type FileCommand } from './rules/file-action';
+import { createCommandReading } from './rules/file-action';
 import { CONFIDENCE, UNSURE, type Reading } from './rules/rule';
 import { describeSearch } from './rules/search';
 import { hasConcept, includesConcept, mentionsConcept, type Sentence } from './sentence';
+import { parseFileCommand, type FileCommand } from './slots/file-command';
 import { countConditions, type FileDescription } from './slots/file-description';
 import { tagSentence } from './tagging/tag-sentence';
 
@@ -74,10 +76,10 @@ function readAction(sentence: Sentence, command: FileCommand, previousFilters: F
   if (description.filters.storageLocation && !mentionsConcept(sentence, 'anaphor', 'only')) return null;
   const filters = intersectFilters(previousFilters, description.filters);
   if (command.hasSeveralSteps) return { ...UNSURE, filters: filters ?? previousFilters, hasSeveralSteps: true };
-  const isUnderstood = isDestructive(action) ? command.isExact : description.isRepresentable;
+  const isUnderstood = isDestructive(action) ? isUnambiguous(command, sentence) : description.isRepresentable;
   if (!filters || !isUnderstood || mentionsConcept(sentence, 'duplicate'))
     return { confidence: CONFIDENCE.rejected, filters: previousFilters };
-  return { ...createCommandReading(command, CONFIDENCE.certain), filters };
+  return { ...createCommandReading(command), filters };
 }
 
 function readRefinement(sentence: Sentence, previousFilters: FileFilters): Reading | null {

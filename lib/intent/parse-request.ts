@@ -9,7 +9,7 @@ import { readOpenApp } from './rules/open-app';
 import { CONFIDENCE, type Reading, type Rule } from './rules/rule';
 import { readAlarm, readReminder, readTimer } from './rules/scheduling';
 import { describeSearch, readSearch } from './rules/search';
-import { mentionsConcept, type Sentence } from './sentence';
+import { hasConcept, mentionsConcept, type Sentence, type Term } from './sentence';
 import { countConditions } from './slots/file-description';
 import { tagSentence } from './tagging/tag-sentence';
 
@@ -60,7 +60,12 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
 }
 
 function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps }: Reading): boolean {
-  if (!mentionsConcept(sentence, 'trash', 'move', 'destructiveMention')) return false;
+  // French "mets" means "move" only beside files.
+  const isDestructiveTerm = (term: Term): boolean =>
+    hasConcept(term, 'trash', 'move', 'destructiveMention') &&
+    (!hasConcept(term, 'create') ||
+      mentionsConcept(sentence, 'image', 'video', 'document', 'pdf', 'file', 'sd_card', 'usb'));
+  if (!sentence.terms.some(isDestructiveTerm)) return false;
   return !hasSeveralSteps || mentionsConcept(sentence, 'negation', 'qualifier');
 }
 

@@ -1,4 +1,5 @@
 import type { RequestLanguage } from '@/constants/languages';
+import { LEXICONS } from '@/data/lexicons';
 import type { Concept } from '@/data/lexicons/lexicon';
 import type { Token } from '@/lib/text/tokenize';
 
@@ -27,6 +28,14 @@ export interface Sentence {
 export interface Span {
   start: number;
   end: number;
+}
+
+export function isVerbFinal({ language }: Sentence): boolean {
+  return LEXICONS[language].wordOrder === 'verb-final';
+}
+
+export function canEndWithVerb({ language }: Sentence): boolean {
+  return LEXICONS[language].wordOrder !== 'verb-first';
 }
 
 export function createSpan(termIndex: number): Span {
@@ -71,6 +80,10 @@ export function isUnknown(term: Term | undefined): boolean {
 
 export function isNumeral(term: Term | undefined): boolean {
   return term !== undefined && /^\d/.test(term.folded);
+}
+
+export function isFileName(term: Term): boolean {
+  return term.isLiteral && /\.[a-z]/.test(term.folded);
 }
 
 export function isCapitalised({ text }: Sentence, term: Term): boolean {

@@ -31,7 +31,7 @@ export const FILE_WORDS: Vocabulary = {
     (driving|driver|drivers|driver's) (licence|license|licences|licenses|lisence|permit), dl`,
   bill: 'bill(s|), invoice(s|), receipt(s|), reciept(s|)',
   resume: 'resume(s|), cv(s|), curriculum vitae, biodata, bio data',
-  downloads: 'download(s|), downloaded',
+  downloads: 'download(s|), downloaded, did i download',
   camera: 'camera, camera roll, dcim, cam',
   screenshots: 'screenshot(s|), screen (shot|shots|grab|grabs|capture|captures), screengrab(s|), screencap(s|), ss',
   whatsapp: "whatsapp, whats app, what's app, watsapp, whatsap, watsap, wa",
@@ -69,14 +69,14 @@ export const FILE_WORDS: Vocabulary = {
     challan`,
   find: `
     find, search, search for, look for, looking for, look up, locate, where, where (is|are|s),
-    where did i (save|put|keep), wheres, dig up, fnd, serch, seach`,
+    where did i (save|put|keep), wheres, dig up, fnd, serch, seach, (can't|cant|cannot|couldn't) find`,
   show: `
     show, list, display, view, see, get, fetch, give me, bring up, pull up, browse, tell me, send me, check, shw,
-    sho, filter`,
+    sho, filter, get me`,
   open: 'open, open up, launch, start, run, fire up, go to, switch to',
   trash: `
-    delete, delet, dlete, delte, deleet, del, remove, remov, erase, trash, bin, discard, get rid of,
-    throw (away|out), wipe, wipe out, dump, purge`,
+    delete, delet, dlete, delte, deleet, remove, remov, erase, trash, bin, discard, get rid of, throw (away|out),
+    wipe, wipe out, purge`,
   move: 'move, mov, mve, shift, transfer, relocate, put',
   copy: 'copy, cpy, back up, backup, make a (copy|backup) of, save a copy of',
   zip: `
@@ -91,5 +91,6 @@ export const FILE_WORDS: Vocabulary = {
   put: 'put, back up, backup',
   clean: `
     free up, clean, clean up, cleanup, clear, clear (out|up), declutter, make (some|more|) (space|room), free some,
-    need (more|some) (space|storage|room), reclaim, running (out of|low on), free`,
+    need (more|some) (space|storage|room), reclaim, running (out of|low on), free, out of (space|storage),
+    get (some|more|) (space|storage) back`,
 };

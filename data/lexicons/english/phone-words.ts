@@ -1,18 +1,21 @@
 import type { Vocabulary } from '@/data/lexicons/lexicon';
 
 export const PHONE_WORDS: Vocabulary = {
-  device: 'phone, mobile, device, (my|this|the) (phone|mobile|device), cell, cell phone, cellphone, gallery',
+  device: `
+    phone, mobile, device, (my|this|the) (phone|mobile|device), cell, cell phone, cellphone, gallery,
+    (cell|phone|cell phone|mobile) number`,
   battery: 'battery, batery, charge, charging, battery (report|saver)',
   memory: 'ram, memory, (free|available) (ram|memory), (ram|memory) (is|) free',
   storage: `
     storage, space, disk, make (some|more|) (space|room), need (more|some) (space|storage|room),
-    (phone|device) storage, (space|storage) (is|) free, (much|the|my|show|check) free (space|storage)`,
+    (phone|device) storage, (much|the|my|show|check) free (space|storage), (space|storage) is free,
+    out of (space|storage), get (some|more|) (space|storage) back`,
   junk: 'junk, cache, clutter, temp files, temporary files',
   installedApp: 'app(s|), application(s|), games',
   unused: 'unused, never, rarely, hardly, barely, inactive, least used, not used, idle',
   screen_time: `
     screen time, screentime, (phone|app|screen) usage, digital wellbeing, time (on|spent on) (my|the|) phone,
-    (long|time) (have i been|was i|did i spend|do i spend|have i spent|did i use|do i use|have i used)`,
+    how (long|much time) (was i|have i been|did i spend|do i spend|have i spent|did i use|do i use|have i used)`,
   data_usage: 'data, data usage, internet usage, mobile data, (much|my) internet (have|did|usage)',
   usage: 'usage, (use|used) (the|) most, most used, spend, spent',
   fillLevel: 'full, left, remaining, available, capacity',
@@ -22,7 +25,7 @@ export const PHONE_WORDS: Vocabulary = {
   message: 'message, msg, massage, text message',
   sms: 'sms, text, txt',
   write: 'write, ping, reply, reply to',
-  tell: 'tell, ask, inform, notify',
+  tell: 'tell, ask, inform, notify, contact',
   signal: 'signal',
   relative: `
     mom, mum, mummy, mommy, mother, dad, daddy, father, papa, mama, wife, husband, brother, sister, bro, sis, son,
@@ -36,12 +39,12 @@ export const PHONE_WORDS: Vocabulary = {
     be reminded, alert me, notify me`,
   create: `
     set, set up, setup, create, make, make up, schedule, program, place, begin, activate, enable, turn on, switch on,
-    fix, give me, get me, give, compose, initiate, establish`,
+    fix, give me, get me, give, compose, initiate, establish, get, turn, activate`,
   add: 'add',
   music: 'music, song(s|), track(s|), album(s|), playlist(s|), tune(s|), radio, artist, hits',
   genre: `
     jazz, rock, pop, rap, hip hop, classical, reggae, blues, metal, bollywood, lofi, techno, gospel, ghazal(s|),
-    bhajan(s|), sufi, qawwali`,
+    bhajan(s|), sufi, qawwali, soundtrack(s|)`,
   directions: `
     direction(s|), navigate, navigation, route, (take|drive|guide|lead|get|direct) me to, take me,
     how (do|can|would|should) (i|we) (get|go|drive|walk) (to|from|home), how to (get|go|drive) to,

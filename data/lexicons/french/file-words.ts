@@ -39,7 +39,7 @@ export const FILE_WORDS: Vocabulary = {
     carte (grise|vitale|d'embarquement), lettre de motivation, garantie, rapport(s|)`,
   find: `
     cherch(e|er|ez), recherch(e|er|ez), trouv(e|er|ez), retrouv(e|er|ez),
-    où (est|sont|se trouve|se trouvent|ai je mis)`,
+    où (est|sont|se trouve|se trouvent|ai je mis), (ne|) (trouve|retrouve) (pas|plus)`,
   show: `
     montr(e|er|ez), affich(e|er|ez), voir, list(e|er|ez), (donne|donnez|dis|dites|envoie|sors) moi, fais voir,
     vérifie(r|z|)`,
@@ -59,7 +59,7 @@ export const FILE_WORDS: Vocabulary = {
   play: `
     jou(e|er|ez|es), écout(e|er|ez|ons), entendre, fais moi écouter,
     (mets|met|mettez|mettre|passe|passez|lance) (moi|) (du|un peu de)`,
-  summarise: 'résum(e|er|ez), synthèse, synthétise(r|)',
+  summarise: 'résum(e|er|ez), synthèse, synthétise(r|), de quoi parle',
   clean: `
     libèr(e|er|ez), nettoi(e|), nettoy(er|ez|age), (fais|faire|faites) (de la place|le ménage|du ménage), gagner,
     besoin (de place|d'espace)`,

@@ -4,7 +4,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
   filler: `
     je, j, moi, me, m, tu, te, vous, nous, on, veux, voudrais, aimerais, souhaite, dois, faut, il faut, il me faut,
     j'ai besoin (de|d|), (je veux|je voudrais|j'aimerais|j'ai besoin) que (tu|vous), besoin, pour moi,
-    aide(z|) moi (à|), merci, salut, bonjour, vite, juste, tout de suite, aussi, donc, bien, en fait, t`,
+    aide(z|) moi (à|), merci, salut, bonjour, vite, juste, tout de suite, aussi, donc, bien, en fait, t,
+    il faut que (tu|vous), allons, vais, immédiatement`,
   polite: `
     s'il (te|vous) plaît, stp, svp, (peux|pourrais|veux) tu, (pouvez|pourriez|voulez) vous, tu (peux|pourrais),
     vous pouvez, puis je, est ce que (tu peux|vous pouvez|je peux), merci (de|d), veuillez`,
@@ -22,7 +23,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   from: 'de, d, du, des, depuis, provenant (de|d|du), venant (de|d|du)',
   to: "vers, sur, dans, à, au, aux, en, jusqu'à, jusqu'au",
   in: "dans, sur, en, par, via, d'ici",
-  at: 'à, vers',
+  at: 'à, vers, sur',
   of: 'de, d, du, des',
   for: 'pour, pendant, durant',
   with: 'avec',
@@ -87,7 +88,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     vid(e|er|es), restaur(e|er), récupèr(e|er)`,
   imprecise: `
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
-    envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte`,
+    envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
+    puis je`,
   destructiveMention: 'supprimé(s|es), effacé(s|es), déplacé(s|es), suppression',
   anaphor: 'ces, ça, cela, ceux, celles, (ceux|celles) (ci|là), parmi (eux|elles)',
   only: 'seulement, uniquement, juste (les|ceux|celles), que (les|ceux|celles)',
@@ -102,9 +104,10 @@ export const GRAMMAR_WORDS: Vocabulary = {
     rajout(e|er|ez), augment(e|er|ez), diminu(e|er|ez), remplac(e|er|ez), renomm(e|er), désactiv(e|er|ez),
     étein(s|dre), éteignez, coup(e|er|ez), sourdine, silence, empêche, répèt(e|er|ez), raccroch(e|er|ez),
     décroch(e|er|ez), quitt(e|er|ez), termin(e|er|ez), fin à, refus(e|er|ez), rejet(te|er|ez), accept(e|er|ez),
-    ignor(e|er|ez), attente, saut(e|er|ez), pass(e|er|ez) (cette|ce|à|au), command(e|er|ez), réserv(e|er|ez),
-    achèt(e|er|ez), pay(e|er|ez), imprim(e|er|ez), prend(s|re), désinstall(e|er), reste t il, alarmes, réveils,
-    minuteurs, minuteries, rappels, appels, messages`,
+    ignor(e|er|ez), attente, saut(e|er|ez), command(e|er|ez), réserv(e|er|ez), achèt(e|er|ez), pay(e|er|ez),
+    imprim(e|er|ez), prend(s|re), désinstall(e|er), reste t il, alarmes, réveils, minuteurs, minuteries, rappels,
+    appels, messages, reprogramm(e|er|ez), allong(e|er|ez), raccourci(s|r),
+    pass(e|er|ez) (cette|ce|à|au|le morceau suivant)`,
   unserved: `
     météo, quel temps, pleuvoir, pluie, neige, température, circulation, trafic, actualité(s|), infos, nouvelles,
     blague(s|), billet, vol, café, événement(s|), évènement(s|), calendrier, agenda, rendez vous, réunion,

@@ -42,10 +42,10 @@ export const FILE_WORDS: Vocabulary = {
   find: 'such(e|en|), such(e|) nach, find(e|en|est|), wo, wo (ist|sind), raussuchen, heraussuchen',
   show: `
     zeig(e|en|st|), anzeigen, auflisten, liste, sehen, ansehen, anschauen, gib mir, hol(e|), (sag|sage|nenne) mir,
-    (schick|schicke|sende) mir`,
+    (schick|schicke|sende) mir, informier(e|) mich`,
   open: 'öffne(n|), oeffne, starte(n|), start, aufmachen',
   trash: `
-    lösch(e|en|), loesch(e|en|), entfern(e|en|), wirf, wegwerfen, wegschmeißen, schmeiß, weg, weg mit, entsorge(n|),
+    lösch(e|en|), loesch(e|en|), entfern(e|en|), wirf, wegwerfen, wegschmeißen, schmeiß, weg mit, entsorge(n|),
     beseitige(n|)`,
   move: 'verschieb(e|en|), schieb(e|en|), beweg(e|en|), verlager(e|n), übertrag(e|en|), leg(e|en|)',
   copy: 'kopier(e|en|), sicher(e|n)',
@@ -55,11 +55,12 @@ export const FILE_WORDS: Vocabulary = {
   extract: 'entpack(e|en|), auspacken, extrahier(e|en|), entzip(pe|pen)',
   convert: 'konvertier(e|en|), umwandeln, wandle, wandel',
   compress: 'komprimier(e|en|), verkleiner(e|n|)',
-  share: 'teil(e|en|), send(e|en|), schick(e|en|), verschick(e|en|), versend(e|en), weiterleiten',
+  share: 'teil(e|en|), send(e|en|), schick(e|en|), verschick(e|en|), versend(e|en), weiterleiten, schickst, sendest',
   play: 'spiel(e|en|st|t|), abspielen, vorspielen, hör(e|en|), anhören, wiedergeben',
-  summarise: 'zusammenfassen, zusammenfassung, fass(e|), kurzfassung',
+  summarise: 'zusammenfassen, zusammenfassung, fass(e|), kurzfassung, worum geht',
+  put: 'sicher(e|n), leg(e|en|)',
   clean: `
     freigeben, freimachen, frei machen, aufräumen, räum(e|), bereinig(e|en), (platz|speicherplatz) schaffen,
     schaff(e|), (mach|mache|gib) (etwas|mehr|mir|) (platz|speicher|speicherplatz),
-    brauche (mehr|) (platz|speicher|speicherplatz), säuber(e|n)`,
+    brauche (mehr|) (platz|speicher|speicherplatz), säuber(e|n), (mach|mache) mal platz`,
 };

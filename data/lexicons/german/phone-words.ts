@@ -9,7 +9,7 @@ export const PHONE_WORDS: Vocabulary = {
   storage: `
     speicher(s|), speicherplatz, platz, speicher(belegung|nutzung|verbrauch|status), (platz|speicherplatz) schaffen,
     (mach|mache|gib) (etwas|mehr|mir|) (platz|speicher|speicherplatz),
-    brauche (mehr|) (platz|speicher|speicherplatz), (telefon|geräte|handy)speicher`,
+    brauche (mehr|) (platz|speicher|speicherplatz), (telefon|geräte|handy)speicher, (mach|mache) mal platz`,
   junk: 'datenmüll',
   installedApp: 'anwendung(en|), programme',
   unused: 'ungenutzt(e|en|), unbenutzt(e|en|), selten, kaum',
@@ -19,11 +19,11 @@ export const PHONE_WORDS: Vocabulary = {
   fillLevel: 'voll, frei, übrig, belegt',
   call: `
     ruf(e|en|t|), anrufen, anruf, anzurufen, wähl(e|en|), telefonier(e|en), sprachanruf, telefonat, videoanruf,
-    telefonanruf`,
+    telefonanruf, anrufst`,
   message: 'nachricht, textnachricht, mitteilung, benachrichtig(e|en)',
   sms: 'texte, simse',
-  write: 'schreib(e|en|), antworte',
-  tell: 'sag(e|en|), frag(e|en|), informier(e|en), wissen, mitteilen, bescheid',
+  write: 'schreib(e|en|), antworte, schreibst',
+  tell: 'sag(e|en|), frag(e|en|), wissen, mitteilen, bescheid, informier(e|en)',
   relative: `
     mama, mutti, mutter, papa, vati, vater, oma, opa, bruder, schwester, frau, mann, sohn, tochter, tante, onkel,
     chef`,
@@ -31,18 +31,18 @@ export const PHONE_WORDS: Vocabulary = {
   wake: 'weck(e|en|st|), aufwecken, aufstehen, aufwachen, geweckt',
   timer: '*timer, eieruhr, kurzzeitwecker, zeitmesser, stoppuhr',
   reminder: 'erinnerung, *erinnerung',
-  remind: 'erinner(e|n|st|t|), erinnre, (lass|lasse) mich nicht vergessen, nicht vergessen',
+  remind: 'erinner(e|n|st|t|), erinnre, (lass|lasse) mich nicht vergessen, nicht vergessen, erinnert werden',
   create: `
     stell(e|en|st|t|), einstellen, erstell(e|en|), setz(e|en|), mach(e|en|), richte, einrichten, aktivier(e|en),
     programmier(e|en), plan(e|en), anlegen, festlegen, leg(e|), beginn(e|en), tätige(n|), gib mir, starte(n|),
-    verfass(e|en)`,
+    verfass(e|en), einzurichten, einzustellen, zu stellen`,
   add: 'füg(e|), hinzufügen, hinzu, addiere',
   music: 'musik, *musik, lied(er|ern|), titel, stück, wiedergabeliste, alben',
   genre: 'schlager, klassik, hardrock',
   directions: `
     wegbeschreibung, navigier(e|en|), navi, wie (komme|komm|gelange|fahre) ich,
     (bring|bringe|führ|führe|fahr|fahre|lotse) mich, (den|der|kürzeste|kürzesten|schnellste|schnellsten) weg,
-    weg (nach|zum|zur|zu), anfahrt, strecke`,
+    weg (nach|zum|zur|zu), anfahrt, strecke, richtung(en|)`,
   roadConditions: 'verkehr, stau',
   start: 'mach(e|), leg(e|), stell(e|), starte(n|), anmachen, auflegen, schalte',
 };

@@ -21,7 +21,8 @@ export const FILE_WORDS: Vocabulary = {
   paperwork: 'praman patra, parchi, bima',
   find: `
     dhoond(o|ho|h|iye|na|), dhund(o|ho|h|iye|na|hna|hiye|), (dhoond|dhoondh|dhund|dhundh|khoj) (do|ke|kar|ke do),
-    khoj(o|iye|na|), kah(a|an|aan), kidhar, talash`,
+    khoj(o|iye|na|), kah(a|an|aan), kidhar, talash, (nahi|nahin|nhi) mil (raha|rahi|rahe|rha|rhi),
+    mil (nahi|nahin|nhi) (raha|rahi|rahe)`,
   show: `
     dikh(a|ao|aao|au|ana|aana|aiye|aye|aaye|ayen|ado|ade|aye), dikha (do|de|dena|dijiye), dekh(na|ni|ne|o|te),
     nikal(o|iye|), nikal do, nikaal(o|), (mujhe|muje) bata(o|iye|ye), lao`,
@@ -39,8 +40,9 @@ export const FILE_WORDS: Vocabulary = {
   share: 'bhej(o|do|de|iye|na|e|en|ein|kar|ke|dena|ni|), bhej (do|de|dena|dijiye|kar|ke)',
   play: `
     baja(o|ao|ye|yen|iye|na|do|en|), baja (do|de), chala(o|ao|ye|yen|iye|na|do|en|), chala (do|de),
-    suna(o|ao|ye|iye|do|na), suna (do|de), sun(na|ni|ne|ana|)`,
-  summarise: 'saransh, saaransh, saar, nichod',
+    suna(o|ao|ye|iye|do|na), suna (do|de), sun(na|ni|ne|ana|), (baja|chala|suna)sak(te|ta|ti)`,
+  summarise: 'saransh, saaransh, saar, nichod, kis (bare|baare) (me|mein)',
+  put: '(daal|dal)(o|do|iye), (daal|dal) (do|de|dena|dijiye)',
   clean: `
     (khali|khaali|saaf|saf|free) (karo|kar|kardo|kar do|karna|karni|kijiye|kare|kro|karde), safai,
     jagah (banao|bana do|chahiye)`,

@@ -6,7 +6,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     kar (do|de|den|dein|dena|dijiye|dijiyega|lo|le|lena), kr (do|de), kij(iye|ie|iyega|ye), dijiye, de, den, dein,
     dena, de do, lo, mujh(e|ko), muj(e|he|hko|ko), mjhe, hum(e|ein|ko|), main, mai, aap, ap, tum, yaar, yar, bhai,
     zara, jara, abhi, jaldi, jaldi se, mere liye, hai, hain, he, h, hoon, hu, hun, ho, hoga, hogi,
-    chah(iye|ie|ye|ta|ti|te|unga|ungi), (ki|) zaroorat, (ki|) zarurat, ji, hi, bhi, aaiye, chalo, accha, acha, toh`,
+    chah(iye|ie|ye|ta|ti|te|unga|ungi), (ki|) zaroorat, (ki|) zarurat, ji, hi, bhi, aaiye, chalo, accha, acha, toh,
+    turant, fauran, le, le lo`,
   polite: 'kripya, kripaya, kya (aap|ap|tum), sak(te|ta|ti|oge), karsak(te|ta|ti), kar sak(te|ta|ti)',
   fileFiller: `
     wal(a|e|i|ey), waal(a|e|i), val(a|e|i), jo, wo, woh, vo, thi, tha, the, hu(a|i|e|ye), aay(a|i|e), ay(a|i|e), aai,
@@ -27,8 +28,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
   for: 'ke (liye|lie|liyeh), k liye, keliye, liye',
   with: 'ke (saath|sath), dwara, dvara',
   about: 'ke (bare|baare|baarey|barey) (me|mein|mei|mai)',
-  dative: 'ko',
-  objectPronoun: 'use, usse, usko, unhe, unhen, unse, unko, usme, ye, yeh',
+  dative: 'ko, ku',
+  objectPronoun: 'use, usse, usko, unhe, unhen, unse, unko, usme, ye, yeh, usey, usay',
   half: 'aadh(a|e|i), adh(a|e|i)',
   halfMore: 'saadhe, saade, sadhe, sade, saarhe',
   quarterMore: 'sawa, sava, savaa',
@@ -65,14 +66,13 @@ export const GRAMMAR_WORDS: Vocabulary = {
   older: 'puran(a|e|i), puraan(a|e|i)',
   newer: 'nay(a|e|i), nai',
   morning: 'subah, subha, subeh, sube, savere, sawere, subhah, suba',
-  afternoon: 'dopahar, dopehar, dopher, dophar, shaam, sham, shyam ko',
+  afternoon: 'dopahar, dopehar, dopher, dophar, shaam, sham, shyam ko, dopaher, dopeher',
   night: 'raat, rat',
   midnight: 'aadhi raat',
   oclock: 'baj(e|he|ey|ay|kar|ke|), bje, baj kar',
   negation: `
-    mat, matt, nahi, nahin, nhi, nai karna, na, naa, mana, chhod(kar|ke|), chod(kar|ke|), chhor(kar|ke|),
-    chor (kar|ke), siva(y|ye|), siwa(y|ye|), ala(a|)(w|v)a, bina, bagair, baghair, lekin, magar, rehne (do|de|dena),
-    rahne (do|de)`,
+    mat, nahi, nahin, nhi, nai karna, na, naa, mana, chhod(kar|ke|), chod(kar|ke|), chhor(kar|ke|), chor (kar|ke),
+    siva(y|ye|), siwa(y|ye|), ala(a|)(w|v)a, bina, bagair, baghair, lekin, magar, rehne (do|de|dena), rahne (do|de)`,
   qualifier: `
     dhundhl(a|e|i), dhundl(a|e|i), bekar, bekaar, faltu, faaltu, kharab, agar, jab, jin, jinka, jinki, jinhe, wapas,
     vapas`,
@@ -91,7 +91,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     band, bandh, rok(o|e|en|ein|iye|na|), rok (do|de|den), ruko, badal, badl(o|e|en|ein|iye),
     badal(ne|na|kar|e|en|o), badha(o|ye|yen|en|iye|), ghata(o|ye|yen), radd, rad, khatam, khatm, kaat(o|), kaat do,
     padh(o|e|en|iye|kar|), chhutkaara, chutkara, chup, kheencho, khincho, bhar(o|na), bhar do, mangao, mangwao,
-    correct, phir se, fir se, dobara, aage`,
+    correct, phir se, fir se, dobara, aage, ghatado, badhado`,
   unserved: `
     mausam, baarish, barish, garmi, thand, khabar, khabre(n|in|), samachar, chutkul(a|e), batti, khana, paise, paisa`,
 };

@@ -8,7 +8,7 @@ export const PHONE_WORDS: Vocabulary = {
   unused: 'bekar, bekaar, faltu, faaltu',
   screen_time: `
     (kitni der|kitna|kitne ghante|kitna time) (phone|mobile) (chalaya|use),
-    (phone|mobile) (kitni der|kitna time|kitne ghante)`,
+    (phone|mobile) (kitni der|kitna time|kitne ghante), (phone|mobile) kitna (chalaya|use)`,
   data_usage: 'net, (kitna|kitni) internet, internet (kitna|kitni)',
   usage: '(zyada|jyada) (use|chalaya|chalata|istemal)',
   fillLevel: 'bach(a|i|e), bhar(a|), khali, khaali, baki, baaki, kitna free, kitni free',
@@ -28,13 +28,14 @@ export const PHONE_WORDS: Vocabulary = {
   remind: `
     (yaad|yad) (dila|dilaa|dilwa|kara|karwa|dil)(o|na|ye|yen|en|iye|do|dena|ein|yein|oge|yenge|ya|),
     (yaad|yad) (dila|kara) (do|de|dena|dijiye), (yaad|yad) rakh(na|o),
-    remind (kar|kara|karwa|karva)(o|na|e|en|ye|yen|iye|do|ao|)`,
+    remind (kar|kara|karwa|karva)(o|na|e|en|ye|yen|iye|do|ao|), (yaad|yad) dila(yiye|yie|iyega), dhyan dila(o|na|ye)`,
   create: `
     laga(o|ao|ye|yen|en|iye|do|na|dena|ein|ne|), laga (do|de|dena|dijiye), bana(o|ye|yen|en|iye|do|na|ne|),
     bana (do|de), rakh(o|e|en|na|iye), rakh do, (chalu|chaalu|shuru), set`,
   add: 'jod(o|e|en|iye), jod do',
   music: 'gaan(a|e|o|on|ey), gan(a|e|o), geet, sangeet',
   directions: `
-    ra(a|)st(a|e), kaise (jau|jaun|jaye|jayen|jana|jaana|pahunchu|pahuchu|pahunche|pahuche|pohchu|jaaun), le chalo`,
+    ra(a|)st(a|e), kaise (jau|jaun|jaye|jayen|jana|jaana|pahunchu|pahuchu|pahunche|pahuche|pohchu|jaaun), le chalo,
+    (jaane|jane) (ka|ke liye) (sabse|) (acha|accha|chota|chhota|) (rasta|raasta)`,
   start: 'laga(o|ao|ye|iye|do), laga (do|de), (chalu|chaalu|shuru)',
 };

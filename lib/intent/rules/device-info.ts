@@ -30,9 +30,10 @@ export const readDeviceInfo: Rule = (sentence) => {
   if (!topic || mentionsConcept(sentence, ...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork')) return null;
   const isAboutVolumes = topic === 'storage' || topic === 'memory';
   const isCleanUp = mentionsConcept(sentence, 'clean') && !mentionsConcept(sentence, 'factQuestion');
-  if (isAboutVolumes && (isCleanUp || mentionsConcept(sentence, 'trash', 'move', 'copy'))) return null;
+  if (isAboutVolumes && (isCleanUp || mentionsConcept(sentence, 'trash', 'move', 'copy', 'play'))) return null;
   const isUnserved =
-    mentionsConcept(sentence, 'unserved', 'manage', 'off') ||
+    mentionsConcept(sentence, 'unserved', 'off') ||
+    (mentionsConcept(sentence, 'manage') && !mentionsConcept(sentence, 'factQuestion')) ||
     sentence.terms.filter(isUnknown).length > MAX_UNKNOWN_TERMS;
   return isUnserved ? UNSURE : { kind: 'device_info', action: topic };
 };

@@ -6,6 +6,7 @@ import {
   getTypedText,
   hasConcept,
   includesConcept,
+  isVerbFinal,
   mentionsConcept,
   trimTerms,
   type Sentence,
@@ -22,7 +23,7 @@ function parseAddress(sentence: Sentence): string | null {
   const triggerIndex = findConceptIndex(terms, 'directions');
   const followingTerms = trimTerms(terms.slice(triggerIndex + 1), EDGE_CONCEPTS, EDGE_CONCEPTS);
   const precedingTerms = trimTerms(terms.slice(0, triggerIndex), EDGE_CONCEPTS, EDGE_CONCEPTS);
-  const isAddressFirst = terms[triggerIndex].isPostposition ? precedingTerms.length > 0 : followingTerms.length === 0;
+  const isAddressFirst = isVerbFinal(sentence) ? precedingTerms.length > 0 : followingTerms.length === 0;
   const addressTerms = isAddressFirst ? precedingTerms : followingTerms;
   return getTypedText(
     sentence,

@@ -1,7 +1,14 @@
 import { REJECTED, type Rule } from './rule';
 
 import { DOC_KINDS } from '@/lib/files/file-types';
-import { consumeSpans, createSpan, findConceptIndexes, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import {
+  consumeSpans,
+  createSpan,
+  findConceptIndexes,
+  hasConcept,
+  mentionsConcept,
+  type Sentence,
+} from '@/lib/intent/sentence';
 import { parseFileDescription, type FileDescription } from '@/lib/intent/slots/file-description';
 
 /** Describes the files that a summary or a question is about. */
@@ -10,8 +17,18 @@ export function describeDocuments(sentence: Sentence): FileDescription {
   return parseFileDescription(sentence, consumeSpans(sentence.terms, questionSpans.map(createSpan)));
 }
 
+function namesDocument(sentence: Sentence): boolean {
+  return mentionsConcept(sentence, ...DOC_KINDS, 'paperwork', 'pdf', 'document');
+}
+
+/** "What is this PDF about?" */
+function asksForSubject(sentence: Sentence): boolean {
+  const { terms } = sentence;
+  return hasConcept(terms[0], 'question') && hasConcept(terms[terms.length - 1], 'about') && namesDocument(sentence);
+}
+
 export const readSummary: Rule = (sentence) => {
-  if (!mentionsConcept(sentence, 'summarise')) return null;
+  if (!mentionsConcept(sentence, 'summarise') && !asksForSubject(sentence)) return null;
   if (mentionsConcept(sentence, 'share', 'trash', 'move', 'copy', 'zip')) return { ...REJECTED, hasSeveralSteps: true };
   const { filters, hasFileNoun } = describeDocuments(sentence);
   const isAboutSomethingElse =
@@ -21,8 +38,7 @@ export const readSummary: Rule = (sentence) => {
 
 /** Reads a question about what a document states: "when does my passport expire". */
 export const readDocumentQuestion: Rule = (sentence) => {
-  const namesDocument = mentionsConcept(sentence, ...DOC_KINDS, 'paperwork', 'pdf', 'document');
   const isAboutFiles = mentionsConcept(sentence, 'find', 'storage', 'trash', 'move', 'share', 'destructiveMention');
-  if (!namesDocument || isAboutFiles || !mentionsConcept(sentence, 'factQuestion')) return null;
+  if (!namesDocument(sentence) || isAboutFiles || !mentionsConcept(sentence, 'factQuestion')) return null;
   return { kind: 'answer', filters: describeDocuments(sentence).filters };
 };

@@ -8,6 +8,9 @@ import {
   getTypedText,
   hasConcept,
   includesConcept,
+  isFileName,
+  isUnknown,
+  isVerbFinal,
   mentionsConcept,
   trimTerms,
   type Sentence,
@@ -32,23 +35,26 @@ const LEADING_CONCEPTS: TermConcept[] = [
 const TRAILING_CONCEPTS: TermConcept[] = [...FUNCTION_CONCEPTS, 'polite', 'music', 'now', 'off'];
 const EMPTY_CONCEPTS: TermConcept[] = [...TRAILING_CONCEPTS, 'imprecise', 'this', 'anaphor'];
 const PLAYBACK_CONTROLS: TermConcept[] = ['manage', 'next', 'last', 'trash', 'move', 'off', 'negation', 'qualifier'];
-const MAX_UNSERVED_QUERY_TERMS = 3;
+const MAX_UNSERVED_QUERY_TERMS = 4;
 
 function namesLocalFiles(sentence: Sentence): boolean {
   const hasRecording = sentence.terms.some(
     (term) =>
-      (term.isLiteral && term.folded.includes('.')) || (hasConcept(term, 'audio') && !hasConcept(term, 'music')),
+      isFileName(term) || (hasConcept(term, 'audio') && !hasConcept(term, 'music')),
   );
   const isDatedMusic =
-    mentionsConcept(sentence, 'audio') && mentionsConcept(sentence, 'yesterday', 'today', 'week', 'month', 'recent');
+    mentionsConcept(sentence, 'audio') &&
+    mentionsConcept(sentence, 'yesterday', 'today', 'week', 'month', 'recent') &&
+    !sentence.terms.some(isUnknown);
   return hasRecording || isDatedMusic || mentionsConcept(sentence, 'video', 'file', ...STORAGE_LOCATIONS);
 }
 
 /** A title can hold any word, so only the words before the verb, or a query without a title, can reject. */
-function isPlaybackControl(terms: Term[], verbIndex: number, titleTerms: Term[]): boolean {
-  const verb = terms[verbIndex];
-  const commandTerms = verb.isPostposition ? terms.slice(Math.max(0, verbIndex - 1)) : terms.slice(0, verbIndex);
-  const isOnlyControls = titleTerms.length > 0 && titleTerms.every((term) => getConcept(term, PLAYBACK_CONTROLS));
+function isPlaybackControl(sentence: Sentence, verbIndex: number, titleTerms: Term[]): boolean {
+  const { terms } = sentence;
+  const commandTerms = isVerbFinal(sentence) && verbIndex > 0 ? terms.slice(verbIndex - 1) : terms.slice(0, verbIndex);
+  const isOnlyControls =
+    titleTerms.length > 0 && titleTerms.length <= 2 && titleTerms.every((term) => getConcept(term, PLAYBACK_CONTROLS));
   return isOnlyControls || includesConcept(commandTerms, 'manage', 'negation', 'factQuestion');
 }
 
@@ -61,7 +67,7 @@ export const readMusic: Rule = (sentence) => {
 
   const objectTerms = terms.filter((term) => !getConcept(term, VERBS));
   const titleTerms = objectTerms.filter((term) => !getConcept(term, EMPTY_CONCEPTS));
-  if (isPlaybackControl(terms, verbIndex, titleTerms)) return REJECTED;
+  if (isPlaybackControl(sentence, verbIndex, titleTerms)) return REJECTED;
   const isUnserved =
     includesConcept(titleTerms, 'unserved', 'message', 'call') && titleTerms.length <= MAX_UNSERVED_QUERY_TERMS;
   const isQuestion = hasConcept(terms[0], 'question') && !mentionsConcept(sentence, 'polite');

@@ -5,7 +5,7 @@ import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
   getTypedText,
   hasConcept,
-  includesConcept,
+  includesConcept, isFileName,
   mentionsConcept,
   trimTerms,
   type TermConcept,
@@ -26,7 +26,7 @@ export const readOpenApp: Rule = (sentence) => {
     EDGE_CONCEPTS,
   );
   if (!mentionsConcept(sentence, 'installedApp')) {
-    if (nameTerms.some((term) => term.isLiteral) || includesConcept(nameTerms, ...FILE_CONCEPTS)) return null;
+    if (nameTerms.some(isFileName) || includesConcept(nameTerms, ...FILE_CONCEPTS)) return null;
     if (includesConcept(nameTerms, 'unserved', 'manage', 'question', 'factQuestion')) return UNSURE;
   }
   if (mentionsConcept(sentence, 'negation')) return REJECTED;

@@ -4,13 +4,14 @@ import {
   consumeSpans,
   createSpan,
   findConceptIndex,
-  findNearbyIndex,
   getConcept,
   getTypedText,
   hasAdposition,
   hasConcept,
   includesConcept,
   isUnknown,
+  isVerbFinal,
+  canEndWithVerb,
   mentionsConcept,
   trimTerms,
   type Sentence,
@@ -29,6 +30,7 @@ const MANAGEMENT_CONCEPTS: TermConcept[] = [
   'negation',
   'destructiveMention',
   'factQuestion',
+  'move',
   'convert',
   'compress',
 ];
@@ -52,6 +54,7 @@ const LEADING_CONCEPTS: TermConcept[] = [
   'for',
   'of',
   'and',
+  'dative',
   'remind',
   'reminder',
 ];
@@ -68,47 +71,61 @@ const TRAILING_CONCEPTS: TermConcept[] = [
   'article',
 ];
 
-function isManagementTerm(term: Term): boolean {
-  if (getConcept(term, CREATION_VERBS) || hasConcept(term, 'filler')) return false;
-  return getConcept(term, MANAGEMENT_CONCEPTS) !== undefined || hasConcept(term, 'move');
-}
+const MAX_VERB_MODIFIER_TERMS = 2;
 
-/** Whether the terms change, cancel or ask about an existing alarm, timer or reminder. */
-function isManagement(sentence: Sentence, commandTerms: Term[]): boolean {
-  const isQuery = commandTerms.some((term) => getConcept(term, QUERY_CONCEPTS) && !hasConcept(term, 'filler'));
-  const isPoliteCreation =
-    mentionsConcept(sentence, 'polite') && includesConcept(commandTerms, ...CREATION_VERBS, 'remind', 'wake');
-  const finalTerm = trimTerms(commandTerms, [], ['filler', 'polite']).pop();
-  return commandTerms.some(isManagementTerm) || hasConcept(finalTerm, 'off') || (isQuery && !isPoliteCreation);
+/** French "mets" is both "move" and "set", and "give me" both "show" and "create". Creation wins. */
+function hasOnlyMeaning(term: Term, concepts: TermConcept[]): boolean {
+  return getConcept(term, concepts) !== undefined && !hasConcept(term, 'filler', ...CREATION_VERBS);
 }
 
 /** Returns the terms outside the subject of a reminder, whose verbs are content: "remind me to cancel the gym". */
-function getCommandTerms(terms: Term[], triggerIndex: number): Term[] {
-  const isVerb = hasConcept(terms[triggerIndex], 'remind', 'wake');
+function getReminderCommandTerms(sentence: Sentence, triggerIndex: number): Term[] {
+  const { terms } = sentence;
+  const isVerb = hasConcept(terms[triggerIndex], 'remind');
   const precedingTerms = terms.slice(0, triggerIndex + 1);
-  if (terms[triggerIndex].isPostposition) {
-    const followingTerms = terms.slice(triggerIndex);
-    const verbIndex = isVerb ? 0 : findConceptIndex(followingTerms, ...CREATION_VERBS);
-    const previousTerms = hasConcept(terms[0], 'question') ? [terms[0]] : [];
-    return verbIndex < 0 ? terms : [...previousTerms, ...followingTerms.slice(0, verbIndex + 2)];
+  const followingTerms = terms.slice(triggerIndex + 1);
+  if (isVerbFinal(sentence)) {
+    const verbIndex = findConceptIndex(followingTerms, ...CREATION_VERBS);
+    if (!isVerb && verbIndex < 0) return terms;
+    const questionTerms = hasConcept(terms[0], 'question') ? [terms[0]] : [];
+    return [...questionTerms, terms[triggerIndex], ...followingTerms.slice(0, isVerb ? 1 : verbIndex + 2)];
   }
-  if (!isVerb && !includesConcept(precedingTerms, ...CREATION_VERBS)) return terms;
-  const hasFinalParticle = !isVerb && hasConcept(terms[terms.length - 1], 'off');
-  return hasFinalParticle ? [...precedingTerms, terms[terms.length - 1]] : precedingTerms;
+  if (isVerb) return precedingTerms.slice(-MAX_VERB_MODIFIER_TERMS - 1);
+  const hasVerbBefore = includesConcept(precedingTerms, ...CREATION_VERBS);
+  const subjectIndex = hasVerbBefore ? 0 : findConceptIndex(followingTerms, 'that', 'about', 'to');
+  if (subjectIndex < 0) return terms;
+  const finalTerms = trimTerms(followingTerms, [], ['filler', 'polite']).slice(-1);
+  const finalVerbs = finalTerms.filter(
+    (term) => hasConcept(term, 'off') || (!hasVerbBefore && canEndWithVerb(sentence)),
+  );
+  return [...precedingTerms, ...followingTerms.slice(0, subjectIndex), ...finalVerbs];
+}
+
+/** Whether the request changes, cancels or asks about an existing alarm, timer or reminder. */
+function isManagement(sentence: Sentence, commandTerms: Term[]): boolean {
+  const isQuery = commandTerms.some((term) => hasOnlyMeaning(term, QUERY_CONCEPTS));
+  const isPoliteCreation =
+    mentionsConcept(sentence, 'polite') && includesConcept(commandTerms, ...CREATION_VERBS, 'remind', 'wake');
+  const endsWithOff = hasConcept(trimTerms(commandTerms, [], ['filler', 'polite']).pop(), 'off');
+  return (
+    commandTerms.some((term) => hasOnlyMeaning(term, MANAGEMENT_CONCEPTS)) ||
+    endsWithOff ||
+    (isQuery && !isPoliteCreation)
+  );
 }
 
 /** Returns the run of command words around the trigger: "can you set a reminder". */
-function findCommandSpan(terms: Term[], triggerIndex: number): Span {
+function findCommandSpan(sentence: Sentence, terms: Term[], triggerIndex: number): Span {
   let start = triggerIndex;
   let end = triggerIndex + 1;
   while (getConcept(terms[start - 1], COMMAND_CONCEPTS)) start -= 1;
-  while (terms[triggerIndex].isPostposition && getConcept(terms[end], COMMAND_CONCEPTS)) end += 1;
+  while (isVerbFinal(sentence) && getConcept(terms[end], COMMAND_CONCEPTS)) end += 1;
   return { start, end };
 }
 
 function parseReminderText(sentence: Sentence, triggerIndex: number, timeSpans: Span[]): string | null {
   const timelessTerms = consumeSpans(sentence.terms, timeSpans);
-  const commandSpan = findCommandSpan(timelessTerms, triggerIndex);
+  const commandSpan = findCommandSpan(sentence, timelessTerms, triggerIndex);
   const isUnconsumed = (term: Term): boolean => !hasConcept(term, 'consumed');
   const trim = (terms: Term[]): Term[] => trimTerms(terms.filter(isUnconsumed), LEADING_CONCEPTS, TRAILING_CONCEPTS);
   const precedingTerms = trim(timelessTerms.slice(0, commandSpan.start));
@@ -120,7 +137,7 @@ export const readReminder: Rule = (sentence) => {
   const { terms } = sentence;
   const triggerIndex = findConceptIndex(terms, 'remind', 'reminder');
   if (triggerIndex < 0) return null;
-  if (isManagement(sentence, getCommandTerms(terms, triggerIndex))) return REJECTED;
+  if (isManagement(sentence, getReminderCommandTerms(sentence, triggerIndex))) return REJECTED;
   const { time, spans } = parseScheduledTime(sentence);
   return { kind: 'reminder', time, reminderText: parseReminderText(sentence, triggerIndex, spans) };
 };
@@ -129,27 +146,38 @@ export function parseTimerSeconds({ terms }: Sentence): number | null {
   return findDurations(terms)[0]?.seconds ?? null;
 }
 
-/** Whether the request is "add 5 minutes to the timer". */
-function isExtension({ terms }: Sentence, triggerIndex: number): boolean {
-  const nounSpan = createSpan(triggerIndex);
-  const hasAmount =
-    findNearbyIndex(terms, findConceptIndex(terms, 'add') + 1, 1, { target: ['number'], skipped: [] }) >= 0;
-  return (
-    includesConcept(terms, 'add') &&
-    (hasAdposition(terms, nounSpan, 'to', 'in') || (hasAmount && includesConcept(terms, 'more')))
+/** Whether the request is "add 5 minutes to the timer" or "take 5 minutes off the timer". */
+function isAdjustment(sentence: Sentence, triggerIndex: number): boolean {
+  const { terms } = sentence;
+  const isExisting = hasAdposition(terms, createSpan(triggerIndex), 'to', 'in', 'from', 'off');
+  const isNew = includesConcept(terms, 'newer') || (terms[triggerIndex - 1]?.value === 1 && !isExisting);
+  if (!mentionsConcept(sentence, 'hour', 'minute', 'second') || isNew) return false;
+  return mentionsConcept(sentence, 'add') || (isExisting && !mentionsConcept(sentence, 'create'));
+}
+
+/** Leaves out the label or relative clause of an alarm or timer: "that goes off at 7". */
+function getClockCommandTerms(sentence: Sentence, triggerIndex: number): Term[] {
+  const { terms } = sentence;
+  const clauseIndex = terms.findIndex(
+    (term, index) => index > triggerIndex && !term.isPostposition && hasConcept(term, 'that', 'named'),
   );
+  return clauseIndex < 0 ? terms : terms.slice(0, clauseIndex);
 }
 
 function readClockRequest(sentence: Sentence, triggerIndex: number, reading: Reading, hasValue: boolean): Reading {
   const { terms } = sentence;
-  if (isManagement(sentence, terms) || isExtension(sentence, triggerIndex)) return REJECTED;
+  if (isManagement(sentence, getClockCommandTerms(sentence, triggerIndex)) || isAdjustment(sentence, triggerIndex))
+    return REJECTED;
   const hasVerb = includesConcept(terms, ...CREATION_VERBS, 'wake');
   const unknownCount = terms.filter(isUnknown).length;
-  return hasVerb || unknownCount === 0 || (hasValue && unknownCount === 1) ? reading : UNSURE;
+  return hasVerb || unknownCount <= (hasValue ? 1 : 0) ? reading : UNSURE;
 }
 
 function namesFiles(sentence: Sentence): boolean {
-  return mentionsConcept(sentence, 'image', 'video', 'pdf', 'file', 'installedApp');
+  return (
+    mentionsConcept(sentence, 'image', 'video', 'pdf', 'file') ||
+    (mentionsConcept(sentence, 'installedApp') && mentionsConcept(sentence, 'open'))
+  );
 }
 
 export const readTimer: Rule = (sentence) => {

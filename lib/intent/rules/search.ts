@@ -23,7 +23,7 @@ function isUnserved({ filters, nameTerms }: FileDescription): boolean {
 function getEvidenceConfidence(sentence: Sentence, { filters, hasFileNoun, nameTerms }: FileDescription): number {
   if (hasFileNoun || mentionsConcept(sentence, 'duplicate')) return CONFIDENCE.certain;
   const hasNamedSubject =
-    includesConcept(nameTerms, 'paperwork') || (mentionsConcept(sentence, 'find') && nameTerms.length > 0);
+    nameTerms.some((term) => term.isLiteral || hasConcept(term, 'paperwork')) || (mentionsConcept(sentence, 'find') && nameTerms.length > 0);
   const hasFileCondition = filters.storageLocation !== null || filters.minBytes !== null || filters.maxBytes !== null;
   if (hasNamedSubject || (hasFileCondition && nameTerms.length <= 1)) return CONFIDENCE.likely;
   const isKnownSubject =
@@ -39,8 +39,12 @@ export function rateDescription(sentence: Sentence, description: FileDescription
 }
 
 export function describeSearch(sentence: Sentence): FileDescription {
-  const verbSpans = findConceptIndexes(sentence.terms, 'open', 'tell').map(createSpan);
-  return parseFileDescription(sentence, consumeSpans(sentence.terms, verbSpans));
+  const { terms } = sentence;
+  const verbSpans = findConceptIndexes(terms, 'open', 'tell').map(createSpan);
+  // "Ich finde meinen Pass nicht" negates the finding, not a condition.
+  const isNotFound = mentionsConcept(sentence, 'find') && hasConcept(terms[terms.length - 1], 'negation');
+  const negationSpans = isNotFound ? [createSpan(terms.length - 1)] : [];
+  return parseFileDescription(sentence, consumeSpans(terms, [...verbSpans, ...negationSpans]));
 }
 
 export function readSearch(sentence: Sentence): Reading {

@@ -23,8 +23,10 @@ export interface DestinationSlot extends Span {
   destination: string;
   /** False when the name may include words that are not part of it. */
   isExact: boolean;
+  isLocation: boolean;
 }
 
+export const VOLUME_LOCATIONS = ['sd_card', 'usb', 'internal'] as const;
 const MAX_DIRECTORY_NAME_TERMS = 3;
 // prettier-ignore
 const NAME_BOUNDARIES: TermConcept[] = [
@@ -58,7 +60,7 @@ function readDirectoryName(
   const isNameLike = (term: Term): boolean =>
     isCapitalised(sentence, term) || term.isLiteral || hasConcept(term, 'topic', 'number');
   const isExact = isDelimited || nameTerms.every(isNameLike) || (isLabelled && nameTerms.length === 1);
-  return { ...span, destination: getTypedText(sentence, nameTerms) ?? '', isExact };
+  return { ...span, destination: getTypedText(sentence, nameTerms) ?? '', isExact, isLocation: false };
 }
 
 function readDestinationAt(sentence: Sentence, terms: Term[], adpositionIndex: number): DestinationSlot | null {
@@ -68,7 +70,7 @@ function readDestinationAt(sentence: Sentence, terms: Term[], adpositionIndex: n
   const locationIndex = findNearbyIndex(terms, adpositionIndex + direction, direction, { target, skipped });
   if (locationIndex >= 0) {
     const destination = getConcept(terms[locationIndex], STORAGE_LOCATIONS) ?? 'internal';
-    return { ...createSpan(locationIndex), destination, isExact: true };
+    return { ...createSpan(locationIndex), destination, isExact: true, isLocation: true };
   }
   let nameIndex = adpositionIndex + direction;
   while (getConcept(terms[nameIndex], skipped)) nameIndex += direction;

@@ -14,7 +14,7 @@ import {
   hasAdposition,
   hasConcept,
   includesConcept,
-  isUnknown,
+  isFileName, isUnknown,
   type Sentence,
   type Span,
   type Term,
@@ -24,6 +24,8 @@ import {
 /** The files that a request describes, and how completely the filters express that description. */
 export interface FileDescription {
   filters: FileFilters;
+  /** The request's terms, with its sizes and dates consumed. */
+  terms: Term[];
   /** The request has a word for files: a type, a document kind, a file name, or "files". */
   hasFileNoun: boolean;
   /** The words of `filters.text`. */
@@ -74,7 +76,10 @@ function parseTypes(terms: Term[]): { types: FileType[]; isExact: boolean } {
   const types = [...new Set(indexes.flatMap((index) => getConcept(terms[index], FILE_TYPES) ?? []))];
   const isList = indexes.slice(1).every((index) => terms[index].startsClause || hasAdjacentAnd(terms, index));
   if (types.includes('pdf') && !isList)
-    return { types: types.filter((type) => type !== 'document'), isExact: types.length < 3 };
+    return {
+      types: types.filter((type) => type !== 'document'),
+      isExact: types.every((type) => type === 'pdf' || type === 'document'),
+    };
   // "The audio from the videos" is not a list of two types.
   return { types, isExact: types.length <= 1 || isList };
 }
@@ -91,6 +96,16 @@ function findIntroducedNames(terms: Term[]): Term[] {
   const names: Term[] = [];
   for (let index = namedIndex + direction; isUnknown(terms[index]); index += direction) names.push(terms[index]);
   return names.length <= MAX_INTRODUCED_NAME_TERMS ? names : [];
+}
+
+function isInexact(terms: Term[], termIndex: number): boolean {
+  const term = terms[termIndex];
+  const isDemonstrative =
+    hasConcept(term, 'that') &&
+    !term.isPostposition &&
+    hasConcept(terms[termIndex + 1], 'file', 'directory', ...FILE_TYPES);
+  const isSourcePreposition = hasConcept(term, 'off') && hasConcept(term, 'from', 'to');
+  return isDemonstrative || (getConcept(term, INEXACT_CONCEPTS) !== undefined && !isSourcePreposition);
 }
 
 /** "PAN card" keeps "PAN" as a name word beside its document kind. */
@@ -132,7 +147,8 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
       text: getTypedText(sentence, nameTerms.map(getNameWord)),
       docKind: docKinds[0] ?? null,
     },
-    hasFileNoun: terms.some((term) => term.isLiteral) || includesConcept(terms, 'file', ...FILE_TYPES, ...DOC_KINDS),
+    terms,
+    hasFileNoun: terms.some(isFileName) || includesConcept(terms, 'file', ...FILE_TYPES, ...DOC_KINDS),
     nameTerms,
     unexplainedTerms,
     isRepresentable,
@@ -141,7 +157,7 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
       sizes.isExact &&
       areTypesExact &&
       unexplainedTerms.length === 0 &&
-      !includesConcept(terms, ...INEXACT_CONCEPTS),
+      !terms.some((_, termIndex) => isInexact(terms, termIndex)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { FILE_TYPES } from '@/lib/files/file-types';
+import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { FileAction } from '@/lib/intent/intent';
 import {
   createSpan,
@@ -15,72 +15,84 @@ import {
 export interface FileVerbSlot {
   /** Distinct actions, in the order of the request. */
   actions: FileAction[];
-  /** The verbs, and the nouns that only complete them: the "trash" of "move to trash", the "mp3" of "convert to mp3". */
+  /** The verbs, then the nouns that only complete them: "move to trash", "convert to mp3". */
   spans: Span[];
 }
 
+// prettier-ignore
 const VERB_CONCEPTS = [
-  'trash',
-  'move',
-  'copy',
-  'zip',
-  'extract',
-  'convert',
-  'compress',
-  'share',
-  'play',
-  'clean',
+  'trash', 'move', 'copy', 'zip', 'extract', 'convert', 'compress', 'share', 'play', 'clean',
 ] as const;
+// Bounds the work on a request that repeats its verbs.
+const MAX_VERB_COUNT = 8;
 
-/** "zip", "copy" and "trash" are also nouns. */
+function isArchiveNoun(terms: Term[], termIndex: number): boolean {
+  const previousTerm = terms[termIndex - 1];
+  if (hasConcept(previousTerm, 'article')) return true;
+  if (hasConcept(previousTerm, 'and') || hasConcept(terms[termIndex + 1], 'and')) {
+    return hasConcept(terms[termIndex + 2], ...FILE_TYPES);
+  }
+  const otherTerms = terms.filter((_, index) => index !== termIndex);
+  const hasEarlierVerb = includesConcept(terms.slice(0, termIndex), ...VERB_CONCEPTS, 'find', 'open');
+  if (hasEarlierVerb || includesConcept(otherTerms, 'extract')) return true;
+  const startsCommand = termIndex === 0 && hasConcept(terms[1], 'article', 'topic');
+  return (
+    !startsCommand && !includesConcept(otherTerms, ...FILE_TYPES, 'file', 'bill', 'everything', 'anaphor', 'directory')
+  );
+}
+
+/** "trash", "copy" and "zip" are also nouns. */
 function isNoun(terms: Term[], termIndex: number): boolean {
   const term = terms[termIndex];
   const previousTerm = terms[termIndex - 1];
-  const followsArticle = hasConcept(previousTerm, 'article') && !hasConcept(previousTerm, 'anaphor');
-  if (hasConcept(term, 'trashBin'))
-    return followsArticle || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
-  if (hasConcept(term, 'copy'))
-    return (
-      hasConcept(previousTerm, 'id_card', 'passport', 'licence', 'bill', 'resume') && termIndex === terms.length - 1
-    );
-  if (!hasConcept(term, 'archive')) return false;
-  if (hasConcept(previousTerm, 'and') || hasConcept(terms[termIndex + 1], 'and'))
-    return hasConcept(terms[termIndex + 2], ...FILE_TYPES);
-  const otherTerms = terms.filter((other) => other !== term);
-  const hasObject = includesConcept(otherTerms, ...FILE_TYPES, 'file', 'bill', 'everything', 'anaphor', 'directory');
-  const hasEarlierVerb = includesConcept(terms.slice(0, termIndex), ...VERB_CONCEPTS, 'find', 'open');
-  const isCommand = termIndex === 0 && hasConcept(terms[1], 'article', 'topic');
-  return followsArticle || hasEarlierVerb || includesConcept(otherTerms, 'extract') || !(hasObject || isCommand);
+  if (hasConcept(term, 'trashBin')) {
+    return hasConcept(previousTerm, 'article') || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
+  }
+  if (hasConcept(term, 'copy')) return hasConcept(previousTerm, ...DOC_KINDS) && termIndex === terms.length - 1;
+  return hasConcept(term, 'archive') && isArchiveNoun(terms, termIndex);
 }
 
-/** Finds the file type that "to" or "into" introduces as the result of the action. */
-function findOutputTypeIndex(terms: Term[]): number {
-  const typeIndex = findConceptIndexes(terms, ...FILE_TYPES).pop() ?? -1;
-  const isOutput = typeIndex >= 0 && hasAdposition(terms, createSpan(typeIndex), 'to', 'in');
-  return isOutput && !hasConcept(terms[typeIndex], 'documents') ? typeIndex : -1;
+function findTargetIndex(terms: Term[], ...concepts: Term['concepts']): number {
+  const termIndex = findConceptIndexes(terms, ...concepts).pop() ?? -1;
+  return termIndex >= 0 && hasAdposition(terms, createSpan(termIndex), 'to', 'in') ? termIndex : -1;
 }
 
-const MAX_VERB_COUNT = 8;
+/** Finds the noun that completes the verb, and the action that the two mean together. */
+function findComplement(terms: Term[], action: FileAction): { action: FileAction; termIndex: number } | null {
+  const trashBinIndex = findTargetIndex(terms, 'trashBin');
+  // "Delete the photos in the trash" is about the trash itself.
+  const isIntoTrash =
+    action === 'move' || (action === 'trash' && hasAdposition(terms, createSpan(trashBinIndex), 'to'));
+  if (trashBinIndex >= 0 && isIntoTrash) return { action: 'trash', termIndex: trashBinIndex };
+
+  const formatIndex = findTargetIndex(terms, ...FILE_TYPES);
+  if (formatIndex < 0 || hasConcept(terms[formatIndex], 'documents')) return null;
+  const isPacking = action === 'compress' || action === 'zip' || (action === 'move' && includesConcept(terms, 'put'));
+  if (isPacking && hasConcept(terms[formatIndex], 'archive')) return { action: 'zip', termIndex: formatIndex };
+  return action === 'convert' || action === 'compress' ? { action, termIndex: formatIndex } : null;
+}
+
+/** A general verb such as "put on" means "play" beside a video or a recording. */
+function parseGeneralVerb(terms: Term[]): FileVerbSlot {
+  const verbIndex = findConceptIndex(terms, 'start');
+  const isPlaying = verbIndex >= 0 && includesConcept(terms, 'video', 'audio');
+  return isPlaying ? { actions: ['play'], spans: [createSpan(verbIndex)] } : { actions: [], spans: [] };
+}
 
 export function parseFileVerbs(terms: Term[]): FileVerbSlot {
   const verbIndexes = findConceptIndexes(terms, ...VERB_CONCEPTS)
     .slice(0, MAX_VERB_COUNT)
     .filter((termIndex) => !isNoun(terms, termIndex));
+  if (verbIndexes.length === 0) return parseGeneralVerb(terms);
+  const spans = verbIndexes.map(createSpan);
   const verbs = verbIndexes.flatMap((termIndex) => getConcept(terms[termIndex], VERB_CONCEPTS) ?? []);
   const actions = [...new Set(verbs.map((verb): FileAction => (verb === 'clean' ? 'free_space' : verb)))];
-  const spans = verbIndexes.map(createSpan);
-  if (actions.length !== 1) return { actions, spans };
+  if (actions.length > 1) return { actions, spans };
 
-  const [action] = actions;
-  const trashBinIndex = findConceptIndex(terms, 'trashBin');
-  const canTakeTrashBin = (action === 'move' || action === 'trash') && trashBinIndex >= 0;
-  const trashBinSpan = createSpan(trashBinIndex);
-  if (canTakeTrashBin && hasAdposition(terms, trashBinSpan, 'to', ...(action === 'move' ? (['in'] as const) : []))) {
-    return { actions: ['trash'], spans: [...spans, trashBinSpan] };
-  }
-  const outputIndex =
-    action === 'convert' || action === 'compress' || action === 'zip' ? findOutputTypeIndex(terms) : -1;
-  if (outputIndex < 0) return { actions, spans };
-  const isArchiveOutput = hasConcept(terms[outputIndex], 'archive');
-  return { actions: [isArchiveOutput ? 'zip' : action], spans: [...spans, createSpan(outputIndex)] };
+  // German "pack … aus" reverses the verb with a final particle.
+  if (actions[0] === 'zip' && hasConcept(terms[terms.length - 1], 'off')) return { actions: ['extract'], spans };
+  const complement = findComplement(terms, actions[0]);
+  return complement
+    ? { actions: [complement.action], spans: [...spans, createSpan(complement.termIndex)] }
+    : { actions, spans };
 }

@@ -23,6 +23,7 @@ import {
   extendSpan,
   findAdpositionIndex,
   findConceptIndex,
+  findConceptIndexes,
   findNearbyIndex,
   findSlots,
   getConcept,
@@ -84,11 +85,10 @@ function findOffset(sentence: Sentence): DurationSlot | null {
     const markerIndex = hasConcept(terms[duration.end], 'later')
       ? duration.end
       : findAdpositionIndex(terms, duration, 'in', 'after');
-    const isClockTime = terms.slice(duration.start, duration.end).some((term) => hasConcept(term, 'oclock'));
+
     const isOffset = markerIndex >= 0 && !hasConcept(terms[markerIndex], 'at');
     if (isOffset) return { ...duration, ...extendSpan(duration, markerIndex) };
-    if (!isClockTime && mentionsConcept(sentence, 'alarm', 'wake') && !mentionsConcept(sentence, 'oclock'))
-      return duration;
+    if (mentionsConcept(sentence, 'alarm', 'wake') && !mentionsConcept(sentence, 'oclock')) return duration;
   }
   return null;
 }
@@ -125,7 +125,7 @@ function includeAdpositions(terms: Term[], span: Span): Span {
     start: hasConcept(terms[span.start - 1], 'this', 'next') ? span.start - 1 : span.start,
     end: hasConcept(terms[span.end], 'next') ? span.end + 1 : span.end,
   };
-  return extendSpan(relatedSpan, findAdpositionIndex(terms, relatedSpan, 'at', 'in', 'for', 'to', 'of'));
+  return extendSpan(relatedSpan, findAdpositionIndex(terms, relatedSpan, 'at', 'in', 'for', 'to', 'of', 'dative'));
 }
 
 function formatTime(date: Date | undefined): string | null {
@@ -149,7 +149,10 @@ export function parseScheduledTime(sentence: Sentence): ScheduledTimeSlot {
   }
 
   const dayPartIndex = findDayPartIndex(terms, clockTime);
-  const statedSpans = [days[0], clockTime, offset, dayPartIndex >= 0 && createSpan(dayPartIndex)];
+  const dayPartSpans = findConceptIndexes(terms, ...DAY_PARTS)
+    .slice(0, 2)
+    .map(createSpan);
+  const statedSpans = [...days.slice(0, 2), clockTime, offset, ...dayPartSpans];
   const spans = statedSpans.flatMap((span) => (span ? [includeAdpositions(terms, span)] : []));
   if (!clockTime) return { time: null, spans };
 

@@ -10,23 +10,38 @@ const TRAILING_TOKEN_WEIGHT = 0.25;
 // A name such as Dan or Mia is a function word in some language, so one of them does not outweigh an English verb.
 const FUNCTION_WORD_SCORE = 0.7;
 const CONTENT_WORD_SCORE = 2;
+const LEADING_VERB_SCORE = 5;
 const ENGLISH_WORD_SCORE = 1;
 const HINGLISH_LOANWORD_SCORE = 0.9;
 const LOANWORD_SCORE = 0.2;
 const SCRIPT_SCORE = 3;
 const PREFERENCE_SCORE = 0.05;
-const WEAK_CONCEPTS = new Set<string>([...FUNCTION_CONCEPTS, 'number', 'imprecise', 'anaphor', 'this', 'question']);
+// prettier-ignore
+const WEAK_CONCEPTS = new Set<string>([
+  ...FUNCTION_CONCEPTS, 'number', 'imprecise', 'anaphor', 'this', 'question', 'kilobyte', 'megabyte', 'gigabyte', 'ago',
+]);
+const LEADING_VERBS = new Set<string>(['play', 'start', 'remind', 'write', 'tell', 'share', 'find', 'show']);
+
+function scoreEntry({ language, words, concepts }: LexiconEntry, tokenIndex: number): number {
+  // MB and GB are written in every language.
+  if (language === 'en' && concepts[0].endsWith('byte')) return 0;
+  if (words.length > 1) return CONTENT_WORD_SCORE;
+  if (concepts.some((concept) => WEAK_CONCEPTS.has(concept))) return FUNCTION_WORD_SCORE;
+  const isLeadingVerb = tokenIndex === 0 && concepts.some((concept) => LEADING_VERBS.has(concept));
+  return isLeadingVerb ? LEADING_VERB_SCORE : CONTENT_WORD_SCORE;
+}
 
 /** Returns, for each language that has a match, the score of each token that a phrase covers. */
 function scoreTokens(entriesByToken: LexiconEntry[][]): Map<RequestLanguage, number[]> {
   const scoresByLanguage = new Map<RequestLanguage, number[]>();
   entriesByToken.forEach((entries, tokenIndex) => {
-    for (const { language, words, concepts } of entries) {
+    for (const entry of entries) {
+      const { language, words } = entry;
       const scores = scoresByLanguage.get(language) ?? new Array<number>(entriesByToken.length).fill(0);
       scoresByLanguage.set(language, scores);
-      const isWeak = words.length === 1 && concepts.some((concept) => WEAK_CONCEPTS.has(concept));
+      const score = scoreEntry(entry, tokenIndex);
       for (let index = tokenIndex; index < tokenIndex + words.length; index += 1) {
-        scores[index] = Math.max(scores[index], isWeak ? FUNCTION_WORD_SCORE : CONTENT_WORD_SCORE);
+        scores[index] = Math.max(scores[index], score);
       }
     }
   });
