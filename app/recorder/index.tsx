@@ -12,11 +12,12 @@ import { Padded, Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useRuntime } from '@/contexts/runtime';
-import { useRecordings } from '@/hooks/use-recorder';
+import { useIsRecording, useRecordings } from '@/hooks/use-recorder';
 
-function EmptyList(): ReactElement {
+function EmptyList(): ReactElement | null {
   const { t } = useTranslation('recorder');
   const { isPending, error, refetch } = useRecordings();
+  if (useIsRecording()) return null;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   if (isPending) return <SkeletonRows rowCount={3} />;
   return (

@@ -11,7 +11,7 @@ import { TRANSCRIPT_LANGUAGES, type Recording } from '@/lib/recorder/recordings'
 
 /** Returns a function that asks for the language, offers its pack when that is missing, and transcribes. */
 export function useTranscribe(): (recording: Recording) => void {
-  const { t } = useTranslation(['recorder', 'common']);
+  const { t } = useTranslation('recorder');
   const { transcriber } = useRuntime().recorder;
   const { chooseOption } = usePrompts();
   const prepareSpeech = usePrepareSpeech();
@@ -24,7 +24,7 @@ export function useTranscribe(): (recording: Recording) => void {
       subtitle: t('languageHint'),
       options: TRANSCRIPT_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
     });
-    const locale = language && (await prepareSpeech(language, t('common:notNow')));
+    const locale = language && (await prepareSpeech(language, 'common:notNow'));
     if (!language || !locale) return;
     const textPath = await transcriber.transcribeRecording(recording, language, locale);
     showSnackbar({ text: t('transcriptSaved', { name: getBaseName(textPath) }) });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
 import { Avatar, useFormatRecipientNumber } from './recipient-rows';
 import { useHandOff, type HandOffTrigger } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -31,14 +32,14 @@ interface ConversationCardProps {
 }
 
 export function ConversationCard({ trigger, recipient, channel, messageBody }: ConversationCardProps): ReactElement {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const styles = useStyles();
   const { contacts } = useRuntime().assistant;
   const formatNumber = useFormatRecipientNumber();
   const channelName = useFormatChannel()(channel);
-  const { hasSucceeded, error, runHandOff } = useHandOff(trigger, () =>
-    contacts.openConversation(recipient, channel, messageBody),
-  );
+  const handOff = useHandOff(trigger, () => contacts.openConversation(recipient, channel, messageBody));
+  const openButton = useOpenButton(handOff, getChannelIcon(channel));
+  const { hasSucceeded, error } = handOff;
   const isChat = channel !== 'call' && channel !== 'sms';
   const hasDraft = channel !== 'call' && messageBody !== '';
   const messageNoteKey = hasDraft && isChat && !CHAT_APPS[channel].canPrefillText ? 'pasteNote' : 'sendNote';
@@ -52,9 +53,7 @@ export function ConversationCard({ trigger, recipient, channel, messageBody }: C
       subtitle={recipient.displayName && formatNumber(recipient)}
       error={error}
       missingAppText={isChat ? t('chatAppMissing', { app: channelName }) : undefined}
-      buttons={[
-        { label: t(hasSucceeded ? 'openAgain' : 'common:open'), icon: getChannelIcon(channel), onPress: runHandOff },
-      ]}
+      buttons={[openButton]}
     >
       {hasDraft && (
         <View style={styles.draft}>

@@ -5,6 +5,7 @@ import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
 import { ReplyCard } from './reply-card';
 import { TextPrompt } from './text-prompt';
 import { useHandOff, type HandOffTrigger } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 import { IconTile } from '@/components/ui/icon-tile';
 import { useRuntime } from '@/contexts/runtime';
@@ -13,9 +14,11 @@ import type { Query } from '@/lib/history/query';
 const APPEARANCE = { icon: 'directions', accent: 'green' } as const;
 
 function DirectionsCard({ trigger, address }: { trigger: HandOffTrigger; address: string }): ReactElement {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const { phoneTasks } = useRuntime().assistant;
-  const { hasSucceeded, error, runHandOff } = useHandOff(trigger, () => phoneTasks.showDirections(address));
+  const handOff = useHandOff(trigger, () => phoneTasks.showDirections(address));
+  const openButton = useOpenButton(handOff, 'map');
+  const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
       taskLabel={t('directions')}
@@ -25,7 +28,7 @@ function DirectionsCard({ trigger, address }: { trigger: HandOffTrigger; address
       subtitle={t('inMapsApp')}
       error={error}
       missingAppText={t('mapsAppMissing')}
-      buttons={[{ label: t(hasSucceeded ? 'openAgain' : 'common:open'), icon: 'map', onPress: runHandOff }]}
+      buttons={[openButton]}
     />
   );
 }

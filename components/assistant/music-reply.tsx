@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
 import { PendingReply } from './pending-reply';
 import { useHandOff } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { FileRow } from '@/components/files/file-row';
@@ -20,10 +21,12 @@ import type { Query } from '@/lib/history/query';
 const musicTile = <IconTile {...FILE_APPEARANCES.audio} size={HAND_OFF_TILE_SIZE} />;
 
 function MusicAppCard({ query }: { query: Query }): ReactElement {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const { phoneTasks } = useRuntime().assistant;
   const musicQuery = query.intent.musicQuery ?? '';
-  const { hasSucceeded, error, runHandOff } = useHandOff(query, () => phoneTasks.playInMusicApp(musicQuery));
+  const handOff = useHandOff(query, () => phoneTasks.playInMusicApp(musicQuery));
+  const openButton = useOpenButton(handOff, 'open-in-new');
+  const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
       taskLabel={t('musicApp')}
@@ -33,7 +36,7 @@ function MusicAppCard({ query }: { query: Query }): ReactElement {
       subtitle={t('noLocalTrack')}
       error={error}
       missingAppText={t('musicAppMissing')}
-      buttons={[{ label: t(hasSucceeded ? 'openAgain' : 'common:open'), icon: 'open-in-new', onPress: runHandOff }]}
+      buttons={[openButton]}
     />
   );
 }

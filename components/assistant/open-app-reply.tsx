@@ -6,6 +6,7 @@ import { PendingReply } from './pending-reply';
 import { ReplyCard } from './reply-card';
 import { TextPrompt } from './text-prompt';
 import { useHandOff, type HandOffTrigger } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 import { AppIcon } from '@/components/app-icon';
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
@@ -20,9 +21,11 @@ import type { Query } from '@/lib/history/query';
 import type { LaunchableApp } from '@/lib/services/assistant/installed-apps';
 
 function AppCard({ trigger, app }: { trigger: HandOffTrigger; app: LaunchableApp }): ReactElement {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const { installedApps } = useRuntime().services;
-  const { hasSucceeded, error, runHandOff } = useHandOff(trigger, () => installedApps.openApp(app.packageName));
+  const handOff = useHandOff(trigger, () => installedApps.openApp(app.packageName));
+  const openButton = useOpenButton(handOff, 'open-in-new');
+  const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
       taskLabel={t('app')}
@@ -30,7 +33,7 @@ function AppCard({ trigger, app }: { trigger: HandOffTrigger; app: LaunchableApp
       leading={<AppIcon packageName={app.packageName} size={HAND_OFF_TILE_SIZE} />}
       title={app.label}
       error={error}
-      buttons={[{ label: t(hasSucceeded ? 'openAgain' : 'common:open'), icon: 'open-in-new', onPress: runHandOff }]}
+      buttons={[openButton]}
     />
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { SpeechNoticeSheet } from './speech-notice-sheet';
 
-import type { ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { LANGUAGE_NAMES, type RequestLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
@@ -12,16 +11,18 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useSpeechReadiness } from '@/hooks/use-speech-readiness';
 
+export type DismissLabelKey = 'typeInstead' | 'common:notNow';
+
 interface SpeechGateProps {
   language: RequestLanguage;
-  /** The button that leaves the sheet, such as "Type instead". */
-  dismissButton: Pick<ButtonProps, 'label' | 'onPress'>;
+  dismissLabelKey: DismissLabelKey;
+  onDismiss(): void;
   /** Called once speech in `language` can be recognised on the device. */
   onReady(locale: string): void;
 }
 
 /** Explains what keeps speech from being recognised, and offers the permission or the language pack. */
-export function SpeechGate({ language, dismissButton, onReady }: SpeechGateProps): ReactElement | null {
+export function SpeechGate({ language, dismissLabelKey, onDismiss, onReady }: SpeechGateProps): ReactElement | null {
   const { t } = useTranslation(['voice', 'common']);
   const { microphone, speechRecognizer, appEnvironment } = useRuntime().services;
   const { formatError } = useFormatters();
@@ -41,7 +42,7 @@ export function SpeechGate({ language, dismissButton, onReady }: SpeechGateProps
     permission.mutate();
   }, [readiness, onReady, permission]);
 
-  const sheetProps = { dismissButton, icon: 'mic' } as const;
+  const sheetProps = { dismissButton: { label: t(dismissLabelKey), onPress: onDismiss }, icon: 'mic' } as const;
   const languageName = { language: LANGUAGE_NAMES[language] };
   if (error) {
     const action = { label: t('common:retry'), onPress: () => void refetch() };

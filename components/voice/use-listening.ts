@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
+import { throwIfCancelled } from '@/lib/errors';
 import { appendLevel } from '@/lib/speech/level-history';
 
 interface Listening {
@@ -31,10 +32,14 @@ export function useListening(locale: string, onRequest: (text: string) => void):
         onText: setText,
         onLevel: (level) => setLevels((previousLevels) => appendLevel(previousLevels, level)),
       })
-      .then(
-        (finalText) => !signal.aborted && (finalText === '' ? setFailure({}) : handleRequest(finalText)),
-        (error: unknown) => !signal.aborted && setFailure({ error }),
-      );
+      .then((finalText) => {
+        throwIfCancelled(signal);
+        if (finalText === '') setFailure({});
+        else handleRequest(finalText);
+      })
+      .catch((error: unknown) => {
+        if (!signal.aborted) setFailure({ error });
+      });
     return () => controller.abort();
   }, [speech, locale, finishController]);
 

@@ -1,4 +1,4 @@
-import { SpeechGate } from './speech-gate';
+import { SpeechGate, type DismissLabelKey } from './speech-gate';
 
 import type { RequestLanguage } from '@/constants/languages';
 import { useOpenSheet } from '@/contexts/sheets';
@@ -7,13 +7,17 @@ import { useOpenSheet } from '@/contexts/sheets';
  * Returns a function that resolves to the locale in which `language` is recognised on the device. It first helps the
  * user past a missing permission or language pack, and resolves to `undefined` when they leave.
  */
-export function usePrepareSpeech(): (language: RequestLanguage, dismissLabel: string) => Promise<string | undefined> {
+export function usePrepareSpeech(): (
+  language: RequestLanguage,
+  dismissLabelKey: DismissLabelKey,
+) => Promise<string | undefined> {
   const openSheet = useOpenSheet();
-  return (language, dismissLabel) =>
+  return (language, dismissLabelKey) =>
     openSheet<string>((closeSheet) => (
       <SpeechGate
         language={language}
-        dismissButton={{ label: dismissLabel, onPress: () => closeSheet() }}
+        dismissLabelKey={dismissLabelKey}
+        onDismiss={() => closeSheet()}
         onReady={closeSheet}
       />
     ));

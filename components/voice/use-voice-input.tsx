@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListeningSheet, type ListeningOutcome } from './listening-sheet';
 import { usePrepareSpeech } from './use-prepare-speech';
@@ -9,14 +8,13 @@ import { useRequestLanguage } from '@/hooks/use-locale';
 
 /** Returns a function that listens for one request and resolves to its text, or to `undefined` when the user leaves. */
 export function useVoiceInput(): () => Promise<string | undefined> {
-  const { t } = useTranslation('voice');
   const language = useRequestLanguage();
   const openSheet = useOpenSheet();
   const prepareSpeech = usePrepareSpeech();
   const isOpen = useRef(false);
 
   async function listenForText(): Promise<string | undefined> {
-    const locale = await prepareSpeech(language, t('typeInstead'));
+    const locale = await prepareSpeech(language, 'typeInstead');
     if (!locale) return undefined;
     const outcome = await openSheet<ListeningOutcome>((closeSheet) => (
       <ListeningSheet language={language} locale={locale} closeSheet={closeSheet} />

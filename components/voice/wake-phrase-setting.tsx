@@ -28,7 +28,7 @@ export function WakePhraseSetting(): ReactElement {
   const showSnackbar = useShowSnackbar();
 
   async function enableWakePhrase(): Promise<void> {
-    if (!(await prepareSpeech(language, t('common:notNow')))) return;
+    if (!(await prepareSpeech(language, 'common:notNow'))) return;
     if ((await services.notifications.requestPermission()) !== 'granted') {
       const openSettings = (): void => runAction(() => services.appEnvironment.openAppSettings());
       return showSnackbar({
