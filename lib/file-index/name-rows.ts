@@ -1,4 +1,5 @@
-import { extractPeriods, findDocKind } from './document-names';
+import { extractPeriods } from './extract-periods';
+import { findDocKind } from './find-doc-kind';
 import { foldName, getNamePattern, getSortKey } from './name-keys';
 
 import type { SqlExecutor } from '@/lib/database/database';

@@ -1,4 +1,4 @@
-import { extractPeriods } from './document-names';
+import { extractPeriods } from './extract-periods';
 import { findFile } from './file-rows';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
