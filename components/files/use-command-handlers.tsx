@@ -66,8 +66,8 @@ function useOperationHandlers() {
       const newName = await requestNewName(file);
       if (newName) await runOperation({ kind: 'rename', sourcePath: file.path, newName }, { onStart });
     },
-    zip: (files, onStart) => createZip([...files], { onStart }),
-    extract: (files, onStart) => extractFiles([...files], { onStart }),
+    zip: (files, onStart) => createZip(files, { onStart }),
+    extract: (files, onStart) => extractFiles(files, { onStart }),
   } satisfies Partial<Record<FileCommand, CommandHandler>>;
 }
 

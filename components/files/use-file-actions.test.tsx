@@ -104,3 +104,12 @@ test('the properties of a file give its SHA-256 on demand', async () => {
   await pressTopControl('Calculate SHA-256');
   expect(await screen.findByText(createHash('sha256').update('bbb').digest('hex'))).toBeOnTheScreen();
 });
+
+test('a directory that is zipped from its menu can be extracted from the menu of the ZIP', async () => {
+  const phone = await openDownloads();
+  await chooseFileCommand('Tax', 'Make a ZIP');
+  await pressTopControl(/^Create ZIP$/);
+  await chooseFileCommand('Tax.zip', 'Extract');
+  await pressTopControl(/Keep both/, /button|radio/);
+  await waitFor(() => expect(phone.listFiles(DOWNLOAD)).toContain('Tax (1)/2026/form.txt'));
+});

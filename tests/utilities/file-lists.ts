@@ -11,7 +11,7 @@ export function renderBrowse(phone: TestPhone, directoryPath: string, runtime?: 
 }
 
 /** Presses the last match, which is the one in the topmost sheet, and flushes the updates that follow at once. */
-export async function pressTopControl(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressTopControl(name: string | RegExp, role: string | RegExp = 'button'): Promise<void> {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(controls.at(-1)!));
 }
