@@ -60,6 +60,7 @@ const config: ExpoConfig = {
     './plugins/with-private-llama.ts',
     './plugins/with-silent-speech-log.ts',
     './plugins/with-system-entry.ts',
+    './plugins/with-wifi-p2p.ts',
   ],
 };
 

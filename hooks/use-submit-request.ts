@@ -45,7 +45,7 @@ export function useSubmitRequest(): RequestSubmitter {
     const followUp = previousFilters && parseFollowUp(text, previousFilters, options);
     const intent = followUp ?? parseRequest(text, options);
     const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
-    if (intent.action === 'duplicates') navigation.push('Duplicates');
+    if (intent.action === 'duplicates') navigation.push('Duplicates', { filters: intent.filters });
     else navigation.push('Result', { query });
     // A follow-up means nothing without the result that it followed.
     if (!followUp) runAction(() => saveQuery(query));

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionCard, useRequestedAction } from './action-card';
 import { NoMatch } from './no-match';
 import { RefineCard } from './refine-card';
 import { ReportButton } from './report-button';
@@ -31,11 +32,13 @@ import { useFileSearch } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useSaveFileCount } from '@/hooks/use-history';
 import { useRunAction } from '@/hooks/use-run-action';
+import { useHasAllFilesAccess } from '@/hooks/use-storage';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/filters/default-presentation';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
+import { getListAction, getRequestedFilters } from '@/lib/requests/file-actions';
 
 /** Keeps the history entry of `query` up to date with the number of files that it finds. */
 function useRecordFileCount(query: Query, fileCount: number | undefined): void {
@@ -51,7 +54,7 @@ function useRecordFileCount(query: Query, fileCount: number | undefined): void {
 export function FileResult({ query }: { query: Query }): ReactElement {
   const { intent } = query;
   const { t } = useTranslation(['result', 'filters', 'common']);
-  const [filters, setFilters] = useState(intent.filters);
+  const [filters, setFilters] = useState(getRequestedFilters(intent));
   const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(filters));
   const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
   const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
@@ -64,6 +67,10 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const { composerProps, editRequest } = useComposer(filters);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
+  const requestedAction = useRequestedAction(
+    { ...intent, filters },
+    useHasAllFilesAccess() ? getListAction(intent) : null,
+  );
   const isAsRequested = filters === intent.filters;
   useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
 
@@ -97,6 +104,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
         <RefineCard filters={filters} isRejectedAction={intent.isDestructiveRejection} onChangeFilters={setFilters} />
       )}
       <ResultNotices filters={filters} />
+      <ActionCard {...requestedAction} hasFiles={files.length > 0} />
       {totals && totals.fileCount > 0 && (
         <ResultTotals
           totals={totals}
@@ -113,7 +121,8 @@ export function FileResult({ query }: { query: Query }): ReactElement {
     </Column>
   );
 
-  function renderEmptyState(): ReactElement {
+  function renderEmptyState(): ReactElement | undefined {
+    if (requestedAction.isDone) return undefined;
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (isLoading || isStale) return <SkeletonRows />;
     return <NoMatch chips={chips} onChangeFilters={setFilters} onEditFilters={showFilterSheet} />;

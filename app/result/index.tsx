@@ -5,6 +5,7 @@ import { ReplyResult } from './reply-result';
 
 import { ContactReply } from '@/components/replies/contact-reply';
 import { DeviceReply } from '@/components/replies/device-reply';
+import { FreeSpaceReply } from '@/components/replies/free-space-reply';
 import { PhoneTaskReply } from '@/components/replies/phone-task-reply';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import type { Query } from '@/lib/history/query';
@@ -14,10 +15,11 @@ import type { Intent } from '@/lib/intent/intent';
 function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
   switch (intent.kind) {
     case 'search':
-    case 'file_action':
     case 'summarise':
     case 'answer':
       return null;
+    case 'file_action':
+      return intent.action === 'free_space' ? FreeSpaceReply : null;
     case 'contact':
       return ContactReply;
     case 'device_info':

@@ -84,4 +84,5 @@ export const MORE_MESSAGES = {
     de: 'Sprache, Design, Weckwort',
     fr: 'Langue, thème, phrase d’activation',
   },
+  nearbyActive: { en: 'Sharing now', hi: 'शेयर हो रहा है', de: 'Wird gerade geteilt', fr: 'Partage en cours' },
 } as const satisfies Catalog;

@@ -39,3 +39,9 @@ test('Ask', async ({ page }) => {
   await pressControl(page, /^Request language/);
   await captureState(page, 'ask-language-picker');
 });
+
+test('More', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'More', 'tab');
+  await captureState(page, 'more');
+});

@@ -33,3 +33,23 @@ test('result list, selection and sheets', async ({ page }) => {
   await page.getByRole('button', { name: 'Lab report.pdf', exact: true }).click({ delay: 700 });
   await captureState(page, 'result-selection');
 });
+
+test('file actions', async ({ page }) => {
+  await openApp(page);
+  await submitRequest(page, 'move photos to SD card');
+  await expect(page.getByRole('button', { name: 'Move', exact: true })).toBeVisible();
+  await captureState(page, 'result-confirm');
+  await pressControl(page, 'Cancel');
+  await captureState(page, 'result-action-cancelled');
+  await pressControl(page, 'Back');
+  await submitRequest(page, 'copy pdfs to the Trips folder');
+  await expect(page.getByText('Where to?')).toBeVisible();
+  await captureState(page, 'result-destination');
+});
+
+test('absent SD card', async ({ page }) => {
+  await openApp(page, 'no-sd-card');
+  await submitRequest(page, 'move pdfs to SD card');
+  await expect(page.getByText('There is no SD card in this phone.')).toBeVisible();
+  await captureState(page, 'result-no-sd-card');
+});

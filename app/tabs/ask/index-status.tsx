@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StorageSummaryCard } from '@/components/clean/storage-summary-card';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
@@ -11,7 +12,7 @@ import { useFileIndexState, usePullToRescan } from '@/hooks/use-file-index';
 import { useFormatters } from '@/hooks/use-locale';
 
 /** The progress of the first scan, and the storage summary once the index is complete. */
-export function IndexStatus(): ReactElement | null {
+export function IndexStatus(): ReactElement {
   const { t } = useTranslation(['ask', 'common']);
   const { formatErrorDetails } = useFormatters();
   const { isScanning, isFirstScan, scannedFileCount, scanError } = useFileIndexState();
@@ -41,6 +42,7 @@ export function IndexStatus(): ReactElement | null {
           action={{ label: t('common:retry'), onPress: onRefresh }}
         />
       )}
+      <StorageSummaryCard />
     </>
   );
 }

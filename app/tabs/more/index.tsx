@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   useAiModelsSummary,
+  useNearbySummary,
   usePhoneStatusSummary,
   useRecorderSummary,
   useRemindersSummary,
@@ -10,6 +11,7 @@ import {
   useTrashSummaryText,
 } from './use-summaries';
 
+import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { TabBar } from '@/components/tab-bar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -20,6 +22,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useStackNavigation } from '@/hooks/use-navigation';
+import { useRunAction } from '@/hooks/use-run-action';
 
 interface Entry extends Pick<IconTileProps, 'icon' | 'accent'> {
   title: string;
@@ -52,6 +55,8 @@ function EntryList({ title, entries }: { title: string; entries: Entry[] }): Rea
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation('more');
   const { navigate } = useStackNavigation();
+  const { pickArchive } = useArchiveActions();
+  const runAction = useRunAction();
   const fileEntries: Entry[] = [
     {
       title: t('transfers'),
@@ -69,10 +74,17 @@ export function MoreScreen(): ReactElement {
     },
     {
       title: t('nearby'),
-      summary: t('nearbySummary'),
+      summary: useNearbySummary(),
       icon: 'wifi-tethering',
       accent: 'green',
       onPress: () => navigate('NearbyShare'),
+    },
+    {
+      title: t('openArchive'),
+      summary: t('openArchiveSummary'),
+      icon: 'folder-zip',
+      accent: 'yellow',
+      onPress: () => runAction(pickArchive),
     },
   ];
   const phoneEntries: Entry[] = [

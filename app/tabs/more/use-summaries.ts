@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/use-locale';
+import { useNearbySession } from '@/hooks/use-nearby';
 import { useActiveOperations, useOperationDescriber } from '@/hooks/use-operations';
 import { useBatteryStatus } from '@/hooks/use-phone-status';
 import { useIsRecording, useRecordingCount } from '@/hooks/use-recorder';
 import { useReminderCount } from '@/hooks/use-reminders';
 import { useVolumes } from '@/hooks/use-storage';
 import { useTrashSummary } from '@/hooks/use-trash';
+import { isSessionActive } from '@/lib/nearby/session';
 import { getProgressRatio } from '@/lib/operations/operation';
 
 export function useTransfersSummary(): string {
@@ -24,6 +26,11 @@ export function useTrashSummaryText(): string {
   const { data: summary } = useTrashSummary();
   if (!summary?.itemCount) return t('trashEmpty');
   return `${t('common:itemCount', { count: summary.itemCount })} · ${formatBytes(summary.sizeBytes)}`;
+}
+
+export function useNearbySummary(): string {
+  const { t } = useTranslation('more');
+  return t(isSessionActive(useNearbySession()) ? 'nearbyActive' : 'nearbySummary');
 }
 
 export function usePhoneStatusSummary(): string {

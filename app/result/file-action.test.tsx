@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { submitRequest } from '@/tests/utilities/submit-request';
+import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
+
+const WHATSAPP_IMAGES = 'Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Images';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createTestPhone({
+    [`${INTERNAL_ROOT}/DCIM/Camera/a.jpg`]: 'camera',
+    [`${INTERNAL_ROOT}/${WHATSAPP_IMAGES}/b.jpg`]: 'chat',
+    [`${INTERNAL_ROOT}/Download/c.pdf`]: 'document',
+    [`${INTERNAL_ROOT}/Documents/Taxes/`]: '',
+  });
+});
+
+async function submitOnPhone(request: string) {
+  await renderApp(phone);
+  await submitRequest(request);
+}
+
+async function confirmAction(label: string | RegExp) {
+  await pressControl(label);
+  await screen.findByText('Done.');
+}
+
+test('a move to the SD card keeps DCIM/Camera and leaves chat media', async () => {
+  await submitOnPhone('move photos to SD card');
+  await confirmAction('Move');
+  expect(phone.listFiles(SD_ROOT)).toEqual(['DCIM/Camera/a.jpg']);
+});
+
+test('chat media moves when the request names the chat app', async () => {
+  await submitOnPhone('move WhatsApp photos to SD card');
+  await confirmAction('Move');
+  expect(phone.listFiles(SD_ROOT)).toEqual([`${WHATSAPP_IMAGES}/b.jpg`]);
+});
+
+test('a destination name finds that directory', async () => {
+  await submitOnPhone('copy pdfs to the Taxes folder');
+  await confirmAction('Copy');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['c.pdf']);
+});
+
+test('an unknown destination name is offered as a new folder', async () => {
+  await submitOnPhone('copy pdfs to the Trips folder');
+  await pressControl('New folder “Trips”');
+  await confirmAction('Copy');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Trips`)).toEqual(['c.pdf']);
+});
+
+test('a missing destination is asked for', async () => {
+  await submitOnPhone('move pdfs');
+  expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+});
+
+test('an absent SD card is named', async () => {
+  phone.storage.updateVolume(SD_ROOT, { mounted: false });
+  await submitOnPhone('move photos to SD card');
+  expect(await screen.findByText('There is no SD card in this phone.')).toBeOnTheScreen();
+});
+
+test('a delete request moves the files to the trash', async () => {
+  await submitOnPhone('delete pdfs in Downloads');
+  await confirmAction(/^(Move to trash|Trash)$/);
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Download`)).toEqual([]);
+});
+
+test('a delete request with an exception offers no action', async () => {
+  await submitOnPhone('delete all photos except the ones from Goa');
+  expect(await screen.findByText('Nothing was changed')).toBeOnTheScreen();
+});
+
+test('"zip them" archives the files of the result', async () => {
+  await submitOnPhone('pdfs in Downloads');
+  await screen.findByRole('heading', { name: '1 file' });
+  await submitRequest('zip them');
+  await pressControl('Zip');
+  await confirmAction(/^Create/);
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Download`)).toEqual(['c.pdf', 'c.zip']);
+});
+
+test('a share request starts no intent before its confirmation', async () => {
+  await submitOnPhone('share pdfs in Downloads');
+  await screen.findByRole('heading', { name: 'Share 1 file?' });
+  expect(phone.services.fileIntents.startedIntents).toEqual([]);
+});

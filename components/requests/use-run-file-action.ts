@@ -1,0 +1,139 @@
+import { useTranslation } from 'react-i18next';
+
+import { useChooseDestination } from './use-choose-destination';
+
+import { useArchiveActions } from '@/components/archives/use-archive-actions';
+import { useShareWithContact } from '@/components/assistant/use-share-with-contact';
+import type { GroupAssignment } from '@/components/operations/file-groups';
+import { useConfirmFiles } from '@/components/operations/use-confirm-files';
+import { useRunOperation } from '@/components/operations/use-run-operation';
+import { useFileHandOff } from '@/components/preview/use-file-hand-off';
+import { useRuntime } from '@/contexts/runtime';
+import { useLabelContext } from '@/hooks/use-filter-labels';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useVolumes } from '@/hooks/use-storage';
+import { AppError } from '@/lib/errors';
+import type { FileInfo } from '@/lib/files/file-info';
+import { describeFilters } from '@/lib/filters/describe-filters';
+import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
+import type { FileOperation } from '@/lib/operations/operation';
+import {
+  createTransferRequest,
+  getListAction,
+  getSourceGroup,
+  matchesEveryFile,
+  type ListAction,
+} from '@/lib/requests/file-actions';
+
+/** `null` means that the user backed out or the operation did not finish. */
+type FileActionResult = { outputPaths: string[] } | null;
+
+interface ActionRun {
+  intent: Intent;
+  action: ListAction;
+  files: FileInfo[];
+}
+
+/**
+ * Returns a function that shows the Confirm sheet for a `file_action` and runs it on a tap. It acts on `files`, or
+ * else on what the filters of `intent` match now. It rejects with an AppError: call it through useRunAction.
+ */
+export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Promise<FileActionResult> {
+  const { t } = useTranslation(['result', 'filters', 'common']);
+  const { fileIndex, operationEngine } = useRuntime();
+  const navigation = useStackNavigation();
+  const volumes = useVolumes();
+  const labelContext = useLabelContext();
+  const runOperation = useRunOperation();
+  const confirmFiles = useConfirmFiles();
+  const chooseDestination = useChooseDestination();
+  const shareWithContact = useShareWithContact();
+  const { sendToCompanion } = useFileHandOff();
+  const { createZip, extractFiles } = useArchiveActions();
+
+  function getPresentation({ intent, action }: ActionRun) {
+    function getGroup(file: FileInfo): GroupAssignment {
+      const { chatLocation, directoryName, isSelected } = getSourceGroup(file, action, intent.filters);
+      return { label: chatLocation ? t(`filters:location_${chatLocation}`) : directoryName, isSelected };
+    }
+    return { getGroup, filterLabels: describeFilters(intent.filters, labelContext).map((chip) => chip.label) };
+  }
+
+  async function getResult(operation: FileOperation | undefined): Promise<FileActionResult> {
+    return operation?.state === 'done' ? { outputPaths: await operationEngine.listOutputPaths(operation.id) } : null;
+  }
+
+  async function transferFiles(kind: 'copy' | 'move', run: ActionRun): Promise<FileActionResult> {
+    const destinationDirectory = await chooseDestination(run.intent.destination);
+    if (!destinationDirectory) return null;
+    const request = createTransferRequest(kind, run.files, destinationDirectory, volumes);
+    if (request.sourcePaths.length === 0) throw new AppError('already_at_destination');
+    const hasChatFiles = run.files.some((file) => !getSourceGroup(file, kind, run.intent.filters).isSelected);
+    const note = hasChatFiles ? t('chatFilesNote') : undefined;
+    return getResult(await runOperation(request, { ...getPresentation(run), note }));
+  }
+
+  function chooseFiles(run: ActionRun, destinationDirectory?: string): Promise<FileInfo[] | undefined> {
+    const confirmLabel = t(`action_${run.action}`);
+    return confirmFiles({
+      ...getPresentation(run),
+      files: run.files,
+      destinationDirectory,
+      confirmLabel,
+      getTitle: ({ length: count }) =>
+        t('confirmTitle', { action: confirmLabel, files: t('common:fileCount', { count }) }),
+    });
+  }
+
+  async function runArchiveAction(run: ActionRun): Promise<FileActionResult> {
+    const { destination } = run.intent;
+    const destinationDirectory = destination ? await chooseDestination(destination) : undefined;
+    if (destination && !destinationDirectory) return null;
+    const files = await chooseFiles(run, destinationDirectory);
+    if (!files) return null;
+    return getResult(await (run.action === 'zip' ? createZip : extractFiles)(files, { destinationDirectory }));
+  }
+
+  async function handOffFiles(
+    run: ActionRun,
+    handOff: (files: FileInfo[]) => Promise<boolean>,
+  ): Promise<FileActionResult> {
+    const files = await chooseFiles(run);
+    return files && (await handOff(files)) ? { outputPaths: files.map((file) => file.path) } : null;
+  }
+
+  async function shareFiles(files: FileInfo[], intent: Intent): Promise<boolean> {
+    if (intent.destination !== NEARBY_DESTINATION) return shareWithContact(files, intent);
+    navigation.navigate('NearbyShare', { paths: files.map((file) => file.path) });
+    return true;
+  }
+
+  async function findFiles({ filters }: Intent): Promise<FileInfo[]> {
+    if (matchesEveryFile(filters)) throw new AppError('filter_required');
+    await fileIndex.waitForScan();
+    return fileIndex.listVerifiedMatches({ filters });
+  }
+
+  return async (intent, givenFiles) => {
+    const action = getListAction(intent);
+    if (!action) throw new Error(`Expected a file action, got kind ${intent.kind} and action ${intent.action}`);
+    const run = { intent, action, files: givenFiles ?? (await findFiles(intent)) };
+    if (run.files.length === 0) throw new AppError('no_matching_files');
+    switch (action) {
+      case 'copy':
+      case 'move':
+        return transferFiles(action, run);
+      case 'trash':
+        return getResult(
+          await runOperation({ kind: 'trash', sourcePaths: run.files.map((file) => file.path) }, getPresentation(run)),
+        );
+      case 'zip':
+      case 'extract':
+        return runArchiveAction(run);
+      case 'share':
+        return handOffFiles(run, (files) => shareFiles(files, intent));
+      default:
+        return handOffFiles(run, (files) => sendToCompanion(action, files));
+    }
+  };
+}

@@ -1,0 +1,68 @@
+import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
+import type { FileInfo } from '@/lib/files/file-info';
+import type { FileType } from '@/lib/files/file-types';
+import { getBaseName, getParentPath, getPathKey, isSameOrDescendant } from '@/lib/files/paths';
+import { isInLocation } from '@/lib/files/storage-locations';
+import { FILE_ACTIONS, type FileAction, type Intent } from '@/lib/intent/intent';
+import type { TransferRequest } from '@/lib/operations/operation-request';
+import type { Volume } from '@/lib/volumes/volume';
+
+/** The file actions that apply to the files that a request's filters match. */
+export type ListAction = Exclude<FileAction, 'free_space'>;
+
+const CHAT_LOCATIONS = ['whatsapp', 'telegram'] as const;
+export type ChatLocation = (typeof CHAT_LOCATIONS)[number];
+
+/** The types that an action implies when the request names none. */
+const IMPLIED_TYPES: Partial<Record<ListAction, FileType[]>> = { extract: ['archive'], play: ['video', 'audio'] };
+
+export function getListAction({ kind, action }: Intent): ListAction | null {
+  const fileAction = FILE_ACTIONS.find((other) => other === action);
+  return kind === 'file_action' && fileAction && fileAction !== 'free_space' ? fileAction : null;
+}
+
+export function getRequestedFilters(intent: Intent): FileFilters {
+  const action = getListAction(intent);
+  const impliedTypes = action && IMPLIED_TYPES[action];
+  return impliedTypes && intent.filters.types.length === 0
+    ? { ...intent.filters, types: impliedTypes }
+    : intent.filters;
+}
+
+export function matchesEveryFile(filters: FileFilters): boolean {
+  const fields = Object.keys(EMPTY_FILTERS) as (keyof FileFilters)[];
+  return filters.types.length === 0 && fields.every((field) => field === 'types' || filters[field] === null);
+}
+
+export interface SourceGroup {
+  /** The chat app that holds the file, or `null`. */
+  chatLocation: ChatLocation | null;
+  directoryName: string;
+  isSelected: boolean;
+}
+
+/** Moving a chat app's file breaks it in the chat, so it starts deselected unless the request names that app. */
+export function getSourceGroup(file: FileInfo, action: ListAction, filters: FileFilters): SourceGroup {
+  const chatLocation = CHAT_LOCATIONS.find((location) => isInLocation(file.path, location)) ?? null;
+  return {
+    chatLocation,
+    directoryName: getBaseName(getParentPath(file.path)),
+    isSelected: action !== 'move' || chatLocation === null || chatLocation === filters.storageLocation,
+  };
+}
+
+/** Leaves out the files that are already there. To a volume's root, files keep their directories, like DCIM/Camera. */
+export function createTransferRequest(
+  kind: TransferRequest['kind'],
+  files: readonly FileInfo[],
+  destinationDirectory: string,
+  volumes: readonly Volume[],
+): TransferRequest {
+  const isVolumeRoot = volumes.some((volume) => volume.rootPath === destinationDirectory);
+  const isAtDestination = (path: string): boolean =>
+    isVolumeRoot
+      ? isSameOrDescendant(path, destinationDirectory)
+      : getPathKey(getParentPath(path)) === getPathKey(destinationDirectory);
+  const sourcePaths = files.map((file) => file.path).filter((path) => !isAtDestination(path));
+  return { kind, sourcePaths, destinationDirectory, keepsRelativePaths: isVolumeRoot };
+}
