@@ -14,6 +14,7 @@ export const COMMAND_ICONS: Record<FileCommand, IconName> = {
   showInDirectory: 'folder-open',
   sendNearby: 'wifi-tethering',
   zip: 'folder-zip',
+  summarise: 'auto-awesome',
   markAs: 'badge',
   play: 'play-circle-outline',
   convert: 'sync-alt',

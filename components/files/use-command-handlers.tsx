@@ -4,6 +4,7 @@ import { usePickDirectory } from './directory-picker';
 import { useRequestNewName } from './name-prompt';
 import { PropertiesSheet } from './properties-sheet';
 
+import { useSummariseFile } from '@/components/ai/use-summarise-file';
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { useRunOperation } from '@/components/operations/use-run-operation';
 import { useFileHandOff } from '@/components/preview/use-file-hand-off';
@@ -119,9 +120,11 @@ export function useCommandHandlers(): Record<FileCommand, CommandHandler> {
   const navigation = useStackNavigation();
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
+  const summariseFile = useSummariseFile();
   return {
     ...useOperationHandlers(),
     ...useHandOffHandlers(),
+    summarise: createDirectHandler(([file]) => summariseFile(file)),
     markAs: useMarkAsHandler(),
     addFavourite: createDirectHandler(async (files) => {
       await favourites.addFavourites(files);

@@ -184,4 +184,5 @@ export const FILE_ACTIONS_MESSAGES = {
   calculateHash: { en: 'Calculate SHA-256', hi: 'SHA-256 निकालें', de: 'SHA-256 berechnen', fr: 'Calculer le SHA-256' },
   copyHash: { en: 'Copy SHA-256', hi: 'SHA-256 कॉपी करें', de: 'SHA-256 kopieren', fr: 'Copier le SHA-256' },
   copied: { en: 'Copied', hi: 'कॉपी हो गया', de: 'Kopiert', fr: 'Copié' },
+  action_summarise: { en: 'Summarise', hi: 'सारांश', de: 'Zusammenfassen', fr: 'Résumer' },
 } as const satisfies Catalog;

@@ -1,3 +1,4 @@
+import { getContentFormat } from '@/lib/ai/recognition/content-format';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory, type FileCategory } from '@/lib/files/file-types';
 import { isSameOrDescendant } from '@/lib/files/paths';
@@ -19,6 +20,7 @@ interface CommandRule {
 const isAnySelection = (): boolean => true;
 const isSingleEntry = (files: readonly FileInfo[]): boolean => files.length === 1;
 const hasNoDirectory = (files: readonly FileInfo[]): boolean => files.every((file) => !file.isDirectory);
+const isSingleFile = (files: readonly FileInfo[]): boolean => isSingleEntry(files) && hasNoDirectory(files);
 
 function createCategoryTest(...categories: FileCategory[]): (files: readonly FileInfo[]) => boolean {
   return (files) => files.every((file) => !file.isDirectory && categories.includes(getFileCategory(file.name)));
@@ -31,13 +33,14 @@ const COMMAND_RULES = {
   move: { appliesTo: isAnySelection, needsWriteAccess: true },
   trash: { appliesTo: isAnySelection, needsWriteAccess: true },
   rename: { appliesTo: isSingleEntry, needsWriteAccess: true },
-  openWith: { appliesTo: (files) => isSingleEntry(files) && hasNoDirectory(files) },
+  openWith: { appliesTo: isSingleFile },
   extract: { appliesTo: createCategoryTest('archive') },
   addFavourite: { appliesTo: (_files, context) => !context.areAllFavourites },
   removeFavourite: { appliesTo: (_files, context) => context.areAllFavourites },
   showInDirectory: { appliesTo: (files, context) => isSingleEntry(files) && context.canShowInDirectory },
   sendNearby: { appliesTo: isAnySelection },
   zip: { appliesTo: isAnySelection },
+  summarise: { appliesTo: (files) => isSingleFile(files) && getContentFormat(files[0].name) !== undefined },
   markAs: { appliesTo: createCategoryTest('image', 'pdf', 'document') },
   play: { appliesTo: createCategoryTest('video', 'audio') },
   convert: { appliesTo: createCategoryTest('image', 'video', 'audio', 'pdf', 'document') },
