@@ -101,7 +101,7 @@ const hasAmbiguousDay: Guard = (_command, { terms }) =>
 const hasUnservedDestination: Guard = ({ action, targets }, { terms }) =>
   action === 'move' &&
   targets.spans.some(({ start, end }) =>
-    includesConcept(terms.slice(start, end), 'unserved', 'whatsapp', 'telegram', 'bluetooth'),
+    includesConcept(terms.slice(start, end), 'unserved', 'manage', 'whatsapp', 'telegram', 'bluetooth'),
   );
 
 const GUARDS = [

@@ -17,8 +17,11 @@ export function createCommandReading({ action, targets, description }: FileComma
 function hasDefiniteObject({ action, description }: FileCommand, sentence: Sentence): boolean {
   const { filters, hasFileNoun } = description;
   const isRestricted = countConditions(filters) > 0 || filters.text !== null;
-  const namesContents = mentionsConcept(sentence, 'everything') || filters.storageLocation === 'downloads';
-  return (hasFileNoun || namesContents) && (isRestricted || (action === 'move' && hasFileNoun)) && !mentionsConcept(sentence, 'anaphor');
+  // "Everything from today" may be appointments, but "everything on the SD card" is files.
+  const namesContents = mentionsConcept(sentence, 'everything')
+    ? filters.storageLocation !== null
+    : filters.storageLocation === 'downloads';
+  return (hasFileNoun || namesContents) && (isRestricted || action === 'move') && !mentionsConcept(sentence, 'anaphor');
 }
 
 /** Whether the verb and its target make a complete request without a word for files. */

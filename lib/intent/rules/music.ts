@@ -39,8 +39,7 @@ const MAX_UNSERVED_QUERY_TERMS = 4;
 
 function namesLocalFiles(sentence: Sentence): boolean {
   const hasRecording = sentence.terms.some(
-    (term) =>
-      isFileName(term) || (hasConcept(term, 'audio') && !hasConcept(term, 'music')),
+    (term) => isFileName(term) || (hasConcept(term, 'audio') && !hasConcept(term, 'music')),
   );
   const isDatedMusic =
     mentionsConcept(sentence, 'audio') &&

@@ -5,7 +5,8 @@ import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
   getTypedText,
   hasConcept,
-  includesConcept, isFileName,
+  includesConcept,
+  isFileName,
   mentionsConcept,
   trimTerms,
   type TermConcept,

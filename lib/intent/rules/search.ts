@@ -23,7 +23,8 @@ function isUnserved({ filters, nameTerms }: FileDescription): boolean {
 function getEvidenceConfidence(sentence: Sentence, { filters, hasFileNoun, nameTerms }: FileDescription): number {
   if (hasFileNoun || mentionsConcept(sentence, 'duplicate')) return CONFIDENCE.certain;
   const hasNamedSubject =
-    nameTerms.some((term) => term.isLiteral || hasConcept(term, 'paperwork')) || (mentionsConcept(sentence, 'find') && nameTerms.length > 0);
+    nameTerms.some((term) => term.isLiteral || hasConcept(term, 'paperwork')) ||
+    (mentionsConcept(sentence, 'find') && nameTerms.length > 0);
   const hasFileCondition = filters.storageLocation !== null || filters.minBytes !== null || filters.maxBytes !== null;
   if (hasNamedSubject || (hasFileCondition && nameTerms.length <= 1)) return CONFIDENCE.likely;
   const isKnownSubject =
