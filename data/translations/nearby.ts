@@ -28,8 +28,8 @@ export const NEARBY_MESSAGES = {
   noFilesTitle: { en: 'No files yet', hi: 'अभी कोई फ़ाइल नहीं', de: 'Noch keine Dateien', fr: 'Aucun fichier' },
   browseDirectories: { en: 'Browse folders', hi: 'फ़ोल्डर देखें', de: 'Ordner öffnen', fr: 'Parcourir' },
   browseHint: {
-    en: 'Hold a file or folder, then choose Send nearby under More.',
-    hi: 'किसी फ़ाइल या फ़ोल्डर को दबाए रखें, फिर “और” में “आस-पास भेजें” चुनें।',
+    en: 'Hold a file or folder, then tap More and “Send to a nearby phone”.',
+    hi: 'किसी फ़ाइल या फ़ोल्डर को दबाए रखें, फिर “और” में “पास के फ़ोन पर भेजें” चुनें।',
     de: 'Halte eine Datei oder einen Ordner gedrückt und wähle unter „Mehr“ das Senden in der Nähe.',
     fr: 'Maintenez un fichier ou un dossier, puis choisissez l’envoi à proximité sous Plus.',
   },
@@ -239,7 +239,7 @@ export const NEARBY_MESSAGES = {
     fr: 'Partagé avec Almari',
   },
   sendNearby: {
-    en: 'Send to a phone nearby',
+    en: 'Send to a nearby phone',
     hi: 'पास के फ़ोन पर भेजें',
     de: 'An Telefon in der Nähe senden',
     fr: 'Envoyer à un téléphone proche',

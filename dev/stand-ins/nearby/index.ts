@@ -15,6 +15,8 @@ interface SecondPhoneControls {
   behavior: 'ask' | 'accept' | 'decline' | 'ignore' | 'absent';
   /** With `stallBytes`, it stops writing after that many bytes. */
   sendFiles(stallBytes?: number): Promise<void>;
+  /** Answers the offer that it is showing. */
+  answerOffer(isAccepted: boolean): Promise<void>;
 }
 
 export interface NearbyStandIns extends NearbyServices {
@@ -49,7 +51,7 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
   let secondPhone: Promise<SecondPhone> | undefined;
   let promptTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function answerOffer(): Promise<void> {
+  async function handleOffer(): Promise<void> {
     const dialog = {
       title: SECOND_PHONE_TITLE,
       message: 'Ravi sees your files and the code.',
@@ -57,7 +59,7 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
     };
     const choice =
       controls.behavior === 'ask' ? (await systemUi.requestChoice(dialog)).toLowerCase() : controls.behavior;
-    if (choice !== 'ignore') (await getSecondPhone()).answerOffer(choice === 'accept');
+    if (choice !== 'ignore') await controls.answerOffer(choice === 'accept');
   }
 
   async function offerToSend(): Promise<void> {
@@ -71,12 +73,13 @@ function attachSecondPhone(context: StandInContext, wifiDirect: WifiDirectStandI
 
   function getSecondPhone(): Promise<SecondPhone> {
     // Deferred, because placing the phone calls onSearchChange, which reads secondPhone.
-    secondPhone ??= Promise.resolve().then(() => startSecondPhone(context, wifiDirect, answerOffer));
+    secondPhone ??= Promise.resolve().then(() => startSecondPhone(context, wifiDirect, handleOffer));
     return secondPhone;
   }
 
   const controls: SecondPhoneControls = {
     behavior: 'ask',
+    answerOffer: async (isAccepted) => (await getSecondPhone()).answerOffer(isAccepted),
     async sendFiles(stallBytes = Infinity) {
       const phone = await getSecondPhone();
       phone.stallAfterBytes(stallBytes);

@@ -11,8 +11,8 @@ import { waitForState } from '@/lib/nearby/race';
 import { createRuntime } from '@/lib/runtime/runtime';
 
 const SIZES_BY_PATH = {
-  'Lecture 12.m4a': 21 * MIB,
   'Train tickets.pdf': 0.25 * MIB,
+  'Lecture 12.m4a': 21 * MIB,
   'Recipes/Dal makhani.txt': 2048,
   'Recipes/गाजर का हलवा.txt': 3072,
 };

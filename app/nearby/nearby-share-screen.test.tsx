@@ -1,0 +1,54 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+const PATH = `${INTERNAL_ROOT}/Download/Ticket.pdf`;
+
+async function createPhone() {
+  const phone = await createTestPhone({ [PATH]: 'ticket' });
+  phone.services.wifiDirect.secondPhone.behavior = 'absent';
+  return phone;
+}
+
+test('asks for the permission, and searches once it is granted', async () => {
+  const phone = await createPhone();
+  phone.services.wifiDirect.setAvailability('needs_permission');
+  await renderApp(phone, { name: 'NearbyShare', params: { paths: [PATH] } });
+  await pressControl('Allow');
+  expect(await screen.findByText('Looking for phones')).toBeOnTheScreen();
+});
+
+test('can be found only between Receive and leaving the screen', async () => {
+  const phone = await createPhone();
+  const { wifiDirect } = phone.services;
+  await renderApp(phone, { name: 'NearbyShare' });
+  const searchStates = [wifiDirect.isSearching];
+  await pressControl('Receive');
+  await screen.findByText('Ready to receive');
+  searchStates.push(wifiDirect.isSearching);
+  await pressControl('Back');
+  expect([...searchStates, wifiDirect.isSearching]).toEqual([false, true, false]);
+});
+
+test('sends after a refusal with one Retry', async () => {
+  const phone = await createPhone();
+  const { secondPhone } = phone.services.wifiDirect;
+  secondPhone.behavior = 'decline';
+  await renderApp(phone, { name: 'NearbyShare', params: { paths: [PATH] } });
+  await pressControl('Ravi’s Pixel 8');
+  await screen.findByText('Declined');
+  secondPhone.behavior = 'accept';
+  await pressControl('Retry');
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+test('saves a file that another app shared to the chosen directory', async () => {
+  const phone = await createPhone();
+  await renderApp(phone);
+  act(() => phone.services.shareTarget.shareFromOtherApp([PATH]));
+  await pressControl('Save to a folder');
+  await pressControl('Save here');
+  await screen.findByText(/^Copied/);
+  expect(phone.readText(`${INTERNAL_ROOT}/Ticket.pdf`)).toBe('ticket');
+});

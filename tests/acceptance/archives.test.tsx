@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createRawZip } from '@/tests/archives/create-archives';
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+const PATH = `${DOWNLOAD}/Goa trip.zip`;
+const ENTRIES = [
+  { name: 'Itinerary.txt', content: 'Day 1: Palolem' },
+  { name: 'Photos/Beach.jpg', content: 'beach' },
+];
+
+async function openArchive(content: Uint8Array) {
+  const phone = await createTestPhone({ [PATH]: { content } });
+  await renderApp(phone, { name: 'Archive', params: { path: PATH } });
+  return phone;
+}
+
+test('acceptance 9: a truncated ZIP is reported as damaged and creates no file', async () => {
+  const phone = await openArchive(createRawZip(ENTRIES).subarray(0, 100));
+  expect(await screen.findByText('Archive is damaged')).toBeOnTheScreen();
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['Goa trip.zip']);
+});
+
+test('a CRC error found during extraction is reported as damage', async () => {
+  const phone = await openArchive(createRawZip([ENTRIES[0], { ...ENTRIES[1], crc: 1 }]));
+  await pressControl('Extract here');
+  expect(await screen.findByText('Archive is damaged')).toBeOnTheScreen();
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['Goa trip.zip']);
+});
+
+test('a file chosen inside a directory of the archive is extracted alone', async () => {
+  const phone = await openArchive(createRawZip(ENTRIES));
+  await pressControl('Photos');
+  await pressControl('Beach.jpg', 'checkbox');
+  await pressControl('Extract here');
+  await screen.findByText('Extracted Goa trip.zip');
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['Beach.jpg', 'Goa trip.zip']);
+});
+
+test('a directory is zipped under the typed name', async () => {
+  const phone = await createTestPhone({ [`${DOWNLOAD}/Bills/a.pdf`]: 'bill' });
+  await renderApp(phone, { name: 'Tabs', params: { screen: 'Browse', params: { directoryPath: DOWNLOAD } } });
+  await pressControl('More actions for Bills');
+  await pressControl(/ZIP/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'बिल');
+  await pressControl('Create ZIP');
+  await screen.findByRole('button', { name: 'बिल.zip' });
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['Bills/a.pdf', 'बिल.zip']);
+});

@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { captureState } from './capture-state';
+
+import { openFileByName } from '@/tests/e2e/open-file';
+import { expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+async function captureText(page: Page, stateName: string, expectedText: string | RegExp): Promise<void> {
+  await expect(page.getByText(expectedText).last()).toBeVisible();
+  await captureState(page, `archive-${stateName}`);
+}
+
+test('entries, password and extraction', async ({ page }) => {
+  await openApp(page, 'extraction-stalled');
+  await openFileByName(page, 'Tax papers.zip');
+  await pressControl(page, 'Extract here');
+  await captureText(page, 'password', 'Password needed');
+  await page.getByLabel('Password', { exact: true }).fill('cupboard');
+  await pressControl(page, 'Unlock');
+  await captureText(page, 'wrong-password', 'That password is wrong');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Back');
+
+  await openFileByName(page, 'Goa trip.zip');
+  await captureText(page, 'entries', 'Itinerary.txt');
+  await pressControl(page, 'Photos');
+  await pressControl(page, 'Beach 2.jpg', 'checkbox');
+  await captureText(page, 'selection', /1 selected/);
+  await pressControl(page, 'Extract here');
+  await captureText(page, 'extracting', /^(39|40)%$/);
+});
+
+test('archives that cannot be extracted', async ({ page }) => {
+  await openApp(page, 'odd-archives');
+  for (const [fileName, stateName, expectedText] of [
+    ['Wedding album.zip', 'damaged', 'Archive is damaged'],
+    ['Fonts.7z', 'unsupported', 'Can’t open this kind'],
+    ['Laptop image.tar.gz', 'too-large', 'Archive is too large'],
+    ['Nothing.zip', 'empty', 'Nothing in here'],
+  ]) {
+    await openFileByName(page, fileName);
+    await captureText(page, stateName, expectedText);
+    await pressControl(page, 'Back');
+  }
+});
+
+test('creating a ZIP', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'Browse', 'tab');
+  await pressControl(page, 'More actions for Documents');
+  await pressControl(page, /ZIP/);
+  await captureText(page, 'create-zip', 'AES-256 encryption');
+  await pressControl(page, /Protect with a password/, 'switch');
+  await captureText(page, 'create-zip-password', /File names stay visible/);
+});
