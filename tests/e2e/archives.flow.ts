@@ -1,9 +1,9 @@
-import { openFileByName } from './open-file';
+import { openArchive } from './open-archive';
 import { callPhone, expect, openApp, pressControl, test } from './preview-page';
 
 test('extracts a protected archive after a wrong password', async ({ page }) => {
   await openApp(page);
-  await openFileByName(page, 'Tax papers.zip');
+  await openArchive(page, 'Tax papers.zip');
   await pressControl(page, 'Extract here');
   const passwordField = page.getByLabel('Password', { exact: true });
   await passwordField.fill('cupboard');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureState } from './capture-state';
 
-import { openFileByName } from '@/tests/e2e/open-file';
+import { openArchive } from '@/tests/e2e/open-archive';
 import { expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
 async function captureText(page: Page, stateName: string, expectedText: string | RegExp): Promise<void> {
@@ -12,7 +12,7 @@ async function captureText(page: Page, stateName: string, expectedText: string |
 
 test('entries, password and extraction', async ({ page }) => {
   await openApp(page, 'extraction-stalled');
-  await openFileByName(page, 'Tax papers.zip');
+  await openArchive(page, 'Tax papers.zip');
   await pressControl(page, 'Extract here');
   await captureText(page, 'password', 'Password needed');
   await page.getByLabel('Password', { exact: true }).fill('cupboard');
@@ -21,7 +21,7 @@ test('entries, password and extraction', async ({ page }) => {
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Back');
 
-  await openFileByName(page, 'Goa trip.zip');
+  await openArchive(page, 'Goa trip.zip');
   await captureText(page, 'entries', 'Itinerary.txt');
   await pressControl(page, 'Photos');
   await pressControl(page, 'Beach 2.jpg', 'checkbox');
@@ -38,7 +38,7 @@ test('archives that cannot be extracted', async ({ page }) => {
     ['Laptop image.tar.gz', 'too-large', 'Archive is too large'],
     ['Nothing.zip', 'empty', 'Nothing in here'],
   ]) {
-    await openFileByName(page, fileName);
+    await openArchive(page, fileName);
     await captureText(page, stateName, expectedText);
     await pressControl(page, 'Back');
   }
