@@ -24,7 +24,7 @@ test('a double tap zooms into a photo', async ({ page }) => {
   await openFileByName(page, 'Goa beach 3.jpg');
   const photo = page.getByRole('img', { name: 'Goa beach 3.jpg' }).last();
   await expect(photo).toBeVisible();
-  await page.mouse.dblclick(195, 380);
+  await page.mouse.dblclick(195, 380, { delay: 40 });
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(2 * 390);
 });
 

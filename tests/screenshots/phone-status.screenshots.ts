@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { captureState } from './capture-state';
 
-import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 async function openPhoneStatus(page: Page, ...scenarioNames: string[]) {
   await openApp(page, ...scenarioNames);
-  await pressControl(page, 'More', 'tab');
-  await pressControl(page, /^Phone status/);
+  await callPhone(page, 'services.linkSource.openLink', 'almari://status');
   await expect(page.getByText('Save battery')).toBeVisible();
 }
 

@@ -22,7 +22,7 @@ test('photos, players and companions', async ({ page }) => {
   ] as const) {
     await pressControl(page, 'More actions for Goa beach 3.jpg');
     await pressControl(page, command);
-    await expect(page.getByText('Another app')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Another app', exact: true })).toBeVisible();
     await captureState(page, stateName);
     await page.keyboard.press('Escape');
   }
