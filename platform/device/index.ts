@@ -58,7 +58,9 @@ async function showSystemActivity(action: string, packageName?: string): Promise
   try {
     await startActivityAsync(action, { data: packageName && `package:${packageName}` });
   } catch (cause) {
-    throw new AppError('setting_unavailable', { action }, { cause });
+    // A second tap arrives while the first screen is opening.
+    const isRepeated = (cause as { code?: string }).code === 'ERR_ACTIVITY_ALREADY_STARTED';
+    throw new AppError(isRepeated ? 'cancelled' : 'setting_unavailable', { action }, { cause });
   }
 }
 
