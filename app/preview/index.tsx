@@ -5,13 +5,15 @@ import { FileContent } from './file-content';
 import { MediaGallery } from './media-gallery';
 import { PreviewFooter } from './preview-footer';
 
+import { AccessGate } from '@/components/access-gate';
 import { useFileActions } from '@/components/files/use-file-actions';
+import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
+import { Padded, Screen } from '@/components/ui/screen';
 import { useRuntime } from '@/contexts/runtime';
 import { useFileInfo } from '@/hooks/use-file-previews';
-import type { StackScreenProps } from '@/hooks/use-navigation';
+import { useStackNavigation, type StackScreenProps } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import { getBaseName } from '@/lib/files/paths';
 import { getPreviewKind } from '@/lib/preview/preview-kind';
@@ -25,6 +27,7 @@ interface PreviewProps {
 
 function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { showFileMenu } = useFileActions();
   const path = sequence.paths[sequence.currentIndex];
   const name = getBaseName(path);
@@ -35,16 +38,22 @@ function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   const menuButton = file && volume && (
     <IconButton icon="more-vert" label={t('moreActionsFor', { name })} onPress={() => showFileMenu(file)} />
   );
+  const content = isMedia ? (
+    <MediaGallery sequence={sequence} onIndexChange={onIndexChange} />
+  ) : (
+    <FileContent key={path} path={path} />
+  );
+  const backButton = (
+    <Padded>
+      <Button label={t('back')} onPress={navigation.goBack} />
+    </Padded>
+  );
   return (
     <Screen
       header={<Header title={name} isFileName controls={menuButton} />}
-      footer={file !== null && <PreviewFooter file={file} volume={volume} />}
+      footer={file === null ? backButton : <PreviewFooter file={file} volume={volume} />}
     >
-      {isMedia ? (
-        <MediaGallery sequence={sequence} onIndexChange={onIndexChange} />
-      ) : (
-        <FileContent key={path} path={path} />
-      )}
+      {volume ? <AccessGate>{content}</AccessGate> : content}
     </Screen>
   );
 }

@@ -14,7 +14,6 @@ declare class DeviceModule extends NativeModule {
   getBatteryCondition(): Promise<Pick<BatteryStatus, 'health' | 'temperatureCelsius'>>;
   getAvailableMemoryBytes(): Promise<number>;
   getDisplaySettings(): Promise<DisplaySettings>;
-  hasUsageAccess(): Promise<boolean>;
   listAppStatistics(packageNames: string[]): NativeResult<AppStatistics[]>;
   listUsageEvents(startAt: number, endAt: number): NativeResult<UsageEvent[]>;
   listMobileDataUsage(startAt: number, endAt: number): NativeResult<DataUsage[] | null>;
@@ -48,7 +47,6 @@ const deviceSensors: DeviceSensors = {
 };
 
 const appUsage: AppUsage = {
-  hasUsageAccess: () => deviceModule.hasUsageAccess(),
   listAppStatistics: (packageNames) => unwrapNativeResult(deviceModule.listAppStatistics(packageNames)),
   listUsageEvents: (startAt, endAt) => unwrapNativeResult(deviceModule.listUsageEvents(startAt, endAt)),
   listMobileDataUsage: (startAt, endAt) => unwrapNativeResult(deviceModule.listMobileDataUsage(startAt, endAt)),
@@ -59,7 +57,7 @@ async function showSystemActivity(action: string, packageName?: string): Promise
     await startActivityAsync(action, { data: packageName && `package:${packageName}` });
   } catch (cause) {
     // A second tap arrives while the first screen is opening.
-    const isRepeated = (cause as { code?: string }).code === 'ERR_ACTIVITY_ALREADY_STARTED';
+    const isRepeated = (cause as { code?: string }).code === 'E_ACTIVITY_ALREADY_STARTED';
     throw new AppError(isRepeated ? 'cancelled' : 'setting_unavailable', { action }, { cause });
   }
 }

@@ -50,9 +50,14 @@ describe('photos', () => {
     expect(phone.listFiles(`${INTERNAL_ROOT}/DCIM`)).toEqual(['a.jpg', 'c.jpg']);
   });
 
-  test('a picked copy can only be shared', async () => {
-    await openPreview(`${APP_ROOT}/cache/picked.jpg`, 'photo');
-    expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+  test('in limited mode a picked copy can only be viewed and shared', async () => {
+    const path = `${APP_ROOT}/cache/picked.jpg`;
+    const phone = await createTestPhone({ [path]: 'photo' });
+    phone.services.storageAccess.setAllFilesAccess(false);
+    await renderApp(phone, { name: 'Preview', params: { path } });
+    await screen.findByLabelText('picked.jpg');
+    await pressControl('Share');
+    await waitFor(() => expect(phone.services.fileIntents.startedIntents).toMatchObject([{ paths: [path] }]));
     expect(screen.queryByRole('button', { name: /Trash|Open with|More actions/ })).toBeNull();
   });
 });

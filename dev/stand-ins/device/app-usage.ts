@@ -26,7 +26,6 @@ export function createAppUsage(): AppUsageStandIn {
     setUsageAccess(isGranted) {
       hasAccess = isGranted;
     },
-    hasUsageAccess: async () => hasAccess,
     listAppStatistics: async (packageNames) =>
       readRecords().statistics.filter(({ packageName }) => packageNames.includes(packageName)),
     listUsageEvents: async (startAt, endAt) => filterByTime(readRecords().events, startAt, endAt),

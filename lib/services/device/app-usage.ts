@@ -19,9 +19,8 @@ export interface DataUsage {
   sizeBytes: number;
 }
 
-/** Times are epoch milliseconds. Without usage access, the list methods reject with `usage_access_denied`. */
+/** Times are epoch milliseconds. Without usage access, each method rejects with `usage_access_denied`. */
 export interface AppUsage {
-  hasUsageAccess(): Promise<boolean>;
   /** Leaves out a package that is not installed. */
   listAppStatistics(packageNames: string[]): Promise<AppStatistics[]>;
   /** Returns the events in chronological order. */
