@@ -284,7 +284,7 @@ export const TRANSFERS_MESSAGES = {
   },
   confirmTitle_move: {
     en: 'Move {{items}}?',
-    hi: '{{items}} मूव करें?',
+    hi: '{{items}} ले जाएँ?',
     de: '{{items}} verschieben?',
     fr: 'Déplacer {{items}} ?',
   },
@@ -301,7 +301,7 @@ export const TRANSFERS_MESSAGES = {
     fr: 'Supprimer définitivement {{items}} ?',
   },
   confirm_copy: { en: 'Copy', hi: 'कॉपी करें', de: 'Kopieren', fr: 'Copier' },
-  confirm_move: { en: 'Move', hi: 'मूव करें', de: 'Verschieben', fr: 'Déplacer' },
+  confirm_move: { en: 'Move', hi: 'ले जाएँ', de: 'Verschieben', fr: 'Déplacer' },
   confirm_trash: { en: 'Move to trash', hi: 'ट्रैश में डालें', de: 'In den Papierkorb', fr: 'Mettre à la corbeille' },
   confirm_delete: { en: 'Delete forever', hi: 'हमेशा के लिए मिटाएँ', de: 'Endgültig löschen', fr: 'Supprimer' },
   confirmSubtitle: {

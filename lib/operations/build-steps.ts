@@ -1,7 +1,8 @@
-import { findAvailablePaths, findExistingFiles, findMissingAncestors, type Disk } from './disk';
+import { findAvailablePaths, findExistingFiles, findMissingAncestors, getParentPaths, type Disk } from './disk';
 import { makeNameValid } from './names';
 import { isItemCopied, type OperationPlan, type PlanItem } from './operation-plan';
-import { numberSteps, type Step, type StepAction, type StepDraft } from './step';
+import { listLineageKeys } from './path-set';
+import { isDirectoryStep, numberSteps, type Step, type StepAction, type StepDraft } from './step';
 
 import { groupBy, sumBy } from '@/lib/collections';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -23,6 +24,8 @@ interface BuildContext {
   childrenByParent: Map<string, FileInfo[]>;
   /** The keys of the targets that earlier placements took. */
   reservedKeys: Set<string>;
+  /** A restored directory that is one of these also receives other items, so it is created before any file moves. */
+  targetAncestorKeys: Set<string>;
   drafts: StepDraft[];
 }
 
@@ -39,7 +42,8 @@ function listFiles(context: BuildContext, file: FileInfo): FileInfo[] {
 /** Adds the steps of one placement and returns the placements of its children, if they need their own steps. */
 function addDrafts(context: BuildContext, placement: Placement, isReplacing: boolean): Placement[] {
   const { source, targetPath, action } = placement;
-  if (!source.isDirectory || (action === 'rename' && !isReplacing)) {
+  const isRenamedWhole = action === 'rename' && !isReplacing && !context.targetAncestorKeys.has(getPathKey(targetPath));
+  if (!source.isDirectory || isRenamedWhole) {
     const files = listFiles(context, source);
     const sizedSource = { ...source, sizeBytes: sumBy(files, (file) => file.sizeBytes) };
     context.drafts.push({
@@ -91,7 +95,7 @@ async function placeLevel(context: BuildContext, placements: Placement[]): Promi
 export async function completeSteps(disk: Disk, drafts: readonly StepDraft[]): Promise<Step[]> {
   const creations = drafts.filter(({ action }) => action === 'create_directory');
   const removals = drafts.filter(({ action }) => action === 'remove_directory');
-  const fileDrafts = drafts.filter(({ action }) => action !== 'create_directory' && action !== 'remove_directory');
+  const fileDrafts = drafts.filter((draft) => !isDirectoryStep(draft));
   const targetPaths = [...creations, ...fileDrafts].map((draft) => draft.targetPath);
   const targetKeys = new Set(targetPaths.map(getPathKey));
   const ancestors = await findMissingAncestors(disk, targetPaths);
@@ -126,7 +130,8 @@ export async function buildSteps(disk: Disk, plan: OperationPlan): Promise<Step[
   );
   const descendants = items.flatMap((item) => item.descendants);
   const childrenByParent = groupBy(descendants, (file) => getParentPath(file.path));
-  const context: BuildContext = { disk, childrenByParent, reservedKeys: new Set(), drafts: [] };
+  const targetAncestorKeys = new Set(getParentPaths(items.map((item) => item.targetPath)).flatMap(listLineageKeys));
+  const context: BuildContext = { disk, childrenByParent, targetAncestorKeys, reservedKeys: new Set(), drafts: [] };
   let placements = items.map<Placement>((item) => ({
     source: item.source,
     targetPath: item.targetPath,

@@ -31,7 +31,7 @@ export function createPlannedOperation(plan: OperationPlan, steps: Step[]): File
   const { kind, items, destinationDirectory, rootPaths, resolutions, task } = plan;
   const subject = task?.subject ?? items[0].source;
   const operation = createOperation(
-    { kind, subject, itemCount: task ? 1 : items.length, destinationDirectory, rootPaths },
+    { kind, subject, itemCount: task ? (task.itemCount ?? 1) : items.length, destinationDirectory, rootPaths },
     steps,
   );
   if (!task) return { ...operation, hasLastCheck: plan.verifySources !== undefined };

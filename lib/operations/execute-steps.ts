@@ -1,4 +1,4 @@
-import { findExistingFiles, findRootPath, getParentPaths, statFiles } from './disk';
+import { findExistingFiles, findRootPath, getParentPaths, statFiles, throwFirstError } from './disk';
 import { getStepTotals, listPathChanges, type Execution } from './execution';
 import { findCapacityError } from './operation-plan';
 import { PathSet } from './path-set';
@@ -48,6 +48,7 @@ export async function concludeSteps(execution: Execution, steps: Step[]): Promis
     await settleSteps(execution, steps.filter(isStepInDoubt));
   } finally {
     execution.reportChanges(listPathChanges(steps));
+    if (!execution.getOperation().task) execution.reportProgress(getStepTotals(execution.steps).doneBytes);
     await execution.saveSteps(steps);
   }
 }
@@ -65,21 +66,27 @@ async function keepPausedPartial(execution: Execution, [step, ...otherSteps]: St
   return true;
 }
 
+function throwFatalError(steps: Step[]): void {
+  throwFirstError(steps.map(({ error }) => (error && FATAL_ERROR_CODES.includes(error.code) ? error : null)));
+}
+
 async function executeBatch(execution: Execution, batch: Step[]): Promise<void> {
+  if (batch.length === 0) return;
   try {
     await prepareBatch(execution, batch);
     await execution.saveSteps(batch);
     await runBatch(execution, batch.filter(isStepInDoubt));
   } catch (error) {
-    if (!(await keepPausedPartial(execution, batch))) await concludeSteps(execution, batch);
+    if (await keepPausedPartial(execution, batch)) throw error;
+    await concludeSteps(execution, batch);
+    // A copy that fills the phone also fails the next journal write, whose own error says less.
+    throwFatalError(batch);
     throw error;
   }
   await concludeSteps(execution, batch);
-  const errors = batch.flatMap((step) => step.error ?? []);
   // A source on an ejected volume fails like a missing file, until statFiles reads the volume root.
-  if (errors.length > 0) await statFiles(execution, execution.rootPaths);
-  const fatalError = errors.find(({ code }) => FATAL_ERROR_CODES.includes(code));
-  if (fatalError) throw new AppError(fatalError.code, fatalError.parameters);
+  if (batch.some((step) => step.error)) await statFiles(execution, execution.rootPaths);
+  throwFatalError(batch);
 }
 
 /** Settles the steps that an earlier run left in doubt, except a paused copy whose partial file is as it was left. */
@@ -142,6 +149,10 @@ async function runLastCheck(execution: Execution): Promise<void> {
   await execution.saveSteps(rejectedSteps);
 }
 
+function blocksDirectoryRemoval(step: Step): boolean {
+  return step.action !== 'remove_directory' && !isStepFinished(step);
+}
+
 /** Runs every unfinished step. One that fails keeps its error and stays unfinished; a fatal error rejects. */
 export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
   await settleEarlierRun(execution);
@@ -152,18 +163,17 @@ export async function executeSteps(execution: Execution, signal?: AbortSignal): 
   steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));
   await checkVolumes(execution, steps);
 
-  let maxLength = 1;
-  for (let stepIndex = 0; stepIndex < steps.length;) {
+  const occupiedKeys = new Set<string>();
+  for (let stepIndex = 0, maxLength = 1; stepIndex < steps.length;) {
     throwIfCancelled(signal);
     const batch = takeBatch(execution, steps, stepIndex, maxLength);
-    const isRemovingDirectories = batch[0].action === 'remove_directory';
-    if (
-      isRemovingDirectories &&
-      execution.steps.some((step) => step.action !== 'remove_directory' && !isStepFinished(step))
-    ) {
-      return;
-    }
-    await executeBatch(execution, batch);
+    if (batch[0].action === 'remove_directory' && execution.steps.some(blocksDirectoryRemoval)) return;
+    // In an undo, a replaced file returns to the path that an earlier step vacates, so it waits if that step failed.
+    await executeBatch(
+      execution,
+      batch.filter((step) => !occupiedKeys.has(getPathKey(step.targetPath))),
+    );
+    for (const step of batch) if (!isStepFinished(step)) occupiedKeys.add(getPathKey(step.source.path));
     stepIndex += batch.length;
     maxLength = Math.min(2 * maxLength, MAX_BATCH_LENGTH);
   }

@@ -78,6 +78,7 @@ export async function stageTask(execution: Execution, task: TaskRecord, runner: 
       if (totalBytes !== undefined) execution.updateOperation({ totalBytes });
       execution.reportProgress(doneBytes);
     },
+    reportFileCounts: (doneFileCount, fileCount) => execution.updateOperation({ doneFileCount, fileCount }),
   });
   if (!stagingDirectory) return;
   throwIfCancelled(controller.signal);
@@ -93,5 +94,7 @@ export async function removeStagingDirectory(execution: Execution): Promise<void
     throwFirstError(await fileWriter.deleteTrees([directory.path], {}));
     await fileWriter.syncPaths([getParentPath(directory.path)]);
   }
+  // Files that were finished but never committed went with the directory.
+  if (execution.steps.length === 0) execution.updateOperation({ doneFileCount: 0 });
   await saveStagingDirectory(execution, task, null);
 }

@@ -1,12 +1,14 @@
 import type { Disk } from './disk';
 import type { FileOperation } from './operation';
 import type { TaskRunner, VerifySources } from './operation-request';
-import type { Step } from './step';
+import { isDirectoryStep, isStepFinished, isStepInDoubt, type Step } from './step';
 
 import { sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { PathChanges } from '@/lib/file-index/path-changes';
 import type { FileInfo } from '@/lib/files/file-info';
+import { joinPath } from '@/lib/files/paths';
+import { getTrashDirectory } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
 
 /** What an operation keeps only in memory, and so loses with the process. */
@@ -52,13 +54,27 @@ export function getStepTotals(steps: readonly Step[]): StepTotals {
   };
 }
 
+/** Returns the paths that no other operation may change while `execution` runs. */
+export function listLockedPaths({ steps, rootPaths, getOperation }: Execution): string[] {
+  const { id, kind, task } = getOperation();
+  const openSteps = steps.filter((step) => !isStepFinished(step) && !isDirectoryStep(step));
+  // A path of its own inside each trash directory excludes reconcileTrash, but not another trash operation.
+  const trashPaths = kind === 'trash' ? rootPaths.map((rootPath) => joinPath(getTrashDirectory(rootPath), id)) : [];
+  return [
+    ...(task?.sourcePaths ?? []),
+    ...trashPaths,
+    ...openSteps.flatMap((step) => [step.source.path, step.targetPath]),
+  ];
+}
+
 /** Returns what `steps` have changed on disk, in the terms of the index. */
 export function listPathChanges(steps: readonly Step[]): PathChanges {
   const removedPaths: string[] = [];
   const moves: { fromPath: string; toPath: string }[] = [];
   const addedPaths: string[] = [];
-  for (const { action, state, source, targetPath, trashItem, movedToPath } of steps) {
-    if (state === 'started' || state === 'written') continue;
+  for (const { action, state, source, targetPath, trashItem, movedToPath } of steps.filter(
+    (step) => !isStepInDoubt(step),
+  )) {
     if (trashItem) moves.push({ fromPath: trashItem.originalPath, toPath: trashItem.trashPath });
     if (state === 'copied') addedPaths.push(targetPath);
     if (state !== 'done') continue;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { getStepTotals, type Execution, type Session } from './execution';
+import { getStepTotals, listLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
 import { createJournalReserve } from './journal-reserve';
 import { isOperationActive, type FileOperation, type OperationKind } from './operation';
@@ -9,7 +9,7 @@ import type { OperationStore } from './operation-store';
 import { cleanUpOperation, runUntilStopped, type Outcome } from './run-operation';
 import type { Scheduler } from './scheduler';
 import { createSpeedMeter } from './speed-meter';
-import { isDirectoryStep, isStepFinished, type Step } from './step';
+import type { Step } from './step';
 
 import { DAY_MS } from '@/constants/limits';
 import { getErrorDetails, hasErrorCode } from '@/lib/errors';
@@ -34,7 +34,7 @@ export interface Executor {
   getSession(operationId: string): Session;
   /** Queues the unfinished part of an operation, and runs it in the background. */
   enqueueOperation(operationId: string): void;
-  /** Removes what an operation that is not running left behind, and marks it as cancelled. */
+  /** Removes what a failed operation left behind, and marks it as cancelled. */
   abandonOperation(operationId: string): Promise<void>;
   /** Cleans up after every stopped operation whose volume is mounted. */
   recoverOperations(): Promise<void>;
@@ -91,16 +91,9 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
       getOperation: () => getOperation(operationId),
       updateOperation: (changes) => updateOperation(operationId, changes),
       saveSteps(changedSteps) {
-        if (!task) {
-          const totals = getStepTotals(execution.steps);
-          // Progress within the current batch is ahead of the finished steps.
-          const isCopying = changedSteps?.some(({ state }) => state === 'started' || state === 'written');
-          updateOperation(
-            operationId,
-            isCopying ? { ...totals, doneBytes: getOperation(operationId).doneBytes } : totals,
-          );
-          if (!isCopying) execution.reportProgress(totals.doneBytes);
-        }
+        // doneBytes follows reportProgress, which is ahead of the finished steps during a batch.
+        const { doneBytes } = getOperation(operationId);
+        if (!task) updateOperation(operationId, { ...getStepTotals(execution.steps), doneBytes });
         return journal.saveOperation(getOperation(operationId), changedSteps);
       },
       reportProgress: (doneBytes) =>
@@ -135,11 +128,11 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   }
 
   async function runWhenScheduled(operationId: string): Promise<Outcome> {
-    const { kind, task, writesBytes } = getOperation(operationId);
+    const { kind, writesBytes } = getOperation(operationId);
+    await prepareJournal();
     await recoverOperations();
     const execution = createExecution(operationId, await journal.loadSteps(operationId));
-    const openSteps = execution.steps.filter((step) => !isStepFinished(step) && !isDirectoryStep(step));
-    const paths = [...(task?.sourcePaths ?? []), ...openSteps.flatMap((step) => [step.source.path, step.targetPath])];
+    const paths = listLockedPaths(execution);
     const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
     const { signal } = execution.session.controller;
     try {
@@ -161,6 +154,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   }
 
   function enqueueOperation(operationId: string): void {
+    const { kind } = getOperation(operationId);
     Object.assign(getSession(operationId), { controller: new AbortController(), isPausing: false });
     updateOperation(operationId, { state: 'queued', error: null, canRetry: false, finishedAt: null });
     lifecycle.runInBackground(async () => {
@@ -171,10 +165,12 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
         canUndo: false,
       }));
       await finishRun(operationId, outcome);
+      if (kind === 'delete') await reserve.replenishReserve();
     });
   }
 
   async function recoverOperation(operationId: string): Promise<void> {
+    await prepareJournal();
     const { state, task, finishedAt } = getOperation(operationId);
     const execution = createExecution(operationId, await journal.loadSteps(operationId));
     const hasUncommittedOutput = task !== null && execution.steps.length > 0;
@@ -190,7 +186,9 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
 
   function recoverOperations(): Promise<void> {
     return recoveryMutex.runExclusive(async () => {
-      await prepareJournal();
+      await loadMutex.runExclusive(loadOperations);
+      // Without the permission, existing files look absent.
+      if (!storageMonitor.store.getState().hasAllFilesAccess) return;
       for (const operationId of new Set([...interruptedIds, ...(await journal.listUnsettledIds())])) {
         const operation = store.getState().operations.find(({ id }) => id === operationId);
         // A volume that is absent or failing keeps its entries for the next start, mount or operation.

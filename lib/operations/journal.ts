@@ -11,6 +11,8 @@ const STEPS_PER_STATEMENT = 2000;
 export interface Journal {
   /** Saves `operation` with the given steps, and the trash item of each step that is no longer in doubt. */
   saveOperation(operation: FileOperation, changedSteps?: readonly Step[]): Promise<void>;
+  /** Saves both together, so that an operation is undone exactly once. */
+  saveUndo(undoneOperation: FileOperation, operation: FileOperation, steps: readonly Step[]): Promise<void>;
   /** Newest first. */
   loadOperations(): Promise<FileOperation[]>;
   loadSteps(operationId: string): Promise<Step[]>;
@@ -29,17 +31,22 @@ async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): 
   await saveTrashItems(sql, trashItems, operationId);
 }
 
+async function saveOperation(sql: SqlExecutor, operation: FileOperation, steps: readonly Step[]): Promise<void> {
+  await sql.executeStatement(
+    'INSERT INTO operations (id, operation) VALUES (?, ?) ON CONFLICT DO UPDATE SET operation = excluded.operation',
+    [operation.id, JSON.stringify(operation)],
+  );
+  for (const chunk of splitIntoChunks(steps, STEPS_PER_STATEMENT)) await saveSteps(sql, operation.id, chunk);
+}
+
 export function createJournal(database: Database): Journal {
   return {
     saveOperation: (operation, changedSteps = []) =>
+      database.runTransaction((transaction) => saveOperation(transaction, operation, changedSteps)),
+    saveUndo: (undoneOperation, operation, steps) =>
       database.runTransaction(async (transaction) => {
-        await transaction.executeStatement(
-          'INSERT INTO operations (id, operation) VALUES (?, ?) ON CONFLICT DO UPDATE SET operation = excluded.operation',
-          [operation.id, JSON.stringify(operation)],
-        );
-        for (const steps of splitIntoChunks(changedSteps, STEPS_PER_STATEMENT)) {
-          await saveSteps(transaction, operation.id, steps);
-        }
+        await saveOperation(transaction, undoneOperation, []);
+        await saveOperation(transaction, operation, steps);
       }),
     async loadOperations() {
       const rows = await database.queryRows<{ operation: string }>(

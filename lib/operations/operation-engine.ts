@@ -78,14 +78,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     operationStore.removeOperations(settledIds);
   }
 
-  async function startOperation(
-    operation: FileOperation,
-    steps: Step[],
-    session: Partial<Session> = {},
-  ): Promise<string> {
-    const finishedOperations = store.getState().operations.filter((other) => !isOperationActive(other));
-    await deleteSettledOperations(finishedOperations.slice(HISTORY_LENGTH).map(({ id }) => id));
-    await journal.saveOperation(operation, steps);
+  function startOperation(operation: FileOperation, session: Partial<Session> = {}): string {
     operationStore.addOperation(operation);
     Object.assign(executor.getSession(operation.id), session);
     executor.enqueueOperation(operation.id);
@@ -98,8 +91,11 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     const error = findPlanCapacityError(plan, storageMonitor.store.getState().volumes);
     if (error) throw new AppError(error.code, error.parameters);
     const steps = await buildSteps({ fileWriter, rootPaths: plan.rootPaths }, plan);
-    const session = { verifySources: plan.verifySources, secret: plan.task?.secret };
-    return startOperation(createPlannedOperation(plan, steps), steps, session);
+    const finishedOperations = store.getState().operations.filter((other) => !isOperationActive(other));
+    await deleteSettledOperations(finishedOperations.slice(HISTORY_LENGTH).map(({ id }) => id));
+    const operation = createPlannedOperation(plan, steps);
+    await journal.saveOperation(operation, steps);
+    return startOperation(operation, { verifySources: plan.verifySources, secret: plan.task?.secret });
   }
 
   async function runOperation(request: OperationRequest): Promise<FileOperation> {
@@ -112,27 +108,32 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     session.controller.abort();
   }
 
+  function abandonFailure(operationId: string): Promise<void> {
+    updateOperation(operationId, { canRetry: false });
+    return executor.abandonOperation(operationId);
+  }
+
   function cancelOperation(operationId: string): void {
-    const { state } = getOperation(operationId);
-    if (state === 'queued' || state === 'running') abortRun(operationId, false);
-    if (state === 'paused' || state === 'failed') {
-      // Resume and Retry are unavailable while the clean-up runs.
-      updateOperation(operationId, { state: 'queued' });
-      lifecycle.runInBackground(() => executor.abandonOperation(operationId));
-    }
+    const operation = getOperation(operationId);
+    // A paused operation is queued again, so that its run ends, and cleans up, like any other.
+    if (operation.state === 'paused') executor.enqueueOperation(operationId);
+    if (isOperationActive(operation)) abortRun(operationId, false);
+    if (operation.state === 'failed') lifecycle.runInBackground(() => abandonFailure(operationId));
   }
 
   async function undoOperation(operationId: string): Promise<string> {
     const operation = getOperation(operationId);
-    if (!operation.canUndo) throw new AppError('nothing_to_undo');
+    if (!operation.canUndo || isOperationActive(operation)) throw new AppError('nothing_to_undo');
     updateOperation(operationId, { canUndo: false, canRetry: false });
     try {
+      await executor.prepareJournal();
       await executor.recoverOperations();
       const disk = { fileWriter, rootPaths: operation.rootPaths };
       const steps = await buildUndoSteps(disk, database, operationId, await journal.loadSteps(operationId));
       if (steps.length === 0) throw new AppError('nothing_to_undo');
-      await journal.saveOperation(getOperation(operationId));
-      return await startOperation(createUndoOperation(operation, steps), steps);
+      const undo = createUndoOperation(operation, steps);
+      await journal.saveUndo(getOperation(operationId), undo, steps);
+      return startOperation(undo);
     } catch (error) {
       updateOperation(operationId, { canUndo: true, canRetry: operation.canRetry });
       throw error;
@@ -140,9 +141,9 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
   }
 
   async function dismissOperation(operationId: string): Promise<void> {
-    if (isOperationActive(getOperation(operationId))) return;
-    cancelOperation(operationId);
-    await waitForOperation(operationId);
+    const operation = getOperation(operationId);
+    if (isOperationActive(operation)) return;
+    if (operation.state === 'failed') await abandonFailure(operationId);
     await deleteSettledOperations([operationId]);
   }
 

@@ -53,6 +53,8 @@ export interface TaskRequest {
   destinationDirectory: string | null;
   /** The top-level entries that the task will write, when their conflicts should be offered before it runs. */
   outputs?: readonly Omit<FileInfo, 'path'>[];
+  /** Above 1, Transfers counts the items instead of naming `subject`. Defaults to 1. */
+  itemCount?: number;
   totalBytes: number;
   fileCount: number;
   /** The free space that the destination must have. Defaults to `totalBytes`. */
@@ -73,6 +75,8 @@ export interface TaskContext extends Pick<TaskRequest, 'sourcePaths' | 'payload'
   stagingDirectory: string;
   signal: AbortSignal;
   reportProgress(doneBytes: number, totalBytes?: number): void;
+  /** For a task whose files are finished one by one, so that a failure can say how many were. */
+  reportFileCounts(doneFileCount: number, fileCount: number): void;
 }
 
 export interface TaskRunner {

@@ -1,5 +1,12 @@
 import { getParentPath, getPathKey } from '@/lib/files/paths';
 
+/** Returns the path keys of `path` and of each of its ancestors. */
+export function listLineageKeys(path: string): string[] {
+  const keys: string[] = [];
+  for (let key = getPathKey(path); key !== ''; key = getParentPath(key)) keys.push(key);
+  return keys;
+}
+
 /** A set of paths that answers containment questions in time proportional to the depth of a path. */
 export class PathSet {
   private readonly keys: Set<string>;
@@ -10,10 +17,7 @@ export class PathSet {
 
   /** Returns whether `path` is a member or lies below one. */
   coversPath(path: string): boolean {
-    for (let key = getPathKey(path); key !== ''; key = getParentPath(key)) {
-      if (this.keys.has(key)) return true;
-    }
-    return false;
+    return listLineageKeys(path).some((key) => this.keys.has(key));
   }
 
   overlapsSet(other: PathSet): boolean {

@@ -1,8 +1,8 @@
 import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
 import type { Execution } from './execution';
-import { findSourceChange, isDocumentUri, type Step, type StepAction, type StepState } from './step';
+import { findSourceChange, isDocumentUri, isStepFinished, type Step, type StepAction, type StepState } from './step';
 
-import { AppError, throwIfCancelled } from '@/lib/errors';
+import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import type { BatchErrors, PathPair } from '@/lib/services/operations/file-writer';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import { writeMetadata } from '@/lib/trash/trash-metadata';
@@ -145,9 +145,9 @@ async function renameFiles(execution: Execution, steps: Step[]): Promise<void> {
 }
 
 /** Finishes, without an error, the steps whose goal already holds or no longer applies. */
-function skipOnError(steps: Step[], ...codes: AppError['code'][]): void {
+function skipOnError(steps: Step[], code: ErrorCode): void {
   for (const step of steps) {
-    if (step.error && codes.includes(step.error.code)) Object.assign(step, { state: 'skipped', error: undefined });
+    if (step.error?.code === code) Object.assign(step, { state: 'skipped', error: undefined });
   }
 }
 
@@ -174,7 +174,11 @@ const BATCH_RUNNERS: Record<StepAction, (execution: Execution, steps: Step[]) =>
   },
   async remove_directory(execution, steps) {
     await deleteDurably(execution, steps, execution.fileWriter.deletePaths(getSourcePaths(steps)));
-    skipOnError(steps, 'directory_not_empty');
+    // A directory that holds new or skipped files stays. One that holds a failed step is tried again.
+    const hasFailure = execution.steps.some(
+      (step) => !isStepFinished(step) && step.error && step.error.code !== 'directory_not_empty',
+    );
+    if (!hasFailure) skipOnError(steps, 'directory_not_empty');
   },
 };
 

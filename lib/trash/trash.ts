@@ -58,14 +58,17 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     return operationEngine.runOperation({ kind: 'delete', sourcePaths: items.map((item) => item.trashPath) });
   }
 
+  function reconcileVolume(volume: Volume): Promise<void> {
+    const lock = { paths: [getTrashDirectory(volume.rootPath)] };
+    return operationEngine.runExclusive(lock, () => reconcileTrash(dependencies, volume));
+  }
+
   async function purgeExpiredItems(): Promise<void> {
     if (!(await storageMonitor.refreshState()).hasAllFilesAccess) return;
     purgedAt = Date.now();
     await operationEngine.recoverOperations();
-    for (const volume of getVolumes()) {
-      const lock = { paths: [getTrashDirectory(volume.rootPath)], signal: lifecycle.stopSignal };
-      await operationEngine.runExclusive(lock, () => reconcileTrash(dependencies, volume));
-    }
+    // One failing drive must not stop the purge of the others.
+    const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
     markChanged();
     const writableVolumes = getVolumes().filter((volume) => !volume.readOnly);
     const expiredItems = (await listItems()).filter(
@@ -73,6 +76,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     );
     if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
     await remindOfExpiry(dependencies, await listItems());
+    for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
 
   const purgeExclusively = (): Promise<void> => purgeMutex.runExclusive(purgeExpiredItems);
