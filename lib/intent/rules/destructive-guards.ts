@@ -118,7 +118,7 @@ const GUARDS = [
   isPlaybackControl,
 ];
 
-export function isDestructive(action: string): boolean {
+export function isDestructive(action: string | null | undefined): boolean {
   return action === 'trash' || action === 'move';
 }
 

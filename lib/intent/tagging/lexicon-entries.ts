@@ -12,7 +12,8 @@ export interface LexiconEntry {
   value: number | null;
 }
 
-function expandAlternatives(phrase: string): string[] {
+/** Expands every `(a|b)` group: "photo(s|)" gives "photos" and "photo". */
+export function expandAlternatives(phrase: string): string[] {
   const openIndex = phrase.indexOf('(');
   if (openIndex < 0) return [phrase];
   const closeIndex = phrase.indexOf(')', openIndex);
