@@ -1,11 +1,20 @@
+import type { Page } from '@playwright/test';
+
 import { expect, openApp, pressControl, submitRequest, test } from './preview-page';
+
+function allowPermission(page: Page): Promise<void> {
+  return page
+    .getByRole('dialog', { name: /^Android/ })
+    .getByRole('button', { name: 'Allow', exact: true })
+    .click();
+}
 
 test('a Hinglish request reaches a WhatsApp draft after the contacts prompt', async ({ page }) => {
   await openApp(page);
 
   await submitRequest(page, 'mummy ko whatsapp karo ki chai & samosa le aana');
   await pressControl(page, 'Allow contacts');
-  await pressControl(page, 'Allow');
+  await allowPermission(page);
 
   await expect(page.getByRole('dialog', { name: 'Android: WhatsApp' })).toContainText(
     'phone=919876543210&text=chai & samosa le aana',
@@ -16,7 +25,7 @@ test('a spoken request is answered', async ({ page }) => {
   await openApp(page);
 
   await pressControl(page, 'Speak');
-  await pressControl(page, 'Allow');
+  await allowPermission(page);
 
   await expect(page.getByRole('button', { name: 'Lab report.pdf', exact: true })).toBeVisible();
 });
