@@ -1,13 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Runtime } from '@/lib/runtime/runtime';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { submitRequest } from '@/tests/utilities/submit-request';
 import { createTestPhone, type TestPhone } from '@/tests/utilities/test-phone';
 
+let runtime: Runtime;
+
+/** Each return to the foreground also starts a rescan, whose progress the Ask tab shows. */
+function waitForRescan(): Promise<void> {
+  return act(() => runtime.lifecycle.waitUntilIdle());
+}
+
 async function openPhoneStatus(preparePhone?: (services: TestPhone['services']) => unknown): Promise<TestPhone> {
   const phone = await createTestPhone();
   preparePhone?.(phone.services);
-  await renderApp(phone, { name: 'PhoneStatus' });
+  runtime = await renderApp(phone, { name: 'PhoneStatus' });
   await screen.findByText('Saver');
   return phone;
 }
@@ -21,7 +29,7 @@ describe.each([
   async function askPhone(hasUsageAccess: boolean): Promise<TestPhone> {
     const phone = await createTestPhone();
     phone.services.appUsage.setUsageAccess(hasUsageAccess);
-    await renderApp(phone);
+    runtime = await renderApp(phone);
     await submitRequest(request);
     return phone;
   }
@@ -29,6 +37,7 @@ describe.each([
   test('granted in the system setting, the answer replaces the explanation', async () => {
     await askPhone(false);
     await pressControl('Open settings');
+    await waitForRescan();
     expect(await screen.findByText(result)).toBeOnTheScreen();
     expect(screen.queryByText(explanation)).toBeNull();
   });
@@ -37,7 +46,8 @@ describe.each([
     const { systemUi } = await askPhone(false);
     systemUi.setDialogHandler(async () => 'Deny');
     await pressControl('Open settings');
-    await waitFor(() => expect(systemUi.shownDialogs).toMatchObject([{ title: 'Usage access' }]));
+    await waitForRescan();
+    expect(systemUi.shownDialogs).toMatchObject([{ title: 'Usage access' }]);
     expect(await screen.findByText(explanation)).toBeOnTheScreen();
   });
 
@@ -46,6 +56,7 @@ describe.each([
     await screen.findByText(result);
     const settingsScreen = { title: 'Settings', message: '', choices: ['Revoke'] };
     await act(() => systemUi.showActivity(settingsScreen, () => services.appUsage.setUsageAccess(false)));
+    await waitForRescan();
     expect(await screen.findByText(explanation)).toBeOnTheScreen();
     expect(screen.queryByText(result)).toBeNull();
   });
@@ -66,6 +77,7 @@ test('a reading that the phone does not report is left out', async () => {
 test('a tip disappears once its setting has been changed', async () => {
   await openPhoneStatus(({ deviceSensors }) => Object.assign(deviceSensors.battery, { level: 0.14 }));
   await pressControl(/Turn on Battery Saver/);
+  await waitForRescan();
   expect(await screen.findByText('On')).toBeOnTheScreen();
   expect(screen.queryByText('Turn on Battery Saver')).toBeNull();
 });
@@ -73,6 +85,7 @@ test('a tip disappears once its setting has been changed', async () => {
 test('an uninstalled app leaves the lists', async () => {
   await openPhoneStatus(({ appUsage }) => appUsage.setUsageAccess(true));
   await pressControl('Uninstall Ludo King');
+  await waitForRescan();
   await waitFor(() => expect(screen.queryByText('Ludo King')).toBeNull());
 });
 
@@ -84,7 +97,7 @@ test('pressing a bar of the chart shows the amount of its day', async () => {
 });
 
 test('"battery kitni hai" is answered with the battery card', async () => {
-  await renderApp(await createTestPhone());
+  runtime = await renderApp(await createTestPhone());
   await submitRequest('battery kitni hai');
   expect(await screen.findByText('72%')).toBeOnTheScreen();
 });

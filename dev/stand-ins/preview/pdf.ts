@@ -6,8 +6,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError } from '@/lib/errors';
 
-/** Rejects with `pdf_locked` or `file_undecodable`. The caller destroys the document. */
-export async function openPdfDocument(hostPath: string, password?: string): Promise<PDFDocumentProxy> {
+async function openPdfDocument(hostPath: string, password?: string): Promise<PDFDocumentProxy> {
   const pdfjs: typeof import('pdfjs-dist') = requireOutsideJest('pdfjs-dist/legacy/build/pdf.mjs');
   const packageDirectory = nodePath.dirname(requireOutsideJest.resolve('pdfjs-dist/package.json'));
   const loadingTask = pdfjs.getDocument({
@@ -41,6 +40,7 @@ export async function renderPdfPage(
   return canvas.encode('png');
 }
 
+/** Rejects with `pdf_locked` or `file_undecodable`. */
 export async function withPdfDocument<Result>(
   hostPath: string,
   password: string | undefined,
