@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CopyReplyButton } from './copy-reply-button';
 import { FailureRow } from './failure-row';
 
 import { useReportReply } from '@/components/reports/use-report-reply';
@@ -9,18 +10,14 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { Spinner } from '@/components/ui/spinner';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
-import { useRuntime } from '@/contexts/runtime';
-import { useShowSnackbar } from '@/contexts/snackbar';
 import { createThemedStyles } from '@/contexts/theme';
 import { useAiStatus } from '@/hooks/use-ai-models';
 import type { GeneratedReply } from '@/hooks/use-generated-reply';
 import { useFormatters } from '@/hooks/use-locale';
-import { useRunAction } from '@/hooks/use-run-action';
 import type { NewReport } from '@/lib/history/reported-replies';
 
 interface ReplyCardProps {
@@ -72,17 +69,9 @@ export function ReplyCard({
 }: ReplyCardProps): ReactElement {
   const { t } = useTranslation(['answers', 'models']);
   const styles = useStyles();
-  const { clipboard } = useRuntime().services;
   const { readyTier } = useAiStatus();
   const reportReply = useReportReply();
-  const showSnackbar = useShowSnackbar();
-  const runAction = useRunAction();
   const hasReply = replyText !== '';
-
-  async function copyReply(): Promise<void> {
-    await clipboard.copyText(replyText);
-    showSnackbar({ text: t('copied') });
-  }
 
   return (
     <Card variant="ai">
@@ -92,12 +81,7 @@ export function ReplyCard({
         </View>
         {hasReply && (
           <View style={styles.cornerControl}>
-            <IconButton
-              icon="content-copy"
-              color="onSurfaceVariant"
-              label={t('copy')}
-              onPress={() => runAction(copyReply)}
-            />
+            <CopyReplyButton replyText={replyText} />
           </View>
         )}
       </Row>

@@ -144,6 +144,13 @@ export const ANSWERS_MESSAGES = {
     de: 'Du bestätigst jeden Schritt, bevor sich etwas ändert.',
     fr: 'Vous confirmez chaque étape avant tout changement.',
   },
+  planTitle: { en: 'Plan', hi: 'योजना', de: 'Plan', fr: 'Plan' },
+  modelParsed: {
+    en: 'AI worked out what you meant. AI can be wrong.',
+    hi: 'आपका मतलब AI ने समझा है। AI ग़लत हो सकता है।',
+    de: 'Die KI hat deine Anfrage gedeutet. KI kann sich irren.',
+    fr: 'L’IA a interprété votre demande. L’IA peut se tromper.',
+  },
   planDone: {
     en: 'All steps are done.',
     hi: 'सारे क़दम पूरे हुए।',

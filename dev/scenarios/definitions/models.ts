@@ -1,4 +1,10 @@
+import fs from 'node:fs';
+
+import { SCENARIOS as CORE_SCENARIOS } from './core';
+
 import { GIB } from '@/constants/limits';
+import { HINDI_BILL, HINDI_ID_CARD } from '@/dev/sample-phone/document-contents';
+import { drawPaperPhoto } from '@/dev/sample-phone/draw-document-images';
 import type { Scenario } from '@/dev/scenarios/scenario';
 import { installTiers } from '@/dev/stand-ins/models/install-tiers';
 import type { SimulatedPhone } from '@/dev/stand-ins/simulated-phone';
@@ -24,8 +30,15 @@ export const SCENARIOS: Record<string, Scenario> = {
     return installTiers(phone, 'basic', 'standard');
   },
   'skip-photos': skipPhotos,
+  'only-paper-photos': async (phone) => {
+    await CORE_SCENARIOS['empty-phone'](phone);
+    const cameraDirectory = phone.storage.resolveHostPath(`${INTERNAL_ROOT}/DCIM/Camera`);
+    fs.mkdirSync(cameraDirectory, { recursive: true });
+    fs.writeFileSync(`${cameraDirectory}/IMG_20250314.jpg`, await drawPaperPhoto(HINDI_BILL));
+    fs.writeFileSync(`${cameraDirectory}/IMG_20250315.jpg`, await drawPaperPhoto(HINDI_ID_CARD));
+  },
   'stalled-reply': ({ services }) => {
-    services.languageModel.maxWordCount = 14;
+    services.languageModel.maxWordCount = 12;
   },
   'sibling-model': async (phone) => {
     const { fileSystem, fileWriter } = phone.services;

@@ -10,6 +10,7 @@ import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { linkAbortController } from '@/lib/ai/link-abort-controller';
 import { findHighestReadyTier } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
+import { parseRequestWithModel } from '@/lib/ai/parse-request-with-model';
 import type { Recognition } from '@/lib/ai/recognition/recognition';
 import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
@@ -58,8 +59,9 @@ export function createLanguageAssistant(
   return {
     async parseRequest(text, options) {
       const readyTier = findHighestReadyTier(modelManager.store.getState().models);
-      const intent = parseWithRules(text, options);
-      if (!readyTier || readyTier === 'basic' || !needsReparse(intent)) return intent;
+      if (!readyTier) return parseWithRules(text, options);
+      const intent = parseRequestWithModel(text, options);
+      if (readyTier === 'basic' || !needsReparse(intent)) return intent;
       return (await reparseWithLanguageModel(text, options.now, intent.language)) ?? intent;
     },
     async answerQuestion({ text: question, intent: { filters, language } }, options) {

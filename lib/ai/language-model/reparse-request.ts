@@ -8,13 +8,13 @@ import {
   dateTimeSchema,
   describeFileFields,
   filesSchema,
-  matchesEveryFile,
   phraseSchema,
 } from './request-schema';
 
 import type { RequestLanguage } from '@/constants/languages';
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { CONTACT_CHANNELS, createIntent, DEVICE_TOPICS, FILE_ACTIONS, type Intent } from '@/lib/intent/intent';
+import { matchesEveryFile } from '@/lib/requests/file-actions';
 
 const REPLY_TOKEN_COUNT = 400;
 const messageSchema = z.string().min(1).max(200);
@@ -107,7 +107,13 @@ export async function reparseRequest(
   };
   const request = parseReply(requestSchema, await completeChat(prompt, { signal }));
   if (!request || request.kind === 'unknown') return null;
-  const intent = createIntent({ ...getSlots(request), kind: request.kind, language, confidence: CONFIDENCE_THRESHOLD });
+  const intent = createIntent({
+    ...getSlots(request),
+    kind: request.kind,
+    language,
+    confidence: CONFIDENCE_THRESHOLD,
+    isModelParsed: true,
+  });
   const selectsFiles = intent.kind === 'search' || (intent.kind === 'file_action' && intent.action !== 'free_space');
   if (selectsFiles && matchesEveryFile(intent.filters)) return null;
   return areNamesGrounded(intent, text) ? intent : null;

@@ -63,10 +63,6 @@ export function convertToFilters(files: z.infer<typeof filesSchema> | undefined)
   };
 }
 
-export function matchesEveryFile({ types, ...conditions }: FileFilters): boolean {
-  return types.length === 0 && Object.values(conditions).every((condition) => condition === null);
-}
-
 /** False when the model invented a person or a directory that `requestText` does not name. */
 export function areNamesGrounded({ contactQuery, destination }: Intent, requestText: string): boolean {
   const directoryName = KNOWN_DESTINATIONS.includes(destination ?? '') ? null : destination;

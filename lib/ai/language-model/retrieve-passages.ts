@@ -1,5 +1,4 @@
 import { splitText } from './prompt-text';
-import { matchesEveryFile } from './request-schema';
 
 import { getContentFormat } from '@/lib/ai/recognition/content-format';
 import { PAGE_SEPARATOR } from '@/lib/ai/recognition/read-text';
@@ -12,6 +11,7 @@ import { RELEVANCE_SORT, type FileSearch } from '@/lib/file-index/file-search';
 import { parseSearchTerms } from '@/lib/file-index/search-terms';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { ListedFile } from '@/lib/files/file-info';
+import { matchesEveryFile } from '@/lib/requests/file-actions';
 import { foldText } from '@/lib/text/fold-text';
 
 const READABLE_TYPES: FileFilters['types'] = ['document', 'image'];
