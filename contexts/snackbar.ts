@@ -1,3 +1,5 @@
+import { createContext } from 'react';
+
 import { createRequiredContext } from './create-required-context';
 
 export interface SnackbarMessage {
@@ -9,3 +11,6 @@ export interface SnackbarMessage {
 export type ShowSnackbar = (message: SnackbarMessage) => void;
 
 export const [SnackbarContext, useShowSnackbar] = createRequiredContext<ShowSnackbar>('SnackbarContext');
+
+/** Receives the height of the focused screen's footer, which the snackbar stays above. */
+export const FooterHeightContext = createContext<(height: number) => void>(() => undefined);

@@ -10,11 +10,11 @@ import { App } from '@/app/app';
 import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 
 async function createPreviewRuntime(): Promise<Runtime> {
-  const { services, callPhone } = await connectToPhone();
+  const { services, callPhone, hasPendingCalls } = await connectToPhone();
   await callPhone('systemUi.setDialogHandler', showSystemDialog);
   const runtime = await createRuntime(services);
   // Playwright and the browser console drive the simulated phone through this global.
-  Object.assign(globalThis, { almari: { callPhone, runtime } });
+  Object.assign(globalThis, { almari: { callPhone, hasPendingCalls, runtime } });
   return runtime;
 }
 

@@ -6,13 +6,13 @@ import { useStackNavigation } from './use-navigation';
 import { useRunAction } from './use-run-action';
 
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { createId } from '@/lib/create-id';
 import { AppError } from '@/lib/errors';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Query } from '@/lib/history/query';
 import { parseFollowUp } from '@/lib/intent/parse-follow-up';
-import { parseRequest } from '@/lib/intent/parse-request';
 
 export interface RequestInput {
   text: string;
@@ -31,6 +31,7 @@ interface RequestSubmitter {
 }
 
 export function useSubmitRequest(): RequestSubmitter {
+  const { languageAssistant } = useRuntime();
   const navigation = useStackNavigation();
   const language = useRequestLanguage();
   const saveQuery = useSaveQuery();
@@ -43,7 +44,7 @@ export function useSubmitRequest(): RequestSubmitter {
     if (text.length > MAX_REQUEST_LENGTH) throw new AppError('request_too_long', { maxLength: MAX_REQUEST_LENGTH });
     const options = { now: new Date(), language };
     const followUp = previousFilters && parseFollowUp(text, previousFilters, options);
-    const intent = followUp ?? parseRequest(text, options);
+    const intent = followUp ?? (await languageAssistant.parseRequest(text, options));
     const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
     if (intent.action === 'duplicates') navigation.push('Duplicates', { filters: intent.filters });
     else navigation.push('Result', { query });

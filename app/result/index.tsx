@@ -3,6 +3,7 @@ import { createElement, type ComponentType, type ReactElement } from 'react';
 import { FileResult } from './file-result';
 import { ReplyResult } from './reply-result';
 
+import { AnswerReply } from '@/components/replies/answer-reply';
 import { ContactReply } from '@/components/replies/contact-reply';
 import { DeviceReply } from '@/components/replies/device-reply';
 import { FreeSpaceReply } from '@/components/replies/free-space-reply';
@@ -15,9 +16,10 @@ import type { Intent } from '@/lib/intent/intent';
 function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
   switch (intent.kind) {
     case 'search':
+      return null;
     case 'summarise':
     case 'answer':
-      return null;
+      return AnswerReply;
     case 'file_action':
       return intent.action === 'free_space' ? FreeSpaceReply : null;
     case 'contact':
@@ -38,5 +40,9 @@ export function ResultScreen({ route }: StackScreenProps<'Result'>): ReactElemen
   const { query } = route.params;
   const replyComponent = getReplyComponent(query.intent);
   if (!replyComponent) return <FileResult query={query} />;
-  return <ReplyResult query={query}>{createElement(replyComponent, { query })}</ReplyResult>;
+  return (
+    <ReplyResult query={query} isAiReply={replyComponent === AnswerReply}>
+      {createElement(replyComponent, { query })}
+    </ReplyResult>
+  );
 }

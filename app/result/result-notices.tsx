@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContentSearchNotice } from '@/components/ai/content-search-notice';
 import { Notice } from '@/components/ui/notice';
 import { useFileIndexState } from '@/hooks/use-file-index';
 import { useFormatters } from '@/hooks/use-locale';
@@ -18,6 +19,7 @@ export function ResultNotices({ filters }: { filters: FileFilters }): ReactEleme
     <>
       {volumeError && <Notice icon="sd-card-alert" text={formatErrorDetails(volumeError)} />}
       {isScanning && isFirstScan && <Notice icon="manage-search" accent="yellow" text={t('stillIndexing')} />}
+      <ContentSearchNotice filters={filters} />
     </>
   );
 }

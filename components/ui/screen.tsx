@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { FooterHeightContext } from '@/contexts/snackbar';
 
 interface ScreenProps {
   /** A Header, the TabBar, or a bar that replaces them during a selection. */
@@ -10,6 +12,16 @@ interface ScreenProps {
   /** Stays at the bottom edge, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const reportHeight = use(FooterHeightContext);
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (isFocused) reportHeight(height);
+  }, [isFocused, height, reportHeight]);
+  return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>;
 }
 
 /** The frame of every screen: it starts at the top of the window and keeps clear of system bars and the keyboard. */
@@ -26,7 +38,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         ]}
       >
         <View style={styles.fill}>{children}</View>
-        {footer}
+        <Footer>{footer}</Footer>
       </View>
     </KeyboardAvoidingView>
   );

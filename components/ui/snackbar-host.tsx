@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,12 +10,18 @@ import { Touchable } from './touchable';
 
 import { getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
-import { SnackbarContext, type SnackbarMessage } from '@/contexts/snackbar';
+import { FooterHeightContext, SnackbarContext, type SnackbarMessage } from '@/contexts/snackbar';
 import { createThemedStyles } from '@/contexts/theme';
 
 const SNACKBAR_DURATION_MS = 5000;
 
-function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss(): void }): ReactElement {
+interface SnackbarProps {
+  message: SnackbarMessage;
+  footerHeight: number;
+  onDismiss(): void;
+}
+
+function Snackbar({ message, footerHeight, onDismiss }: SnackbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -26,15 +32,16 @@ function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss(
   });
   const { text, action } = message;
   const isPersistent = Boolean(action && hasScreenReader);
+  const handleTimeout = useEffectEvent(onDismiss);
 
   useEffect(() => {
     if (isPersistent) return;
-    const timeout = setTimeout(onDismiss, SNACKBAR_DURATION_MS);
+    const timeout = setTimeout(() => handleTimeout(), SNACKBAR_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [message, isPersistent, onDismiss]);
+  }, [message, isPersistent]);
 
   return (
-    <SlideIn role="alert" aria-live="polite" style={[styles.snackbar, { bottom: bottom + SPACING.lg }]}>
+    <SlideIn role="alert" aria-live="polite" style={[styles.snackbar, { bottom: bottom + footerHeight + SPACING.md }]}>
       <Text variant="label" color="background" style={styles.text}>
         {text}
       </Text>
@@ -58,10 +65,11 @@ function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss(
 
 export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <SnackbarContext value={setMessage}>
-      {children}
-      {message && <Snackbar message={message} onDismiss={() => setMessage(null)} />}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
+      {message && <Snackbar message={message} footerHeight={footerHeight} onDismiss={() => setMessage(null)} />}
     </SnackbarContext>
   );
 }

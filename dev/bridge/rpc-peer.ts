@@ -28,6 +28,10 @@ export class RpcPeer {
     if (entryFunction) this.localFunctions.set(ENTRY_FUNCTION_ID, entryFunction);
   }
 
+  get pendingCallCount(): number {
+    return this.pendingCalls.size;
+  }
+
   callEntryFunction(...args: unknown[]): Promise<unknown> {
     return this.callFunction(ENTRY_FUNCTION_ID, args);
   }

@@ -8,6 +8,7 @@ export type CallPhone = (methodPath: string, ...args: unknown[]) => Promise<unkn
 export interface PhoneConnection {
   services: Services;
   callPhone: CallPhone;
+  hasPendingCalls(): boolean;
 }
 
 function createServiceProxy(callPhone: CallPhone, serviceName: string): object {
@@ -39,5 +40,5 @@ export async function connectToPhone(): Promise<PhoneConnection> {
   const callPhone: CallPhone = (methodPath, ...args) => peer.callEntryFunction(methodPath, ...args);
   const serviceNames = (await callPhone('listServiceNames')) as string[];
   const services = Object.fromEntries(serviceNames.map((name) => [name, createServiceProxy(callPhone, name)]));
-  return { services: services as unknown as Services, callPhone };
+  return { services: services as unknown as Services, callPhone, hasPendingCalls: () => peer.pendingCallCount > 0 };
 }

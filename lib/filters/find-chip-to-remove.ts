@@ -3,19 +3,17 @@ import type { FilterChip } from './describe-filters';
 import type { FileIndex } from '@/lib/file-index/file-index';
 
 /**
- * For filters that match nothing, returns the chip whose removal gives the fewest files above zero: that result is
- * the closest to the request. Removing the only chip would list the whole phone, so it is never proposed.
+ * For filters that match nothing, returns the last chip whose removal finds files: size, date and location are
+ * misremembered more often than what the file is. Removing the only chip would list the whole phone.
  */
 export async function findChipToRemove(
   fileIndex: FileIndex,
   chips: FilterChip[],
 ): Promise<(FilterChip & { fileCount: number }) | null> {
   if (chips.length < 2) return null;
-  const candidates = await Promise.all(
-    chips.map(async (chip) => ({ ...chip, ...(await fileIndex.countFiles({ filters: chip.remainingFilters })) })),
-  );
-  return (
-    candidates.filter(({ fileCount }) => fileCount > 0).sort((left, right) => left.fileCount - right.fileCount)[0] ??
-    null
-  );
+  for (const chip of [...chips].reverse()) {
+    const { fileCount } = await fileIndex.countFiles({ filters: chip.remainingFilters });
+    if (fileCount > 0) return { ...chip, fileCount };
+  }
+  return null;
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+const THUMBNAIL_TIMEOUT_MS = 1000;
 const WIDE = { width: 390, height: 844 };
 const NARROW = { width: 360, height: 720 };
 
@@ -15,9 +16,18 @@ async function applyVariant(page: Page, { viewport, settings }: (typeof VARIANTS
   await page.evaluate((changes) => globalThis.almari.runtime.settings.store.setState(changes), settings);
 }
 
+/** A state such as a running copy always has a pending call, so the wait ends after THUMBNAIL_TIMEOUT_MS. */
+async function waitForThumbnails(page: Page) {
+  await page.waitForTimeout(150);
+  await page
+    .waitForFunction(() => !globalThis.almari.hasPendingCalls(), null, { timeout: THUMBNAIL_TIMEOUT_MS })
+    .catch(() => undefined);
+}
+
 /** Saves the current screen as screenshots/NAME.VARIANT.png in each variant, then returns to light English. */
 export async function captureState(page: Page, name: string): Promise<void> {
   await page.mouse.move(0, 0);
+  await waitForThumbnails(page);
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);
     await page.waitForTimeout(150);

@@ -28,6 +28,11 @@ configure({ asyncUtilTimeout: 30_000 });
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// Real files and SQLite answer outside act(), so React renders those updates on its own scheduler, as on a phone.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // Cache expiry timers would keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

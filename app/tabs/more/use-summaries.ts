@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAiStatus } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useNearbySession } from '@/hooks/use-nearby';
 import { useActiveOperations, useOperationDescriber } from '@/hooks/use-operations';
@@ -59,6 +60,9 @@ export function useRemindersSummary(): string {
 }
 
 export function useAiModelsSummary(): string {
-  const { t } = useTranslation('more');
-  return t('aiModelsIdle');
+  const { t } = useTranslation(['more', 'models']);
+  const { formatPercent } = useFormatters();
+  const { readyTier, download } = useAiStatus();
+  if (download) return t('aiModelsDownloading', { percent: formatPercent(download.ratio) });
+  return readyTier ? t('aiModelsReady', { tier: t(`models:tier_${readyTier}`) }) : t('aiModelsIdle');
 }
