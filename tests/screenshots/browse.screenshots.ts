@@ -75,6 +75,10 @@ test('search', async ({ page }) => {
   await field.fill('zebra');
   await page.getByText('No match').waitFor();
   await captureState(page, 'search-no-match');
+  await pressControl(page, 'Clear search');
+  await pressControl(page, 'Show as grid');
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
+  await captureState(page, 'search-pdf-grid');
 });
 
 test('favourites', async ({ page }) => {

@@ -13,7 +13,7 @@ import { useFileSelection } from '@/components/files/use-file-selection';
 import { RECENT_WINDOW_MS } from '@/constants/limits';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useResolvedFavourites } from '@/hooks/use-favourites';
-import { useFileSearch } from '@/hooks/use-file-search';
+import { useFileSearch, type FileSearchResult } from '@/hooks/use-file-search';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
@@ -33,6 +33,13 @@ function useRecentStart(): number {
   return readAt - RECENT_WINDOW_MS;
 }
 
+/** A result keeps its rows while the next one loads. Recent files must not pass for matches, nor the reverse. */
+function useResultOfMode(result: FileSearchResult, isSearching: boolean): FileSearchResult {
+  const [wasSearching, setWasSearching] = useState(isSearching);
+  if (!result.isStale && wasSearching !== isSearching) setWasSearching(isSearching);
+  return wasSearching === isSearching ? result : { ...result, files: [], totals: null };
+}
+
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const [types, setTypes] = useState<FileType[]>([]);
@@ -44,10 +51,11 @@ export function SearchScreen(): ReactElement {
   const isSearching = filters.text !== null || types.length > 0;
   const defaultOrder = filters.text ? null : NEWEST_FIRST;
   const sortOrder = isSearching ? (chosenOrder ?? defaultOrder) : NEWEST_FIRST;
-  const result = useFileSearch(
+  const latestResult = useFileSearch(
     isSearching ? { filters } : { filters, modifiedAfter: recentStart },
     sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT,
   );
+  const result = useResultOfMode(latestResult, isSearching);
   const favourites = useResolvedFavourites();
 
   const showsFavourites = !isSearching && tabName === 'Favourites';

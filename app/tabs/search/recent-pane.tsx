@@ -51,7 +51,7 @@ export function RecentPane({ result, selection, onFindPdfs }: RecentPaneProps): 
     <MatchList
       result={result}
       selection={selection}
-      hasDateSections={!result.isStale}
+      hasDateSections
       header={<PdfFinderCard onPress={onFindPdfs} />}
       empty={
         <EmptyState

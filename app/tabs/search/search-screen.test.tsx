@@ -43,6 +43,14 @@ test('Hindi words that differ in a vowel sign stay distinct', async () => {
   await expectListedNames(['बिल.pdf']);
 });
 
+test('recent files are not shown as matches while the first search loads', async () => {
+  await openSearch({ 'recent.txt': 'recent' });
+  await expectListedNames(['recent.txt']);
+  typeSearch('goa');
+  expect(screen.queryByText('recent.txt')).toBeNull();
+  await screen.findByText('No match');
+});
+
 test('a type chip narrows the results', async () => {
   await openSearch({ 'goa.jpg': OLD, 'goa.mp4': OLD });
   typeSearch('goa');
