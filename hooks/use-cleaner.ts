@@ -33,14 +33,18 @@ function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => 
   });
 }
 
-export interface DuplicateScan extends DuplicateScanState {
+function isScanRunning(status: DuplicateScanState['status']): boolean {
+  return status === 'unscanned' || status === 'scanning';
+}
+
+interface DuplicateScan extends DuplicateScanState {
   isRunning: boolean;
   pauseScan(): void;
   resumeScan(): void;
 }
 
 /** Keeps the duplicate scan up with the index while the screen is focused, unless the user has paused it. */
-export function useAutomaticDuplicateScan(): void {
+function useAutomaticDuplicateScan(): void {
   const { cleaner, fileIndex, lifecycle } = useRuntime();
   const { duplicateFinder } = cleaner;
   const fileRevision = useStore(fileIndex.store, (state) => state.fileRevision);
@@ -60,8 +64,12 @@ export function useDuplicateScan(): DuplicateScan {
   const { cleaner, lifecycle } = useRuntime();
   const { store, pauseScan, runScan } = cleaner.duplicateFinder;
   const state = useStore(store);
-  const isRunning = state.status === 'unscanned' || state.status === 'scanning';
-  return { ...state, isRunning, pauseScan, resumeScan: () => lifecycle.runInBackground(runScan) };
+  return {
+    ...state,
+    isRunning: isScanRunning(state.status),
+    pauseScan,
+    resumeScan: () => lifecycle.runInBackground(runScan),
+  };
 }
 
 export function useDuplicateGroups(
@@ -89,16 +97,20 @@ interface FreeSpaceState {
   /** `null` without usage access. Apps count on internal storage only. */
   unusedApps: InstalledApp[] | null;
   plan: FreeSpacePlan | undefined;
+  /** False while a scan or a query may still add to the plan. */
+  isSettled: boolean;
 }
 
 export function useFreeSpacePlan(volume: Volume, targetBytes: number | null = null): FreeSpaceState {
   useAutomaticDuplicateScan();
   const suggestionsQuery = useSuggestions(volume);
-  const { data: apps = [], error } = useUnusedApps();
+  const scanStatus = useDuplicateScanStatus();
+  const { data: apps = [], error, isPending } = useUnusedApps();
   const appsWithAccess = hasErrorCode(error, 'usage_access_denied') ? null : apps;
   const unusedApps = volume.kind === 'internal' ? appsWithAccess : [];
   const plan = suggestionsQuery.data && createFreeSpacePlan(suggestionsQuery.data, unusedApps ?? [], targetBytes);
-  return { suggestionsQuery, unusedApps, plan };
+  const isSettled = !isScanRunning(scanStatus) && !suggestionsQuery.isPlaceholderData && !isPending;
+  return { suggestionsQuery, unusedApps, plan, isSettled };
 }
 
 export function useStorageSegments(volume: Volume): StorageSegment[] {

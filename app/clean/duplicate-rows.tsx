@@ -20,6 +20,7 @@ import type { ListedFile } from '@/lib/files/file-info';
 import { getParentPath } from '@/lib/files/paths';
 
 const THUMBNAIL_SIZE = 56;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Returns "Phone › … › Camera · 4 Jan": the volume and the nearest directories are what tell copies apart. */
 export function useDescribeCopy(): (file: ListedFile) => string {
@@ -28,7 +29,7 @@ export function useDescribeCopy(): (file: ListedFile) => string {
   return (file) => {
     const names = formatDirectory(getParentPath(file.path), volumes).split(' › ');
     const shownNames = names.length > 3 ? [names[0], '…', ...names.slice(-2)] : names;
-    return `${shownNames.join(' › ')} · ${formatDate(file.modifiedAt)}`;
+    return `${shownNames.join(' › ')} · ${formatDate(file.modifiedAt).replaceAll(' ', NO_BREAK_SPACE)}`;
   };
 }
 

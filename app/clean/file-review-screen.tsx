@@ -13,6 +13,7 @@ import { Padded, Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useBackHandler } from '@/hooks/use-back-handler';
 import type { FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
 import type { Settings } from '@/lib/settings/settings';
@@ -51,6 +52,8 @@ export function FileReviewScreen({
       fileSelection.clearSelection();
     },
   };
+
+  useBackHandler(isSelecting, selection.clearSelection);
 
   function renderFooter(): ReactElement | null {
     if (selection.isActive) {

@@ -2,24 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnusedAppRow } from '@/components/device/app-rows';
-import { UsageAccessCard } from '@/components/device/usage-access-card';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useUnusedApps } from '@/hooks/use-phone-status';
+import { useSystemScreens, useUnusedApps } from '@/hooks/use-phone-status';
 import { UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
 import { hasErrorCode } from '@/lib/errors';
 
 function UnusedApps(): ReactElement {
-  const { t } = useTranslation('clean');
+  const { t } = useTranslation(['clean', 'common', 'phoneStatus']);
+  const { openSetting } = useSystemScreens();
   const { data: apps, error, refetch } = useUnusedApps();
   if (hasErrorCode(error, 'usage_access_denied')) {
     return (
-      <ScrollContent>
-        <UsageAccessCard topic="unused_apps" />
-      </ScrollContent>
+      <EmptyState
+        icon="android"
+        accent="lime"
+        cornerIcon="lock"
+        cornerAccent="yellow"
+        title={t('usageAccessTitle')}
+        message={`${t('phoneStatus:access_unused_apps')} ${t('phoneStatus:staysOnPhone')}`}
+        action={{ label: t('common:openSettings'), onPress: () => openSetting('usageAccess') }}
+      />
     );
   }
   if (error) return <ErrorState error={error} onRetry={refetch} />;

@@ -5,7 +5,7 @@ import { SuggestionCard } from './suggestion-card';
 
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import type { Suggestions } from '@/lib/cleaner/suggestions';
+import { hasOnlyProtectedCopies, type Suggestions } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 
 interface CardProps {
@@ -14,20 +14,18 @@ interface CardProps {
 }
 
 /** Its badge is the part that is safe to free, or the size of all copies when none of them is. */
-export function DuplicatesCard({ volumeId, suggestions }: CardProps): ReactElement | null {
+export function DuplicatesCard({ volumeId, suggestions }: CardProps): ReactElement {
   const { t } = useTranslation('clean');
   const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
   const { duplicateGroups, safeRemovals } = suggestions;
   const copies = duplicateGroups.flatMap((group) => group.copies);
-  if (copies.length === 0) return null;
   const [allBytes, safeBytes] = [copies, safeRemovals.duplicates].map((removals) =>
     sumBy(removals, ({ file }) => file.sizeBytes),
   );
-  const detail =
-    allBytes === safeBytes || safeBytes === 0
-      ? t(safeBytes > 0 ? 'newestIsKept' : 'youChoose')
-      : t('moreToReview', { size: formatBytes(allBytes - safeBytes) });
+  const reviewBytes = allBytes - safeBytes;
+  const safeDetail = reviewBytes > 0 ? t('moreToReview', { size: formatBytes(reviewBytes) }) : t('newestIsKept');
+  const detail = safeBytes > 0 ? safeDetail : t('youChoose');
   return (
     <SuggestionCard
       kind="duplicates"
@@ -42,11 +40,13 @@ export function DuplicatesCard({ volumeId, suggestions }: CardProps): ReactEleme
 }
 
 /** The cards whose files only the user can judge. */
-export function ReviewCards({ volumeId, suggestions: { largeFiles, chatMedia } }: CardProps): ReactElement {
+export function ReviewCards({ volumeId, suggestions }: CardProps): ReactElement {
   const { t } = useTranslation('clean');
   const navigation = useStackNavigation();
+  const { largeFiles, chatMedia } = suggestions;
   return (
     <>
+      {hasOnlyProtectedCopies(suggestions) && <DuplicatesCard volumeId={volumeId} suggestions={suggestions} />}
       {largeFiles.length > 0 && (
         <SuggestionCard
           kind="largeFiles"

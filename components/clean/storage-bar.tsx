@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: BORDER_WIDTH.control,
     borderColor: colors.onSurface,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.surface,
   },
   segment: { flexBasis: MIN_SEGMENT_WIDTH, borderRightWidth: BORDER_WIDTH.control, borderColor: ON_ACCENT_COLOR },
 }));

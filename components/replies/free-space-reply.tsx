@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccessGate } from '@/components/access-gate';
 import { PlanCard } from '@/components/clean/plan-card';
-import { DuplicatesCard, ReviewCards } from '@/components/clean/review-cards';
+import { ReviewCards } from '@/components/clean/review-cards';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { SuggestionCard } from '@/components/clean/suggestion-card';
 import { useRunOperation } from '@/components/operations/use-run-operation';
@@ -11,9 +11,10 @@ import { ErrorState } from '@/components/ui/empty-state';
 import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { useDuplicateScanStatus, useFreeSpacePlan } from '@/hooks/use-cleaner';
+import { useFreeSpacePlan } from '@/hooks/use-cleaner';
 import { useVolumes } from '@/hooks/use-storage';
 import { chooseFilesToMove } from '@/lib/cleaner/free-space-plan';
+import { hasFilesToReview } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
@@ -53,12 +54,11 @@ function SdCardOffer({
 function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactElement {
   const { t } = useTranslation('clean');
   const [volume] = useVolumes();
-  const { suggestionsQuery, plan } = useFreeSpacePlan(volume, targetBytes);
-  const scanStatus = useDuplicateScanStatus();
+  const { suggestionsQuery, plan, isSettled } = useFreeSpacePlan(volume, targetBytes);
   const suggestions = suggestionsQuery.data;
   if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
   // A plan that is still growing would state a shortfall that may not exist.
-  if (!suggestions || !plan || scanStatus === 'unscanned' || scanStatus === 'scanning') {
+  if (!suggestions || !plan || !isSettled) {
     return (
       <>
         <ScanProgress />
@@ -68,17 +68,12 @@ function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactEl
       </>
     );
   }
-  const hasOnlyProtectedCopies =
-    suggestions.duplicateGroups.length > 0 && suggestions.safeRemovals.duplicates.length === 0;
-  const hasFilesToReview =
-    hasOnlyProtectedCopies || suggestions.largeFiles.length + suggestions.chatMedia.fileCount > 0;
   return (
     <>
       <ScanProgress />
       <PlanCard volume={volume} plan={plan} targetBytes={targetBytes} />
-      {hasFilesToReview && <SectionHeader title={t('toFreeMore')} />}
+      {hasFilesToReview(suggestions) && <SectionHeader title={t('toFreeMore')} />}
       <SdCardOffer largeFiles={suggestions.largeFiles} targetBytes={plan.shortfallBytes || null} />
-      {hasOnlyProtectedCopies && <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />}
       <ReviewCards volumeId={volume.id} suggestions={suggestions} />
     </>
   );

@@ -76,10 +76,10 @@ export const CLEAN_MESSAGES = {
   newestIsKept: { en: 'newest is kept', hi: 'सबसे नई रहेगी', de: 'die neueste bleibt', fr: 'la plus récente reste' },
   youChoose: { en: 'you choose', hi: 'आप चुनें', de: 'du entscheidest', fr: 'à vous de choisir' },
   moreToReview: {
-    en: '{{size}} more to review',
-    hi: '{{size}} और देखने को',
-    de: '{{size}} mehr zu prüfen',
-    fr: '{{size}} de plus à vérifier',
+    en: '{{size}} to review',
+    hi: '{{size}} जाँचना बाकी',
+    de: '{{size}} zu prüfen',
+    fr: '{{size}} à vérifier',
   },
   largeFileCount_one: {
     en: '{{count, number}} file over 50 MB',
@@ -288,7 +288,7 @@ export const CLEAN_MESSAGES = {
     de: 'Ausweisdokument',
     fr: 'Pièce d’identité',
   },
-  protection_favourite: { en: 'A favourite', hi: 'पसंदीदा', de: 'Favorit', fr: 'Favori' },
+  protection_favourite: { en: 'Favourite', hi: 'पसंदीदा', de: 'Favorit', fr: 'Favori' },
   protection_chat_backup: { en: 'Chat backup', hi: 'चैट बैकअप', de: 'Chat-Backup', fr: 'Sauvegarde de discussions' },
   protection_read_only: {
     en: 'On a read-only drive',
@@ -303,10 +303,22 @@ export const CLEAN_MESSAGES = {
     fr: 'Peut-être une sauvegarde',
   },
   protection_camera: {
-    en: 'The Camera copy would go',
-    hi: 'कैमरा वाली कॉपी हट जाएगी',
-    de: 'Das Kamera-Original ginge verloren',
-    fr: 'L’original de l’appareil photo partirait',
+    en: 'The Camera copy isn’t the kept one',
+    hi: 'कैमरा वाली कॉपी नहीं रखी जा रही',
+    de: 'Behalten wird nicht das Original',
+    fr: 'La copie gardée n’est pas l’original',
+  },
+  includesProtected: {
+    en: 'This includes “{{name}}” ({{reason}}).',
+    hi: 'इसमें “{{name}}” भी है ({{reason}})।',
+    de: 'Dabei ist „{{name}}“ ({{reason}}).',
+    fr: '« {{name}} » en fait partie ({{reason}}).',
+  },
+  usageAccessTitle: {
+    en: 'Usage access needed',
+    hi: 'इस्तेमाल का ऐक्सेस चाहिए',
+    de: 'Nutzungszugriff nötig',
+    fr: 'Accès aux données d’utilisation requis',
   },
   protection_large: {
     en: 'Large file: you choose',
@@ -384,19 +396,19 @@ export const CLEAN_MESSAGES = {
     fr: '{{count, number}} fichiers ont été laissés : eux ou leurs copies conservées ont changé.',
   },
   deleteBatch: {
-    en: 'Delete these for good',
+    en: 'Delete these forever',
     hi: 'इन्हें हमेशा के लिए मिटाएँ',
     de: 'Diese endgültig löschen',
     fr: 'Les supprimer définitivement',
   },
   deleteBatchTitle_one: {
-    en: 'Delete {{count, number}} file for good?',
+    en: 'Delete {{count, number}} file forever?',
     hi: '{{count, number}} फ़ाइल हमेशा के लिए मिटाएँ?',
     de: '{{count, number}} Datei endgültig löschen?',
     fr: 'Supprimer définitivement {{count, number}} fichier ?',
   },
   deleteBatchTitle_other: {
-    en: 'Delete {{count, number}} files for good?',
+    en: 'Delete {{count, number}} files forever?',
     hi: '{{count, number}} फ़ाइलें हमेशा के लिए मिटाएँ?',
     de: '{{count, number}} Dateien endgültig löschen?',
     fr: 'Supprimer définitivement {{count, number}} fichiers ?',

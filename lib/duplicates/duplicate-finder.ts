@@ -67,6 +67,7 @@ export function createDuplicateFinder(dependencies: Dependencies): DuplicateFind
     isScanQueued = false;
     const { signal } = abortController;
     if (signal.aborted) return;
+    let error: ErrorDetails | null = null;
     let publishedAt = 0;
     let hasUnpublishedHashes = false;
     store.setState({ status: 'scanning', doneBytes: 0, totalBytes: 0, error: null });
@@ -85,11 +86,12 @@ export function createDuplicateFinder(dependencies: Dependencies): DuplicateFind
           incrementRevision();
         },
       });
-      if (!signal.aborted && !isScanQueued) store.setState({ status: 'done' });
-    } catch (error) {
-      if (!signal.aborted) store.setState({ status: 'failed', error: getErrorDetails(error) });
+    } catch (cause) {
+      error = getErrorDetails(cause);
     }
+    // Before the status, so that no screen takes the groups that it has for the final ones.
     if (hasUnpublishedHashes) incrementRevision();
+    if (!signal.aborted && !isScanQueued) store.setState({ status: error ? 'failed' : 'done', error });
   }
 
   return {

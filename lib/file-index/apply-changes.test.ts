@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { getRelativePath } from '@/lib/files/paths';
+import { getTrashDirectory } from '@/lib/trash/trash-item';
 import { createFiles, createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
 
@@ -74,6 +75,14 @@ test('deleting a trashed file for good deletes its text', async () => {
   const { operationEngine, trash, database } = await createRecognizedPhone();
   await operationEngine.runOperation({ kind: 'trash', sourcePaths: [PHOTO_PATH] });
   await trash.deleteItems(await trash.listItems());
+  expect(await database.queryRows('SELECT * FROM content_search')).toEqual([]);
+});
+
+test('a full scan deletes the text of a trashed file that another app removed', async () => {
+  const { operationEngine, fileIndex, phone, database } = await createRecognizedPhone();
+  await operationEngine.runOperation({ kind: 'trash', sourcePaths: [PHOTO_PATH] });
+  fs.rmSync(phone.storage.resolveHostPath(getTrashDirectory(INTERNAL_ROOT)), { recursive: true });
+  await fileIndex.rescan('full');
   expect(await database.queryRows('SELECT * FROM content_search')).toEqual([]);
 });
 

@@ -1,9 +1,11 @@
 import { ensureDirectory, getDirectoryKey, markSubtreeForListing, type DirectoryRow } from './directory-rows';
+import { deleteFiles } from './file-rows';
 import type { IndexContext } from './index-context';
 import { listMarkedDirectories, type OnPagesApplied } from './list-directories';
 import { deleteUnusedPatterns } from './name-rows';
 
 import { DAY_MS } from '@/constants/limits';
+import { splitIntoChunks } from '@/lib/collections';
 import { FILE_SORT_INDEXES } from '@/lib/database/schema/file-index';
 import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
 import { throwIfCancelled } from '@/lib/errors';
@@ -50,6 +52,21 @@ async function markEditedDirectories(
   );
 }
 
+/** Deletes the rows, and so the recognised text, of trashed files that something else has removed. */
+async function deleteMissingHiddenFiles({ database, services }: IndexContext, volume: Volume): Promise<void> {
+  const files = await selectRows<{ id: number; path: string }>(
+    database,
+    sql`SELECT id, path FROM file_entries WHERE volume_id = ${volume.id} AND is_hidden = 1`,
+  );
+  for (const batch of splitIntoChunks(files, STAT_BATCH_SIZE)) {
+    const stats = await services.directoryScanner.readStats(batch.map(({ path }) => path));
+    await deleteFiles(
+      database,
+      batch.filter((_, index) => !stats[index]).map(({ id }) => id),
+    );
+  }
+}
+
 /** Brings the rows of `volume` up to date. Every directory is listed when `isFull`, and otherwise once a day. */
 export async function scanVolume(
   context: IndexContext,
@@ -87,5 +104,7 @@ export async function scanVolume(
   );
   await listMarkedDirectories(context, volume, volume.rootPath, onPagesApplied);
   for (const statement of FILE_SORT_INDEXES) await database.executeStatement(statement);
-  if (!isIncremental) await deleteUnusedPatterns(database);
+  if (isIncremental) return;
+  await deleteMissingHiddenFiles(context, volume);
+  await deleteUnusedPatterns(database);
 }

@@ -15,7 +15,7 @@ test('a request to free space ends with more space free and one copy of each pho
   await pressControl(page, /^Trash \d+ files/);
   await pressControl(page, 'Move to trash');
   await expect(page.getByText(/No space is free yet/)).toBeVisible();
-  await pressControl(page, 'Delete these for good');
+  await pressControl(page, 'Delete these forever');
   await pressControl(page, 'Delete');
 
   await expect(page.getByRole('heading', { name: /deleted$/ })).toBeVisible();

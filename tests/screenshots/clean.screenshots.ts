@@ -38,7 +38,7 @@ test('duplicates and the result', async ({ page }) => {
   await pressControl(page, 'Move to trash');
   await page.getByRole('heading', { name: /in the trash/ }).waitFor();
   await captureState(page, 'clean-result');
-  await pressControl(page, 'Delete these for good');
+  await pressControl(page, 'Delete these forever');
   await pressControl(page, 'Delete');
   await page.getByRole('heading', { name: /deleted/ }).waitFor();
   await captureState(page, 'clean-freed');

@@ -11,16 +11,10 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDuplicateScanStatus, useExcludedDirectories, useFreeSpacePlan } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import type { Suggestions } from '@/lib/cleaner/suggestions';
+import { hasFilesToClean, hasFilesToReview } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 import { UNUSED_APP_DAY_COUNT, type InstalledApp } from '@/lib/device/phone-status';
 import type { Volume } from '@/lib/volumes/volume';
-
-function hasFilesToClean({ duplicateGroups, installedPackages, largeFiles, chatMedia, trash }: Suggestions): boolean {
-  return (
-    duplicateGroups.length + installedPackages.length + largeFiles.length + chatMedia.fileCount + trash.fileCount > 0
-  );
-}
 
 /** `apps` is `null` without usage access. */
 function UnusedAppsCard({ apps, onPress }: { apps: InstalledApp[] | null; onPress(): void }): ReactElement | null {
@@ -58,12 +52,12 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
   const { t } = useTranslation(['clean', 'common']);
   const { formatBytes } = useFormatters();
   const openStep = useOpenStep(volume.id);
-  const { suggestionsQuery, unusedApps, plan } = useFreeSpacePlan(volume);
+  const { suggestionsQuery, unusedApps, plan, isSettled } = useFreeSpacePlan(volume);
   const scanStatus = useDuplicateScanStatus();
   const suggestions = suggestionsQuery.data;
   if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
   const isEmpty = !suggestions || (!hasFilesToClean(suggestions) && !unusedApps?.length);
-  if (!suggestions || !plan || (isEmpty && (scanStatus === 'unscanned' || scanStatus === 'scanning'))) {
+  if (!suggestions || !plan || (isEmpty && !isSettled)) {
     return (
       <FullBleed>
         <SkeletonRows rowCount={4} />
@@ -73,6 +67,7 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
 
   const { installedPackages, safeRemovals, trash } = suggestions;
   const safePackageBytes = sumBy(safeRemovals.packages, ({ file }) => file.sizeBytes);
+  const appsCard = <UnusedAppsCard apps={unusedApps} onPress={() => openStep('unusedApps')} />;
   return (
     <>
       {isEmpty && scanStatus === 'done' && (
@@ -85,12 +80,8 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
           message={t('nothingToCleanMessage')}
         />
       )}
-      {!isEmpty && (
-        <SectionHeader
-          title={plan.safeBytes > 0 ? t('safeToFree', { size: formatBytes(plan.safeBytes) }) : t('worthALook')}
-        />
-      )}
-      <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />
+      {plan.safeBytes > 0 && <SectionHeader title={t('safeToFree', { size: formatBytes(plan.safeBytes) })} />}
+      {safeRemovals.duplicates.length > 0 && <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />}
       {installedPackages.length > 0 && (
         <SuggestionCard
           kind="packages"
@@ -112,8 +103,10 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
           onPress={() => openStep('trash')}
         />
       )}
+      {unusedApps !== null && appsCard}
+      {hasFilesToReview(suggestions) && <SectionHeader title={t('worthALook')} />}
       <ReviewCards volumeId={volume.id} suggestions={suggestions} />
-      <UnusedAppsCard apps={unusedApps} onPress={() => openStep('unusedApps')} />
+      {unusedApps === null && appsCard}
       <ExclusionsCard />
     </>
   );

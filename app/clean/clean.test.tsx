@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { MIB } from '@/constants/limits';
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+const WHATSAPP = `${INTERNAL_ROOT}/WhatsApp`;
+const COPIES = { [`${DOWNLOAD}/old.txt`]: { content: 'same', ageDays: 9 }, [`${DOWNLOAD}/new.txt`]: 'same' };
+
+async function trashSelectedCopy(): Promise<void> {
+  await pressControl(/^Trash 1 file/);
+  await pressControl('Move to trash');
+  await screen.findByText('1 file is in the trash');
+}
+
+test('the kept copy can be changed before the other is trashed', async () => {
+  const phone = await createTestPhone(COPIES);
+  await renderApp(phone, { name: 'Duplicates' });
+
+  await pressControl('new.txt is kept. Change');
+  await pressControl(/old\.txt/, 'radio');
+  await screen.findByRole('button', { name: 'old.txt is kept. Change' });
+  await trashSelectedCopy();
+
+  expect(phone.listFiles(DOWNLOAD)).toEqual(['old.txt']);
+});
+
+test('deleting the batch forever leaves the rest of the trash', async () => {
+  const phone = await createTestPhone({ ...COPIES, [`${DOWNLOAD}/earlier.txt`]: 'x' });
+  const runtime = await phone.startTestRuntime();
+  await runtime.operationEngine.runOperation({ kind: 'trash', sourcePaths: [`${DOWNLOAD}/earlier.txt`] });
+  await renderApp(phone, { name: 'Duplicates' }, runtime);
+
+  await trashSelectedCopy();
+  await pressControl('Delete these forever');
+  await pressControl('Delete');
+
+  await screen.findByText(/deleted$/);
+  expect((await runtime.trash.listItems()).map((item) => item.originalPath)).toEqual([`${DOWNLOAD}/earlier.txt`]);
+});
+
+test('the result says when a copy was left alone because the kept one changed', async () => {
+  const phone = await createTestPhone(COPIES);
+  await renderApp(phone, { name: 'Duplicates' });
+
+  await pressControl(/^Trash 1 file/);
+  phone.writeFiles({ [`${DOWNLOAD}/new.txt`]: 'edit' });
+  await pressControl('Move to trash');
+
+  expect(await screen.findByText(/1 file was left alone/)).toBeOnTheScreen();
+});
+
+test('a Camera copy is not preselected until the rule keeps it', async () => {
+  const phone = await createTestPhone({
+    [`${INTERNAL_ROOT}/DCIM/Camera/a.txt`]: { content: 'same', ageDays: 9 },
+    [`${DOWNLOAD}/b.txt`]: 'same',
+  });
+  await renderApp(phone, { name: 'Duplicates' });
+  expect(await screen.findByRole('checkbox', { name: 'a.txt' })).not.toBeChecked();
+
+  await pressControl('Camera copy', 'checkbox');
+
+  expect(await screen.findByRole('checkbox', { name: 'b.txt' })).toBeChecked();
+});
+
+test('filters limit the groups', async () => {
+  const phone = await createTestPhone({ ...COPIES, [`${DOWNLOAD}/a.mp3`]: 'song!', [`${DOWNLOAD}/b.mp3`]: 'song!' });
+
+  await renderApp(phone, { name: 'Duplicates', params: { filters: { ...EMPTY_FILTERS, types: ['audio'] } } });
+
+  await screen.findByText('a.mp3');
+  expect(screen.queryByText('old.txt')).toBeNull();
+});
+
+test('Confirm names a chat backup that Select all took in', async () => {
+  const phone = await createTestPhone({ [`${WHATSAPP}/Databases/msgstore.db`]: { sizeBytes: 60 * MIB } });
+  await renderApp(phone, { name: 'SuggestedFiles', params: { volumeId: 'internal', kind: 'largeFiles' } });
+
+  await pressControl('Select all');
+  await pressControl(/^Trash 1 file/);
+
+  expect(await screen.findByText('This includes “msgstore.db” (Chat backup).')).toBeOnTheScreen();
+});
+
+test('chat media can be narrowed to a month', async () => {
+  const phone = await createTestPhone({
+    [`${WHATSAPP}/Media/march.txt`]: { modifiedAt: new Date(2024, 2, 31, 12) },
+    [`${WHATSAPP}/Media/april.txt`]: { modifiedAt: new Date(2024, 3, 1, 12) },
+  });
+  await renderApp(phone, { name: 'ChatMedia', params: { volumeId: 'internal' } });
+
+  await pressControl('Month');
+  await pressControl(/March 2024/);
+
+  await screen.findByText('1 file');
+  expect(screen.queryByText('april.txt')).toBeNull();
+});
+
+test('the list of a card that is ejected says so', async () => {
+  const phone = await createTestPhone({ [`${SD_ROOT}/a.mp3`]: 'x' });
+  await renderApp(phone, { name: 'FilesOfType', params: { volumeId: '1A2B-3C4D', type: 'audio' } });
+  await screen.findByText('a.mp3');
+
+  await act(async () => phone.storage.updateVolume(SD_ROOT, { mounted: false }));
+
+  expect(await screen.findByText('The drive was removed')).toBeOnTheScreen();
+});
