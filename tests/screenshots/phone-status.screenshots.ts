@@ -42,6 +42,6 @@ test('device requests', async ({ page }) => {
   await captureState(page, 'reply-battery');
   await pressControl(page, 'Back');
   await submitRequest(page, 'how much storage is left');
-  await expect(page.getByText('32 GB free')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Full phone status' })).toBeVisible();
   await captureState(page, 'reply-storage');
 });
