@@ -18,6 +18,7 @@ import { useVolumes } from '@/hooks/use-storage';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
+import type { Volume } from '@/lib/volumes/volume';
 
 export interface Confirmation {
   files: readonly FileInfo[];
@@ -32,7 +33,7 @@ export interface Confirmation {
   note?: string;
   warnings?: string[];
   /** An `error` explains why `chosenFiles` cannot be confirmed. */
-  getFacts?(chosenFiles: FileInfo[]): SelectionFacts & { error?: ErrorDetails | null };
+  getFacts?(chosenFiles: FileInfo[], volumes: readonly Volume[]): SelectionFacts & { error?: ErrorDetails | null };
 }
 
 interface GroupChipsProps {
@@ -80,6 +81,7 @@ export function ConfirmSheet({
   const { files, confirmLabel, destinationDirectory, filterLabels = [], warnings = [], note } = confirmation;
   const { t } = useTranslation(['transfers', 'common']);
   const { formatErrorDetails } = useFormatters();
+  const volumes = useVolumes();
   const getDirectoryGroup = useGetDirectoryGroup();
   const [grouping] = useState(() =>
     groupFiles(files, confirmation.getGroup ?? getDirectoryGroup, t('otherDirectories')),
@@ -102,6 +104,7 @@ export function ConfirmSheet({
     const toggleAll = (): void => changeSelection(files, !isAllSelected);
     return (
       <Sheet
+        key="list"
         isFullHeight
         title={t('selectedCount', { selected: chosenFiles.length, total: files.length })}
         onDismiss={() => setIsListOpen(false)}
@@ -119,7 +122,7 @@ export function ConfirmSheet({
     );
   }
 
-  const { error, ...facts } = confirmation.getFacts?.(chosenFiles) ?? {};
+  const { error, ...facts } = confirmation.getFacts?.(chosenFiles, volumes) ?? {};
   const targetDirectories = destinationDirectory ? [destinationDirectory] : [];
   return (
     <Sheet

@@ -4,7 +4,6 @@ import type { Confirmation } from './confirm-sheet';
 import { useConfirmFiles } from './use-confirm-files';
 import { useFormatItemCount } from './use-format-item-count';
 
-import { useRuntime } from '@/contexts/runtime';
 import { sumBy } from '@/lib/collections';
 import { getBaseName } from '@/lib/files/paths';
 import { getParentPaths } from '@/lib/operations/disk';
@@ -15,6 +14,7 @@ import {
   selectPlanItems,
   type OperationPlan,
 } from '@/lib/operations/operation-plan';
+import type { Volume } from '@/lib/volumes/volume';
 
 const CONFIRMED_KINDS = ['copy', 'move', 'trash', 'delete'] as const;
 
@@ -26,7 +26,7 @@ export function useConfirmPlan(): (
   presentation: PlanPresentation,
 ) => Promise<OperationPlan | undefined> {
   const { t } = useTranslation('transfers');
-  const { storageMonitor } = useRuntime();
+
   const confirmFiles = useConfirmFiles();
   const formatItemCount = useFormatItemCount();
 
@@ -42,12 +42,15 @@ export function useConfirmPlan(): (
     ];
   }
 
-  function getFacts(plan: OperationPlan): ReturnType<NonNullable<Confirmation['getFacts']>> {
+  function getFacts(
+    plan: OperationPlan,
+    volumes: readonly Volume[],
+  ): ReturnType<NonNullable<Confirmation['getFacts']>> {
     return {
       targetDirectories: plan.destinationDirectory ? getParentPaths(plan.items.map((item) => item.targetPath)) : [],
       addedBytes: sumBy(listCopiedFiles(plan), (file) => file.sizeBytes),
       fileCount: sumBy(plan.items, (item) => item.fileCount),
-      error: findPlanCapacityError(plan, storageMonitor.store.getState().volumes),
+      error: findPlanCapacityError(plan, volumes),
     };
   }
 
@@ -63,7 +66,7 @@ export function useConfirmPlan(): (
       getGroup,
       note: note ?? (kind === 'trash' || kind === 'delete' ? t(`${kind}Note`) : undefined),
       warnings: listWarnings(plan),
-      getFacts: (files) => getFacts(selectPlanItems(plan, files)),
+      getFacts: (files, volumes) => getFacts(selectPlanItems(plan, files), volumes),
     });
     return chosenFiles && selectPlanItems(plan, chosenFiles);
   };

@@ -26,6 +26,17 @@ test('a replaced file goes to the trash of its own volume', async () => {
   expect([trashPath.startsWith(SD_ROOT), phone.readText(trashPath)]).toEqual([true, 'old']);
 });
 
+test('the finished files are listed under their final names', async () => {
+  const { engine, runRequest } = await createEngineFixture(CLASHING_FILES);
+
+  const { id } = await runRequest(CLASHING_MOVE);
+
+  expect(await engine.listFinishedFiles(id)).toContainEqual({
+    sourcePath: `${DOWNLOAD}/a.txt`,
+    targetPath: `${SD_ROOT}/To/a (1).txt`,
+  });
+});
+
 test('the old file stays when the read of its replacement fails', async () => {
   const { phone, runRequest, readFiles } = await createEngineFixture(CLASHING_FILES);
   phone.services.fileWriter.onCopyChunk = ({ sourcePath }) => {

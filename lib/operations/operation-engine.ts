@@ -13,13 +13,14 @@ import { createOperationStore, type OperationsState } from './operation-store';
 import { planOperation } from './plan-operation';
 import { buildUndoSteps } from './plan-undo';
 import { createScheduler, type Scheduler } from './scheduler';
-import { isDirectoryStep, type Step } from './step';
+import type { Step } from './step';
+import { getFinishedFiles, getOutputPaths } from './step-results';
 import { connectTransferNotifications } from './transfer-notifications';
 
 import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
-import { getRelativePath, joinPath } from '@/lib/files/paths';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import type { PathPair } from '@/lib/services/operations/file-writer';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 
 /** The number of finished operations that the journal keeps. */
@@ -51,6 +52,8 @@ export interface OperationEngine extends Scheduler {
   listSteps(operationId: string): Promise<Step[]>;
   /** Returns the top-level files and directories that the operation wrote to. */
   listOutputPaths(operationId: string): Promise<string[]>;
+  /** Returns what was copied, renamed or trashed, and where it is now. A directory that was renamed whole is one entry. */
+  listFinishedFiles(operationId: string): Promise<PathPair[]>;
   /** Returns the new path. Rejects an invalid or taken name. */
   createDirectory(parentPath: string, name: string): Promise<string>;
   /** Writes `name`, or "name (1)" when it is taken, and returns the path. */
@@ -148,13 +151,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
   }
 
   async function listOutputPaths(operationId: string): Promise<string[]> {
-    const { destinationDirectory } = getOperation(operationId);
-    const steps = (await journal.loadSteps(operationId)).filter((step) => step.state === 'done');
-    if (!destinationDirectory) return steps.filter((step) => !isDirectoryStep(step)).map((step) => step.targetPath);
-    const names = steps
-      .filter((step) => step.action !== 'remove_directory' && step.targetPath.startsWith(`${destinationDirectory}/`))
-      .map((step) => getRelativePath(step.targetPath, destinationDirectory).split('/')[0]);
-    return [...new Set(names)].map((name) => joinPath(destinationDirectory, name));
+    return getOutputPaths(await journal.loadSteps(operationId), getOperation(operationId).destinationDirectory);
   }
 
   async function createTextFile(directoryPath: string, name: string, text: string): Promise<string> {
@@ -195,6 +192,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     dismissOperation,
     listSteps: journal.loadSteps,
     listOutputPaths,
+    listFinishedFiles: async (operationId) => getFinishedFiles(await journal.loadSteps(operationId)),
     createDirectory: (parentPath, name) => createDirectory(dependencies, parentPath, name),
     createTextFile,
     registerRunner: (kind, runner) => void runners.set(kind, runner),

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectFile } from '@/tests/utilities/file-lists';
+import { createEngineFixture, DOWNLOAD } from '@/tests/utilities/operations';
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+const FILES = { [`${DOWNLOAD}/a.txt`]: 'a', [`${DOWNLOAD}/b.txt`]: 'b' };
+
+async function renderFilledTrash() {
+  const fixture = await createEngineFixture(FILES);
+  await fixture.runRequest({ kind: 'trash', sourcePaths: Object.keys(FILES) });
+  await renderApp(fixture.phone, { name: 'Trash' }, fixture.runtime);
+  await screen.findByText('30 days left');
+  return fixture;
+}
+
+test('a restore onto a taken name can keep both', async () => {
+  const { phone, readFiles } = await renderFilledTrash();
+  phone.writeFiles({ [`${DOWNLOAD}/a.txt`]: 'newer' });
+
+  await pressControl('a.txt');
+  await pressControl(/^Restore/);
+  await pressControl('Keep both');
+
+  await screen.findByText('Restored a.txt');
+  expect(readFiles(DOWNLOAD)).toEqual({ 'a.txt': 'newer', 'a (1).txt': 'a' });
+});
+
+test('only the selected items are restored', async () => {
+  const { readFiles } = await renderFilledTrash();
+
+  await selectFile('b.txt');
+  await pressControl('Restore');
+
+  await screen.findByText('in 1 item');
+  expect(readFiles(DOWNLOAD)).toEqual({ 'b.txt': 'b' });
+});
+
+test('emptying the trash asks first, then deletes everything', async () => {
+  const { phone } = await renderFilledTrash();
+
+  await pressControl('Empty trash');
+  await screen.findByText('This deletes 2 files and frees 2 B. It cannot be undone.');
+  await pressControl('Delete forever');
+
+  await screen.findByText('The trash is empty');
+  expect(phone.listFiles(INTERNAL_ROOT)).toEqual(['.almari-trash/.nomedia']);
+});

@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { captureState } from './capture-state';
+
+import { INTERNAL_ROOT, SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import type { OperationRequest } from '@/lib/operations/operation-request';
+import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+const FILM = `${DOWNLOAD}/Himalaya documentary.mp4`;
+
+function startRequest(page: Page, request: OperationRequest): Promise<string> {
+  return page.evaluate(async (serialisedRequest) => {
+    const { operationEngine } = globalThis.almari.runtime;
+    return operationEngine.executePlan(await operationEngine.planOperation(JSON.parse(serialisedRequest)));
+  }, JSON.stringify(request));
+}
+
+async function runRequest(page: Page, request: OperationRequest): Promise<void> {
+  await page.evaluate(
+    (id) => globalThis.almari.runtime.operationEngine.waitForOperation(id),
+    await startRequest(page, request),
+  );
+}
+
+async function openFromMore(page: Page, name: string): Promise<void> {
+  await pressControl(page, 'More', 'tab');
+  await pressControl(page, name);
+}
+
+test('transfers', async ({ page }) => {
+  await openApp(page, 'usb', 'slow-copies');
+  await openFromMore(page, 'Transfers');
+  await expect(page.getByText('No transfers yet')).toBeVisible();
+  await captureState(page, 'transfers-empty');
+
+  await startRequest(page, { kind: 'copy', sourcePaths: [FILM], destinationDirectory: SD_ROOT });
+  await pressControl(page, 'Cancel');
+  await runRequest(page, {
+    kind: 'trash',
+    sourcePaths: [`${DOWNLOAD}/Stromrechnung.pdf`, `${DOWNLOAD}/Lab report.pdf`],
+  });
+  await runRequest(page, { kind: 'copy', sourcePaths: [`${DOWNLOAD}/Goa trip.zip`], destinationDirectory: SD_ROOT });
+  const sourcePaths = [`${DOWNLOAD}/Tax papers.zip`, FILM, `${DOWNLOAD}/Wedding album.zip`];
+  await startRequest(page, { kind: 'move', sourcePaths, destinationDirectory: USB_ROOT });
+  await expect(page.getByText(/ left$/)).toBeVisible();
+  await callPhone(page, 'storage.updateVolume', USB_ROOT, { mounted: false });
+  await pressControl(page, 'Details');
+  await captureState(page, 'transfers-failure-details');
+  await page.keyboard.press('Escape');
+
+  await startRequest(page, { kind: 'copy', sourcePaths: [FILM], destinationDirectory: `${SD_ROOT}/Movies` });
+  await expect(page.getByText(/^[1-9]\d%$/)).toBeVisible({ timeout: 60_000 });
+  await captureState(page, 'transfers-running');
+});
+
+test('paused and queued transfers without notifications', async ({ page }) => {
+  await openApp(page, 'slow-copies', 'notifications-denied');
+  await openFromMore(page, 'Transfers');
+  await startRequest(page, { kind: 'copy', sourcePaths: [`${SD_ROOT}/Movies`], destinationDirectory: DOWNLOAD });
+  await expect(page.getByText(/ left$/)).toBeVisible();
+  await pressControl(page, 'Pause');
+  await startRequest(page, { kind: 'copy', sourcePaths: [FILM], destinationDirectory: SD_ROOT });
+  await startRequest(page, { kind: 'move', sourcePaths: [`${INTERNAL_ROOT}/DCIM`], destinationDirectory: SD_ROOT });
+  await captureState(page, 'transfers-paused-and-queued');
+});
+
+test('trash', async ({ page }) => {
+  await openApp(page, 'filled-trash');
+  await openFromMore(page, 'Trash');
+  await expect(page.getByText('2 days left')).toBeVisible();
+  await captureState(page, 'trash-items');
+
+  await callPhone(page, 'services.fileSystem.writeTextFile', `${INTERNAL_ROOT}/Pictures/Goa/Goa beach 7.jpg`, 'edited');
+  await pressControl(page, 'Goa beach 7.jpg');
+  await captureState(page, 'trash-item-menu');
+  await pressControl(page, /^Restore/);
+  await expect(page.getByText('That name is taken')).toBeVisible();
+  await captureState(page, 'trash-restore-conflict');
+  await pressControl(page, 'Cancel');
+
+  await longPressFile(page, 'Novel');
+  await captureState(page, 'trash-selection');
+  await pressControl(page, 'Delete forever');
+  await captureState(page, 'trash-delete-forever');
+  await pressControl(page, 'Delete forever');
+  await pressControl(page, 'Empty trash');
+  await captureState(page, 'trash-confirm-emptying');
+  await pressControl(page, 'Delete forever');
+  await expect(page.getByText('The trash is empty')).toBeVisible();
+  await captureState(page, 'trash-empty');
+});
+
+test('Confirm sheet', async ({ page }) => {
+  await openApp(page);
+  await submitRequest(page, 'move photos to SD card');
+  await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
+  await captureState(page, 'confirm-move');
+  await pressControl(page, 'See all');
+  await captureState(page, 'confirm-see-all');
+  await pressControl(page, 'Done');
+  await callPhone(page, 'storage.updateVolume', SD_ROOT, { freeBytes: 1024 });
+  await expect(page.getByText(/^This needs/)).toBeVisible();
+  await captureState(page, 'confirm-not-enough-space');
+});
+
+test('trashing a directory', async ({ page }) => {
+  await openApp(page);
+  await openDirectory(page, 'DCIM');
+  await chooseFileCommand(page, 'Camera', 'Trash');
+  await expect(page.getByText('Trash 1 folder?')).toBeVisible();
+  await captureState(page, 'confirm-trash-directory');
+  await pressControl(page, 'Move to trash');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureState(page, 'trash-undo-snackbar');
+});
