@@ -13,7 +13,7 @@ import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import { AppError } from '@/lib/errors';
-import type { FileInfo } from '@/lib/files/file-info';
+import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import type { FileOperation } from '@/lib/operations/operation';
@@ -25,8 +25,8 @@ import {
   type ListAction,
 } from '@/lib/requests/file-actions';
 
-/** `null` means that the user backed out or the operation did not finish. */
-type FileActionResult = { outputPaths: string[] } | null;
+/** The files that were acted on and those that resulted. `null` when the user backed out or the operation stopped. */
+type FileActionResult = { sourcePaths: string[]; outputPaths: string[] } | null;
 
 interface ActionRun {
   intent: Intent;
@@ -60,7 +60,9 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
   }
 
   async function getResult(operation: FileOperation | undefined): Promise<FileActionResult> {
-    return operation?.state === 'done' ? { outputPaths: await operationEngine.listOutputPaths(operation.id) } : null;
+    if (operation?.state !== 'done') return null;
+    const files = await operationEngine.listFinishedFiles(operation.id);
+    return { sourcePaths: files.map((file) => file.sourcePath), outputPaths: files.map((file) => file.targetPath) };
   }
 
   async function transferFiles(kind: 'copy' | 'move', run: ActionRun): Promise<FileActionResult> {
@@ -91,7 +93,9 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     if (destination && !destinationDirectory) return null;
     const files = await chooseFiles(run, destinationDirectory);
     if (!files) return null;
-    return getResult(await (run.action === 'zip' ? createZip : extractFiles)(files, { destinationDirectory }));
+    const startOperation = run.action === 'zip' ? createZip : extractFiles;
+    const result = await getResult(await startOperation(files, { destinationDirectory }));
+    return result && { ...result, sourcePaths: getPaths(files) };
   }
 
   async function handOffFiles(
@@ -99,12 +103,12 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     handOff: (files: FileInfo[]) => Promise<boolean>,
   ): Promise<FileActionResult> {
     const files = await chooseFiles(run);
-    return files && (await handOff(files)) ? { outputPaths: files.map((file) => file.path) } : null;
+    return files && (await handOff(files)) ? { sourcePaths: getPaths(files), outputPaths: getPaths(files) } : null;
   }
 
   async function shareFiles(files: FileInfo[], intent: Intent): Promise<boolean> {
     if (intent.destination !== NEARBY_DESTINATION) return shareWithContact(files, intent);
-    navigation.navigate('NearbyShare', { paths: files.map((file) => file.path) });
+    navigation.navigate('NearbyShare', { paths: getPaths(files) });
     return true;
   }
 
@@ -124,9 +128,7 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
       case 'move':
         return transferFiles(action, run);
       case 'trash':
-        return getResult(
-          await runOperation({ kind: 'trash', sourcePaths: run.files.map((file) => file.path) }, getPresentation(run)),
-        );
+        return getResult(await runOperation({ kind: 'trash', sourcePaths: getPaths(run.files) }, getPresentation(run)));
       case 'zip':
       case 'extract':
         return runArchiveAction(run);

@@ -24,3 +24,7 @@ export type SortField = (typeof SORT_FIELDS)[number];
 export function truncateToSeconds(timestamp: number): number {
   return Math.floor(timestamp / 1000) * 1000;
 }
+
+export function getPaths(files: readonly FileInfo[]): string[] {
+  return files.map((file) => file.path);
+}

@@ -1,5 +1,5 @@
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
-import type { FileInfo } from '@/lib/files/file-info';
+import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import type { FileType } from '@/lib/files/file-types';
 import { getBaseName, getParentPath, getPathKey, isSameOrDescendant } from '@/lib/files/paths';
 import { isInLocation } from '@/lib/files/storage-locations';
@@ -63,6 +63,6 @@ export function createTransferRequest(
     isVolumeRoot
       ? isSameOrDescendant(path, destinationDirectory)
       : getPathKey(getParentPath(path)) === getPathKey(destinationDirectory);
-  const sourcePaths = files.map((file) => file.path).filter((path) => !isAtDestination(path));
+  const sourcePaths = getPaths(files).filter((path) => !isAtDestination(path));
   return { kind, sourcePaths, destinationDirectory, keepsRelativePaths: isVolumeRoot };
 }
