@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { FileThumbnail } from './file-thumbnail';
 import { FileTouchable, type FileItemProps } from './file-touchable';
@@ -33,42 +34,44 @@ export function FileRow({ showsDirectory = true, subtitle, searchText, ...itemPr
   const kindLabel = file.docKind && t(`docKind_${file.docKind}`);
   const hasMenuButton = onShowMenu !== undefined && isSelected === undefined;
   return (
-    <Row style={isSelected && styles.selected}>
-      <FileTouchable
-        {...itemProps}
-        description={[kindLabel, description, file.snippet].filter(Boolean).join(', ')}
-        containerStyle={styles.touchable}
-        style={[styles.content, hasMenuButton && styles.beforeMenuButton]}
-      >
-        <FileThumbnail file={file} />
-        <Column isFlexible>
-          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-            <HighlightedText searchText={searchText}>{file.name}</HighlightedText>
-          </Text>
-          <Row gap="sm">
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.description}>
-              {description}
+    <View style={isSelected && styles.selected}>
+      <Row>
+        <FileTouchable
+          {...itemProps}
+          description={[kindLabel, description, file.snippet].filter(Boolean).join(', ')}
+          containerStyle={styles.touchable}
+          style={[styles.content, hasMenuButton && styles.beforeMenuButton]}
+        >
+          <FileThumbnail file={file} />
+          <Column isFlexible>
+            <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+              <HighlightedText searchText={searchText}>{file.name}</HighlightedText>
             </Text>
-            {kindLabel && <Badge label={kindLabel} />}
-          </Row>
-          {file.snippet ? (
-            <Text variant="caption" numberOfLines={2}>
-              <HighlightedText searchText={searchText}>{file.snippet}</HighlightedText>
-            </Text>
-          ) : null}
-        </Column>
-        {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
-      </FileTouchable>
-      {hasMenuButton && (
-        <IconButton
-          icon="more-vert"
-          color="onSurfaceVariant"
-          label={t('moreActionsFor', { name: file.name })}
-          onPress={() => onShowMenu(file)}
-        />
-      )}
-      <View style={styles.divider} />
-    </Row>
+            <Row gap="sm">
+              <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.description}>
+                {description}
+              </Text>
+              {kindLabel && <Badge label={kindLabel} />}
+            </Row>
+            {file.snippet ? (
+              <Text variant="caption" numberOfLines={2}>
+                <HighlightedText searchText={searchText}>{file.snippet}</HighlightedText>
+              </Text>
+            ) : null}
+          </Column>
+          {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
+        </FileTouchable>
+        {hasMenuButton && (
+          <IconButton
+            icon="more-vert"
+            color="onSurfaceVariant"
+            label={t('moreActionsFor', { name: file.name })}
+            onPress={() => onShowMenu(file)}
+          />
+        )}
+      </Row>
+      <Divider bold horizontalInset style={styles.divider} />
+    </View>
   );
 }
 
@@ -85,12 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   beforeMenuButton: { paddingRight: 0 },
   description: { flex: 1 },
-  divider: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: 0,
-    height: BORDER_WIDTH.divider,
-    backgroundColor: colors.outlineVariant,
-  },
+  divider: { marginTop: -BORDER_WIDTH.divider },
 }));

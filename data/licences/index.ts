@@ -13,7 +13,7 @@ const MODELS: Credit[] = [
   { name: 'Qwen3 0.6B, 1.7B, 4B', licence: 'Apache-2.0', author: 'Alibaba Cloud' },
 ];
 
-/** Requests with which the parser and the bundled sentence model were developed. */
+/** Requests with which the request parser was developed. Their text is not in the app. */
 const PUBLIC_DATA: Credit[] = [
   { name: 'CLINC150', licence: 'CC-BY-3.0', author: 'Larson et al., Clinc' },
   { name: 'Hinglish-TOP', licence: 'Apache-2.0', author: 'Agarwal et al., Google' },
