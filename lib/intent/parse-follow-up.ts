@@ -64,16 +64,16 @@ function intersectFilters(previous: FileFilters, stated: FileFilters): FileFilte
 }
 
 /** "Them" and "only" refer to the previous result, and so does a request that names no files of its own. */
-function refersToResult(sentence: Sentence, { hasFileNoun, nameTerms, unexplainedTerms }: FileDescription): boolean {
+function refersToResult({ terms, hasFileNoun, nameTerms, unexplainedTerms }: FileDescription): boolean {
   if (includesConcept(nameTerms, 'unserved', 'manage') || unexplainedTerms.length > MAX_UNEXPLAINED_TERMS) return false;
-  return mentionsConcept(sentence, 'anaphor', 'only') || (!hasFileNoun && nameTerms.length === 0);
+  return includesConcept(terms, 'anaphor', 'only') || (!hasFileNoun && nameTerms.length === 0);
 }
 
 function readAction(sentence: Sentence, command: FileCommand, previousFilters: FileFilters): Reading | null {
   const { action, description } = command;
-  if (action === 'free_space' || !refersToResult(sentence, description)) return null;
+  if (action === 'free_space' || !refersToResult(description)) return null;
   // "Delete WhatsApp" and "delete everything in Downloads" are about their location, not about the result.
-  if (description.filters.storageLocation && !mentionsConcept(sentence, 'anaphor', 'only')) return null;
+  if (description.filters.storageLocation && !includesConcept(description.terms, 'anaphor', 'only')) return null;
   const filters = intersectFilters(previousFilters, description.filters);
   if (command.hasSeveralSteps) return { ...UNSURE, filters: filters ?? previousFilters, hasSeveralSteps: true };
   const isUnderstood = isDestructive(action) ? isUnambiguous(command, sentence) : description.isRepresentable;
@@ -85,7 +85,7 @@ function readAction(sentence: Sentence, command: FileCommand, previousFilters: F
 function readRefinement(sentence: Sentence, previousFilters: FileFilters): Reading | null {
   const isSummary = mentionsConcept(sentence, 'summarise');
   const description = isSummary ? describeDocuments(sentence) : describeSearch(sentence);
-  if (!refersToResult(sentence, description)) return null;
+  if (!refersToResult(description)) return null;
   const filters = mergeFilters(previousFilters, description.filters);
   if (isSummary) return { kind: 'summarise', filters };
   if (!description.isRepresentable) return { confidence: CONFIDENCE.rejected, filters: previousFilters };

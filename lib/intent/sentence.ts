@@ -79,7 +79,7 @@ export function isUnknown(term: Term | undefined): boolean {
 }
 
 export function isNumeral(term: Term | undefined): boolean {
-  return term !== undefined && /^\d/.test(term.folded);
+  return term !== undefined && /^\+?\d/.test(term.folded);
 }
 
 export function isFileName(term: Term): boolean {

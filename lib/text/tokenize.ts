@@ -17,7 +17,7 @@ const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 // A negated class, because Hermes evaluates Unicode property escapes slowly.
 const WORD_CHARACTER = String.raw`[^\s!-/:-@[-^\x60{-~¡«»¿‐-‧।॥،؟۔]`;
 const FILE_NAME = String.raw`(?:${WORD_CHARACTER}|-){1,80}(?:\.[a-z][a-z0-9]{1,3})+(?!${WORD_CHARACTER})`;
-const NUMERAL = String.raw`\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|\d+(?:[.,:/]\d+)*`;
+const NUMERAL = String.raw`\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|\+\d{2,}|\d+(?:[.,:/]\d+)*`;
 const HOUR_SEPARATOR = String.raw`h(?=\d\d\b)`;
 const TOKEN = new RegExp(`(${FILE_NAME})|${NUMERAL}|${HOUR_SEPARATOR}|${WORD_CHARACTER}+|[<>+&]`, 'gi');
 const QUOTATION = /["“„«][^"“”„«»]{1,200}["“”»]/g;

@@ -83,7 +83,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
     hörbuch, hörbücher, (kann|könnte) ich`,
   destructiveMention: 'gelöscht(e|en|), verschoben(e|en|), entfernt(e|en|)',
-  anaphor: 'davon, daraus, diese alle, die hier, sie alle',
+  anaphor: 'davon, daraus, diese alle, die hier, sie alle, diese',
   only: 'nur, bloß, lediglich',
   question: `
     was, wie, wie viele, warum, wieso, wofür, habe ich, hab ich, ist (mein|der|ein|es), sind meine,

@@ -3,7 +3,7 @@ import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
 import { rateDescription } from './search';
 
 import { NEARBY_DESTINATION } from '@/lib/intent/intent';
-import { mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import { includesConcept, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
 
@@ -15,13 +15,13 @@ export function createCommandReading({ action, targets, description }: FileComma
 
 /** Whether a destructive command names files. "Delete WhatsApp" does not, and "delete my files" names all of them. */
 function hasDefiniteObject({ action, description }: FileCommand, sentence: Sentence): boolean {
-  const { filters, hasFileNoun } = description;
+  const { filters, hasFileNoun, terms } = description;
   const isRestricted = countConditions(filters) > 0 || filters.text !== null;
   // "Everything from today" may be appointments, but "everything on the SD card" is files.
   const namesContents = mentionsConcept(sentence, 'everything')
     ? filters.storageLocation !== null
     : filters.storageLocation === 'downloads';
-  return (hasFileNoun || namesContents) && (isRestricted || action === 'move') && !mentionsConcept(sentence, 'anaphor');
+  return (hasFileNoun || namesContents) && (isRestricted || action === 'move') && !includesConcept(terms, 'anaphor');
 }
 
 /** Whether the verb and its target make a complete request without a word for files. */

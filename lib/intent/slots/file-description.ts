@@ -105,8 +105,9 @@ function isInexact(terms: Term[], termIndex: number): boolean {
     hasConcept(term, 'that') &&
     !term.isPostposition &&
     hasConcept(terms[termIndex + 1], 'file', 'directory', ...FILE_TYPES);
-  const isSourcePreposition = hasConcept(term, 'off') && hasConcept(term, 'from', 'to');
-  return isDemonstrative || (getConcept(term, INEXACT_CONCEPTS) !== undefined && !isSourcePreposition);
+  // German "aus" is also "from", and "diese" also refers to the previous result.
+ const hasExactMeaning = hasConcept(term, 'from', 'to', 'anaphor');
+  return isDemonstrative || (getConcept(term, INEXACT_CONCEPTS) !== undefined && !hasExactMeaning);
 }
 
 /** "PAN card" keeps "PAN" as a name word beside its document kind. */
