@@ -8,7 +8,7 @@ export const KANNADA: Lexicon = {
     polite: 'ದಯವಿಟ್ಟು, ಮಾಡಬಹುದೇ',
     fileFiller: 'ಇದೆ, ಇವೆ, ಇರುವ, ಕಾರ್ಡ*',
     article: 'ನನ್ನ, ಎಲ್ಲಾ, ಎಲ್ಲ, ಒಂದು',
-    and: 'ಮತ್ತು',
+    and: 'ಮತ್ತು, ಆದರೆ',
     than: 'ಗಿಂತ, ಕ್ಕಿಂತ',
     from: 'ಇಂದ, ನಿಂದ',
     to: 'ಗೆ',

@@ -7,6 +7,7 @@ export const FUNCTION_CONCEPTS = [
   'that', // Introduces the content of a message or reminder.
   'from', 'to', 'in', 'at', 'of', 'for', 'with', 'about',
   'dative', // Marks a recipient or an object: "ko".
+  'infinitive', // A filler that completes the subject of a reminder: the "karna" of "call karna".
   'objectPronoun', // The "her" of "tell her".
 ] as const;
 

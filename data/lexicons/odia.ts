@@ -8,7 +8,7 @@ export const ODIA: Lexicon = {
     polite: 'ଦୟାକରି',
     fileFiller: 'କାର୍ଡ*, ଥିବା, ଗୁଡ଼ିକ*',
     article: 'ମୋ, ମୋର, ସବୁ, ସମସ୍ତ',
-    and: 'ଏବଂ, ଓ, ଆଉ',
+    and: 'ଏବଂ, ଓ, ଆଉ, କିନ୍ତୁ',
     than: 'ଠାରୁ',
     from: 'ରୁ',
     to: 'କୁ, ରେ',

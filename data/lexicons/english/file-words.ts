@@ -34,8 +34,8 @@ export const FILE_WORDS: Vocabulary = {
   downloads: 'download(s|), downloaded, did i download',
   camera: 'camera, camera roll, dcim, cam',
   screenshots: 'screenshot(s|), screen (shot|shots|grab|grabs|capture|captures), screengrab(s|), screencap(s|), ss',
-  whatsapp: "whatsapp, whats app, what's app, watsapp, whatsap, watsap, wa",
-  telegram: 'telegram',
+  whatsapp: "whatsapp, whats app, what's app, watsapp, whatsap, watsap, wa, whatsapp (my|the|these|them)",
+  telegram: 'telegram, telegram (my|the|these|them)',
   bluetooth: 'bluetooth, blue tooth',
   documents: 'documents, docs',
   sd_card: `
@@ -48,7 +48,7 @@ export const FILE_WORDS: Vocabulary = {
   file: 'file(s|), fils, fiels, media, attachment(s|)',
   directory: 'folder(s|), directory',
   everything: 'everything, anything, whatever',
-  duplicate: 'duplicate(s|d|), dupe(s|), identical, repeated, duplicate copies',
+  duplicate: 'duplicate(s|d|), dupe(s|), identical, repeated, duplicate copies, same',
   nearby: `
     nearby, near by, nearby (phone|device|share), (another|other) (phone|device), phone (nearby|next to me),
     wifi direct, wi fi direct`,
@@ -73,25 +73,25 @@ export const FILE_WORDS: Vocabulary = {
     where i (put|saved|kept|stored)`,
   show: `
     show, list, display, view, see, get, fetch, give me, bring up, pull up, browse, tell me, send me, check, shw,
-    sho, filter, get me`,
+    sho, filter, get me, bring me, bring, grab, gimme, present`,
   open: 'open, open up, launch, start, run, fire up, go to, switch to',
   trash: `
     delete, delet, dlete, delte, deleet, remove, remov, erase, trash, bin, discard, get rid of, throw (away|out),
     wipe, wipe out, purge`,
   move: 'move, mov, mve, shift, transfer, relocate, put',
-  copy: 'copy, cpy, back up, backup, make a (copy|backup) of, save a copy of',
+  copy: 'copy, cpy, back up, backup, make a (copy|backup) of, save a copy of, save, duplicate (the|my|all)',
   zip: `
     zip, zip up, archive, (make|create) (a|) (zip|archive), (make|create) (a|) zip (file|archive), make an archive,
     bundle, pack`,
   extract: 'extract, unzip, un zip, unpack, decompress, uncompress, unrar, untar, unarchive',
   convert: 'convert, change the format of, change format',
   compress: 'compress, shrink, downsize, reduce, reduce (the|) (size|file size), make smaller',
-  share: 'share, send, forward, airdrop, beam',
+  share: 'share, send, forward, airdrop, beam, (email|mail|whatsapp|telegram) (my|the|these|them)',
   play: 'play, ply, listen, listen to, hear, shuffle, stream, watch',
   summarise: 'summarise, summarize, summary, sum up, gist, tldr, tl dr, (key|main) points, overview, recap',
-  put: 'put, back up, backup',
+  put: 'put, back up, backup, save',
   clean: `
     free up, clean, clean up, cleanup, clear, clear (out|up), declutter, make (some|more|) (space|room), free some,
     need (more|some) (space|storage|room), reclaim, running (out of|low on), free, out of (space|storage),
-    get (some|more|) (space|storage) back`,
+    get (some|more|) (space|storage) back, (give|get) me more (space|storage|room)`,
 };

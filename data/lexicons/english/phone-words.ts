@@ -4,14 +4,17 @@ export const PHONE_WORDS: Vocabulary = {
   device: `
     phone, mobile, device, (my|this|the) (phone|mobile|device), cell, cell phone, cellphone, gallery,
     (cell|phone|cell phone|mobile) number`,
-  battery: 'battery, batery, charge, charging, battery (report|saver)',
+  battery: `
+    battery, batery, charge, charging, battery (report|saver), phone (temperature|overheating|heating),
+    hot is my phone, phone is (hot|overheating|heating)`,
   memory: 'ram, memory, (free|available) (ram|memory), (ram|memory) (is|) free',
   storage: `
     storage, space, disk, make (some|more|) (space|room), need (more|some) (space|storage|room),
     (phone|device) storage, (much|the|my|show|check) free (space|storage), (space|storage) is free,
-    out of (space|storage), get (some|more|) (space|storage) back`,
+    out of (space|storage), get (some|more|) (space|storage) back, app size(s|),
+    (give|get) me more (space|storage|room)`,
   junk: 'junk, cache, clutter, temp files, temporary files',
-  installedApp: 'app(s|), application(s|), games',
+  installedApp: 'app(s|), application(s|), games, app size(s|)',
   unused: 'unused, never, rarely, hardly, barely, inactive, least used, not used, idle',
   screen_time: `
     screen time, screentime, (phone|app|screen) usage, digital wellbeing, time (on|spent on) (my|the|) phone,
@@ -25,7 +28,7 @@ export const PHONE_WORDS: Vocabulary = {
   message: 'message, msg, massage, text message',
   sms: 'sms, text, txt',
   write: 'write, ping, reply, reply to',
-  tell: 'tell, ask, inform, notify, contact',
+  tell: 'tell, ask, inform, notify, contact, let',
   signal: 'signal',
   relative: `
     mom, mum, mummy, mommy, mother, dad, daddy, father, papa, mama, wife, husband, brother, sister, bro, sis, son,
@@ -39,7 +42,7 @@ export const PHONE_WORDS: Vocabulary = {
     be reminded, alert me, notify me`,
   create: `
     set, set up, setup, create, make, make up, schedule, program, place, begin, activate, enable, turn on, switch on,
-    fix, give me, get me, give, compose, initiate, establish, get, turn, activate`,
+    fix, give me, get me, give, compose, initiate, establish, get, turn, activate, drop`,
   add: 'add',
   music: 'music, song(s|), track(s|), album(s|), playlist(s|), tune(s|), radio, artist, hits',
   genre: `

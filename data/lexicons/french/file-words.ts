@@ -39,7 +39,7 @@ export const FILE_WORDS: Vocabulary = {
     carte (grise|vitale|d'embarquement), lettre de motivation, garantie, rapport(s|)`,
   find: `
     cherch(e|er|ez), recherch(e|er|ez), trouv(e|er|ez), retrouv(e|er|ez),
-    où (est|sont|se trouve|se trouvent|ai je mis), (ne|) (trouve|retrouve) (pas|plus)`,
+    où (est|sont|se trouve|se trouvent|ai je mis), (ne|) (trouve|retrouve) (pas|plus), où (est|sont) passé(e|s|es|)`,
   show: `
     montr(e|er|ez), affich(e|er|ez), voir, list(e|er|ez), (donne|donnez|dis|dites|envoie|sors) moi, fais voir,
     vérifie(r|z|)`,
@@ -48,10 +48,11 @@ export const FILE_WORDS: Vocabulary = {
     supprim(e|er|ez|es), suprim(e|er), effac(e|er|ez), jette, jeter, jetez, vire, virer, enlèv(e|er|ez),
     retir(e|er|ez), débarrasse moi, élimin(e|er|ez)`,
   move: 'déplac(e|er|ez), transfèr(e|er|ez), bouge(r|), range(r|z|), met(s|tre|tez|)',
-  copy: 'copi(e|er|ez), sauvegard(e|er|ez)',
+  copy: 'copi(e|er|ez), sauvegard(e|er|ez), (fais|faire|faites) une (copie|sauvegarde)',
   zip: `
     zipp(e|er|ez), archiv(e|er|ez),
-    (fais|faire|faites|crée|créer|créez) (un zip|une archive|une archive zip|un fichier zip)`,
+    (fais|faire|faites|crée|créer|créez) (un zip|une archive|une archive zip|un fichier zip), regroup(e|er|ez),
+    rassembl(e|er|ez)`,
   extract: 'extrai(s|re|t), extrayez, décompress(e|er|ez), dézipp(e|er|ez), dézip(e|)',
   convert: 'converti(s|r|ssez|)',
   compress: 'compress(e|er|ez), comprim(e|er|ez), rédui(s|re|sez), rédui(s|re|sez) la taille, allège(r|)',

@@ -12,7 +12,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
   fileFiller: `
     ci, est, sont, ai, as, a été, ont, été, qui, que, qu, se trouve(nt|), pris(e|es|), reçu(e|s|es|),
     enregistré(s|es|), stocké(e|s|es|), créé(s|es), téléchargé(e|s|es|), daté(e|s|es|), datant, datent, faisant,
-    font, pesant, pèsent, taille, mot, y, il, ce que, ce qu, ceux, celles, présent(s|es), copie de (mon|ma), format`,
+    font, pesant, pèsent, taille, mot, y, il, ce que, ce qu, ceux, celles, présent(s|es), copie de (mon|ma), format,
+    contenu, très`,
   article: 'le, la, les, l, un, une, mon, ma, mes, notre, nos, tous, toutes, tous les, toutes les, des, du',
   and: 'et, ou, puis, ensuite, et puis, ainsi que',
   than: 'que, qu',
@@ -89,7 +90,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   imprecise: `
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
     envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
-    puis je`,
+    puis je, très`,
   destructiveMention: 'supprimé(s|es), effacé(s|es), déplacé(s|es), suppression',
   anaphor: 'ces, ça, cela, ceux, celles, (ceux|celles) (ci|là), parmi (eux|elles)',
   only: 'seulement, uniquement, juste (les|ceux|celles), que (les|ceux|celles)',

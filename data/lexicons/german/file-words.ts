@@ -27,7 +27,7 @@ export const FILE_WORDS: Vocabulary = {
   file: 'datei(en|), *datei(en|), medien',
   directory: 'ordner(s|n|), *ordner, verzeichnis',
   everything: 'alles',
-  duplicate: 'doppelt(e|en|), duplikat(e|en|), dublette(n|), identische(n|)',
+  duplicate: 'doppelt(e|en|), duplikat(e|en|), dublette(n|), identische(n|), gleiche(n|)',
   nearby: 'in der nähe, (handy|gerät|telefon) in der nähe, anderes (handy|gerät|telefon)',
   trashBin: 'papierkorb, müll, mülleimer',
   named: 'namens, mit dem (namen|wort|titel), stichwort',
@@ -55,7 +55,8 @@ export const FILE_WORDS: Vocabulary = {
   extract: 'entpack(e|en|), auspacken, extrahier(e|en|), entzip(pe|pen)',
   convert: 'konvertier(e|en|), umwandeln, wandle, wandel',
   compress: 'komprimier(e|en|), verkleiner(e|n|)',
-  share: 'teil(e|en|), send(e|en|), schick(e|en|), verschick(e|en|), versend(e|en), weiterleiten, schickst, sendest',
+  share: `
+    teil(e|en|), send(e|en|), schick(e|en|), verschick(e|en|), versend(e|en), weiterleiten, schickst, sendest, leite`,
   play: 'spiel(e|en|st|t|), abspielen, vorspielen, hör(e|en|), anhören, wiedergeben',
   summarise: 'zusammenfassen, zusammenfassung, fass(e|), kurzfassung, worum geht',
   put: 'sicher(e|n), leg(e|en|)',

@@ -11,7 +11,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ist, sind, war, waren, habe, hab, hat, haben, wurde(n|), gibt, gibt es, liegen, liegt, gespeichert(e|en|),
     aufgenommen(e|en|), gemacht(e|en|), erhalten(e|en|), empfangen(e|en|), bekommen, erstellt(e|en|),
     heruntergeladen(e|en|), runtergeladen(e|en|), größe, wort, dem wort, an, her, zusammen, welche(n|s|r|), denen,
-    kopie (von|meines|meiner), weg, bin`,
+    kopie (von|meines|meiner), weg, bin, weiter, inhalt, sehr, jemand`,
   article: `
     der, die, das, den, dem, des, ein(e|en|em|er|es|), mein(e|en|em|er|es|), unser(e|en|), all(e|en|er|),
     sämtliche(n|), ne, nen`,
@@ -81,7 +81,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   imprecise: `
     ein(e|en|em|er|es|), einige(n|), paar, ein paar, manche, etwas, ein bisschen, irgendwas, irgendein(e|en|),
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
-    hörbuch, hörbücher, (kann|könnte) ich`,
+    hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand`,
   destructiveMention: 'gelöscht(e|en|), verschoben(e|en|), entfernt(e|en|)',
   anaphor: 'davon, daraus, diese alle, die hier, sie alle, diese',
   only: 'nur, bloß, lediglich',

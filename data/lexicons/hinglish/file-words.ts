@@ -25,12 +25,13 @@ export const FILE_WORDS: Vocabulary = {
     mil (nahi|nahin|nhi) (raha|rahi|rahe)`,
   show: `
     dikh(a|ao|aao|au|ana|aana|aiye|aye|aaye|ayen|ado|ade|aye), dikha (do|de|dena|dijiye), dekh(na|ni|ne|o|te),
-    nikal(o|iye|), nikal do, nikaal(o|), (mujhe|muje) bata(o|iye|ye), lao`,
+    nikal(o|iye|), nikal do, nikaal(o|), (mujhe|muje) bata(o|iye|ye), lao, dikhaa(o|iye|), dkhao, dikao, dekhao`,
   open: 'khol(o|iye|na|e|en|do|), khol (do|de), (chalu|chaalu|shuru)',
   trash: `
     hata(o|do|de|iye|ye|yen|en|na|), hata (do|de|den|dena|dijiye), mita(o|do|de|iye|ye|yen|na|),
     mita (do|de|den|dena|dijiye), uda(o|do|de), uda (do|de|dena), (delete|remove|trash) (do|maro|maar do|kar do),
-    (fek|phek|phenk|fenk) (do|de), dilit`,
+    (fek|phek|phenk|fenk) (do|de), dilit, (hataa|mitaa|udaa)(o|do|), (hataa|mitaa|udaa) (do|de|dena), hta(o|do),
+    hta (do|de)`,
   move: `
     (daal|dal)(o|do|iye), (daal|dal) (do|de|dena|dijiye), le (jao|jaao), khiska(o|do), (move|shift|transfer) kar do`,
   zip: 'zip (kar|karo|kardo|kijiye|kro|karke|kar do|banao|bana do|bana|banakar), zip bana (ke|kar)',

@@ -9,6 +9,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     chah(iye|ie|ye|ta|ti|te|unga|ungi), (ki|) zaroorat, (ki|) zarurat, ji, hi, bhi, aaiye, chalo, accha, acha, toh,
     turant, fauran, le, le lo`,
   polite: 'kripya, kripaya, kya (aap|ap|tum), sak(te|ta|ti|oge), karsak(te|ta|ti), kar sak(te|ta|ti)',
+  infinitive: 'karna, karni, krna',
   fileFiller: `
     wal(a|e|i|ey), waal(a|e|i), val(a|e|i), jo, wo, woh, vo, thi, tha, the, hu(a|i|e|ye), aay(a|i|e), ay(a|i|e), aai,
     mil(a|i|e), li, liya, liye gaye, gay(a|i|e), kiy(a|e), khinch(i|e|a), kheench(i|e|a), khich(i|e), pad(a|i|e),
@@ -16,7 +17,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   article: `
     mer(a|i|e|ey), apn(a|i|e), hamar(a|i|e), sab, sabhi, saar(a|i|e), sar(a|i|e|ey), poor(a|i|e), pur(a|i|e), tamam,
     ek`,
-  and: 'aur, or, ya, phir, fir, aur phir, uske baad',
+  and: 'aur, or, ya, phir, fir, aur phir, uske baad, lekin, magar',
   between: 'ke (beech|bich), (beech|bich)',
   that: 'ki, ke, ki kya',
   from: `

@@ -8,6 +8,7 @@ import { isDestructive } from '@/lib/intent/rules/destructive-guards';
 import { describeDocuments } from '@/lib/intent/rules/document-question';
 import { createCommandReading } from '@/lib/intent/rules/file-action';
 import { createMessageReading } from '@/lib/intent/rules/message';
+import { getMusicQuery } from '@/lib/intent/rules/music';
 import type { Reading } from '@/lib/intent/rules/rule';
 import { parseTimerSeconds } from '@/lib/intent/rules/scheduling';
 import { describeSearch } from '@/lib/intent/rules/search';
@@ -94,7 +95,7 @@ function readSlots(
     case 'directions':
       return { kind: 'directions', address: content };
     case 'music':
-      return { kind: 'music', musicQuery: content };
+      return { kind: 'music', musicQuery: getMusicQuery(sentence, taggedTerms.content) };
     default:
       return { kind: 'device_info', action: sentenceClass satisfies DeviceTopic };
   }

@@ -36,7 +36,7 @@ function parseCallee(sentence: Sentence, nameStart: number): string | null {
     (term, index) => index > 0 && (term.startsClause || getConcept(term, CALLEE_BOUNDARIES)),
   );
   const nameTerms = nameEnd < 0 ? terms : terms.slice(0, nameEnd);
-  return getTypedText(sentence, trimTerms(nameTerms, [], [...LINKING_WORDS, 'filler']));
+  return getTypedText(sentence, [nameTerms[0], ...trimTerms(nameTerms.slice(1), [], [...LINKING_WORDS, 'filler'])]);
 }
 
 function readCall(sentence: Sentence, triggerIndex: number, nameStart: number): Reading | null {
@@ -60,7 +60,11 @@ export const readContact: Rule = (sentence) => {
   const { terms } = sentence;
   const triggerIndex = findConceptIndex(terms, ...TRIGGERS);
   if (triggerIndex < 0) return null;
-  const nameStart = terms.findIndex((term) => !getConcept(term, COMMAND_WORDS));
+  // "Bhai" is a form of address, except in "bhai ko".
+  const nameStart = terms.findIndex(
+    (term, index) =>
+      !getConcept(term, COMMAND_WORDS) || (hasConcept(term, 'relative') && hasConcept(terms[index + 1], 'dative')),
+  );
   if (nameStart < 0) return readNamelessRequest(sentence);
   if (getConcept(terms[nameStart], NON_NAMES) || terms[nameStart].isLiteral) return null;
   const isCall = hasConcept(terms[triggerIndex], 'call') && !hasConcept(terms[triggerIndex + 1], 'message');

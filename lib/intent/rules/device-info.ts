@@ -33,7 +33,7 @@ export const readDeviceInfo: Rule = (sentence) => {
   if (isAboutVolumes && (isCleanUp || mentionsConcept(sentence, 'trash', 'move', 'copy', 'play'))) return null;
   const isUnserved =
     mentionsConcept(sentence, 'unserved', 'off') ||
-    (mentionsConcept(sentence, 'manage') && !mentionsConcept(sentence, 'factQuestion')) ||
+    (mentionsConcept(sentence, 'manage') && !mentionsConcept(sentence, 'factQuestion', 'battery')) ||
     sentence.terms.filter(isUnknown).length > MAX_UNKNOWN_TERMS;
   return isUnserved ? UNSURE : { kind: 'device_info', action: topic };
 };

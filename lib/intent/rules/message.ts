@@ -130,7 +130,8 @@ function extractBody(rest: string): string | null {
 
 /** Whether the grammar makes the first unknown word a recipient. */
 function isRecipient(sentence: Sentence, { headTerms, name, tailTerms }: MessageParts): boolean {
-  if (includesConcept(headTerms, 'share', ...MESSAGE_TRIGGERS) || isNameMarker(sentence.terms[name.end])) return true;
+  if (includesConcept(headTerms, 'share', 'create', ...MESSAGE_TRIGGERS) || isNameMarker(sentence.terms[name.end]))
+    return true;
   const hasFinalVerb =
     canEndWithVerb(sentence) && !isVerbFinal(sentence) && includesConcept(tailTerms, 'share', 'write', 'tell');
   return hasFinalVerb && !mentionsConcept(sentence, 'unserved');

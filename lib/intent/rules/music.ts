@@ -57,6 +57,10 @@ function isPlaybackControl(sentence: Sentence, verbIndex: number, titleTerms: Te
   return isOnlyControls || includesConcept(commandTerms, 'manage', 'negation', 'factQuestion');
 }
 
+export function getMusicQuery(sentence: Sentence, terms: Term[]): string | null {
+  return getTypedText(sentence, trimTerms(terms, LEADING_CONCEPTS, TRAILING_CONCEPTS));
+}
+
 export const readMusic: Rule = (sentence) => {
   const { terms } = sentence;
   const hasMusicWord = mentionsConcept(sentence, 'music', 'genre');
@@ -73,6 +77,6 @@ export const readMusic: Rule = (sentence) => {
   if (isQuestion || (!hasMusicWord && (isUnserved || titleTerms.length === 0))) return UNSURE;
   return {
     kind: 'music',
-    musicQuery: getTypedText(sentence, trimTerms(objectTerms, LEADING_CONCEPTS, TRAILING_CONCEPTS)),
+    musicQuery: getMusicQuery(sentence, objectTerms),
   };
 };

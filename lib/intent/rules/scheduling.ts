@@ -124,7 +124,9 @@ function findCommandSpan(sentence: Sentence, terms: Term[], triggerIndex: number
 }
 
 function parseReminderText(sentence: Sentence, triggerIndex: number, timeSpans: Span[]): string | null {
-  const timelessTerms = consumeSpans(sentence.terms, timeSpans);
+  const timelessTerms = consumeSpans(sentence.terms, timeSpans).map((term, index) =>
+    index < triggerIndex && hasConcept(term, 'infinitive') ? { ...term, concepts: [] } : term,
+  );
   const commandSpan = findCommandSpan(sentence, timelessTerms, triggerIndex);
   const isUnconsumed = (term: Term): boolean => !hasConcept(term, 'consumed');
   const trim = (terms: Term[]): Term[] => trimTerms(terms.filter(isUnconsumed), LEADING_CONCEPTS, TRAILING_CONCEPTS);

@@ -95,7 +95,7 @@ function applyBound(terms: Term[], period: Period): Period {
     case 'older':
       return { ...boundedSpan, firstDay: null, endDay: firstDay ?? endDay };
     case 'until':
-      return endDay ? { ...boundedSpan, firstDay: null, endDay } : period;
+      return { ...boundedSpan, firstDay: null, endDay };
     default:
       return period;
   }

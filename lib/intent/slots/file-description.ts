@@ -7,11 +7,11 @@ import { DOC_KINDS, FILE_TYPES, type FileType } from '@/lib/files/file-types';
 import {
   consumeSpans,
   createSpan,
+  findAdpositionIndex,
   findConceptIndex,
   findConceptIndexes,
   getConcept,
   getTypedText,
-  hasAdposition,
   hasConcept,
   includesConcept,
   isFileName,
@@ -58,7 +58,9 @@ function isLocation(terms: Term[], termIndex: number): boolean {
   if (!hasConcept(terms[termIndex], 'document')) return true;
   const isBesideDirectory =
     hasConcept(terms[termIndex - 1], 'directory') || hasConcept(terms[termIndex + 1], 'directory');
-  return isBesideDirectory || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
+  // French "des documents" is "of the documents".
+  const adposition = terms[findAdpositionIndex(terms, createSpan(termIndex), 'in', 'from', 'to')];
+  return isBesideDirectory || (adposition !== undefined && !hasConcept(adposition, 'of'));
 }
 
 function parseLocations(terms: Term[]): { locations: StorageLocation[]; typeSpans: Span[] } {
@@ -106,7 +108,7 @@ function isInexact(terms: Term[], termIndex: number): boolean {
     !term.isPostposition &&
     hasConcept(terms[termIndex + 1], 'file', 'directory', ...FILE_TYPES);
   // German "aus" is also "from", and "diese" also refers to the previous result.
- const hasExactMeaning = hasConcept(term, 'from', 'to', 'anaphor');
+  const hasExactMeaning = hasConcept(term, 'from', 'to', 'anaphor');
   return isDemonstrative || (getConcept(term, INEXACT_CONCEPTS) !== undefined && !hasExactMeaning);
 }
 
@@ -115,12 +117,29 @@ function getNameWord(term: Term): Term {
   return hasConcept(term, ...DOC_KINDS) ? { ...term, end: term.start + term.folded.split(' ')[0].length } : term;
 }
 
+/** Finds what a negation or an exception covers. As filters, those words would select the files to leave out. */
+function findNegatedSpans(terms: Term[]): Span[] {
+  const negationIndexes = findConceptIndexes(terms, 'negation');
+  const coversPrecedingWords = (termIndex: number): boolean =>
+    termIndex === terms.length - 1 || (terms[termIndex].isPostposition && !hasConcept(terms[termIndex], 'and'));
+  const forwardIndex = negationIndexes.find((termIndex) => !coversPrecedingWords(termIndex)) ?? terms.length;
+  const backwardIndex = negationIndexes.filter((termIndex) => termIndex < forwardIndex).pop() ?? 0;
+  return [
+    { start: 0, end: backwardIndex },
+    { start: forwardIndex + 1, end: terms.length },
+  ];
+}
+
 /** `requestTerms` are the terms of `sentence` with its verb, destination and recipient consumed. */
 export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): FileDescription {
-  const sizes = parseSizes(requestTerms);
-  const termsWithoutSizes = consumeSpans(requestTerms, sizes.spans);
+  const affirmedTerms = consumeSpans(requestTerms, findNegatedSpans(requestTerms));
+  const sizes = parseSizes(affirmedTerms);
+  const termsWithoutSizes = consumeSpans(affirmedTerms, sizes.spans);
   const dates = parseDateRange(termsWithoutSizes, sentence.now);
-  const termsWithoutDates = consumeSpans(termsWithoutSizes, dates.spans);
+  // In "old videos from before 2024" the date says how old.
+  const ageSpans =
+    dates.before !== null && dates.after === null ? findConceptIndexes(termsWithoutSizes, 'older').map(createSpan) : [];
+  const termsWithoutDates = consumeSpans(termsWithoutSizes, [...dates.spans, ...ageSpans]);
   const { locations, typeSpans } = parseLocations(termsWithoutDates);
   const terms = consumeSpans(termsWithoutDates, typeSpans);
   const { types, isExact: areTypesExact } = parseTypes(terms);

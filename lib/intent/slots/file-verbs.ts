@@ -72,11 +72,26 @@ function findComplement(terms: Term[], action: FileAction): { action: FileAction
   return action === 'convert' || action === 'compress' ? { action, termIndex: formatIndex } : null;
 }
 
-/** A general verb such as "put on" means "play" beside a video or a recording. */
+/** A general verb takes its meaning from its complement: "turn into MP3", "make smaller", "put on the video". */
 function parseGeneralVerb(terms: Term[]): FileVerbSlot {
-  const verbIndex = findConceptIndex(terms, 'start');
-  const isPlaying = verbIndex >= 0 && includesConcept(terms, 'video', 'audio');
-  return isPlaying ? { actions: ['play'], spans: [createSpan(verbIndex)] } : { actions: [], spans: [] };
+  const verbIndex = findConceptIndex(terms, 'start', 'create', 'manage');
+  if (verbIndex < 0 || !includesConcept(terms, ...FILE_TYPES)) return { actions: [], spans: [] };
+  const createSlot = (action: FileAction, ...complementIndexes: number[]): FileVerbSlot => ({
+    actions: [action],
+    spans: [verbIndex, ...complementIndexes].map(createSpan),
+  });
+  const formatIndex = findTargetIndex(terms, ...FILE_TYPES);
+  if (
+    formatIndex > findConceptIndex(terms, ...FILE_TYPES) &&
+    !hasConcept(terms[formatIndex], 'documents', 'screenshots')
+  ) {
+    return createSlot(hasConcept(terms[formatIndex], 'archive') ? 'zip' : 'convert', formatIndex);
+  }
+  const lastIndex = terms.length - 1;
+  if (hasConcept(terms[verbIndex], 'create') && hasConcept(terms[lastIndex], 'less'))
+    return createSlot('compress', lastIndex);
+  const isPlaying = hasConcept(terms[verbIndex], 'start') && includesConcept(terms, 'video', 'audio');
+  return isPlaying ? createSlot('play') : { actions: [], spans: [] };
 }
 
 export function parseFileVerbs(terms: Term[]): FileVerbSlot {

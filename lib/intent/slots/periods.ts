@@ -27,11 +27,12 @@ type Unit = (typeof UNITS)[number];
 const UNITS = ['day', 'week', 'month', 'year'] as const;
 const START_OF_UNIT = { day: startOfDay, week: startOfISOWeek, month: startOfMonth, year: startOfYear };
 const DAYS_PER_UNIT = { day: 1, week: 7, month: 30, year: 365 };
-const DAY_OFFSETS = { today: 0, yesterday: -1, dayBeforeYesterday: -2 };
+const DAY_OFFSETS = { yesterday: -1, dayBeforeYesterday: -2 };
 const NAMED_DAYS = ['today', 'yesterday', 'dayBeforeYesterday'] as const;
 const RELATIONS = ['this', 'last', 'past'] as const;
 const RECENT_DAYS = 7;
 const MAX_AGE_DAYS = 100 * DAYS_PER_UNIT.year;
+const HOURS_PER_DAY = 24;
 const SATURDAY = 6;
 
 function addUnits(date: Date, unit: Unit, count: number): Date {
@@ -48,6 +49,7 @@ const readNamedDay: PeriodReader = (terms, start, today) => {
   if (hasConcept(terms[start], 'recent'))
     return { start, end: start + 1, firstDay: addDays(today, -RECENT_DAYS), endDay: null };
   const namedDay = getConcept(terms[start], NAMED_DAYS);
+  if (namedDay === 'today') return { start, end: start + 1, firstDay: today, endDay: null };
   return namedDay ? createPeriod({ start, end: start + 1 }, addDays(today, DAY_OFFSETS[namedDay]), 'day') : null;
 };
 
@@ -85,8 +87,10 @@ const readAge: PeriodReader = (terms, start, today) => {
   const number = readNumber(terms, start);
   const isRelationInside = number !== null && hasConcept(terms[number.end], 'last', 'past');
   const unitIndex = (number?.end ?? start) + (isRelationInside ? 1 : 0);
-  const unit = getConcept(terms[unitIndex], UNITS);
-  const count = number?.value ?? 1;
+  // Filters hold whole days.
+  const isHours = number !== null && hasConcept(terms[unitIndex], 'hour') && number.value % HOURS_PER_DAY === 0;
+  const unit = isHours ? 'day' : getConcept(terms[unitIndex], UNITS);
+  const count = (number?.value ?? 1) / (isHours ? HOURS_PER_DAY : 1);
   if (!unit || count * DAYS_PER_UNIT[unit] > MAX_AGE_DAYS) return null;
 
   const boundary = addUnits(today, unit, -count);
@@ -105,7 +109,8 @@ const readAge: PeriodReader = (terms, start, today) => {
   if (includesWord('more', 'older')) return { ...span, firstDay: null, endDay: boundary };
   if (!number) return null;
   if (includesWord('ago')) return createPeriod(span, boundary, unit);
-  return includesWord('last', 'past', 'since') ? { ...span, firstDay: boundary, endDay: null } : null;
+  const isPossessor = terms[span.end]?.isPostposition && hasConcept(terms[span.end], 'of');
+  return isPossessor || includesWord('last', 'past', 'since') ? { ...span, firstDay: boundary, endDay: null } : null;
 };
 
 const readYear: PeriodReader = (terms, start, today) => {

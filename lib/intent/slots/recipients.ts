@@ -53,7 +53,7 @@ function findIndirectObject(terms: Term[], verbIndex: number): Span | null {
 
 /** A chat app is the channel in "on WhatsApp" and "WhatsApp se bhejo", and the location in "WhatsApp photos". */
 function isChannel(terms: Term[], termIndex: number): boolean {
-  if (hasConcept(terms[termIndex], 'signal')) return true;
+  if (hasConcept(terms[termIndex], 'signal', 'share')) return true;
   const nextTerm = terms[termIndex + 1];
   if (nextTerm?.isPostposition && hasConcept(nextTerm, 'from')) return hasConcept(terms[termIndex + 2], 'share');
   return hasAdposition(terms, createSpan(termIndex), 'in', 'to', 'with');

@@ -20,11 +20,18 @@ const PREFERENCE_SCORE = 0.05;
 const WEAK_CONCEPTS = new Set<string>([
   ...FUNCTION_CONCEPTS, 'number', 'imprecise', 'anaphor', 'this', 'question', 'kilobyte', 'megabyte', 'gigabyte', 'ago',
 ]);
+/** Every language uses the English words for these. */
+// prettier-ignore
+const INTERNATIONAL_CONCEPTS = new Set<string>([
+  'kilobyte', 'megabyte', 'gigabyte', 'pdf', 'whatsapp', 'telegram', 'bluetooth', 'downloads', 'usb',
+]);
 const LEADING_VERBS = new Set<string>(['play', 'start', 'remind', 'write', 'tell', 'share', 'find', 'show']);
 
-function scoreEntry({ language, words, concepts }: LexiconEntry, tokenIndex: number): number {
-  // MB and GB are written in every language.
-  if (language === 'en' && concepts[0].endsWith('byte')) return 0;
+function isInternational({ language, concepts }: LexiconEntry): boolean {
+  return language === 'en' && concepts.every((concept) => INTERNATIONAL_CONCEPTS.has(concept));
+}
+
+function scoreEntry({ words, concepts }: LexiconEntry, tokenIndex: number): number {
   if (words.length > 1) return CONTENT_WORD_SCORE;
   if (concepts.some((concept) => WEAK_CONCEPTS.has(concept))) return FUNCTION_WORD_SCORE;
   const isLeadingVerb = tokenIndex === 0 && concepts.some((concept) => LEADING_VERBS.has(concept));
@@ -35,7 +42,8 @@ function scoreEntry({ language, words, concepts }: LexiconEntry, tokenIndex: num
 function scoreTokens(entriesByToken: LexiconEntry[][]): Map<RequestLanguage, number[]> {
   const scoresByLanguage = new Map<RequestLanguage, number[]>();
   entriesByToken.forEach((entries, tokenIndex) => {
-    for (const entry of entries) {
+    const isEvidence = !entries.some(isInternational);
+    for (const entry of isEvidence ? entries : entries.filter(({ words }) => words.length > 1)) {
       const { language, words } = entry;
       const scores = scoresByLanguage.get(language) ?? new Array<number>(entriesByToken.length).fill(0);
       scoresByLanguage.set(language, scores);

@@ -1,0 +1,56 @@
+import fs from 'node:fs';
+import nodePath from 'node:path';
+
+import { parseRequestWithModel } from './parse-request-with-model';
+import { classify } from './sentence-model/linear-classifier';
+
+import { CONFIDENCE_THRESHOLD, MIB } from '@/constants/limits';
+import { parseRequest } from '@/lib/intent/parse-request';
+import { trainClassifier } from '@/training/train-classifier';
+
+const OPTIONS = { now: new Date(2027, 0, 13, 10) };
+
+test.each([
+  ['put on some Nirvana', { kind: 'music', musicQuery: 'Nirvana' }],
+  ['mach Firefox auf', { kind: 'open_app', appQuery: 'Firefox' }],
+  ['how much juice does this have', { kind: 'device_info', action: 'battery' }],
+])('reads "%s", which the rules do not', (text, expectedFields) => {
+  expect(parseRequest(text, OPTIONS).confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+  expect(parseRequestWithModel(text, OPTIONS)).toMatchObject({ ...expectedFields, isModelParsed: true });
+});
+
+test.each(["don't call mom", 'what is the weather tomorrow', 'photos not from WhatsApp'])(
+  'keeps "%s" rejected',
+  (text) => {
+    expect(parseRequestWithModel(text, OPTIONS)).toEqual(parseRequest(text, OPTIONS));
+  },
+);
+
+test.each(['pdfs from last week', 'delete the blurry photos', 'zip the bills and send them to Ravi'])(
+  'does not load the model for "%s"',
+  (text) => {
+    const loadModel = jest.fn();
+    parseRequestWithModel(text, OPTIONS, loadModel);
+    expect(loadModel).not.toHaveBeenCalled();
+  },
+);
+
+test('the weights are under 3 MB', () => {
+  expect(fs.statSync(nodePath.join(__dirname, 'sentence-model', 'weights.generated.json')).size).toBeLessThan(3 * MIB);
+});
+
+describe('trainClassifier', () => {
+  const labels = ['colour', 'animal'];
+  const examples = [
+    { features: ['red', 'the'], label: 'colour' },
+    { features: ['dog', 'the'], label: 'animal' },
+  ];
+
+  test('learns which feature decides the label', () => {
+    expect(classify(trainClassifier(labels, examples, 101), ['dog', 'unseen']).label).toBe('animal');
+  });
+
+  test('gives the same weights on every run', () => {
+    expect(trainClassifier(labels, examples, 101)).toEqual(trainClassifier(labels, examples, 101));
+  });
+});

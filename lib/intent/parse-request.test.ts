@@ -1,0 +1,80 @@
+import type { Intent } from './intent';
+import { parseRequest } from './parse-request';
+
+import { CONFIDENCE_THRESHOLD, GIB, MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import { CASE_TIME, readProjectCases } from '@/training/request-cases';
+import { scoreCases } from '@/training/score-cases';
+
+function parse(text: string): Intent {
+  return parseRequest(text, { now: CASE_TIME });
+}
+
+test('reads every labelled request of the project', () => {
+  expect(scoreCases(readProjectCases(), parseRequest).failedTexts).toEqual([]);
+});
+
+test('refuses text over the length limit', () => {
+  expect(parse('photos '.repeat(MAX_REQUEST_LENGTH)).confidence).toBe(0);
+});
+
+test('keeps an unknown bare name as an unconfirmed name search', () => {
+  const intent = parse('goa sketches');
+  expect(intent).toMatchObject({ kind: 'search', filters: { text: 'goa sketches' } });
+  expect(intent.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test('keeps the name of a specific ID card beside its kind', () => {
+  expect(parse('my PAN card').filters).toMatchObject({ docKind: 'id_card', text: 'PAN' });
+});
+
+test.each([
+  ['call', { kind: 'contact', channel: 'call', contactQuery: null }],
+  ['set an alarm', { kind: 'alarm', time: null }],
+  ['move photos', { action: 'move', destination: null }],
+])('accepts "%s" with the missing field empty', (text, expectedFields) => {
+  const intent = parse(text);
+  expect(intent).toMatchObject(expectedFields);
+  expect(intent.confidence).toBeGreaterThanOrEqual(CONFIDENCE_THRESHOLD);
+});
+
+test('reads the amount to free as a target, not as a filter', () => {
+  expect(parse('free 2 GB')).toMatchObject({ action: 'free_space', targetBytes: 2 * GIB, filters: EMPTY_FILTERS });
+});
+
+test('keeps a message body as typed', () => {
+  expect(parse("message mom that I'm late & tired #sorry 😀").messageBody).toBe("I'm late & tired #sorry 😀");
+});
+
+test('keeps the plus sign of a phone number', () => {
+  expect(parse('call +91 98765 43210').contactQuery).toBe('+91 98765 43210');
+});
+
+test.each([
+  ['text Ravi delete all photos', { kind: 'contact', messageBody: 'delete all photos' }],
+  ['remind me to delete the videos', { kind: 'reminder', reminderText: 'delete the videos' }],
+  ['Lisa ko message karna yaad dilana', { kind: 'reminder', reminderText: 'Lisa ko message karna' }],
+])('reads the verb inside "%s" as content', (text, expectedFields) => {
+  expect(parse(text)).toMatchObject({ ...expectedFields, action: null });
+});
+
+test('flags a request with several steps', () => {
+  const intent = parse("zip last month's bills and send them to Ravi");
+  expect(intent).toMatchObject({ hasSeveralSteps: true, isDestructiveRejection: false });
+  expect(intent.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test.each([
+  'delete all photos except the ones from Goa',
+  'photos not from WhatsApp',
+  'shaadi wali chhod ke baaki photos delete karo',
+  'photos hatao lekin Goa wali nahi',
+  'Fotos außer denen vom Dezember',
+  'supprime les photos sauf celles de Noël',
+])('leaves the excepted words of "%s" out of the filters', (text) => {
+  expect(parse(text).filters).toEqual({ ...EMPTY_FILTERS, types: ['image'] });
+});
+
+test('sends a request to delete duplicates to the duplicate finder', () => {
+  expect(parse('delete duplicate photos')).toMatchObject({ kind: 'search', action: 'duplicates' });
+});
