@@ -11,6 +11,7 @@ import { ResultNotices } from './result-notices';
 import { ResultTotals } from './result-totals';
 
 import { AccessGate } from '@/components/access-gate';
+import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
 import { FileList } from '@/components/files/file-list';
@@ -93,6 +94,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const listHeader = (
     <Column gap="ms" style={styles.listHeader}>
       <RequestBox text={query.text} onEdit={editRequest} />
+      <ModelParsedNotice query={query} />
       {chips.length > 0 && (
         <Row gap="sm" wraps>
           {chips.map(({ label, remainingFilters }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReportButton } from './report-button';
 import { RequestBox } from './request-box';
 
+import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
 import { Header } from '@/components/ui/header';
@@ -29,6 +30,7 @@ export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): R
     >
       <ScrollContent>
         <RequestBox text={query.text} onEdit={editRequest} />
+        <ModelParsedNotice query={query} />
         {children}
       </ScrollContent>
     </Screen>
