@@ -26,6 +26,10 @@ export function ReadingStatus(): ReactElement | null {
   const progressText = t('readProgress', { doneCount, count: totalCount });
   const isComplete = doneCount >= totalCount;
   const isPausedByUser = pauseReason === 'user';
+  const toggleButton = {
+    label: t(isPausedByUser ? 'common:resume' : 'common:pause'),
+    onPress: () => setPaused(!isPausedByUser),
+  };
   const activityText = pauseReason ? t(`pausedBy_${pauseReason}`) : t('reading');
   const notes = [
     failedCount > 0 && t('failedFiles', { count: failedCount }),
@@ -40,10 +44,7 @@ export function ReadingStatus(): ReactElement | null {
           ratio={doneCount / totalCount}
           label={t('reading')}
           caption={progressText}
-          button={{
-            label: t(isPausedByUser ? 'common:resume' : 'common:pause'),
-            onPress: () => setPaused(!isPausedByUser),
-          }}
+          button={pauseReason && !isPausedByUser ? undefined : toggleButton}
         />
       )}
       {notes.length > 0 && (

@@ -16,7 +16,7 @@ import type { ErrorCode, ErrorDetails } from '@/lib/errors';
 const ERROR_ICONS: Partial<Record<ErrorCode, IconName>> = {
   offline: 'wifi-off',
   metered_connection: 'signal-cellular-alt',
-  storage_full: 'disc-full',
+  storage_full: 'sd-card-alert',
 };
 
 function DownloadFailure({ error, onRetry }: { error: ErrorDetails; onRetry(): void }): ReactElement {
@@ -26,8 +26,7 @@ function DownloadFailure({ error, onRetry }: { error: ErrorDetails; onRetry(): v
   const { missingBytes } = error.parameters;
   const advice = missingBytes ? ` ${t('missingSpace', { size: formatBytes(Number(missingBytes)) })}` : '';
   return (
-    <>
-      <FailureRow icon={ERROR_ICONS[error.code]} message={formatErrorDetails(error) + advice} onRetry={onRetry} />
+    <FailureRow icon={ERROR_ICONS[error.code]} message={formatErrorDetails(error) + advice} onRetry={onRetry}>
       {error.code === 'storage_full' && (
         <Button
           variant="outlined"
@@ -35,7 +34,7 @@ function DownloadFailure({ error, onRetry }: { error: ErrorDetails; onRetry(): v
           onPress={() => navigation.popTo('Tabs', { screen: 'Clean' })}
         />
       )}
-    </>
+    </FailureRow>
   );
 }
 

@@ -20,7 +20,7 @@ export const ANSWERS_MESSAGES = {
     fr: 'L’IA peut se tromper. Vérifiez chaque étape.',
   },
   report: { en: 'Report', hi: 'रिपोर्ट', de: 'Melden', fr: 'Signaler' },
-  copy: { en: 'Copy', hi: 'कॉपी करें', de: 'Kopieren', fr: 'Copier' },
+  copy: { en: 'Copy reply', hi: 'जवाब कॉपी करें', de: 'Antwort kopieren', fr: 'Copier la réponse' },
   copied: { en: 'Reply copied', hi: 'जवाब कॉपी हो गया', de: 'Antwort kopiert', fr: 'Réponse copiée' },
   searchingFiles: {
     en: 'Looking through your files…',

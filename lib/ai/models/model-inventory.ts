@@ -21,6 +21,7 @@ export class ModelInventory {
   readonly directory: SharedModelDirectory;
   readonly verifier: ModelVerifier;
   private readonly markerMutex = new Mutex();
+  private totalMemoryBytes = 0;
   private catalogPromise: Promise<void> | undefined;
 
   constructor(private readonly core: CoreRuntime) {
@@ -39,9 +40,9 @@ export class ModelInventory {
   }
 
   updateModel(tier: ModelTier, changes: Partial<AiModel>): void {
-    this.store.setState(({ models }) => ({
-      models: models.map((model) => (model.tier === tier ? { ...model, ...changes } : model)),
-    }));
+    this.setModels(
+      this.store.getState().models.map((model) => (model.tier === tier ? { ...model, ...changes } : model)),
+    );
   }
 
   async measureDownloadedBytes(tier: ModelTier): Promise<number> {
@@ -95,7 +96,7 @@ export class ModelInventory {
   }
 
   private async readCatalog(): Promise<void> {
-    const { services, storageMonitor } = this.core;
+    const { services } = this.core;
     const [catalog, { totalBytes: totalMemoryBytes }, supportsLanguageModels] = await Promise.all([
       services.modelSource.getCatalog(),
       services.deviceSensors.getMemoryInfo(),
@@ -103,7 +104,12 @@ export class ModelInventory {
     ]);
     const phone = { totalMemoryBytes, supportsLanguageModels };
     const models = MODEL_TIERS.map((tier) => createAbsentModel(tier, catalog[tier], phone));
-    const [{ freeBytes }] = storageMonitor.store.getState().volumes;
-    this.store.setState({ models, recommendedTier: recommendTier(models, totalMemoryBytes, freeBytes) });
+    this.totalMemoryBytes = totalMemoryBytes;
+    this.setModels(models);
+  }
+
+  private setModels(models: AiModel[]): void {
+    const [{ freeBytes }] = this.core.storageMonitor.store.getState().volumes;
+    this.store.setState({ models, recommendedTier: recommendTier(models, this.totalMemoryBytes, freeBytes) });
   }
 }

@@ -75,6 +75,10 @@ test('a UTF-16 text file with CRLF is decoded', async () => {
   expect((await readText('a.txt', { content })).text).toBe('बिल\nMärz');
 });
 
+test('a stray NUL does not make a text file unreadable', async () => {
+  expect((await readText('a.txt', 'monthly\u0000rent')).text).toBe('monthly rent');
+});
+
 test('a huge text file is read only up to the limit', async () => {
   const { text, isTruncated } = await readText('a.txt', { content: 'word '.repeat(2000), sizeBytes: 2 ** 32 }, 1);
 

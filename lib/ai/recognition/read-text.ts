@@ -14,6 +14,7 @@ export const PAGE_SEPARATOR = '\f';
 // A format without pages is limited to the bytes that as many dense pages would have.
 const TEXT_BYTES_PER_PAGE = 4 * KIB;
 const XML_BYTES_PER_PAGE = 32 * KIB;
+const MAX_NUL_SHARE = 0.1;
 /** A scanned page often has a short text layer, such as the scanner app's name. */
 const MIN_TEXT_LAYER_LENGTH = 40;
 // Unmapped glyphs, or a word that starts with a Devanagari vowel sign: the layer holds glyph order, not text.
@@ -59,8 +60,10 @@ async function readOffice(
 
 async function readPlainText(sources: TextSources, file: FileInfo, maxBytes: number): Promise<DocumentText> {
   const text = decodeText(await sources.fileSystem.readBytes(file.path, 0, Math.min(file.sizeBytes, maxBytes)));
-  if (text.includes('\u0000')) throw new AppError('content_unreadable', { path: file.path });
-  return { text: text.trim(), isTruncated: file.sizeBytes > maxBytes };
+  const segments = text.split('\u0000');
+  const isBinary = segments.length - 1 > MAX_NUL_SHARE * text.length;
+  if (isBinary) throw new AppError('content_unreadable', { path: file.path });
+  return { text: segments.join(' ').trim(), isTruncated: file.sizeBytes > maxBytes };
 }
 
 /** Returns the text of an image or a document. OCR runs only where the file holds no usable text. */

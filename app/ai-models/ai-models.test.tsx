@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { GIB } from '@/constants/limits';
+import { createPhoneWithTiers, findNames } from '@/tests/utilities/document-files';
+import { createDownloadPhone } from '@/tests/utilities/model-download';
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+const ROUTE = { name: 'AiModels' } as const;
+
+test('mobile data is used only after the user agrees', async () => {
+  const { phone, server } = await createDownloadPhone();
+  phone.services.connectionMonitor.setConnectionType('metered');
+  await renderApp(phone, ROUTE);
+
+  await pressControl('Get Basic');
+  await screen.findByText('Use mobile data?');
+  expect(server.requestedOffsets).toEqual([]);
+  await pressControl('Download');
+
+  expect(await screen.findByText('Ready')).toBeVisible();
+});
+
+test('a tier that needs too much memory says so and cannot be downloaded', async () => {
+  const phone = await createTestPhone();
+  phone.services.deviceSensors.memory.totalBytes = 5.5 * GIB;
+
+  await renderApp(phone, ROUTE);
+
+  expect(await screen.findByText('Needs more memory than this phone has.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Get Pro Max' })).toBeNull();
+});
+
+test.each([
+  [/Delete, and keep the text/, ['note.txt']],
+  [/Delete, and erase the text/, []],
+])('deleting Basic with %s leaves %j searchable by content', async (optionName, expectedNames) => {
+  const phone = await createPhoneWithTiers(['basic'], { [`${INTERNAL_ROOT}/note.txt`]: 'saffron' });
+  const runtime = await renderApp(phone, ROUTE);
+
+  await pressControl('Delete Basic');
+  await pressControl(optionName);
+  await screen.findByRole('button', { name: 'Get Basic' });
+
+  await waitFor(async () => expect(await findNames(runtime, { text: 'saffron' })).toEqual(expectedNames));
+});
