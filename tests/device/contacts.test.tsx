@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Intent } from '@/lib/intent/intent';
 import type { PermissionStatus } from '@/lib/services/core/app-environment';
-import { pressControl } from '@/tests/utilities/render-app';
+import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { renderReply } from '@/tests/utilities/render-reply';
-import { createTestPhone } from '@/tests/utilities/test-phone';
+import { submitRequest } from '@/tests/utilities/submit-request';
+import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 async function renderContactReply(intent: Partial<Intent>, permissionStatus: PermissionStatus = 'granted') {
   const phone = await createTestPhone();
@@ -99,4 +100,31 @@ test('opens the conversation again on request', async () => {
   await screen.findByText('Opened');
 
   expect(listLinks()).toHaveLength(2);
+});
+
+test('"appeler Camille" offers the given name, then the family name', async () => {
+  const phone = await createTestPhone();
+  phone.services.contactBook.setPermissionStatus('granted');
+  await renderApp(phone);
+
+  await submitRequest('appeler Camille');
+  const rows = await screen.findAllByRole('button', { name: /Camille.*Mobile/ });
+
+  expect(rows.map((row) => row.props.accessibilityLabel.split(',')[0])).toEqual(['Camille Laurent', 'Jean Camille']);
+});
+
+test('"send my passport to Ravi on WhatsApp" shares the file with him after its confirmation', async () => {
+  const path = `${INTERNAL_ROOT}/Documents/Passport.pdf`;
+  const phone = await createTestPhone({ [path]: 'passport', [`${INTERNAL_ROOT}/Documents/Notes.pdf`]: 'notes' });
+  await renderApp(phone);
+
+  await submitRequest('send my passport to Ravi on WhatsApp');
+  await screen.findByRole('heading', { name: 'Share 1 file?' });
+  fireEvent.press(screen.getAllByRole('button', { name: 'Share' }).at(-1)!);
+
+  await waitFor(() =>
+    expect(phone.services.fileIntents.startedIntents).toMatchObject([
+      { paths: [path], recipient: { stringExtras: { jid: '919876543212@s.whatsapp.net' } } },
+    ]),
+  );
 });

@@ -207,6 +207,16 @@ test('ends its service when the microphone is revoked while listening', async ()
   expect(microphone.notification).toBeNull();
 });
 
+test('stops on return from the settings with notifications revoked', async () => {
+  const { phone, microphone, notifications, waitForStatus } = await createListeningFixture();
+
+  notifications.permissionStatus = 'blocked';
+  phone.systemUi.setAppInForeground(true);
+  await waitForStatus('blocked');
+
+  expect(microphone.notification).toBeNull();
+});
+
 test('listens again on return from the settings with the microphone granted', async () => {
   const { phone, store, microphone, waitForStatus, waitForSession } = await createListeningFixture();
   microphone.setPermissionStatus('denied');
