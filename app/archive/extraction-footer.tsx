@@ -8,13 +8,17 @@ import { ActiveOperationCard } from '@/components/operations/active-operation-ca
 import { ButtonRow } from '@/components/ui/button-row';
 import { Padded } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useRuntime } from '@/contexts/runtime';
+import { useShowSnackbar } from '@/contexts/snackbar';
 import { useFormatters } from '@/hooks/use-locale';
-import { useActiveOperations } from '@/hooks/use-operations';
+import { useStackNavigation } from '@/hooks/use-navigation';
+import { useActiveOperations, useOperationDescriber } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import { getArchiveProblem, type Archive } from '@/lib/archives/archive';
 import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
 import type { ErrorDetails } from '@/lib/errors';
+import type { FileOperation } from '@/lib/operations/operation';
 
 interface ExtractionFooterProps {
   archive: Archive;
@@ -24,9 +28,13 @@ interface ExtractionFooterProps {
 
 /** Extracts the selection, or else the whole archive, and shows the progress while that runs. */
 export function ExtractionFooter({ archive, selection, onArchiveError }: ExtractionFooterProps): ReactElement {
-  const { t } = useTranslation('archives');
+  const { t } = useTranslation(['archives', 'transfers']);
   const { formatDirectory } = useFormatters();
   const { extractArchive } = useArchiveActions();
+  const { operationEngine, services } = useRuntime();
+  const { getTitle, getProblem } = useOperationDescriber();
+  const navigation = useStackNavigation();
+  const showSnackbar = useShowSnackbar();
   const pickDirectory = usePickDirectory();
   const runAction = useRunAction();
   const volumes = useVolumes();
@@ -34,16 +42,31 @@ export function ExtractionFooter({ archive, selection, onArchiveError }: Extract
   const activeOperation = useActiveOperations().find((operation) => operation.id === operationId);
   const defaultDirectory = getDefaultOutputDirectory(archive.file.path, volumes);
 
+  async function showResult(operation: FileOperation, destinationDirectory: string): Promise<void> {
+    const { id, state, error } = operation;
+    // The error view exists only while this screen does.
+    if (error && getArchiveProblem(error.code) && navigation.isFocused()) return onArchiveError(error);
+    if (state === 'failed') showSnackbar({ text: getProblem(operation) });
+    if (state !== 'done') return;
+    const outputPaths = await operationEngine.listOutputPaths(id);
+    const soleOutput = outputPaths.length === 1 ? await services.fileSystem.getFileInfo(outputPaths[0]) : null;
+    const directoryPath = soleOutput?.isDirectory ? soleOutput.path : destinationDirectory;
+    const showFiles = (): void => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } });
+    showSnackbar({ text: getTitle(operation), action: { label: t('transfers:showDirectory'), onPress: showFiles } });
+  }
+
   async function extractTo(destinationDirectory: string): Promise<void> {
     const operation = await extractArchive(archive, {
       destinationDirectory,
       selectedPaths: selection.isActive ? selection.selectedFiles.map((node) => node.path) : undefined,
+      // The progress snackbar would cover the card's Cancel button.
+      isSilent: true,
       onStart(id) {
         setOperationId(id);
         selection.clearSelection();
       },
     });
-    if (operation?.error && getArchiveProblem(operation.error.code)) onArchiveError(operation.error);
+    if (operation) await showResult(operation, destinationDirectory);
   }
 
   async function extractToPickedDirectory(): Promise<void> {

@@ -10,6 +10,7 @@ import { Illustration } from '@/components/ui/empty-state';
 import { Padded, ScrollContent } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -54,7 +55,7 @@ function ResultSummary({ session: { direction, peerName, rows, error } }: { sess
       ]
     : [t(`doneMessage_${direction}`, { name: peerName, totals })];
   return (
-    <Column gap="ms" aria-live="polite">
+    <Column gap="ms" aria-live="polite" style={{ paddingTop: SPACING.md }}>
       <Illustration
         icon="wifi-tethering"
         accent="cyan"

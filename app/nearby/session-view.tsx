@@ -12,7 +12,7 @@ import { ActiveOperationCard } from '@/components/operations/active-operation-ca
 import { Button } from '@/components/ui/button';
 import { Padded, ScrollContent } from '@/components/ui/screen';
 import { useRuntime } from '@/contexts/runtime';
-import { useOperations } from '@/hooks/use-operations';
+import { useOperation } from '@/hooks/use-operations';
 import { isSessionActive, type Session } from '@/lib/nearby/session';
 
 function SessionWaiting({ session }: { session: Session }): ReactElement {
@@ -48,7 +48,7 @@ function SessionWaiting({ session }: { session: Session }): ReactElement {
 }
 
 function SessionProgress({ session }: { session: Session }): ReactElement {
-  const operation = useOperations().find(({ id }) => id === session.operationId);
+  const operation = useOperation(session.operationId);
   return (
     <TransferRows
       session={session}

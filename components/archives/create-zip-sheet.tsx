@@ -15,11 +15,11 @@ import { Text } from '@/components/ui/text';
 import { PasswordField, TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import type { CloseSheet } from '@/contexts/sheets';
+import { useSourceTotals } from '@/hooks/use-archive';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
 import { getZipName, suggestZipStem, ZIP_EXTENSION, type ZipOptions } from '@/lib/archives/zip-creation';
-import { sumBy } from '@/lib/collections';
 import type { FileInfo } from '@/lib/files/file-info';
 import { findNameError } from '@/lib/operations/names';
 
@@ -42,10 +42,10 @@ export function CreateZipSheet({ files, initialDirectory, closeSheet }: CreateZi
   const [password, setPassword] = useState('');
   const name = getZipName(stem);
   const nameError = findNameError(stem.trim() === '' ? '' : name);
-  const hasDirectory = files.some((file) => file.isDirectory);
-  const summary = hasDirectory
-    ? t('common:itemCount', { count: files.length })
-    : `${t('common:fileCount', { count: files.length })} · ${formatBytes(sumBy(files, (file) => file.sizeBytes))}`;
+  const totals = useSourceTotals(files).data;
+  const summary = totals
+    ? `${t('common:fileCount', { count: totals.fileCount })} · ${formatBytes(totals.totalBytes)}`
+    : t('common:itemCount', { count: files.length });
 
   async function changeDirectory(): Promise<void> {
     const path = await pickDirectory({

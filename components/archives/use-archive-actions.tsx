@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CreateZipSheet } from './create-zip-sheet';
 import { PasswordSheet } from './password-sheet';
 
-import { useRunOperation } from '@/components/operations/use-run-operation';
+import { useRunOperation, type RunOptions } from '@/components/operations/use-run-operation';
 import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useShowSnackbar } from '@/contexts/snackbar';
@@ -15,10 +15,9 @@ import type { ZipOptions } from '@/lib/archives/zip-creation';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { FileOperation } from '@/lib/operations/operation';
 
-interface ActionOptions {
+interface ActionOptions extends Pick<RunOptions, 'onStart' | 'isSilent'> {
   /** Defaults to the directory of the source. */
   destinationDirectory?: string;
-  onStart?(operationId: string): void;
 }
 
 /** An action resolves when its operation has ended, or to `undefined` when the user backs out. */
@@ -45,22 +44,24 @@ export function useArchiveActions(): ArchiveActions {
   const showSnackbar = useShowSnackbar();
   const volumes = useVolumes();
 
-  const createZip: ArchiveActions['createZip'] = async (files, { destinationDirectory, onStart } = {}) => {
+  const createZip: ArchiveActions['createZip'] = async (files, { destinationDirectory, ...runOptions } = {}) => {
     const zipOptions = await openSheet<ZipOptions>((closeSheet) => (
       <CreateZipSheet files={files} initialDirectory={destinationDirectory} closeSheet={closeSheet} />
     ));
-    return zipOptions && runOperation(await archives.createZipRequest(files, zipOptions), { onStart });
+    return zipOptions && runOperation(await archives.createZipRequest(files, zipOptions), runOptions);
   };
 
-  const extractArchive: ArchiveActions['extractArchive'] = async (archive, { onStart, ...options } = {}) => {
+  const extractArchive: ArchiveActions['extractArchive'] = async (archive, options = {}) => {
     const password = archive.isEncrypted
       ? await openSheet<string>((closeSheet) => <PasswordSheet archive={archive} closeSheet={closeSheet} />)
       : undefined;
     if (archive.isEncrypted && password === undefined) return undefined;
     const destinationDirectory = options.destinationDirectory ?? getDefaultOutputDirectory(archive.file.path, volumes);
-    return runOperation(archives.createExtractRequest(archive, { ...options, destinationDirectory, password }), {
-      onStart,
-    });
+    const { selectedPaths } = options;
+    return runOperation(
+      archives.createExtractRequest(archive, { destinationDirectory, selectedPaths, password }),
+      options,
+    );
   };
 
   const extractFiles: ArchiveActions['extractFiles'] = async (files, options) => {

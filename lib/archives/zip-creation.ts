@@ -2,12 +2,11 @@ import { z } from 'zod';
 
 import { MAX_ENTRY_COUNT } from './archive';
 
-import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
 import { getBaseName, getExtension, getParentPath, joinPath } from '@/lib/files/paths';
-import { listSourceTree } from '@/lib/files/source-tree';
+import { getSourceTotals, listSourceTree } from '@/lib/files/source-tree';
 import type { TaskRequest, TaskRunner } from '@/lib/operations/operation-request';
 import type { Services } from '@/lib/services';
 import type { Volume } from '@/lib/volumes/volume';
@@ -53,7 +52,7 @@ export async function createZipRequest(
   const path = joinPath(destinationDirectory, name);
   if (sources.length > MAX_ENTRY_COUNT)
     throw new AppError('archive_too_many_entries', { path, maxCount: MAX_ENTRY_COUNT });
-  const totalBytes = sumBy(sources, (source) => source.sizeBytes);
+  const { totalBytes, fileCount } = getSourceTotals(sources);
   const subject = { path, name, isDirectory: false, sizeBytes: totalBytes, modifiedAt: truncateToSeconds(Date.now()) };
   return {
     kind: 'zip',
@@ -62,7 +61,7 @@ export async function createZipRequest(
     sourcePaths,
     destinationDirectory,
     totalBytes,
-    fileCount: sources.filter((source) => !source.isDirectory).length,
+    fileCount,
     payload: { name, isEncrypted: password !== undefined },
     secret: password,
   };

@@ -2,12 +2,25 @@ import type { FileInfo } from './file-info';
 import { getRelativePath, joinPath } from './paths';
 import { buildSafeTree } from './untrusted-tree';
 
+import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
 
 export interface SourceFile extends FileInfo {
   /** Starts with the name of the selected file or directory, numbered when two of those have one name. */
   relativePath: string;
+}
+
+export interface SourceTotals {
+  fileCount: number;
+  totalBytes: number;
+}
+
+export function getSourceTotals(sources: readonly FileInfo[]): SourceTotals {
+  return {
+    fileCount: sources.filter((source) => !source.isDirectory).length,
+    totalBytes: sumBy(sources, (source) => source.sizeBytes),
+  };
 }
 
 /** Returns the files and directories at `paths` with everything below them, each directory before its content. */

@@ -16,7 +16,8 @@ import type { PeerSockets } from '@/lib/services/nearby/peer-sockets';
 export const SILENCE_TIMEOUT_MS = 30_000;
 /** The time that the receiving user has to answer an offer. */
 export const ANSWER_TIMEOUT_MS = 120_000;
-const ABORT_TIMEOUT_MS = 2000;
+/** How long a phone that has sent its last message waits for the peer. */
+export const CLOSE_TIMEOUT_MS = 2000;
 
 /** The messages of one connection. */
 export class Channel {
@@ -74,7 +75,7 @@ export class Channel {
   close(error?: unknown): Promise<void> {
     const isUnknownToPeer = error !== undefined && !this.hasPeerAborted && !hasErrorCode(error, 'nearby_link_lost');
     this.closing ??= Promise.allSettled([
-      isUnknownToPeer && raceWithTimeout(this.sendAbort(error), ABORT_TIMEOUT_MS, error),
+      isUnknownToPeer && raceWithTimeout(this.sendAbort(error), CLOSE_TIMEOUT_MS, error),
     ]).then(() => this.sockets.closeConnection(this.connectionId));
     return this.closing;
   }
@@ -82,6 +83,6 @@ export class Channel {
   /** Closing with unread data resets the connection and can discard the reason, so this reads until the peer closes. */
   private async sendAbort(error: unknown): Promise<never> {
     await this.writeMessage(createAbortMessage(error));
-    for (;;) await this.readMessage(['hello', 'offer', 'accept', 'start', 'progress', 'complete'], ABORT_TIMEOUT_MS);
+    for (;;) await this.readMessage(['hello', 'offer', 'accept', 'start', 'progress', 'complete'], CLOSE_TIMEOUT_MS);
   }
 }

@@ -52,7 +52,7 @@ export class Inbox {
     return savedPath ? getBaseName(savedPath) : (this.record.topNames.get(topNode.name) ?? topNode.name);
   }
 
-  /** Describes each file below `topNodes` by what earlier attempts left of it on disk. */
+  /** Describes each file below `topNodes` by what earlier attempts left of it, and forgets what is no longer on disk. */
   async describeFiles(topNodes: readonly TreeNode[]): Promise<AcceptedFile[]> {
     const { savedPaths, verifiedOffsets } = this.record;
     const files = listFiles(topNodes);
@@ -65,9 +65,10 @@ export class Inbox {
     const sizesOnDisk = new Map(knownFiles.map((file, index) => [file, stats[index]?.sizeBytes]));
     return files.map((file) => {
       const sizeOnDisk = sizesOnDisk.get(file) ?? -1;
-      const verifiedOffset = verifiedOffsets.get(getPartialFileName(file)) ?? 0;
+      const partialName = getPartialFileName(file);
+      if (sizeOnDisk < (verifiedOffsets.get(partialName) ?? 0)) verifiedOffsets.delete(partialName);
       const isSaved = savedPaths.has(getFileKey(file)) && sizeOnDisk === file.sizeBytes;
-      return { itemIndex: file.itemIndex, offsetBytes: sizeOnDisk >= verifiedOffset ? verifiedOffset : 0, isSaved };
+      return { itemIndex: file.itemIndex, offsetBytes: verifiedOffsets.get(partialName) ?? 0, isSaved };
     });
   }
 

@@ -1,4 +1,4 @@
-import { SILENCE_TIMEOUT_MS, type Channel } from './channel';
+import { CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
 import type { Inbox } from './inbox';
 import type { TransferProgress, UpdateSession } from './session';
 import { listFiles, planTransfer, type PlannedRange } from './transfer-plan';
@@ -72,7 +72,7 @@ export async function receiveFiles(
 
   // The files are saved whatever happens now. Until the sender confirms that it knows, a retry needs the record.
   const [confirmation] = await Promise.allSettled([
-    channel.writeMessage({ type: 'complete' }).then(() => channel.readMessage(['finish'])),
+    channel.writeMessage({ type: 'complete' }).then(() => channel.readMessage(['finish'], CLOSE_TIMEOUT_MS)),
   ]);
   if (confirmation.status === 'fulfilled') await inbox.removeStaging();
 }

@@ -1,4 +1,4 @@
-import { ANSWER_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
+import { ANSWER_TIMEOUT_MS, CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
 import { isOfferWithinLimits, MAX_OFFER_FILE_COUNT, MAX_TIMESTAMP, type MessageOf } from './messages';
 import type { UpdateSession } from './session';
 import { buildOfferTree, planTransfer, type TransferPlan } from './transfer-plan';
@@ -79,6 +79,8 @@ export async function sendFiles(
   updateSession({ phase: 'transferring', rows: plan.rows, totalBytes: plan.totalBytes });
   await Promise.all([sendBatches(channel, plan, sources), waitForCompletion(channel, updateSession)]);
   updateSession({ doneBytes: plan.totalBytes, savedCount: plan.fileCount });
-  // Without `finish` the receiver only keeps its record until that expires.
-  await Promise.allSettled([channel.writeMessage({ type: 'finish' })]);
+  // Leaving the group before the receiver has closed could lose `finish`, which lets it drop its record early.
+  await Promise.allSettled([
+    channel.writeMessage({ type: 'finish' }).then(() => channel.readMessage([], CLOSE_TIMEOUT_MS)),
+  ]);
 }
