@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { pressTopControl } from '@/tests/utilities/file-lists';
+import { renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 const PATH = `${INTERNAL_ROOT}/Download/Ticket.pdf`;
@@ -15,7 +16,7 @@ test('asks for the permission, and searches once it is granted', async () => {
   const phone = await createPhone();
   phone.services.wifiDirect.setAvailability('needs_permission');
   await renderApp(phone, { name: 'NearbyShare', params: { paths: [PATH] } });
-  await pressControl('Allow');
+  await pressTopControl('Allow');
   expect(await screen.findByText('Looking for phones')).toBeOnTheScreen();
 });
 
@@ -24,10 +25,10 @@ test('can be found only between Receive and leaving the screen', async () => {
   const { wifiDirect } = phone.services;
   await renderApp(phone, { name: 'NearbyShare' });
   const searchStates = [wifiDirect.isSearching];
-  await pressControl('Receive');
+  await pressTopControl('Receive');
   await screen.findByText('Ready to receive');
   searchStates.push(wifiDirect.isSearching);
-  await pressControl('Back');
+  await pressTopControl('Back');
   expect([...searchStates, wifiDirect.isSearching]).toEqual([false, true, false]);
 });
 
@@ -36,19 +37,19 @@ test('sends after a refusal with one Retry', async () => {
   const { secondPhone } = phone.services.wifiDirect;
   secondPhone.behavior = 'decline';
   await renderApp(phone, { name: 'NearbyShare', params: { paths: [PATH] } });
-  await pressControl('Ravi’s Pixel 8');
+  await pressTopControl('Ravi’s Pixel 8');
   await screen.findByText('Declined');
   secondPhone.behavior = 'accept';
-  await pressControl('Retry');
+  await pressTopControl('Retry');
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
 test('saves a file that another app shared to the chosen directory', async () => {
   const phone = await createPhone();
   await renderApp(phone);
-  act(() => phone.services.shareTarget.shareFromOtherApp([PATH]));
-  await pressControl('Save to a folder');
-  await pressControl('Save here');
+  await act(async () => phone.services.shareTarget.shareFromOtherApp([PATH]));
+  await pressTopControl('Save to a folder');
+  await pressTopControl('Save here');
   await screen.findByText(/^Copied/);
   expect(phone.readText(`${INTERNAL_ROOT}/Ticket.pdf`)).toBe('ticket');
 });

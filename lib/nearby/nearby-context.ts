@@ -58,7 +58,9 @@ export function createNearbyContext(dependencies: NearbyDependencies): NearbyCon
       if (!session || !isSessionActive(session)) return;
       const nextSession = { ...session, ...changes };
       store.setState({ session: nextSession });
-      if (nextSession.phase === 'transferring') task?.reportProgress(nextSession.doneBytes, nextSession.totalBytes);
+      if (nextSession.phase !== 'transferring') return;
+      task?.reportProgress(nextSession.doneBytes, nextSession.totalBytes);
+      task?.reportFileCounts(nextSession.savedCount, nextSession.fileCount);
     };
   }
 

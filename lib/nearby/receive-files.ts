@@ -32,10 +32,10 @@ export async function receiveFiles(
   updateSession: UpdateSession,
 ): Promise<void> {
   const files = await inbox.describeFiles(topNodes);
-  const { batches, rows, totalBytes } = planTransfer(topNodes, files);
+  const { batches, rows, totalBytes, fileCount } = planTransfer(topNodes, files);
   await inbox.prepareFor(topNodes);
   const namedRows = rows.map((row) => ({ ...row, node: { ...row.node, name: inbox.getSavedName(row.node) } }));
-  updateSession({ phase: 'transferring', rows: namedRows, totalBytes });
+  updateSession({ phase: 'transferring', rows: namedRows, totalBytes, fileCount });
   await channel.writeMessage({ type: 'accept', files });
   await startMessage;
 

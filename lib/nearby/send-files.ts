@@ -76,7 +76,7 @@ export async function sendFiles(
   await channel.writeMessage(message);
   const { files } = await channel.readMessage(['accept'], ANSWER_TIMEOUT_MS + SILENCE_TIMEOUT_MS);
   const plan = planTransfer(buildOfferTree(message.items), files);
-  updateSession({ phase: 'transferring', rows: plan.rows, totalBytes: plan.totalBytes });
+  updateSession({ phase: 'transferring', rows: plan.rows, totalBytes: plan.totalBytes, fileCount: plan.fileCount });
   await Promise.all([sendBatches(channel, plan, sources), waitForCompletion(channel, updateSession)]);
   updateSession({ doneBytes: plan.totalBytes, savedCount: plan.fileCount });
   // Leaving the group before the receiver has closed could lose `finish`, which lets it drop its record early.

@@ -20,7 +20,9 @@ export interface Session extends TransferProgress {
   operationId: string | null;
   offeredNodes: TreeNode[];
   rows: TransferRow[];
+  /** These count only what this attempt has to transfer. */
   totalBytes: number;
+  fileCount: number;
   error: ErrorDetails | null;
 }
 
@@ -34,6 +36,7 @@ export function createSession(fields: Pick<Session, 'direction' | 'peerName'> & 
     offeredNodes: [],
     rows: [],
     totalBytes: 0,
+    fileCount: 0,
     doneBytes: 0,
     savedCount: 0,
     error: null,

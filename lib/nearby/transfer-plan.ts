@@ -3,8 +3,8 @@ import { MAX_OFFER_FILE_COUNT, type AcceptedFile } from './messages';
 import { MIB } from '@/constants/limits';
 import { groupBy, sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
-import type { FileInfo } from '@/lib/files/file-info';
 import { buildSafeTree, flattenTree, type TreeNode, type UntrustedItem } from '@/lib/files/untrusted-tree';
+import type { TaskRequest } from '@/lib/operations/operation-request';
 
 /** The unit of verification: an interrupted file resumes from its last whole range. */
 export const RANGE_BYTES = 16 * MIB;
@@ -97,14 +97,11 @@ export function getRowDoneBytes({ node, startBytes, byteCount }: TransferRow, do
 }
 
 /** Returns the fields by which Transfers lists an operation on `topNodes`. */
-export function describeNodes(topNodes: readonly TreeNode[]): {
-  subject: FileInfo;
-  totalBytes: number;
-  fileCount: number;
-} {
+export function describeNodes(topNodes: readonly TreeNode[]): Pick<TaskRequest, 'subject' | 'itemCount' | 'totalBytes' | 'fileCount'> {
   const [{ name, isDirectory, sizeBytes, modifiedAt }] = topNodes;
   return {
     subject: { path: '', name, isDirectory, sizeBytes, modifiedAt },
+    itemCount: topNodes.length,
     totalBytes: sumBy(topNodes, (node) => node.sizeBytes),
     fileCount: sumBy(topNodes, (node) => node.fileCount),
   };

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRawZip } from '@/tests/archives/create-archives';
-import { pressControl, renderApp } from '@/tests/utilities/render-app';
+import { pressTopControl } from '@/tests/utilities/file-lists';
+import { renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
@@ -25,16 +26,16 @@ test('acceptance 9: a truncated ZIP is reported as damaged and creates no file',
 
 test('a CRC error found during extraction is reported as damage', async () => {
   const phone = await openArchive(createRawZip([ENTRIES[0], { ...ENTRIES[1], crc: 1 }]));
-  await pressControl('Extract here');
+  await pressTopControl('Extract here');
   expect(await screen.findByText('Archive is damaged')).toBeOnTheScreen();
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Goa trip.zip']);
 });
 
 test('a file chosen inside a directory of the archive is extracted alone', async () => {
   const phone = await openArchive(createRawZip(ENTRIES));
-  await pressControl('Photos');
-  await pressControl('Beach.jpg', 'checkbox');
-  await pressControl('Extract here');
+  await pressTopControl('Photos');
+  await pressTopControl('Beach.jpg', 'checkbox');
+  await pressTopControl('Extract here');
   await screen.findByText('Extracted Goa trip.zip');
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Beach.jpg', 'Goa trip.zip']);
 });
@@ -42,10 +43,10 @@ test('a file chosen inside a directory of the archive is extracted alone', async
 test('a directory is zipped under the typed name', async () => {
   const phone = await createTestPhone({ [`${DOWNLOAD}/Bills/a.pdf`]: 'bill' });
   await renderApp(phone, { name: 'Tabs', params: { screen: 'Browse', params: { directoryPath: DOWNLOAD } } });
-  await pressControl('More actions for Bills');
-  await pressControl(/ZIP/);
+  await pressTopControl('More actions for Bills');
+  await pressTopControl(/ZIP/);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'बिल');
-  await pressControl('Create ZIP');
+  await pressTopControl('Create ZIP');
   await screen.findByRole('button', { name: 'बिल.zip' });
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Bills/a.pdf', 'बिल.zip']);
 });

@@ -75,6 +75,13 @@ test('keeps the finished files and fails on both phones when the link drops duri
   expect(pair.receiver.listFiles(RECEIVED)).toEqual(['1.txt', '2.txt']);
 });
 
+test('tells Transfers how many files arrived before a failure', async () => {
+  const pair = await createPhonePair(FIVE_FILES);
+  cutLinkAt(pair.sender, (frame) => frame.includes('content 3'));
+  await pair.runTransfer();
+  expect(pair.receiver.runtime.operationEngine.store.getState().operations).toMatchObject([{ doneFileCount: 2, fileCount: 5 }]);
+});
+
 test('sends only the unfinished files on a retry', async () => {
   const pair = await createPhonePair(FIVE_FILES);
   cutLinkAt(pair.sender, (frame) => frame.includes('content 3'));
