@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Headline } from './headline';
+
 import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
 import { Pulse } from '@/components/ui/motion';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 
@@ -18,19 +19,14 @@ interface BeaconProps extends Pick<IconTileProps, 'icon' | 'accent'> {
 export function Beacon({ title, message, children, ...tile }: BeaconProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="ms" justify="center" aria-live="polite" style={styles.container}>
+    <Column gap="ms" justify="center" style={styles.container}>
       <View style={styles.emblem}>
         <Pulse style={[StyleSheet.absoluteFill, styles.outerFrame]}>
           <View style={styles.innerFrame} />
         </Pulse>
         <IconTile {...tile} size={88} style={styles.tile} />
       </View>
-      <Text role="heading" variant="title" isCentered>
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant" isCentered>
-        {message}
-      </Text>
+      <Headline title={title} message={message} />
       {children}
     </Column>
   );

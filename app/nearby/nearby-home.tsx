@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Headline } from './headline';
+
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -40,12 +42,7 @@ export function NearbyHome({ onReceive }: { onReceive(): void }): ReactElement {
     <ScrollContent contentContainerStyle={{ flexGrow: 1 }}>
       <Column gap="ms" justify="center" style={{ flexGrow: 1 }}>
         <Illustration icon="wifi-tethering" accent="cyan" cornerIcon="cloud-off" cornerAccent="yellow" />
-        <Text role="heading" variant="title" isCentered>
-          {t('homeTitle')}
-        </Text>
-        <Text color="onSurfaceVariant" isCentered>
-          {t('homeMessage')}
-        </Text>
+        <Headline title={t('homeTitle')} message={t('homeMessage')} />
       </Column>
       <ModeCard
         icon="north-east"

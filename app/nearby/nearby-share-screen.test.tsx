@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressTopControl } from '@/tests/utilities/file-lists';
 import { renderApp } from '@/tests/utilities/render-app';
@@ -46,10 +46,10 @@ test('sends after a refusal with one Retry', async () => {
 
 test('saves a file that another app shared to the chosen directory', async () => {
   const phone = await createPhone();
+  phone.services.shareTarget.shareFromOtherApp([PATH]);
   await renderApp(phone);
-  await act(async () => phone.services.shareTarget.shareFromOtherApp([PATH]));
   await pressTopControl('Save to a folder');
   await pressTopControl('Save here');
-  await screen.findByText(/^Copied/);
+  await screen.findByRole('button', { name: 'Ticket.pdf' });
   expect(phone.readText(`${INTERNAL_ROOT}/Ticket.pdf`)).toBe('ticket');
 });

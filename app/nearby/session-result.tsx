@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatTotals } from './files-summary';
+import { Headline } from './headline';
 import { TransferRows } from './transfer-rows';
 
 import type { ButtonProps } from '@/components/ui/button';
@@ -9,7 +10,6 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { Illustration } from '@/components/ui/empty-state';
 import { Padded, ScrollContent } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
@@ -55,19 +55,14 @@ function ResultSummary({ session: { direction, peerName, rows, error } }: { sess
       ]
     : [t(`doneMessage_${direction}`, { name: peerName, totals })];
   return (
-    <Column gap="ms" aria-live="polite" style={{ paddingTop: SPACING.md }}>
+    <Column gap="ms" style={{ paddingTop: SPACING.md }}>
       <Illustration
         icon="wifi-tethering"
         accent="cyan"
         cornerIcon={OUTCOME_ICONS[outcome]}
         cornerAccent={error ? 'red' : 'green'}
       />
-      <Text role="heading" variant="title" isCentered>
-        {t(`outcome_${outcome}`)}
-      </Text>
-      <Text color="onSurfaceVariant" isCentered>
-        {sentences.filter(Boolean).join(' ')}
-      </Text>
+      <Headline title={t(`outcome_${outcome}`)} message={sentences.filter(Boolean).join(' ')} />
     </Column>
   );
 }

@@ -97,7 +97,9 @@ export function getRowDoneBytes({ node, startBytes, byteCount }: TransferRow, do
 }
 
 /** Returns the fields by which Transfers lists an operation on `topNodes`. */
-export function describeNodes(topNodes: readonly TreeNode[]): Pick<TaskRequest, 'subject' | 'itemCount' | 'totalBytes' | 'fileCount'> {
+export function describeNodes(
+  topNodes: readonly TreeNode[],
+): Pick<TaskRequest, 'subject' | 'itemCount' | 'totalBytes' | 'fileCount'> {
   const [{ name, isDirectory, sizeBytes, modifiedAt }] = topNodes;
   return {
     subject: { path: '', name, isDirectory, sizeBytes, modifiedAt },

@@ -1,8 +1,12 @@
-import { moveFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, exists, mkdir, moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { convertUriToPath, getParentPath, joinPath } from '@/lib/files/paths';
+import { convertUriToPath, joinPath } from '@/lib/files/paths';
+import { makeNameValid } from '@/lib/operations/names';
 import type { ArchivePicker } from '@/lib/services/archives/archive-picker';
+
+/** Holds the latest copy only. */
+const COPY_DIRECTORY = joinPath(CachesDirectoryPath, 'picked-archive');
 
 export const archivePicker: ArchivePicker = {
   async pickArchive() {
@@ -10,10 +14,11 @@ export const archivePicker: ArchivePicker = {
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (!assets) return null;
     const [{ uri, name }] = assets;
-    // The copy has a random name, and the extracted directory is named after the archive.
-    const copyPath = convertUriToPath(uri);
-    const path = joinPath(getParentPath(copyPath), name.replaceAll('/', '_'));
-    await moveFile(copyPath, path);
+    if (await exists(COPY_DIRECTORY)) await unlink(COPY_DIRECTORY);
+    await mkdir(COPY_DIRECTORY);
+    // The picker's copy has a random name, and the extracted directory is named after the archive.
+    const path = joinPath(COPY_DIRECTORY, makeNameValid(name));
+    await moveFile(convertUriToPath(uri), path);
     return path;
   },
 };

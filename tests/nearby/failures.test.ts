@@ -79,7 +79,9 @@ test('tells Transfers how many files arrived before a failure', async () => {
   const pair = await createPhonePair(FIVE_FILES);
   cutLinkAt(pair.sender, (frame) => frame.includes('content 3'));
   await pair.runTransfer();
-  expect(pair.receiver.runtime.operationEngine.store.getState().operations).toMatchObject([{ doneFileCount: 2, fileCount: 5 }]);
+  expect(pair.receiver.runtime.operationEngine.store.getState().operations).toMatchObject([
+    { doneFileCount: 2, fileCount: 5 },
+  ]);
 });
 
 test('sends only the unfinished files on a retry', async () => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { setImmediate } from 'node:timers';
 
 import type { SystemUi } from '@/dev/stand-ins/system-ui';
 import { createId } from '@/lib/create-id';
@@ -115,7 +116,7 @@ export class WifiDirectStandIn implements WifiDirect {
         isSearching && otherPhone?.isSearching ? [{ address: otherPhone.address, name: otherPhone.deviceName }] : [];
       const status = { availability, deviceName, peers, group: membership?.group ?? null };
       // Android reports asynchronously.
-      queueMicrotask(() => phone.listeners.forEach((listener) => listener(status)));
+      setImmediate(() => phone.listeners.forEach((listener) => listener(status)));
       phone.onSearchChange(isSearching);
     }
   }
