@@ -37,8 +37,11 @@ export function FailedOperationCard({ operation, onShowDetails }: FinishedOperat
         <OperationTile operation={operation} />
         <Column isFlexible>
           {operation.error && <Text variant="label">{formatErrorDetails(operation.error)}</Text>}
+          <Text variant="captionStrong" numberOfLines={2}>
+            {getTitle(operation)}
+          </Text>
           <Text variant="caption" color="onSurfaceVariant">
-            {`${getTitle(operation)} · ${getOutcome(operation)}`}
+            {getOutcome(operation)}
           </Text>
         </Column>
       </Row>

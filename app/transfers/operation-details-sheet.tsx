@@ -16,6 +16,7 @@ import { useVolumes } from '@/hooks/use-storage';
 import { getParentPath } from '@/lib/files/paths';
 import type { FileOperation } from '@/lib/operations/operation';
 import { isDirectoryStep, type Step } from '@/lib/operations/step';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 const MAX_LISTED_FILE_COUNT = 50;
 
@@ -57,7 +58,9 @@ export function OperationDetailsSheet({ operation, steps, onClose }: OperationDe
   const { t } = useTranslation(['transfers', 'common']);
   const { operationEngine } = useRuntime();
   const { getTitle, getDestination, getSummary, getProblem } = useOperationDescriber();
-  const destination = getDestination(operation, useVolumes());
+  const volumes = useVolumes();
+  const destination = getDestination(operation, volumes);
+  const areVolumesMounted = operation.rootPaths.every((rootPath) => findVolumeOfPath(volumes, rootPath));
   const unfinishedSteps = steps.filter((step) => step.state !== 'done' && !isDirectoryStep(step));
   const isComplete = operation.state === 'done' && operation.skippedFileCount === 0;
   const commands = [
@@ -65,9 +68,9 @@ export function OperationDetailsSheet({ operation, steps, onClose }: OperationDe
     {
       command: 'showDirectory',
       label: t('showDirectory'),
-      isOffered: operation.destinationDirectory !== null && operation.doneFileCount > 0,
+      isOffered: areVolumesMounted && operation.destinationDirectory !== null && operation.doneFileCount > 0,
     },
-    { command: 'undo', label: t('undoChanges'), isOffered: operation.canUndo },
+    { command: 'undo', label: t('undoChanges'), isOffered: areVolumesMounted && operation.canUndo },
     { command: 'retry', label: t('common:retry'), isOffered: operationEngine.offersRetry(operation) },
   ] as const;
 

@@ -29,7 +29,7 @@ interface TrashListProps {
   actions: TrashActions;
 }
 
-function SummaryCard({ items, actions }: Pick<TrashListProps, 'items' | 'actions'>): ReactElement {
+function SummaryCard({ items, selection, actions }: Omit<TrashListProps, 'now'>): ReactElement {
   const { t } = useTranslation('trash');
   const { formatBytes } = useFormatters();
   return (
@@ -47,6 +47,7 @@ function SummaryCard({ items, actions }: Pick<TrashListProps, 'items' | 'actions
         <Button
           label={t('emptyTrash')}
           icon="delete-forever"
+          isDisabled={selection.isActive}
           variant="outlined"
           onPress={() => void actions.deleteItems(items, t('emptyTrashTitle'))}
         />
@@ -95,7 +96,7 @@ export function TrashList({ items, now, selection, actions }: TrashListProps): R
       keyExtractor={(row) => (typeof row === 'number' ? String(row) : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item: row }) => (typeof row === 'number' ? renderHeader(row) : renderItem(row))}
-      ListHeaderComponent={<SummaryCard items={items} actions={actions} />}
+      ListHeaderComponent={<SummaryCard items={items} selection={selection} actions={actions} />}
     />
   );
 }

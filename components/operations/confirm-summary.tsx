@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { BORDER_WIDTH } from '@/constants/theme';
+import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
@@ -110,6 +110,6 @@ export function ConfirmSummary({ files, facts }: { files: FileInfo[]; facts: Sel
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  arrow: { width: ARROW_SIZE, alignSelf: 'center' },
+  arrow: { width: ARROW_SIZE + SPACING.sm, alignSelf: 'center' },
   divider: { height: BORDER_WIDTH.divider, backgroundColor: colors.outlineVariant },
 }));

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/runtime';
-import { useShowSnackbar } from '@/contexts/snackbar';
+import { useShowSnackbar, type SnackbarMessage } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useOperationDescriber } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { FileOperation } from '@/lib/operations/operation';
 
-/** An operation that ends sooner than this shows only its result. */
+/** Work that ends sooner than this shows only its result. */
 const PROGRESS_DELAY_MS = 600;
 
 interface OperationFeedback {
   /** Shows the progress and then the result of an operation in the snackbar. Resolves when it has ended. */
   followOperation(operationId: string): Promise<FileOperation>;
+  /** Says that the files are being checked, if `work` takes long enough to be noticed. */
+  followPreparation<Result>(work: Promise<Result>): Promise<Result>;
   undoOperation(operationId: string): void;
 }
 
@@ -35,13 +37,16 @@ export function useOperationFeedback(): OperationFeedback {
     });
   }
 
+  function showMessageWhenSlow<Result>(work: Promise<Result>, getMessage: () => SnackbarMessage): Promise<Result> {
+    const timer = setTimeout(() => showSnackbar(getMessage()), PROGRESS_DELAY_MS);
+    return work.finally(() => clearTimeout(timer));
+  }
+
   async function followOperation(operationId: string, offersUndo = true): Promise<FileOperation> {
-    const progressTimer = setTimeout(() => {
-      const operation = operationEngine.store.getState().operations.find(({ id }) => id === operationId);
-      if (operation) showSnackbar({ text: getTitle(operation), action: viewAction });
-    }, PROGRESS_DELAY_MS);
-    const operation = await operationEngine.waitForOperation(operationId);
-    clearTimeout(progressTimer);
+    const operation = await showMessageWhenSlow(operationEngine.waitForOperation(operationId), () => ({
+      text: getTitle(operationEngine.getOperation(operationId)),
+      action: viewAction,
+    }));
     showResult(operation, offersUndo);
     return operation;
   }
@@ -50,5 +55,9 @@ export function useOperationFeedback(): OperationFeedback {
     runAction(async () => followOperation(await operationEngine.undoOperation(operationId), false));
   }
 
-  return { followOperation, undoOperation };
+  return {
+    followOperation,
+    followPreparation: (work) => showMessageWhenSlow(work, () => ({ text: t('preparing') })),
+    undoOperation,
+  };
 }

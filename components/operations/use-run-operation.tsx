@@ -28,7 +28,7 @@ export function useRunOperation(): RunOperation {
   const showSnackbar = useShowSnackbar();
   const { formatError } = useFormatters();
   const confirmPlan = useConfirmPlan();
-  const { followOperation } = useOperationFeedback();
+  const { followOperation, followPreparation } = useOperationFeedback();
 
   async function askAboutConflicts(plan: OperationPlan): Promise<OperationPlan | undefined> {
     if (plan.conflicts.length === 0) return plan;
@@ -42,12 +42,12 @@ export function useRunOperation(): RunOperation {
   }
 
   async function runOperation(request: OperationRequest, options: RunOptions): Promise<FileOperation | undefined> {
-    const resolvedPlan = await askAboutConflicts(await operationEngine.planOperation(request));
+    const resolvedPlan = await askAboutConflicts(await followPreparation(operationEngine.planOperation(request)));
     // The system picker has already shown the documents of an import.
     const isConfirmed = options.skipsConfirmation || request.kind === 'import';
     const plan = resolvedPlan && !isConfirmed ? await confirmPlan(resolvedPlan, options) : resolvedPlan;
     if (!plan) return undefined;
-    const operationId = await operationEngine.executePlan(plan);
+    const operationId = await followPreparation(operationEngine.executePlan(plan));
     options.onStart?.(operationId);
     return options.isSilent ? operationEngine.waitForOperation(operationId) : followOperation(operationId);
   }

@@ -395,15 +395,10 @@ export const TRANSFERS_MESSAGES = {
     fr: '{{count, number}} dossiers',
   },
   otherDirectories: { en: 'Other folders', hi: 'दूसरे फ़ोल्डर', de: 'Andere Ordner', fr: 'Autres dossiers' },
-  from: { en: 'From', hi: 'यहाँ से', de: 'Von', fr: 'De' },
-  to: { en: 'To', hi: 'यहाँ', de: 'Nach', fr: 'Vers' },
+  from: { en: 'From', hi: 'कहाँ से', de: 'Von', fr: 'De' },
+  to: { en: 'To', hi: 'कहाँ', de: 'Nach', fr: 'Vers' },
   totalSize: { en: 'Total size', hi: 'कुल साइज़', de: 'Gesamtgröße', fr: 'Taille totale' },
-  leftOn: {
-    en: 'Left on {{volume}}',
-    hi: '{{volume}} में बचेगा',
-    de: 'Danach frei ({{volume}})',
-    fr: 'Restera ({{volume}})',
-  },
+  leftOn: { en: 'Left on {{volume}}', hi: '{{volume}} में बचेगा', de: '{{volume}}: dann frei', fr: '{{volume}} : reste' },
   content: { en: 'Contains', hi: 'इसमें हैं', de: 'Enthält', fr: 'Contient' },
   selectedCount: {
     en: '{{selected, number}} of {{total, number}} selected',
@@ -460,5 +455,17 @@ export const TRANSFERS_MESSAGES = {
     hi: 'सभी {{total, number}} के लिए यही करें',
     de: 'Für alle {{total, number}} übernehmen',
     fr: 'Appliquer aux {{total, number}}',
+  },
+  preparing: {
+    en: 'Checking the files…',
+    hi: 'फ़ाइलें जाँची जा रही हैं…',
+    de: 'Dateien werden geprüft …',
+    fr: 'Vérification des fichiers…',
+  },
+  toAbsentDrive: {
+    en: 'To a drive that is not connected',
+    hi: 'ऐसी ड्राइव में जो अभी जुड़ी नहीं है',
+    de: 'Auf ein Laufwerk, das nicht angeschlossen ist',
+    fr: 'Vers un support non connecté',
   },
 } as const satisfies Catalog;

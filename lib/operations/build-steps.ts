@@ -1,6 +1,6 @@
 import { findAvailablePaths, findExistingFiles, findMissingAncestors, getParentPaths, type Disk } from './disk';
 import { makeNameValid } from './names';
-import { isItemCopied, type OperationPlan, type PlanItem } from './operation-plan';
+import type { OperationPlan, PlanItem } from './operation-plan';
 import { listLineageKeys } from './path-set';
 import { isDirectoryStep, numberSteps, type Step, type StepAction, type StepDraft } from './step';
 
@@ -110,13 +110,16 @@ export async function completeSteps(disk: Disk, drafts: readonly StepDraft[]): P
   ]);
 }
 
-function getFileAction(plan: OperationPlan, item: PlanItem): FileAction {
-  if (!isItemCopied(plan, item)) return 'rename';
-  return plan.kind === 'move' ? 'transfer' : 'copy';
+function getFileAction(kind: OperationPlan['kind'], item: PlanItem): FileAction {
+  if (!item.isCopied) return 'rename';
+  return kind === 'move' ? 'transfer' : 'copy';
 }
 
 /** Expands `plan` into its steps. Every name is final here, unless a file appears before its step runs. */
-export async function buildSteps(disk: Disk, plan: OperationPlan): Promise<Step[]> {
+export async function buildSteps(
+  disk: Disk,
+  plan: Pick<OperationPlan, 'kind' | 'items' | 'conflicts' | 'resolutions'>,
+): Promise<Step[]> {
   const { kind, items, conflicts, resolutions } = plan;
   if (kind === 'trash' || kind === 'delete' || kind === 'rename') {
     return numberSteps(
@@ -135,7 +138,7 @@ export async function buildSteps(disk: Disk, plan: OperationPlan): Promise<Step[
   let placements = items.map<Placement>((item) => ({
     source: item.source,
     targetPath: item.targetPath,
-    action: getFileAction(plan, item),
+    action: getFileAction(kind, item),
     mayReplace: replacingPaths.has(item.source.path),
   }));
   while (placements.length > 0) placements = await placeLevel(context, placements);

@@ -4,7 +4,7 @@ import { isOperationActive, type FileOperation } from './operation';
 
 import type { Formatters } from '@/lib/i18n/formatters';
 import { parseEntryName } from '@/lib/trash/trash-item';
-import type { Volume } from '@/lib/volumes/volume';
+import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 const PART_SEPARATOR = ' · ';
 
@@ -50,9 +50,9 @@ export function createOperationDescriber(i18n: I18n, formatters: Formatters): Op
     },
     getDestination({ kind, peerName, destinationDirectory }, volumes) {
       if (peerName) return t(kind === 'send' ? 'toPeer' : 'fromPeer', { peer: peerName });
-      return destinationDirectory
-        ? t('toDirectory', { directory: formatDirectory(destinationDirectory, volumes) })
-        : '';
+      if (!destinationDirectory) return '';
+      if (!findVolumeOfPath(volumes, destinationDirectory)) return t('toAbsentDrive');
+      return t('toDirectory', { directory: formatDirectory(destinationDirectory, volumes) });
     },
     getProgress({ state, doneBytes, totalBytes, bytesPerSecond, writesBytes }) {
       const parts = [t('progressBytes', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) })];

@@ -41,6 +41,14 @@ function takeBatch(execution: Execution, steps: Step[], startIndex: number, maxL
   return batch;
 }
 
+function updateTotals(execution: Execution): void {
+  // The steps of a task only commit its output, and its runner has reported the totals.
+  if (execution.getOperation().task) return;
+  const totals = getStepTotals(execution.steps);
+  execution.updateOperation(totals);
+  execution.reportProgress(totals.doneBytes);
+}
+
 /** Settles what is in doubt, then journals `steps` and reports their changes, even when settling fails. */
 export async function concludeSteps(execution: Execution, steps: Step[]): Promise<void> {
   if (steps.length === 0) return;
@@ -48,7 +56,7 @@ export async function concludeSteps(execution: Execution, steps: Step[]): Promis
     await settleSteps(execution, steps.filter(isStepInDoubt));
   } finally {
     execution.reportChanges(listPathChanges(steps));
-    if (!execution.getOperation().task) execution.reportProgress(getStepTotals(execution.steps).doneBytes);
+    updateTotals(execution);
     await execution.saveSteps(steps);
   }
 }
@@ -70,12 +78,30 @@ function throwFatalError(steps: Step[]): void {
   throwFirstError(steps.map(({ error }) => (error && FATAL_ERROR_CODES.includes(error.code) ? error : null)));
 }
 
+/** An ejection fails each file as if it were missing or damaged. Those errors would only mislead, so they are dropped. */
+async function throwIfEjected(execution: Execution, batch: Step[]): Promise<void> {
+  const failedSteps = batch.filter((step) => step.error && !isStepFinished(step));
+  if (failedSteps.length === 0) return;
+  await statFiles(execution, execution.rootPaths).catch((error: unknown) => {
+    for (const step of failedSteps) step.error = undefined;
+    throw error;
+  });
+}
+
+async function performBatch(execution: Execution, batch: Step[]): Promise<void> {
+  await prepareBatch(execution, batch);
+  await execution.saveSteps(batch);
+  try {
+    await runBatch(execution, batch.filter(isStepInDoubt));
+  } finally {
+    await throwIfEjected(execution, batch);
+  }
+}
+
 async function executeBatch(execution: Execution, batch: Step[]): Promise<void> {
   if (batch.length === 0) return;
   try {
-    await prepareBatch(execution, batch);
-    await execution.saveSteps(batch);
-    await runBatch(execution, batch.filter(isStepInDoubt));
+    await performBatch(execution, batch);
   } catch (error) {
     if (await keepPausedPartial(execution, batch)) throw error;
     await concludeSteps(execution, batch);
@@ -84,8 +110,6 @@ async function executeBatch(execution: Execution, batch: Step[]): Promise<void> 
     throw error;
   }
   await concludeSteps(execution, batch);
-  // A source on an ejected volume fails like a missing file, until statFiles reads the volume root.
-  if (batch.some((step) => step.error)) await statFiles(execution, execution.rootPaths);
   throwFatalError(batch);
 }
 
@@ -146,7 +170,7 @@ async function runLastCheck(execution: Execution): Promise<void> {
     step.state = 'skipped';
     step.error = { code: 'source_changed', parameters: { path: step.source.path } };
   }
-  await execution.saveSteps(rejectedSteps);
+  await concludeSteps(execution, rejectedSteps);
 }
 
 function blocksDirectoryRemoval(step: Step): boolean {

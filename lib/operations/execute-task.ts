@@ -2,7 +2,7 @@ import { buildSteps } from './build-steps';
 import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
 import type { Execution } from './execution';
 import type { TaskRecord } from './operation';
-import { findCapacityError, type OperationPlan } from './operation-plan';
+import { findCapacityError } from './operation-plan';
 import type { TaskRunner } from './operation-request';
 import { createPlanItems, findConflicts, requireVolumes } from './plan-operation';
 
@@ -46,16 +46,8 @@ async function planCommit(execution: Execution, task: TaskRecord, stagingDirecto
   const outputs = stagedFiles.filter((file) => getParentPath(file.path) === stagingDirectory);
   const allItems = await createPlanItems(execution, outputs, ({ name }) => joinPath(destinationDirectory, name));
   const items = allItems.filter((item) => task.resolutions[getPathKey(item.targetPath)] !== 'skip');
-  const plan: OperationPlan = {
-    kind: 'restore',
-    items,
-    destinationDirectory,
-    rootPaths: [...execution.rootPaths],
-    conflicts: await findConflicts(execution, items),
-    resolutions: task.resolutions,
-    missingPaths: [],
-  };
-  const steps = await buildSteps(execution, plan);
+  const conflicts = await findConflicts(execution, items);
+  const steps = await buildSteps(execution, { kind: 'move', items, conflicts, resolutions: task.resolutions });
   await execution.saveSteps(steps);
   execution.steps = steps;
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { getStepTotals, listLockedPaths, type Execution, type Session } from './execution';
+import { listLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
 import { createJournalReserve } from './journal-reserve';
 import { isOperationActive, type FileOperation, type OperationKind } from './operation';
@@ -79,9 +79,9 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   }
 
   function createExecution(operationId: string, steps: Step[]): Execution {
-    const { kind, rootPaths, task } = getOperation(operationId);
+    const { kind, rootPaths } = getOperation(operationId);
     const measureSpeed = createSpeedMeter();
-    const execution: Execution = {
+    return {
       fileWriter: services.fileWriter,
       rootPaths,
       database,
@@ -90,12 +90,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
       runner: runners.get(kind),
       getOperation: () => getOperation(operationId),
       updateOperation: (changes) => updateOperation(operationId, changes),
-      saveSteps(changedSteps) {
-        // doneBytes follows reportProgress, which is ahead of the finished steps during a batch.
-        const { doneBytes } = getOperation(operationId);
-        if (!task) updateOperation(operationId, { ...getStepTotals(execution.steps), doneBytes });
-        return journal.saveOperation(getOperation(operationId), changedSteps);
-      },
+      saveSteps: (changedSteps) => journal.saveOperation(getOperation(operationId), changedSteps),
       reportProgress: (doneBytes) =>
         updateOperation(operationId, { doneBytes, bytesPerSecond: measureSpeed(doneBytes, Date.now()) }),
       reportChanges({ removedPaths = [], moves = [], addedPaths = [] }) {
@@ -106,7 +101,6 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
       },
       readVolumes: async () => (await storageMonitor.refreshState()).volumes,
     };
-    return execution;
   }
 
   async function finishRun(operationId: string, outcome: Outcome): Promise<void> {

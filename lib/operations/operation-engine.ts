@@ -29,6 +29,8 @@ const HISTORY_LENGTH = 50;
 /** Makes every change to the user's files. docs/data-safety.md describes its guarantees. */
 export interface OperationEngine extends Scheduler {
   store: StoreApi<OperationsState>;
+  /** Throws when the operation has left the history. */
+  getOperation(operationId: string): FileOperation;
   /** Reads the disk and returns what `request` would do. Rejects a request that cannot succeed. */
   planOperation(request: OperationRequest): Promise<OperationPlan>;
   /** Journals and queues `plan`, and returns the operation id. Rejects, with no change, when it does not fit. */
@@ -170,6 +172,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
 
   const engine: OperationEngine = {
     store,
+    getOperation,
     runExclusive: scheduler.runExclusive,
     planOperation: (request) => planOperation(dependencies, request),
     executePlan,

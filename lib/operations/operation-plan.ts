@@ -16,6 +16,8 @@ export interface PlanItem {
   fileCount: number;
   /** Equals `source.path` for trash and delete. */
   targetPath: string;
+  /** The content must be written again, as opposed to renamed or deleted. */
+  isCopied?: boolean;
 }
 
 export interface Conflict {
@@ -62,12 +64,6 @@ export function selectPlanItems(plan: OperationPlan, sources: readonly FileInfo[
   return { ...plan, items: plan.items.filter((item) => selectedPaths.has(item.source.path)) };
 }
 
-/** Returns whether the content of `item` must be written again, as opposed to renamed or deleted. */
-export function isItemCopied({ kind, rootPaths }: OperationPlan, { source, targetPath }: PlanItem): boolean {
-  if (kind !== 'move') return kind === 'copy';
-  return !rootPaths.some((root) => isSameOrDescendant(source.path, root) && isSameOrDescendant(targetPath, root));
-}
-
 /** Returns why `files` and `extraBytes` do not fit on `volume`, or `null` when they do. */
 export function findCapacityError(volume: Volume, files: readonly FileInfo[], extraBytes = 0): ErrorDetails | null {
   const oversizedFile = files.find((file) => file.sizeBytes > (volume.maxFileBytes ?? Infinity));
@@ -80,7 +76,7 @@ export function findCapacityError(volume: Volume, files: readonly FileInfo[], ex
 /** Returns the files whose content the plan writes. */
 export function listCopiedFiles(plan: OperationPlan): FileInfo[] {
   return plan.items
-    .filter((item) => isItemCopied(plan, item))
+    .filter((item) => item.isCopied)
     .flatMap((item) => (item.source.isDirectory ? item.descendants : item.source));
 }
 

@@ -2,6 +2,7 @@ import { findExistingFiles, findRootPath, statFiles, type Disk } from './disk';
 import { findNameError, makeNameValid } from './names';
 import { createConflict, type Conflict, type OperationPlan, type PlanItem } from './operation-plan';
 import type {
+  ImportRequest,
   OperationRequest,
   RemovalRequest,
   RenameRequest,
@@ -126,6 +127,8 @@ async function planTransfer(disk: Disk, request: TransferRequest): Promise<PlanC
   );
   if (sources.length === 0 && includedSources.length > 0) throw new AppError('already_in_destination');
   const items = await createPlanItems(disk, sources, (source) => getTransferTarget(disk, request, source));
+  const destinationRoot = findRootPath(disk, destinationDirectory);
+  for (const item of items) item.isCopied = kind === 'copy' || findRootPath(disk, item.source.path) !== destinationRoot;
   return { items, missingPaths, verifySources, conflicts: await findConflicts(disk, items) };
 }
 
@@ -157,6 +160,14 @@ async function planRestore(disk: Disk, request: RestoreRequest): Promise<PlanCon
   return { items, missingPaths, conflicts: await findConflicts(disk, items) };
 }
 
+async function planImport(disk: Disk, { documents, destinationDirectory }: ImportRequest): Promise<PlanContent> {
+  const items = documents.map((source) => {
+    const targetPath = joinPath(destinationDirectory, makeNameValid(source.name));
+    return { source, descendants: [], fileCount: 1, targetPath, isCopied: true };
+  });
+  return { items, conflicts: await findConflicts(disk, items) };
+}
+
 async function planTask(disk: Disk, task: TaskRequest): Promise<PlanContent> {
   const outputs = (task.outputs ?? []).map((output) => ({
     source: { ...output, path: '' },
@@ -177,12 +188,8 @@ async function planContent(disk: Disk, request: OperationRequest): Promise<PlanC
       return planRename(disk, request);
     case 'restore':
       return planRestore(disk, request);
-    case 'import': {
-      const items = await createPlanItems(disk, request.documents, (document) =>
-        joinPath(request.destinationDirectory, makeNameValid(document.name)),
-      );
-      return { items, conflicts: await findConflicts(disk, items) };
-    }
+    case 'import':
+      return planImport(disk, request);
     default:
       return planTask(disk, request);
   }

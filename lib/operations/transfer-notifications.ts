@@ -78,7 +78,14 @@ export function connectTransferNotifications(runtime: CoreRuntime, engine: Opera
     }
   }
 
-  engine.store.subscribe(({ operations }) => operations.forEach(updateNotification));
+  engine.store.subscribe(({ isLoaded, operations }, previousState) => {
+    operations.forEach(updateNotification);
+    if (!isLoaded || previousState.isLoaded) return;
+    // A progress notification outside the service survives the death of its process.
+    for (const { id, error } of operations) {
+      if (error?.code === 'interrupted') lifecycle.runInBackground(() => notifications.cancelNotification(id));
+    }
+  });
   notifications.subscribeToNotificationEvents((event) => {
     const isCancel = event.type === 'action' && event.actionId === CANCEL_ACTION_ID;
     if (isCancel && updateTimestamps.has(event.notificationId)) engine.cancelOperation(event.notificationId);

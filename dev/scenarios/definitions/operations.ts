@@ -31,7 +31,7 @@ async function fillTrash({ storage, services: { fileWriter } }: SimulatedPhone):
 
 export const SCENARIOS: Record<string, Scenario> = {
   'slow-copies': ({ services }) => {
-    services.fileWriter.bytesPerSecond = 12 * MIB;
+    services.fileWriter.bytesPerSecond = 3 * MIB;
   },
   'notifications-denied': ({ services }) => {
     services.notifications.permissionStatus = 'blocked';
