@@ -3,7 +3,7 @@
  * In a request for a kind of document, any of them finds the others: "bijli ka bill" finds "Stromrechnung.pdf".
  */
 export const DOCUMENT_SYNONYMS: readonly string[] = [
-  'electricity electric power bijli bijlee bijali बिजली विद्युत वीज strom électricité elettricità electricidad ' +
+  'electricity electric power light लाइट bijli bijlee bijali बिजली विद्युत वीज strom électricité elettricità electricidad ' +
     'eletricidade elektriciteit stroom prąd বিদ্যুৎ மின்சாரம் విద్యుత్ ವಿದ್ಯುತ್ വൈദ്യുതി વીજળી ਬਿਜਲੀ بجلی',
   'water paani pani पानी पाणी wasser eau acqua agua woda',
   'gas गैस gaz lpg',

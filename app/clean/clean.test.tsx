@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MIB } from '@/constants/limits';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
@@ -20,8 +20,8 @@ test('the kept copy can be changed before the other is trashed', async () => {
   await renderApp(phone, { name: 'Duplicates' });
 
   await pressControl('new.txt is kept. Change');
-  await pressControl(/old\.txt/, 'radio');
-  await screen.findByRole('button', { name: 'old.txt is kept. Change' });
+  const option = await screen.findByRole('radio', { name: /old\.txt/ });
+  await act(async () => fireEvent.press(option));
   await trashSelectedCopy();
 
   expect(phone.listFiles(DOWNLOAD)).toEqual(['old.txt']);

@@ -2,7 +2,7 @@ import { extractPeriods } from './extract-periods';
 import { findFile } from './file-rows';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
-import type { SearchTerm } from './search-terms';
+import type { SearchTerm } from './text-conditions';
 
 import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
 import type { DocKind } from '@/lib/files/file-types';
@@ -84,14 +84,17 @@ export async function readSnippets(
   terms: readonly SearchTerm[],
 ): Promise<Map<number, string>> {
   const snippets = new Map<number, string>();
-  if (terms.length === 0) return snippets;
+  const spellings = terms
+    .flatMap((term) => (term.isInContent ? term.spellings : []))
+    .map((spelling) => spelling.trim());
+  if (spellings.length === 0) return snippets;
   // Folding changes the length of a text slightly, so the offset of a match is scaled and the passage is wide.
   const rows = await selectRows<{ id: number; spelling: string; passage: string }>(
     database,
     sql`SELECT file_id AS id, spellings.value AS spelling, min(spellings.key), substr(text,
         max(instr(folded_text, spellings.value) * length(text) / length(folded_text) - ${PASSAGE_LENGTH / 2}, 1), ${PASSAGE_LENGTH}) AS passage
       FROM file_contents CROSS JOIN content_search ON content_search.rowid = file_id
-        CROSS JOIN json_each(${JSON.stringify(terms.flat())}) AS spellings
+        CROSS JOIN json_each(${JSON.stringify(spellings)}) AS spellings
       WHERE file_id IN ${listValues(files.map((file) => file.id))} AND instr(folded_text, spellings.value) GROUP BY file_id`,
   );
   for (const { id, spelling, passage } of rows) {

@@ -80,6 +80,17 @@ describe('documents', () => {
     expect((await findNames({ docKind: 'bill', text: 'bijli' })).sort()).toEqual(expectedNames);
   });
 
+  test('a synonym does not match inside another word', async () => {
+    const { findNames } = await createIndexedPhone(createFiles('Flight invoice.pdf', 'Light bill.pdf'));
+    expect(await findNames({ docKind: 'bill', text: 'electricity' })).toEqual(['Light bill.pdf']);
+  });
+
+  test('a photo marked as an ID card is found by the name of any card', async () => {
+    const { fileIndex, findNames } = await createIndexedPhone(createFiles('IMG_1.jpg', 'आधार.pdf', 'PAN card.pdf'));
+    await fileIndex.markDocKind(`${INTERNAL_ROOT}/IMG_1.jpg`, 'id_card');
+    expect(await findNames({ docKind: 'id_card', text: 'aadhaar' })).toEqual(['आधार.pdf', 'IMG_1.jpg']);
+  });
+
   test('a song is never a document', async () => {
     const { findNames } = await createIndexedPhone(createFiles('Bill Withers.mp3'));
     expect(await findNames({ docKind: 'bill' })).toEqual([]);

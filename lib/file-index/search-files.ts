@@ -31,8 +31,8 @@ function getSortKeys(search: FileSearch, { terms }: SearchQuery, { field }: Sear
   if (field === 'date') return dateKeys;
   const docKindScore = sql`(2 * (files.marked_doc_kind IS NOT NULL) + (files.name_doc_kind IS files.doc_kind))`;
   return [
-    ...(search.filters.docKind ? [docKindScore] : []),
     ...(terms.length > 0 ? [sql`files.text_score`] : []),
+    ...(search.filters.docKind ? [docKindScore] : []),
     ...dateKeys,
   ];
 }

@@ -5,8 +5,14 @@ import { parseISO } from 'date-fns/parseISO';
 import { matchSubtrees, matchVisibleDirectories } from './directory-rows';
 import type { FileSearch, SearchSort } from './file-search';
 import type { IndexContext } from './index-context';
-import { parseSearchTerms, type SearchTerm } from './search-terms';
-import { selectAllTermMatches, selectAnyTermMatches } from './text-conditions';
+import { parseSearchTerms } from './search-terms';
+import {
+  createSearchTerm,
+  selectAllTermMatches,
+  selectAnyTermMatches,
+  selectIdCardMatches,
+  type SearchTerm,
+} from './text-conditions';
 
 import { bindValues, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { FileFilters } from '@/lib/files/file-filters';
@@ -76,16 +82,21 @@ function matchAttributes({ filters, modifiedAfter }: FileSearch, sort?: SearchSo
   return conditions;
 }
 
+function selectTextMatches(search: FileSearch, terms: readonly SearchTerm[]): SqlFragment {
+  // Text of nothing but punctuation has no terms, and no file matches any of none.
+  if (search.matchesAnyWord || terms.length === 0) return selectAnyTermMatches(terms);
+  return search.filters.docKind === 'id_card' ? selectIdCardMatches(terms) : selectAllTermMatches(terms);
+}
+
 export async function createSearchQuery(
   context: IndexContext,
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<SearchQuery> {
   const text = search.filters.text?.trim() ?? '';
-  const terms = parseSearchTerms(text, { includesSynonyms: search.filters.docKind !== null });
-  // Text of nothing but punctuation has no terms, and no file matches any of none.
-  const selectMatches = search.matchesAnyWord || terms.length === 0 ? selectAnyTermMatches : selectAllTermMatches;
-  const table = text === '' ? sql`files` : sql`(${selectMatches(terms)}) AS files`;
+  const words = parseSearchTerms(text, { includesSynonyms: search.filters.docKind !== null });
+  const terms = await Promise.all(words.map((spellings) => createSearchTerm(context.database, spellings)));
+  const table = text === '' ? sql`files` : sql`(${selectTextMatches(search, terms)}) AS files`;
   const condition = matchAll([...matchAttributes(search, sort), await matchSearchedDirectories(context, search)]);
   return { clauses: sql`FROM ${table} WHERE ${condition}`, terms };
 }

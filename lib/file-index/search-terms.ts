@@ -12,23 +12,23 @@ const SYNONYMS_BY_WORD = new Map(
   DOCUMENT_SYNONYMS.map((words) => foldText(words).split(' ')).flatMap((words) => words.map((word) => [word, words])),
 );
 
-/** One word of a request, as the folded spellings that count as that word. The first is the word as typed. */
-export type SearchTerm = string[];
-
-function createTerm(word: string, includesSynonyms: boolean): SearchTerm {
+/** Returns the folded spellings that count as `word`, the one that was typed first. */
+function listSpellings(word: string, includesSynonyms: boolean): string[] {
   const foldedWord = foldText(word);
   const spellings = [foldedWord, foldText(word.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]))];
   if (foldedWord.length >= MIN_SHORTENED_LENGTH) {
     spellings.push(foldedWord.replace(/([aou])e/g, '$1'), foldedWord.replace(/([^s])s$/, '$1'));
   }
-  if (includesSynonyms) spellings.push(...(SYNONYMS_BY_WORD.get(foldedWord) ?? []));
+  // The space makes a synonym match only at the start of a word, so that "eau" misses "bureau".
+  if (includesSynonyms) spellings.push(...(SYNONYMS_BY_WORD.get(foldedWord) ?? []).map((synonym) => ` ${synonym}`));
   return [...new Set(spellings)].filter((spelling) => spelling !== '');
 }
 
-export function parseSearchTerms(text: string, { includesSynonyms }: { includesSynonyms: boolean }): SearchTerm[] {
+/** Returns the spellings of each word of `text`. */
+export function parseSearchTerms(text: string, { includesSynonyms }: { includesSynonyms: boolean }): string[][] {
   const words = new Set(splitIntoWords(text.normalize('NFC').toLowerCase()));
   return [...words]
     .slice(0, MAX_TERM_COUNT)
-    .map((word) => createTerm(word, includesSynonyms))
-    .filter((term) => term.length > 0);
+    .map((word) => listSpellings(word, includesSynonyms))
+    .filter((spellings) => spellings.length > 0);
 }

@@ -1,7 +1,7 @@
 import { getNamePattern } from './name-keys';
-import type { SearchTerm } from './search-terms';
 
-import { joinFragments, matchAll, matchAny, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import type { SqlExecutor } from '@/lib/database/database';
+import { joinFragments, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 
 /** Recognised text matches a longer spelling by prefix and a shorter one as a whole word, so "cat" misses "catalog". */
 const MIN_PREFIX_LENGTH = 5;
@@ -10,6 +10,13 @@ const ASCII_SYMBOL = /[!-/:-@[-`{-~]/;
 
 const FOLDED_NAME = sql`files.folded_name`;
 const PATTERN = sql`pattern`;
+
+/** One word of a request. */
+export interface SearchTerm {
+  spellings: string[];
+  /** Whether the recognised content of any file holds it. If not, the query leaves the content out. */
+  isInContent: boolean;
+}
 
 /** Quoting makes FTS5 operators plain text. */
 function quoteFtsString(text: string): string {
@@ -26,9 +33,10 @@ function getTrigrams(spelling: string): string[] {
     .map((offset) => characters.slice(offset, offset + 3).join(''));
 }
 
-/** Selects the ids of the files whose recognised text or labels hold `term`. */
-function selectContentMatches(term: SearchTerm): SqlFragment {
-  const queries = term
+/** Selects the ids of the files whose recognised text or labels hold one of `spellings`. */
+function selectContentMatches(spellings: readonly string[]): SqlFragment {
+  const queries = spellings
+    .map((spelling) => spelling.trim())
     .filter((spelling) => !ASCII_SYMBOL.test(spelling))
     .map((spelling) => {
       const phrase = quoteFtsString(spelling);
@@ -37,20 +45,25 @@ function selectContentMatches(term: SearchTerm): SqlFragment {
   return sql`SELECT rowid FROM content_search WHERE content_search MATCH ${queries.join(' OR ') || '""'}`;
 }
 
+export async function createSearchTerm(executor: SqlExecutor, spellings: string[]): Promise<SearchTerm> {
+  const firstMatch = await selectRow(executor, sql`${selectContentMatches(spellings)} LIMIT 1`);
+  return { spellings, isInContent: firstMatch !== undefined };
+}
+
 /** Returns a condition on `name_patterns` that holds for at least those that contain `term`. */
 function matchTrigrams(term: SearchTerm): SqlFragment {
-  const trigramLists = term.map(getTrigrams);
+  const trigramLists = term.spellings.map(getTrigrams);
   if (trigramLists.some((trigrams) => trigrams.length === 0)) return sql`TRUE`;
   const query = trigramLists.map((trigrams) => `(${trigrams.map(quoteFtsString).join(' AND ')})`).join(' OR ');
   return sql`id IN (SELECT rowid FROM pattern_search WHERE pattern_search MATCH ${query})`;
 }
 
 function matchName(nameColumn: SqlFragment, term: SearchTerm, prefix = '', suffix = ''): SqlFragment {
-  return matchAny(term.map((spelling) => sql`instr(${nameColumn}, ${prefix + spelling + suffix})`));
+  return matchAny(term.spellings.map((spelling) => sql`instr(${nameColumn}, ${prefix + spelling + suffix})`));
 }
 
 function matchContent(term: SearchTerm): SqlFragment {
-  return sql`+files.id IN (${selectContentMatches(term)})`;
+  return term.isInContent ? sql`+files.id IN (${selectContentMatches(term.spellings)})` : sql`FALSE`;
 }
 
 function matchTerm(term: SearchTerm): SqlFragment {
@@ -69,7 +82,7 @@ function scoreFile(term: SearchTerm): SqlFragment {
 
 /** Scores 1 for a name that is just the terms and an extension of up to four characters. */
 function scoreExactPattern(terms: readonly SearchTerm[]): SqlFragment {
-  const phrase = getNamePattern(` ${terms.map(([spelling]) => spelling).join(' ')} `);
+  const phrase = getNamePattern(` ${terms.map(({ spellings }) => spellings[0]).join(' ')} `);
   return sql`(instr(pattern, ${phrase}) = 1 AND length(pattern) <= ${phrase.length + 5})`;
 }
 
@@ -91,21 +104,31 @@ export function selectAnyTermMatches(terms: readonly SearchTerm[]): SqlFragment 
  * per name pattern rather than once per file; the second SELECT adds the files that need their content to match.
  */
 export function selectAllTermMatches(terms: readonly SearchTerm[]): SqlFragment {
-  const numberTerms = terms.filter(([spelling]) => /\d/.test(spelling));
+  const numberTerms = terms.filter(({ spellings }) => /\d/.test(spellings[0]));
   const wordTerms = terms.filter((term) => !numberTerms.includes(term));
   if (wordTerms.length === 0) return selectScoredFiles(terms, matchAll(terms.map(matchTerm)));
 
   const patternScore = addScores([...wordTerms.map((term) => scoreName(PATTERN, term)), scoreExactPattern(terms)]);
   const patternCondition = matchAll(wordTerms.flatMap((term) => [matchTrigrams(term), matchName(PATTERN, term)]));
-  const contentCondition = matchAll([
-    sql`files.id IN (${selectContentMatches(wordTerms.flat())})`,
-    sql`files.pattern_id NOT IN (SELECT id FROM patterns)`,
-    ...terms.map(matchTerm),
-  ]);
-  return sql`
+  const nameMatches = sql`
     WITH patterns AS MATERIALIZED (SELECT id, ${patternScore} AS score FROM name_patterns WHERE ${patternCondition})
     SELECT files.*, patterns.score + ${addScores(numberTerms.map(scoreFile))} AS text_score
       FROM patterns CROSS JOIN files INDEXED BY files_by_pattern ON files.pattern_id = patterns.id
-      WHERE ${matchAll(numberTerms.map(matchTerm))}
-    UNION ALL ${selectScoredFiles(terms, contentCondition)}`;
+      WHERE ${matchAll(numberTerms.map(matchTerm))}`;
+  if (!wordTerms.some((term) => term.isInContent)) return nameMatches;
+  const contentCondition = matchAll([
+    sql`files.id IN (${selectContentMatches(wordTerms.flatMap((term) => term.spellings))})`,
+    sql`files.pattern_id NOT IN (SELECT id FROM patterns)`,
+    ...terms.map(matchTerm),
+  ]);
+  return sql`${nameMatches} UNION ALL ${selectScoredFiles(terms, contentCondition)}`;
+}
+
+/**
+ * Like selectAllTermMatches, for ID cards. The user's mark does not say which card a file is, so one that only the mark
+ * identifies also matches "Aadhaar" or "PAN", below the files that hold the word.
+ */
+export function selectIdCardMatches(terms: readonly SearchTerm[]): SqlFragment {
+  const isOnlyMarked = sql`(files.marked_doc_kind IS NOT NULL AND coalesce(files.name_doc_kind, files.content_doc_kind) IS NULL)`;
+  return selectScoredFiles(terms, matchAny([matchAll(terms.map(matchTerm)), isOnlyMarked]));
 }

@@ -112,5 +112,5 @@ export const FILE_SORT_INDEXES = [
   'CREATE INDEX IF NOT EXISTS files_by_date ON files (modified_at, id, directory_id, category, size_bytes)',
   'CREATE INDEX IF NOT EXISTS files_by_size ON files (size_bytes, id, directory_id, category)',
   'CREATE INDEX IF NOT EXISTS files_by_category ON files (category, modified_at, id, directory_id, size_bytes)',
-  'CREATE INDEX IF NOT EXISTS files_by_name ON files (sort_key, id, category)',
+  'CREATE INDEX IF NOT EXISTS files_by_name ON files (sort_key, id, category, size_bytes, modified_at)',
 ];
