@@ -70,6 +70,7 @@ type PhoneConcept =
 type ModifierConcept =
   | 'negation' // Negations and exceptions.
   | 'qualifier' // A condition that no filter represents: blurry, already.
+  | 'recurring' // Every day. Alarms and reminders are set once.
   | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
   | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
   | 'anaphor' // Refers to the previous result: them, ones.

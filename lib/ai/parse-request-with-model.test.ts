@@ -19,7 +19,7 @@ test.each([
   expect(parseRequestWithModel(text, OPTIONS)).toMatchObject({ ...expectedFields, isModelParsed: true });
 });
 
-test.each(["don't call mom", 'what is the weather tomorrow', 'photos not from WhatsApp'])(
+test.each(["don't call mom", 'what is the weather tomorrow', 'photos not from WhatsApp', 'wake me every day at 7'])(
   'keeps "%s" rejected',
   (text) => {
     expect(parseRequestWithModel(text, OPTIONS)).toEqual(parseRequest(text, OPTIONS));

@@ -62,6 +62,7 @@ test.each([
   'photos from yesterday',
   'delete screenshots',
   'delete whatsapp',
+  'wipe my phone',
   'call mom',
   'goa trip',
   'free up space',

@@ -1,3 +1,4 @@
+import { intersectFilters, mergeFilters } from './combine-filters';
 import type { Intent } from './intent';
 import { completeReading, parseRequest, type ParseOptions } from './parse-request';
 import { isDestructive, isUnambiguous } from './rules/destructive-guards';
@@ -16,53 +17,6 @@ import type { FileFilters } from '@/lib/files/file-filters';
 const FOLLOW_UP_KINDS = ['search', 'file_action', 'summarise'];
 const MAX_UNEXPLAINED_TERMS = 2;
 
-/** A stated filter replaces the previous one of its kind, the two dates counting as one. Name words add up. */
-function mergeFilters(previous: FileFilters, stated: FileFilters): FileFilters {
-  const dates = stated.after !== null || stated.before !== null ? stated : previous;
-  const minBytes = stated.minBytes ?? previous.minBytes;
-  const maxBytes = stated.maxBytes ?? previous.maxBytes;
-  const sizes = minBytes !== null && maxBytes !== null && minBytes >= maxBytes ? stated : { minBytes, maxBytes };
-  return {
-    types: stated.types.length > 0 ? stated.types : previous.types,
-    minBytes: sizes.minBytes,
-    maxBytes: sizes.maxBytes,
-    after: dates.after,
-    before: dates.before,
-    storageLocation: stated.storageLocation ?? previous.storageLocation,
-    text: [previous.text, stated.text].filter(Boolean).join(' ') || null,
-    docKind: stated.docKind ?? previous.docKind,
-  };
-}
-
-function selectBound<Bound extends number | string>(
-  left: Bound | null,
-  right: Bound | null,
-  side: 'lower' | 'upper',
-): Bound | null {
-  if (left === null || right === null) return left ?? right;
-  return left > right === (side === 'lower') ? left : right;
-}
-
-/** Returns the filters of the files that match both, or `null` when no filters express that. */
-function intersectFilters(previous: FileFilters, stated: FileFilters): FileFilters | null {
-  const merged = mergeFilters(previous, stated);
-  const isWithinPrevious =
-    (previous.types.length === 0 ||
-      merged.types.every((type) =>
-        previous.types.includes(type === 'pdf' && !previous.types.includes(type) ? 'document' : type),
-      )) &&
-    merged.storageLocation === (previous.storageLocation ?? merged.storageLocation) &&
-    merged.docKind === (previous.docKind ?? merged.docKind);
-  if (!isWithinPrevious) return null;
-  return {
-    ...merged,
-    minBytes: selectBound(previous.minBytes, stated.minBytes, 'lower'),
-    maxBytes: selectBound(previous.maxBytes, stated.maxBytes, 'upper'),
-    after: selectBound(previous.after, stated.after, 'lower'),
-    before: selectBound(previous.before, stated.before, 'upper'),
-  };
-}
-
 /** "Them" and "only" refer to the previous result, and so does a request that names no files of its own. */
 function refersToResult({ terms, hasFileNoun, nameTerms, unexplainedTerms }: FileDescription): boolean {
   if (includesConcept(nameTerms, 'unserved', 'manage') || unexplainedTerms.length > MAX_UNEXPLAINED_TERMS) return false;
@@ -72,8 +26,10 @@ function refersToResult({ terms, hasFileNoun, nameTerms, unexplainedTerms }: Fil
 function readAction(sentence: Sentence, command: FileCommand, previousFilters: FileFilters): Reading | null {
   const { action, description } = command;
   if (action === 'free_space' || !refersToResult(description)) return null;
-  // "Delete WhatsApp" and "delete everything in Downloads" are about their location, not about the result.
-  if (description.filters.storageLocation && !includesConcept(description.terms, 'anaphor', 'only')) return null;
+  // "Delete WhatsApp" and "wipe my phone" are about what they name, not about the result.
+  const namesLocation =
+    description.filters.storageLocation !== null || includesConcept(description.terms, 'device', 'storage');
+  if (namesLocation && !includesConcept(description.terms, 'anaphor', 'only')) return null;
   const filters = intersectFilters(previousFilters, description.filters);
   if (command.hasSeveralSteps) return { ...UNSURE, filters: filters ?? previousFilters, hasSeveralSteps: true };
   const isUnderstood = isDestructive(action) ? isUnambiguous(command, sentence) : description.isRepresentable;
@@ -91,11 +47,9 @@ function readRefinement(sentence: Sentence, previousFilters: FileFilters): Readi
   if (!description.isRepresentable) return { confidence: CONFIDENCE.rejected, filters: previousFilters };
   const isDuplicates = mentionsConcept(sentence, 'duplicate');
   const hasCondition = isDuplicates || countConditions(description.filters) > 0 || description.filters.text !== null;
-  const isBareLocation =
+  const isBareName =
     sentence.terms.length === 1 && !hasConcept(sentence.terms[0], 'large', 'monthName', 'number', 'today', 'yesterday');
-  return hasCondition && !isBareLocation
-    ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters }
-    : null;
+  return hasCondition && !isBareName ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters } : null;
 }
 
 /**

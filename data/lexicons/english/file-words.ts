@@ -70,7 +70,7 @@ export const FILE_WORDS: Vocabulary = {
   find: `
     find, search, search for, look for, looking for, look up, locate, where, where (is|are|s),
     where did i (save|put|keep), wheres, dig up, fnd, serch, seach, (can't|cant|cannot|couldn't) find,
-    where i (put|saved|kept|stored)`,
+    where i (put|saved|kept|stored), hunt (for|down), track down, seek, spot, retrieve, lost my, misplaced`,
   show: `
     show, list, display, view, see, get, fetch, give me, bring up, pull up, browse, tell me, send me, check, shw,
     sho, filter, get me, bring me, bring, grab, gimme, present`,

@@ -8,7 +8,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     let me, for me, help me, hey, hi, hello, ok, okay, almari, just, quickly, kindly, thanks, go ahead and, go ahead,
     you (should|need to), be sure to, make sure, make sure to, right away, asap, also, um, uh, do, s, should, will,
     can, could, would, must, it's time (for me|) to, time to, going to, gotta, immediately, (from|in) my contacts,
-    to know`,
+    to know, actually, maybe, i think, i guess, real quick, buddy, i was wondering if, i'm trying to, trying to,
+    would be great, if you can, if possible`,
   polite: `
     please, pls, plz, (can|could|would|will) (you|u), (can|could|may) (i|we), is it possible to, would you mind`,
   fileFiller: `
@@ -17,7 +18,9 @@ export const GRAMMAR_WORDS: Vocabulary = {
     format, card, both, word, words, related, regarding, recorded, captured, ve, i've, as well, too, any, stuff,
     things, items, copy of, a copy of, copies of, scan, scans, scanned, soft copy, right, during, be, receive,
     did i (get|receive|take|save|download), do i have, contents, people, someone, somebody, in total, exactly,
-    really, very, ever, currently, still`,
+    really, very, ever, currently, still, somewhere, anywhere, here, lying around, on here, arrived, added, shared,
+    forwarded, gotten, snapped, filmed, edited, changed, weighing, weigh(s|), worth, kinds, list of, lot, period,
+    timeframe, belonging`,
   article: 'the, a, an, my, our, all, all of, all the, every, each',
   and: 'and, or, &, +, plus, then, and then, as well as, after that, and also',
   than: 'than',
@@ -95,9 +98,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   qualifier: `
     blurry, blurred, useless, unwanted, unnecessary, bad, ugly, already, watched, seen, backed up, if, when i, once,
     similar, empty, permanently, forever, hidden, corrupt, corrupted, broken, unimportant, longer than, shorter than,
-    restore, recover, undo, undelete,
-    every (day|week|month|year|sunday|monday|tuesday|wednesday|thursday|friday|saturday), daily, weekly, monthly,
-    automatically`,
+    restore, recover, undo, undelete, weekly, monthly, automatically`,
   imprecise: `
     a, an, some, some of, few, a few, several, most, other, sent, first, latest, newest, largest, biggest, heaviest,
     selfie(s|), jpg(s|), jpeg(s|), png(s|), gif(s|), heic, webp, mp4(s|), mkv, m4a, wav, flac, docx,
@@ -105,7 +106,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     spreadsheet(s|), ppt(s|), pptx, powerpoint(s|), presentation(s|), ebook(s|), csv, rar(s|), 7 z, tar,
     screen recording(s|), call recording(s|), music video(s|), video song(s|), aadhaar, aadhar, adhar, adhaar, pan,
     pan card, voter (id|card), voter id card, copies of, copy of, a copy of, scans, scanned, something,
-    (can|could|may) (i|we), someone, somebody, people, very`,
+    (can|could|may) (i|we), someone, somebody, people, very, shared, forwarded, edited, changed, kinds`,
   destructiveMention: 'deleted, deleting, deletion, removed, removing, erased, erasing, trashed, moved, moving',
   anaphor: 'them, these, those, it, ones, they, results, of (them|these|those)',
   only: 'only, just the, only the',
@@ -133,4 +134,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     thermostat, account, password, email(s|), chat(s|), coin, dice, die, game, score, stock(s|), money, dollars,
     balance, package, volume, brightness, near me, voicemail, reservation, table, things to do, going on, happening,
     wallpaper, background, (an|my) uber, cloud, icloud, dropbox, onedrive, favo(u|)rites, google drive`,
+  recurring: `
+    (every|each) (day|morning|evening|night|week|weekday|weekend|month|year|sunday|monday|tuesday|wednesday|thursday|friday|saturday),
+    everyday, daily, on weekdays`,
 };

@@ -5,7 +5,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     je, j, moi, me, m, tu, te, vous, nous, on, veux, voudrais, aimerais, souhaite, dois, faut, il faut, il me faut,
     j'ai besoin (de|d|), (je veux|je voudrais|j'aimerais|j'ai besoin) que (tu|vous), besoin, pour moi,
     aide(z|) moi (à|), merci, salut, bonjour, vite, juste, tout de suite, aussi, donc, bien, en fait, t,
-    il faut que (tu|vous), allons, vais, immédiatement`,
+    il faut que (tu|vous), allons, vais, immédiatement, alors, coucou, dis donc, peut être, voudrai`,
   polite: `
     s'il (te|vous) plaît, stp, svp, (peux|pourrais|veux) tu, (pouvez|pourriez|voulez) vous, tu (peux|pourrais),
     vous pouvez, puis je, est ce que (tu peux|vous pouvez|je peux), merci (de|d), veuillez`,
@@ -13,7 +13,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ci, est, sont, ai, as, a été, ont, été, qui, que, qu, se trouve(nt|), pris(e|es|), reçu(e|s|es|),
     enregistré(s|es|), stocké(e|s|es|), créé(s|es), téléchargé(e|s|es|), daté(e|s|es|), datant, datent, faisant,
     font, pesant, pèsent, taille, mot, y, il, ce que, ce qu, ceux, celles, présent(s|es), copie de (mon|ma), format,
-    contenu, très`,
+    contenu, très, quelque part, ici, dont, filmé(e|s|es), sauvegardé(s|es), mis(e|es), avais, étaient, était,
+    période, type, provenance, liés, liées, fait(s|)`,
   article: 'le, la, les, l, un, une, mon, ma, mes, notre, nos, tous, toutes, tous les, toutes les, des, du',
   and: 'et, ou, puis, ensuite, et puis, ainsi que',
   than: 'que, qu',
@@ -90,7 +91,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   imprecise: `
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
     envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
-    puis je, très`,
+    puis je, très, sauvegardé(s|es)`,
   destructiveMention: 'supprimé(s|es), effacé(s|es), déplacé(s|es), suppression',
   anaphor: 'ces, ça, cela, ceux, celles, (ceux|celles) (ci|là), parmi (eux|elles)',
   only: 'seulement, uniquement, juste (les|ceux|celles), que (les|ceux|celles)',
@@ -113,4 +114,5 @@ export const GRAMMAR_WORDS: Vocabulary = {
     météo, quel temps, pleuvoir, pluie, neige, température, circulation, trafic, actualité(s|), infos, nouvelles,
     blague(s|), billet, vol, café, événement(s|), évènement(s|), calendrier, agenda, rendez vous, réunion,
     lumière(s|), lampe(s|), porte, compte, mot de passe, argent, jeu, arrière plan, fond`,
+  recurring: 'chaque (jour|matin|soir|semaine|mois), tous les (jours|matins|soirs|mois), toutes les semaines',
 };

@@ -26,7 +26,7 @@ export const FILE_WORDS: Vocabulary = {
   internal: 'intern, intern(e|en|er|em) speicher, (telefon|geräte|handy)speicher',
   file: 'datei(en|), *datei(en|), medien',
   directory: 'ordner(s|n|), *ordner, verzeichnis',
-  everything: 'alles',
+  everything: 'alles, alles was',
   duplicate: 'doppelt(e|en|), duplikat(e|en|), dublette(n|), identische(n|), gleiche(n|)',
   nearby: 'in der nähe, (handy|gerät|telefon) in der nähe, anderes (handy|gerät|telefon)',
   trashBin: 'papierkorb, müll, mülleimer',

@@ -5,13 +5,15 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ich, mir, mich, du, sie, wir, uns, mal, doch, einfach, schnell, gern, gerne, danke, hey, hallo, möchte, will,
     würde, brauche, benötige, hätte, muss, soll, lass, lass uns, lasst uns, für mich, hilf mir, sofort,
     ich (möchte|will) dass du, auch, noch, es, musst, sollst, brauch, versuch(e|), (dabei|) helfen,
-    aus meinen kontakten, ich (möchte|will) dass`,
+    aus meinen kontakten, ich (möchte|will) dass, eigentlich, denn, kurz, eben, bräuchte, nochmal, vielleicht, ja`,
   polite: 'bitte, (kannst|könntest|würdest) du, (können|könnten|würden) sie, (kann|könnte) ich',
   fileFiller: `
     ist, sind, war, waren, habe, hab, hat, haben, wurde(n|), gibt, gibt es, liegen, liegt, gespeichert(e|en|),
     aufgenommen(e|en|), gemacht(e|en|), erhalten(e|en|), empfangen(e|en|), bekommen, erstellt(e|en|),
     heruntergeladen(e|en|), runtergeladen(e|en|), größe, wort, dem wort, an, her, zusammen, welche(n|s|r|), denen,
-    kopie (von|meines|meiner), weg, bin, weiter, inhalt, sehr, jemand`,
+    kopie (von|meines|meiner), weg, bin, weiter, inhalt, sehr, jemand, irgendwo, hier, da, raus, heraus, abgelegt,
+    gesichert(e|en), geschickt(e|en|), fotografiert, geknipst, gefilmt, befinden, befindet, sich, stammen, zeitraum,
+    thema, alles was, drauf, darauf`,
   article: `
     der, die, das, den, dem, des, ein(e|en|em|er|es|), mein(e|en|em|er|es|), unser(e|en|), all(e|en|er|),
     sämtliche(n|), ne, nen`,
@@ -81,7 +83,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   imprecise: `
     ein(e|en|em|er|es|), einige(n|), paar, ein paar, manche, etwas, ein bisschen, irgendwas, irgendein(e|en|),
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
-    hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand`,
+    hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand, geschickt(e|en|), gesichert(e|en)`,
   destructiveMention: 'gelöscht(e|en|), verschoben(e|en|), entfernt(e|en|)',
   anaphor: 'davon, daraus, diese alle, die hier, sie alle, diese',
   only: 'nur, bloß, lediglich',
@@ -105,4 +107,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     wetter, *wetter, regen, regnen, schnee, temperatur, verkehr, stau, schlagzeilen, witz(e|), zug, flug, kaffee,
     essen, termin(e|), kalender, veranstaltung(en|), licht(er|), lampe(n|), beleuchtung, tür, konto, passwort,
     kontakt(e|en|), geld, lautstärke, hintergrund, witzig(e|es|)`,
+  recurring: `
+    täglich, werktags,
+    jede(n|) (tag|morgen|abend|woche|monat|montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)`,
 };

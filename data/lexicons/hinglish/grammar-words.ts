@@ -7,13 +7,16 @@ export const GRAMMAR_WORDS: Vocabulary = {
     dena, de do, lo, mujh(e|ko), muj(e|he|hko|ko), mjhe, hum(e|ein|ko|), main, mai, aap, ap, tum, yaar, yar, bhai,
     zara, jara, abhi, jaldi, jaldi se, mere liye, hai, hain, he, h, hoon, hu, hun, ho, hoga, hogi,
     chah(iye|ie|ye|ta|ti|te|unga|ungi), (ki|) zaroorat, (ki|) zarurat, ji, hi, bhi, aaiye, chalo, accha, acha, toh,
-    turant, fauran, le, le lo`,
+    turant, fauran, le, le lo, arre, bro, suno, ek baar, zaraa, mereko, mere ko, hamko, chaiye, chahie, chahiyeh,
+    karwa do, karva do`,
   polite: 'kripya, kripaya, kya (aap|ap|tum), sak(te|ta|ti|oge), karsak(te|ta|ti), kar sak(te|ta|ti)',
   infinitive: 'karna, karni, krna',
   fileFiller: `
     wal(a|e|i|ey), waal(a|e|i), val(a|e|i), jo, wo, woh, vo, thi, tha, the, hu(a|i|e|ye), aay(a|i|e), ay(a|i|e), aai,
     mil(a|i|e), li, liya, liye gaye, gay(a|i|e), kiy(a|e), khinch(i|e|a), kheench(i|e|a), khich(i|e), pad(a|i|e),
-    rakh(a|i|e), dono, maine, mene, download (ki|kiya|kiye|kari|hui|hua|hue), save (ki|kiya|kiye), ki copy hai`,
+    rakh(a|i|e), dono, maine, mene, download (ki|kiya|kiye|kari|hui|hua|hue), save (ki|kiya|kiye), ki copy hai,
+    kahin, yahan, yaha, isme, mere (paas|pas), rah(a|i|e), banay(a|i|e), bani, banai, liye hue, li hui, kiye hue,
+    jitn(e|i) bhi`,
   article: `
     mer(a|i|e|ey), apn(a|i|e), hamar(a|i|e), sab, sabhi, saar(a|i|e), sar(a|i|e|ey), poor(a|i|e), pur(a|i|e), tamam,
     ek`,
@@ -95,4 +98,5 @@ export const GRAMMAR_WORDS: Vocabulary = {
     correct, phir se, fir se, dobara, aage, ghatado, badhado`,
   unserved: `
     mausam, baarish, barish, garmi, thand, khabar, khabre(n|in|), samachar, chutkul(a|e), batti, khana, paise, paisa`,
+  recurring: 'roz, rozana, rojana, har (din|roz|roj|subah|shaam|raat|hafte|mahine)',
 };

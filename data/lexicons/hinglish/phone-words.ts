@@ -23,7 +23,7 @@ export const PHONE_WORDS: Vocabulary = {
     keh(na|do|), keh (do|dena), puch(o|iye|e|en|na|ho|hiye|he|hen), pooch(o|iye|ho|hiye|e|en|na)`,
   relative: `
     maa, ma, mumma, mummy, papa, pitaji, bhaiya, bhaiyya, didi, behen, behan, bhabhi, chacha, chachi, mausi, dadi,
-    dada, nani, nana, biwi, beta, beti, bhai`,
+    dada, nani, nana, biwi, beta, beti, bhai, bro`,
   wake: 'jaga(o|na|ye|iye|dena|do), jaga (do|de|dena), utha(o|na|ye|iye|dena|do), utha (do|de|dena), uthna',
   remind: `
     (yaad|yad) (dila|dilaa|dilwa|kara|karwa|dil)(o|na|ye|yen|en|iye|do|dena|ein|yein|oge|yenge|ya|),

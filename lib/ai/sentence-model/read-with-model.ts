@@ -104,7 +104,7 @@ function readSlots(
 /** Returns the model's reading of the sentence, or `null` when the model is unsure or rejects it. */
 export function readWithModel(model: SentenceModel, sentence: Sentence): Reading | null {
   const { label, probability } = classify(model.sentenceClassifier, getSentenceFeatures(sentence));
-  if (label === 'rejected' || probability < MIN_PROBABILITY) return null;
+  if (label === 'rejected' || probability < MIN_PROBABILITY || mentionsConcept(sentence, 'recurring')) return null;
   const firstTerm = sentence.terms.find((term) => !hasConcept(term, 'filler', 'polite'));
   const isNegated = NEGATABLE_CLASSES.includes(label)
     ? hasConcept(firstTerm, 'negation')

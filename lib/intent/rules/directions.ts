@@ -15,7 +15,8 @@ import {
 
 // prettier-ignore
 const EDGE_CONCEPTS: TermConcept[] = [
-  ...FUNCTION_CONCEPTS, 'directions', 'show', 'find', 'tell', 'share', 'polite', 'question', 'until', 'now', 'imprecise',
+  ...FUNCTION_CONCEPTS, 'directions', 'show', 'find', 'tell', 'share', 'polite', 'question',
+  'until', 'now', 'imprecise',
 ];
 
 function parseAddress(sentence: Sentence): string | null {

@@ -74,7 +74,7 @@ const TRAILING_CONCEPTS: TermConcept[] = [
 const MAX_VERB_MODIFIER_TERMS = 2;
 
 /** French "mets" is both "move" and "set", and "give me" both "show" and "create". Creation wins. */
-function hasOnlyMeaning(term: Term, concepts: TermConcept[]): boolean {
+function hasNonCreatingConcept(term: Term, concepts: TermConcept[]): boolean {
   return getConcept(term, concepts) !== undefined && !hasConcept(term, 'filler', ...CREATION_VERBS);
 }
 
@@ -103,12 +103,12 @@ function getReminderCommandTerms(sentence: Sentence, triggerIndex: number): Term
 
 /** Whether the request changes, cancels or asks about an existing alarm, timer or reminder. */
 function isManagement(sentence: Sentence, commandTerms: Term[]): boolean {
-  const isQuery = commandTerms.some((term) => hasOnlyMeaning(term, QUERY_CONCEPTS));
+  const isQuery = commandTerms.some((term) => hasNonCreatingConcept(term, QUERY_CONCEPTS));
   const isPoliteCreation =
     mentionsConcept(sentence, 'polite') && includesConcept(commandTerms, ...CREATION_VERBS, 'remind', 'wake');
   const endsWithOff = hasConcept(trimTerms(commandTerms, [], ['filler', 'polite']).pop(), 'off');
   return (
-    commandTerms.some((term) => hasOnlyMeaning(term, MANAGEMENT_CONCEPTS)) ||
+    commandTerms.some((term) => hasNonCreatingConcept(term, MANAGEMENT_CONCEPTS)) ||
     endsWithOff ||
     (isQuery && !isPoliteCreation)
   );
@@ -139,6 +139,7 @@ export const readReminder: Rule = (sentence) => {
   const { terms } = sentence;
   const triggerIndex = findConceptIndex(terms, 'remind', 'reminder');
   if (triggerIndex < 0) return null;
+  if (mentionsConcept(sentence, 'recurring')) return REJECTED;
   if (isManagement(sentence, getReminderCommandTerms(sentence, triggerIndex))) return REJECTED;
   const { time, spans } = parseScheduledTime(sentence);
   return { kind: 'reminder', time, reminderText: parseReminderText(sentence, triggerIndex, spans) };
@@ -168,8 +169,8 @@ function getClockCommandTerms(sentence: Sentence, triggerIndex: number): Term[] 
 
 function readClockRequest(sentence: Sentence, triggerIndex: number, reading: Reading, hasValue: boolean): Reading {
   const { terms } = sentence;
-  if (isManagement(sentence, getClockCommandTerms(sentence, triggerIndex)) || isAdjustment(sentence, triggerIndex))
-    return REJECTED;
+  if (mentionsConcept(sentence, 'recurring') || isAdjustment(sentence, triggerIndex)) return REJECTED;
+  if (isManagement(sentence, getClockCommandTerms(sentence, triggerIndex))) return REJECTED;
   const hasVerb = includesConcept(terms, ...CREATION_VERBS, 'wake');
   const unknownCount = terms.filter(isUnknown).length;
   return hasVerb || unknownCount <= (hasValue ? 1 : 0) ? reading : UNSURE;

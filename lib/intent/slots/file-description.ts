@@ -48,7 +48,8 @@ const NEUTRAL_CONCEPTS: TermConcept[] = [
 const INEXACT_CONCEPTS: TermConcept[] = ['imprecise', 'question', 'this', 'last', 'past', 'newer', 'more', 'off'];
 // prettier-ignore
 const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
-  'negation', 'qualifier', 'destructiveMention', 'trashBin', 'small', 'less', 'older', 'before', 'after', 'until', 'ago',
+  'negation', 'qualifier', 'recurring', 'destructiveMention', 'trashBin',
+  'small', 'less', 'older', 'before', 'after', 'until', 'ago',
 ];
 const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
 const MAX_INTRODUCED_NAME_TERMS = 3;
@@ -78,11 +79,8 @@ function parseTypes(terms: Term[]): { types: FileType[]; isExact: boolean } {
   const indexes = findConceptIndexes(terms, ...FILE_TYPES);
   const types = [...new Set(indexes.flatMap((index) => getConcept(terms[index], FILE_TYPES) ?? []))];
   const isList = indexes.slice(1).every((index) => terms[index].startsClause || hasAdjacentAnd(terms, index));
-  if (types.includes('pdf') && !isList)
-    return {
-      types: types.filter((type) => type !== 'document'),
-      isExact: types.every((type) => type === 'pdf' || type === 'document'),
-    };
+  const isPdfDocuments = !isList && types.length === 2 && types.includes('pdf') && types.includes('document');
+  if (isPdfDocuments) return { types: ['pdf'], isExact: true };
   // "The audio from the videos" is not a list of two types.
   return { types, isExact: types.length <= 1 || isList };
 }

@@ -82,7 +82,7 @@ const readRelativeUnit: PeriodReader = (terms, start, today) => {
   return isRolling ? { ...phrase.span, firstDay, endDay: null } : createPeriod(phrase.span, firstDay, unit);
 };
 
-/** Reads a count of units with the word that gives it a direction: "last 3 days", "2 years ago", "older than a month". */
+/** Reads a count of units with its direction: "last 3 days", "2 years ago", "older than a month". */
 const readAge: PeriodReader = (terms, start, today) => {
   const number = readNumber(terms, start);
   const isRelationInside = number !== null && hasConcept(terms[number.end], 'last', 'past');
