@@ -1,5 +1,3 @@
-import type { RequestLanguage } from '@/constants/languages';
-
 import { BENGALI } from './bengali';
 import { DUTCH } from './dutch';
 import { ENGLISH } from './english';
@@ -22,6 +20,8 @@ import { SPANISH } from './spanish';
 import { TAMIL } from './tamil';
 import { TELUGU } from './telugu';
 import { URDU } from './urdu';
+
+import type { RequestLanguage } from '@/constants/languages';
 
 export const LEXICONS: Record<RequestLanguage, Lexicon> = {
   bn: BENGALI,
