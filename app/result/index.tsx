@@ -7,6 +7,7 @@ import { AnswerReply } from '@/components/replies/answer-reply';
 import { ContactReply } from '@/components/replies/contact-reply';
 import { DeviceReply } from '@/components/replies/device-reply';
 import { FreeSpaceReply } from '@/components/replies/free-space-reply';
+import { MultiStepReply } from '@/components/replies/multi-step-reply';
 import { PhoneTaskReply } from '@/components/replies/phone-task-reply';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import type { Query } from '@/lib/history/query';
@@ -14,6 +15,7 @@ import type { Intent } from '@/lib/intent/intent';
 
 /** Returns `null` for a request that is answered with a list of files. */
 function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
+  if (intent.hasSeveralSteps) return MultiStepReply;
   switch (intent.kind) {
     case 'search':
       return null;
@@ -41,7 +43,7 @@ export function ResultScreen({ route }: StackScreenProps<'Result'>): ReactElemen
   const replyComponent = getReplyComponent(query.intent);
   if (!replyComponent) return <FileResult query={query} />;
   return (
-    <ReplyResult query={query} isAiReply={replyComponent === AnswerReply}>
+    <ReplyResult query={query} isAiReply={replyComponent === AnswerReply || replyComponent === MultiStepReply}>
       {createElement(replyComponent, { query })}
     </ReplyResult>
   );

@@ -20,9 +20,9 @@ interface ReplyResultProps {
 
 /** The frame of a reply that is not a list of files. */
 export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): ReactElement {
-  const { t } = useTranslation(['result', 'ask']);
+  const { t } = useTranslation(['result', 'ask', 'answers']);
   const { composerProps, editRequest } = useComposer();
-  const title = t(`ask:kind_${query.intent.kind}`);
+  const title = query.intent.hasSeveralSteps ? t('answers:planTitle') : t(`ask:kind_${query.intent.kind}`);
   return (
     <Screen
       header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={title} />} />}
