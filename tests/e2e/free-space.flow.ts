@@ -1,8 +1,13 @@
 import { expect, openApp, pressControl, submitRequest, test } from './preview-page';
 
 test('a request to free space ends with more space free and one copy of each photo left', async ({ page }) => {
+  // The engine writes its journal reserve at start-up, which takes space too.
   const getFreeBytes = () =>
-    page.evaluate(() => globalThis.almari.runtime.storageMonitor.store.getState().volumes[0].freeBytes);
+    page.evaluate(async () => {
+      const { lifecycle, storageMonitor } = globalThis.almari.runtime;
+      await lifecycle.waitUntilIdle();
+      return (await storageMonitor.refreshState()).volumes[0].freeBytes;
+    });
   const countFiles = (directoryName: string) =>
     page.evaluate(
       async (path) => (await globalThis.almari.runtime.services.fileSystem.listDirectory(path)).length,
