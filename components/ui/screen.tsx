@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { FooterHeightContext } from '@/contexts/snackbar';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 interface ScreenProps {
   /** A Header, the TabBar, or a bar that replaces them during a selection. */
@@ -26,10 +27,10 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
 
 /** The frame of every screen: it starts at the top of the window and keeps clear of system bars and the keyboard. */
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
-    // An edge-to-edge window is not resized for the keyboard. The offset removes the inset that the keyboard covers.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+    <View style={styles.fill}>
       {header}
       <View
         style={[
@@ -40,7 +41,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         <View style={styles.fill}>{children}</View>
         <Footer>{footer}</Footer>
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

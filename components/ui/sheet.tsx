@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { Text } from './text';
 
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 interface SheetProps {
   title: string;
@@ -36,41 +37,30 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const insetPadding = { paddingBottom: useBottomInset(), paddingLeft: left, paddingRight: right };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onDismiss()}>
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottom}
-          style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
-        >
-          <Pressable
-            role="button"
-            aria-label={t('close')}
-            onPress={() => onDismiss()}
-            style={StyleSheet.absoluteFill}
-          />
-          <SlideIn style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: bottom }]}>
-            <Column gap="xs" style={styles.heading}>
-              <Text role="heading" variant={isFileName ? 'leadStrong' : 'title'} numberOfLines={3}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
-            </Column>
-            {isFullHeight && <View style={styles.fill}>{children}</View>}
-            {!isFullHeight && children && <ScrollContent style={styles.scrollView}>{children}</ScrollContent>}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </SlideIn>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView style={[styles.scrim, { paddingTop: top + SPACING.xxl }]}>
+        <Pressable role="button" aria-label={t('close')} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+        <SlideIn style={[styles.sheet, isFullHeight && styles.fill, insetPadding]}>
+          <Column gap="xs" style={styles.heading}>
+            <Text role="heading" variant={isFileName ? 'leadStrong' : 'title'} numberOfLines={3}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
+          </Column>
+          {isFullHeight && <View style={styles.fill}>{children}</View>}
+          {!isFullHeight && children && <ScrollContent style={styles.scrollView}>{children}</ScrollContent>}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </SlideIn>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     borderTopWidth: BORDER_WIDTH.rule,
