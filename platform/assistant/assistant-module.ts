@@ -5,6 +5,7 @@ import type { NativeResult } from '@/platform/native-call';
 
 declare class AssistantModule extends NativeModule {
   listLaunchableApps(): NativeResult<LaunchableApp[]>;
+  startActivity(action: string, data: string | null, extras: Record<string, string | number>): NativeResult<void>;
   formatInternationalNumber(number: string): Promise<string | null>;
 }
 
