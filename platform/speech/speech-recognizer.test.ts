@@ -5,7 +5,7 @@ import { speechRecognizer } from './speech-recognizer';
 import type { RecognitionRequest } from '@/lib/services/speech/speech-recognizer';
 
 const mockEvents = new EventEmitter();
-const mockPhone = { apiLevel: 34, start: jest.fn() };
+const mockPhone = { apiLevel: 34, start: jest.fn(), getSupportedLocales: jest.fn() };
 
 jest.mock('react-native', () => ({
   Platform: {
@@ -18,8 +18,9 @@ jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     // The library reports support from Android 12, where it does not use the on-device recogniser.
     supportsOnDeviceRecognition: () => true,
-    getSupportedLocales: async () => ({ locales: ['en-US'], installedLocales: ['en-US'] }),
+    getSupportedLocales: () => mockPhone.getSupportedLocales(),
     start: (options: unknown) => mockPhone.start(options),
+    stop() {},
     abort() {
       mockEvents.emit('error', { error: 'aborted' });
       mockEvents.emit('end');
@@ -51,12 +52,25 @@ function endSession(error?: string): void {
 beforeEach(() => {
   mockPhone.apiLevel = 34;
   mockPhone.start.mockClear();
+  mockPhone.getSupportedLocales.mockResolvedValue({ locales: ['en-US'], installedLocales: ['en-US'] });
 });
 
 test('offers no locale on Android 12, where audio could be uploaded', async () => {
   mockPhone.apiLevel = 32;
 
   expect(await speechRecognizer.listLocales()).toEqual({ supportedLocales: [], installedLocales: [] });
+});
+
+test('offers no locale when the recogniser cannot list its languages', async () => {
+  mockPhone.getSupportedLocales.mockRejectedValue({ code: 'error_14' });
+
+  expect(await speechRecognizer.listLocales()).toEqual({ supportedLocales: [], installedLocales: [] });
+});
+
+test('reports another failure to list the languages as speech_failed', async () => {
+  mockPhone.getSupportedLocales.mockRejectedValue({ code: 'error_11' });
+
+  await expect(speechRecognizer.listLocales()).rejects.toMatchObject({ code: 'speech_failed' });
 });
 
 test('starts no session on Android 12', async () => {
@@ -90,6 +104,32 @@ test('ignores a late end event of the previous session', async () => {
   expect(onResult).toHaveBeenCalledWith({ text: 'hello', isFinal: true });
 });
 
+test('ignores a late abort event of the previous session', async () => {
+  const session = startSession();
+
+  mockEvents.emit('error', { error: 'aborted' });
+  mockEvents.emit('end');
+  endSession();
+
+  await expect(session).resolves.toBeUndefined();
+});
+
+test('starts no session when finishSignal has already aborted', async () => {
+  await startSession({ finishSignal: AbortSignal.abort() });
+
+  expect(mockPhone.start).not.toHaveBeenCalled();
+});
+
+test('treats a client error after finishSignal as a normal end', async () => {
+  const controller = new AbortController();
+  const session = startSession({ finishSignal: controller.signal });
+
+  controller.abort();
+  endSession('client');
+
+  await expect(session).resolves.toBeUndefined();
+});
+
 test('treats silence as a normal end', async () => {
   const session = startSession();
   endSession('no-speech');
@@ -101,6 +141,7 @@ test.each([
   ['not-allowed', 'microphone_denied'],
   ['language-not-supported', 'language_pack_missing'],
   ['busy', 'speech_failed'],
+  ['client', 'speech_failed'],
 ])('reports the error %s as %s', async (error, code) => {
   const session = startSession();
   endSession(error);

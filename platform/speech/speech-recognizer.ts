@@ -8,13 +8,16 @@ import { Platform } from 'react-native';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import { convertPathToUri } from '@/lib/files/paths';
 import { SAMPLE_RATE_HZ } from '@/lib/recorder/wav-format';
-import type { RecognitionRequest, SpeechRecognizer } from '@/lib/services/speech/speech-recognizer';
+import type { RecognitionLocales, RecognitionRequest, SpeechRecognizer } from '@/lib/services/speech/speech-recognizer';
 
 /** Below Android 13, requiresOnDeviceRecognition is only a preference and audio may be uploaded. */
 const MIN_ON_DEVICE_API_LEVEL = 33;
 /** The library reports the volume from -2 to 10. */
 const MAX_VOLUME = 10;
 const LEVEL_INTERVAL_MS = 100;
+/** SpeechRecognizer.ERROR_CANNOT_CHECK_SUPPORT, from a recogniser that cannot list its languages. */
+const CANNOT_CHECK_SUPPORT_CODE = 'error_14';
+const NO_LOCALES: RecognitionLocales = { supportedLocales: [], installedLocales: [] };
 
 const SILENCE_ERRORS: ExpoSpeechRecognitionErrorCode[] = ['no-speech', 'speech-timeout'];
 const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, ErrorCode>> = {
@@ -50,6 +53,7 @@ async function recognizeSpeech(request: RecognitionRequest): Promise<void> {
   const { signal, finishSignal, onResult, onLevel } = request;
   throwIfCancelled(signal);
   if (!isRecognitionOnDevice()) throw new AppError('speech_unavailable');
+  if (finishSignal?.aborted) return;
 
   let errorCode: ExpoSpeechRecognitionErrorCode | undefined;
   let hasStarted = false;
@@ -63,7 +67,10 @@ async function recognizeSpeech(request: RecognitionRequest): Promise<void> {
     recognitionModule.addListener('volumechange', ({ value }) =>
       onLevel?.(Math.min(Math.max(value / MAX_VOLUME, 0), 1)),
     ),
-    recognitionModule.addListener('error', ({ error }) => (errorCode ??= error)),
+    recognitionModule.addListener('error', ({ error }) => {
+      // An abort that this session did not request was sent as the previous one ended.
+      if (error !== 'aborted' || signal.aborted) errorCode ??= error;
+    }),
     // The library can emit `end` twice, so one that precedes this session's first event belongs to the previous one.
     recognitionModule.addListener('end', () => (hasStarted || errorCode) && resolveEnd()),
   ];
@@ -79,17 +86,27 @@ async function recognizeSpeech(request: RecognitionRequest): Promise<void> {
     finishSignal?.removeEventListener('abort', finishSession);
     subscriptions.forEach((subscription) => subscription.remove());
   }
-  if (errorCode && !SILENCE_ERRORS.includes(errorCode)) {
+  // After stop(), the recogniser can report `client` in place of the final result.
+  const isFinishError = errorCode === 'client' && finishSignal?.aborted;
+  if (errorCode && !isFinishError && !SILENCE_ERRORS.includes(errorCode)) {
     throw new AppError(ERROR_CODES[errorCode] ?? 'speech_failed', { detail: errorCode });
   }
 }
 
-export const speechRecognizer: SpeechRecognizer = {
-  async listLocales() {
-    if (!isRecognitionOnDevice()) return { supportedLocales: [], installedLocales: [] };
+async function listLocales(): Promise<RecognitionLocales> {
+  if (!isRecognitionOnDevice()) return NO_LOCALES;
+  try {
     const { locales, installedLocales } = await recognitionModule.getSupportedLocales({});
     return { supportedLocales: locales, installedLocales };
-  },
+  } catch (cause) {
+    const { code = '' } = cause as { code?: string };
+    if (code === CANNOT_CHECK_SUPPORT_CODE) return NO_LOCALES;
+    throw new AppError('speech_failed', { detail: code }, { cause });
+  }
+}
+
+export const speechRecognizer: SpeechRecognizer = {
+  listLocales,
   async downloadLanguagePack(locale) {
     try {
       const { status } = await recognitionModule.androidTriggerOfflineModelDownload({ locale });

@@ -16,7 +16,7 @@ export interface RecognitionRequest {
   source: 'utterance' | 'continuous' | { wavPath: string };
   biasingPhrases?: string[];
   signal: AbortSignal;
-  /** Stops capturing audio; the final result still arrives. */
+  /** Stops capturing audio; the last result can then be a partial one. */
   finishSignal?: AbortSignal;
   onResult(result: RecognitionResult): void;
   /** `level` is from 0 to 1. */
