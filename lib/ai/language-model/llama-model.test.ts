@@ -5,6 +5,7 @@ import nodePath from 'node:path';
 
 import { answerFromPassages } from './answer-question';
 import type { CompleteChat } from './chat-session';
+import { createLlamaModel } from './llama-model';
 import { planSteps } from './plan-steps';
 import { reparseRequest } from './reparse-request';
 
@@ -73,6 +74,16 @@ test('a prompt beyond the context is refused', async () => {
   const reply = loadChat(createTinyGguf(1))({ ...PROMPT, userPrompt: 'x'.repeat(5000) }, CONTEXT);
 
   await expect(reply).rejects.toMatchObject({ code: 'prompt_too_long' });
+});
+
+test('llama.rn’s rejection of a long prompt gives the same error', async () => {
+  const model = createLlamaModel(async () => ({
+    completion: () => Promise.reject(new Error('Context is full')),
+    stopCompletion() {},
+    async release() {},
+  }));
+
+  await expect(model.completeChat({ ...PROMPT, modelPath: '' }, {})).rejects.toMatchObject({ code: 'prompt_too_long' });
 });
 
 test('a damaged model file is reported', async () => {

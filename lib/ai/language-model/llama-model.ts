@@ -2,7 +2,7 @@
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { ChatOptions, ChatRequest, LanguageModel } from '@/lib/services/language-model/language-model';
 
-export const CONTEXT_TOKEN_COUNT = 4096;
+const CONTEXT_TOKEN_COUNT = 4096;
 
 export interface CompletionParameters {
   messages: { role: string; content: string }[];
@@ -57,6 +57,9 @@ async function runCompletion(context: LlamaContext, request: ChatRequest, option
     throwIfCancelled(signal);
     if (result.context_full || result.truncated) throw new AppError('prompt_too_long');
     return result.content ?? '';
+  } catch (cause) {
+    // For a prompt beyond the context, llama.rn rejects, while llama.node sets context_full.
+    throw String(cause).includes('Context is full') ? new AppError('prompt_too_long', {}, { cause }) : cause;
   } finally {
     signal?.removeEventListener('abort', stopCompletion);
   }

@@ -8,11 +8,11 @@ import { sumBy } from '@/lib/collections';
 import { throwIfCancelled } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { RELEVANCE_SORT, type FileSearch } from '@/lib/file-index/file-search';
+import { foldName } from '@/lib/file-index/name-keys';
 import { parseSearchTerms } from '@/lib/file-index/search-terms';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { ListedFile } from '@/lib/files/file-info';
 import { matchesEveryFile } from '@/lib/requests/file-actions';
-import { foldText } from '@/lib/text/fold-text';
 
 const READABLE_TYPES: FileFilters['types'] = ['document', 'image'];
 const SEARCH_LIMIT = 20;
@@ -82,7 +82,7 @@ async function readPassages(sources: RetrievalSources, file: ListedFile, signal:
 
 /** Scores each of `texts` by the words of `query` that it holds; a word that few of them hold counts more. */
 export function scoreTexts(texts: string[], query: string): number[] {
-  const foldedTexts = texts.map(foldText);
+  const foldedTexts = texts.map(foldName);
   const terms = parseSearchTerms(query, { includesSynonyms: true }).filter(([word]) => word.length >= MIN_TERM_LENGTH);
   const scoresByTerm = terms.map((spellings) => {
     const matches = foldedTexts.map((text) => spellings.some((spelling) => text.includes(spelling)));

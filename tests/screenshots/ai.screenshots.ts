@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { captureState } from './capture-state';
+
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+const QUESTION = 'how much is the amount due on my electricity bill?';
+const SUMMARY_REQUEST = 'summarise the rent agreement pdf';
+
+async function openModels(page: Page, ...scenarioNames: string[]): Promise<void> {
+  await openApp(page, ...scenarioNames);
+  await pressControl(page, 'More', 'tab');
+  await pressControl(page, /^AI models/);
+}
+
+async function captureWhenShown(page: Page, text: string | RegExp, stateName: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
+  await captureState(page, stateName);
+}
+
+test('model downloads', async ({ page }) => {
+  await openModels(page, 'little-memory', 'battery-low', 'mobile-data');
+  await captureWhenShown(page, 'Get Standard', 'models-absent');
+  await pressControl(page, 'Get Standard');
+  await captureWhenShown(page, 'Use mobile data?', 'models-mobile-data');
+  await pressControl(page, 'Download');
+  await expect(page.getByText(/^[23]\d\d MB of/)).toBeVisible();
+  await page.evaluate(() => globalThis.almari.runtime.modelManager.pauseDownload('standard'));
+  await captureWhenShown(page, 'Resume', 'models-paused');
+
+  await callPhone(page, 'services.connectionMonitor.setConnectionType', 'none');
+  await pressControl(page, 'Get Pro');
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  // These two states last only moments, so they are set directly.
+  for (const state of ['downloading', 'verifying'] as const) {
+    await page.evaluate((newState) => {
+      const { store } = globalThis.almari.runtime.modelManager;
+      const [basic, standard, ...others] = store.getState().models;
+      const downloadedBytes = newState === 'verifying' ? standard.sizeBytes : standard.downloadedBytes;
+      store.setState({ models: [basic, { ...standard, state: newState, downloadedBytes }, ...others] });
+    }, state);
+    await captureState(page, `models-${state}`);
+  }
+  await page.getByText(/never uploaded/).scrollIntoViewIfNeeded();
+  await captureState(page, 'models-offline');
+});
+
+test('shared models and a full phone', async ({ page }) => {
+  await openModels(page, 'sibling-model', 'storage-full');
+  await captureWhenShown(page, /No download needed/, 'models-sibling');
+  await pressControl(page, 'Get Standard');
+  await captureWhenShown(page, 'Free up space', 'models-storage-full');
+});
+
+test('replies', async ({ page }) => {
+  await openApp(page, 'standard-ready', 'skip-photos');
+  await page.evaluate(() => globalThis.almari.runtime.lifecycle.waitUntilIdle());
+  for (const [request, text, stateName] of [
+    [QUESTION, 'Found in', 'ai-answer'],
+    ['summarise my electricity bill', 'Which document?', 'ai-choose-document'],
+    ['summarise the dragon manual', 'No such document', 'ai-no-document'],
+    ['zip the electricity bills and send them to Ravi', 'Start step 1', 'ai-plan'],
+  ] as const) {
+    await submitRequest(page, request);
+    await captureWhenShown(page, text, stateName);
+    await pressControl(page, 'Back');
+  }
+  await pressControl(page, 'More', 'tab');
+  await pressControl(page, /^AI models/);
+  await captureWhenShown(page, /files read/, 'models-ready');
+  await pressControl(page, 'Delete Basic');
+  await captureWhenShown(page, 'Delete Basic?', 'models-delete');
+});
+
+test('a streaming summary', async ({ page }) => {
+  await openApp(page, 'standard-ready', 'stalled-reply', 'battery-low');
+  await submitRequest(page, SUMMARY_REQUEST);
+  await captureWhenShown(page, /Landlord/, 'ai-summary-streaming');
+  await pressControl(page, 'Stop');
+  await captureWhenShown(page, 'Stopped before the end.', 'ai-summary-stopped');
+});
+
+test('without a model', async ({ page }) => {
+  await openApp(page);
+  await submitRequest(page, QUESTION);
+  await captureWhenShown(page, 'Files that may help', 'ai-model-needed');
+});
