@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     './plugins/with-notifee.ts',
     './plugins/with-private-llama.ts',
     './plugins/with-silent-speech-log.ts',
+    './plugins/with-speech-cache-cleanup.ts',
     './plugins/with-system-entry.ts',
     './plugins/with-wifi-p2p.ts',
   ],

@@ -93,9 +93,16 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     if (destination && !destinationDirectory) return null;
     const files = await chooseFiles(run, destinationDirectory);
     if (!files) return null;
+    const batches = run.action === 'zip' ? [files] : files.map((file) => [file]);
     const startOperation = run.action === 'zip' ? createZip : extractFiles;
-    const result = await getResult(await startOperation(files, { destinationDirectory }));
-    return result && { ...result, sourcePaths: getPaths(files) };
+    const finished: NonNullable<FileActionResult> = { sourcePaths: [], outputPaths: [] };
+    for (const batch of batches) {
+      const result = await getResult(await startOperation(batch, { destinationDirectory }));
+      if (!result) return null;
+      finished.sourcePaths = finished.sourcePaths.concat(getPaths(batch));
+      finished.outputPaths = finished.outputPaths.concat(result.outputPaths);
+    }
+    return finished;
   }
 
   async function handOffFiles(
