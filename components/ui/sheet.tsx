@@ -19,6 +19,8 @@ interface SheetProps {
   isFileName?: boolean;
   subtitle?: string;
   onDismiss(): void;
+  /** Handles the Back button in place of `onDismiss`. */
+  onBack?(): void;
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to `children`, for a FlashList. */
   isFullHeight?: boolean;
@@ -31,6 +33,7 @@ export function Sheet({
   isFileName,
   subtitle,
   onDismiss,
+  onBack = onDismiss,
   footer,
   isFullHeight,
   children,
@@ -40,7 +43,7 @@ export function Sheet({
   const { top, left, right } = useSafeAreaInsets();
   const insetPadding = { paddingBottom: useBottomInset(), paddingLeft: left, paddingRight: right };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onDismiss()}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onBack()}>
       <GestureHandlerRootView style={[styles.scrim, { paddingTop: top + SPACING.xxl }]}>
         <Pressable role="button" aria-label={t('close')} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
         <SlideIn style={[styles.sheet, isFullHeight && styles.fill, insetPadding]}>
