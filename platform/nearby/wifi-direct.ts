@@ -9,8 +9,8 @@ import type { WifiDirect, WifiDirectStatus } from '@/lib/services/nearby/wifi-di
 const POLL_INTERVAL_MS = 700;
 /** Android ends discovery after two minutes, and whenever a group forms or fails to form. */
 const DISCOVERY_INTERVAL_MS = 15_000;
-/** The Wi-Fi Simple Configuration categories of computers and telephones; printers and displays have others. */
-const PEER_DEVICE_TYPE = /^(1|10)-/;
+/** The Wi-Fi Simple Configuration categories of printers, cameras, routers and displays. */
+const EXCLUDED_DEVICE_TYPE = /^[3467]-/;
 
 const SETTING_ACTIONS = {
   wifi: 'android.settings.panel.action.WIFI',
@@ -38,7 +38,7 @@ async function readStatus(previousStatus: WifiDirectStatus | null): Promise<Wifi
     availability,
     deviceName,
     peers: devices
-      .filter((device) => PEER_DEVICE_TYPE.test(device.primaryDeviceType ?? ''))
+      .filter((device) => !EXCLUDED_DEVICE_TYPE.test(device.primaryDeviceType ?? ''))
       .map((device) => ({ address: device.deviceAddress, name: device.deviceName })),
     group:
       groupFormed && groupOwnerAddress ? { isOwner: isGroupOwner, ownerAddress: groupOwnerAddress.hostAddress } : null,

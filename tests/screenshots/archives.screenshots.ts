@@ -49,7 +49,7 @@ test('creating a ZIP', async ({ page }) => {
   await pressControl(page, 'Browse', 'tab');
   await pressControl(page, 'More actions for Documents');
   await pressControl(page, /ZIP/);
-  await captureText(page, 'create-zip', 'AES-256 encryption');
+  await captureText(page, 'create-zip', /^\d+ files · /);
   await pressControl(page, /Protect with a password/, 'switch');
   await captureText(page, 'create-zip-password', /File names stay visible/);
 });
