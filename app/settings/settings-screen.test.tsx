@@ -78,3 +78,9 @@ test('without a system prompt for tiles, the manual steps are shown', async () =
   await pressTopControl('Add tile');
   expect(await screen.findByText(/tap the pencil/)).toBeOnTheScreen();
 });
+
+test('a credit opens the text of its licence', async () => {
+  await renderApp(await createTestPhone(), { name: 'Licences' });
+  await pressTopControl(/Archivo/);
+  expect(await screen.findByText(/SIL OPEN FONT LICENSE Version 1\.1/)).toBeOnTheScreen();
+});

@@ -1,9 +1,15 @@
-import { PACKAGES_BY_LICENCE } from './packages';
-
-interface Credit {
+export interface Credit {
   name: string;
   licence: string;
   author?: string;
+  text?: string;
+}
+
+/** The output of `npm run licences`. */
+export interface GeneratedLicences {
+  packages: Credit[];
+  /** Licence texts by the name or else the licence of a Credit. */
+  texts: Record<string, string>;
 }
 
 const MODELS: Credit[] = [
@@ -46,13 +52,19 @@ const NATIVE_LIBRARIES: Credit[] = [
   { name: 'Zip4j', licence: 'Apache-2.0', author: 'Srikanth Reddy Lingala' },
 ];
 
-const PACKAGES: Credit[] = Object.entries(PACKAGES_BY_LICENCE).flatMap(([licence, names]) =>
-  names.map((name) => ({ name, licence })),
-);
+interface LicenceSection {
+  kind: 'models' | 'data' | 'fonts' | 'libraries';
+  data: Credit[];
+}
 
-export const LICENCE_SECTIONS = [
-  { kind: 'models', data: MODELS },
-  { kind: 'data', data: PUBLIC_DATA },
-  { kind: 'fonts', data: FONTS },
-  { kind: 'libraries', data: [...NATIVE_LIBRARIES, ...PACKAGES] },
-] as const;
+/** Evaluates the licence texts on its first call, which keeps them out of start-up. */
+export function loadLicenceSections(): LicenceSection[] {
+  const { packages, texts }: GeneratedLicences = require('./licences.generated.json');
+  const addText = (credit: Credit): Credit => ({ ...credit, text: texts[credit.name] ?? texts[credit.licence] });
+  return [
+    { kind: 'models', data: MODELS.map(addText) },
+    { kind: 'data', data: PUBLIC_DATA.map(addText) },
+    { kind: 'fonts', data: FONTS.map(addText) },
+    { kind: 'libraries', data: [...NATIVE_LIBRARIES, ...packages].map(addText) },
+  ];
+}
