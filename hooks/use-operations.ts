@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,10 +7,18 @@ import { useFormatters } from './use-locale';
 import { useRuntime } from '@/contexts/runtime';
 import { createOperationDescriber, type OperationDescriber } from '@/lib/operations/describe-operation';
 import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
+import type { OperationsState } from '@/lib/operations/operation-store';
 
-/** Returns the active and recent operations, newest first. */
-export function useOperations(): FileOperation[] {
-  return useStore(useRuntime().operationEngine.store, (state) => state.operations);
+/** Returns the active and recent operations, newest first, and the state of reading them from the journal. */
+export function useOperations(): OperationsState & { loadError: Error | null; retryLoad(): void } {
+  const { operationEngine } = useRuntime();
+  const state = useStore(operationEngine.store);
+  const { error, refetch } = useQuery({
+    queryKey: ['operationJournal'],
+    queryFn: () => operationEngine.recoverOperations().then(() => null),
+    enabled: !state.isLoaded,
+  });
+  return { ...state, loadError: error, retryLoad: () => void refetch() };
 }
 
 /** Returns the queued, running and paused operations, newest first. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { FailedOperationCard, FinishedOperationRow } from './finished-operations';
 import { OperationDetailsSheet, type OperationCommand } from './operation-details-sheet';
@@ -8,7 +7,7 @@ import { OperationDetailsSheet, type OperationCommand } from './operation-detail
 import { ActiveOperationCard } from '@/components/operations/active-operation-card';
 import { NotificationNotice } from '@/components/operations/notification-notice';
 import { useOperationFeedback } from '@/components/operations/use-operation-feedback';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -16,6 +15,7 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useStackNavigation } from '@/hooks/use-navigation';
+import { useOperations } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
 import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
 
@@ -75,8 +75,8 @@ function FinishedSection({ operations }: { operations: FileOperation[] }): React
 function TransfersContent(): ReactElement {
   const { t } = useTranslation('transfers');
   const navigation = useStackNavigation();
-  const { isLoaded, operations } = useStore(useRuntime().operationEngine.store);
-  if (!isLoaded) return <SkeletonRows />;
+  const { isLoaded, operations, loadError, retryLoad } = useOperations();
+  if (!isLoaded) return loadError ? <ErrorState error={loadError} onRetry={retryLoad} /> : <SkeletonRows />;
   if (operations.length === 0) {
     return (
       <EmptyState

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MIB } from '@/constants/limits';
 import { createEngineFixture, createTransferRequest, DOWNLOAD, holdCopies } from '@/tests/utilities/operations';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
-import { SD_ROOT } from '@/tests/utilities/test-phone';
+import { createTestPhone, SD_ROOT } from '@/tests/utilities/test-phone';
 
 const FILES = { [`${DOWNLOAD}/a.txt`]: 'a', [`${DOWNLOAD}/film.bin`]: { sizeBytes: 4 * MIB } };
 const MOVE = createTransferRequest('move', Object.keys(FILES), SD_ROOT);
@@ -56,6 +56,19 @@ test('a paused copy shows how far it got', async () => {
   releaseCopies();
 
   expect(await screen.findByText('1 MB of 4 MB · Paused')).toBeOnTheScreen();
+});
+
+test('a journal that cannot be read shows an error, and Retry reads it', async () => {
+  const phone = await createTestPhone();
+  const runtime = await phone.createTestRuntime();
+  await runtime.database.executeStatement('ALTER TABLE operations RENAME TO unreadable');
+  await renderApp(phone, { name: 'Transfers' }, runtime);
+  await screen.findByText('That didn’t work');
+  await runtime.database.executeStatement('ALTER TABLE unreadable RENAME TO operations');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('No transfers yet')).toBeOnTheScreen();
 });
 
 test('a pressed notification opens its screen', async () => {
