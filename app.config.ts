@@ -58,6 +58,7 @@ const config: ExpoConfig = {
     './plugins/with-data-extraction-rules.ts',
     './plugins/with-notifee.ts',
     './plugins/with-private-llama.ts',
+    './plugins/with-safe-pdf-close.ts',
     './plugins/with-silent-speech-log.ts',
     './plugins/with-speech-cache-cleanup.ts',
     './plugins/with-system-entry.ts',

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { SlideIn } from './motion';
@@ -12,6 +11,7 @@ import { getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/t
 import { useRuntime } from '@/contexts/runtime';
 import { FooterHeightContext, SnackbarContext, type SnackbarMessage } from '@/contexts/snackbar';
 import { createThemedStyles } from '@/contexts/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 const SNACKBAR_DURATION_MS = 5000;
 
@@ -24,7 +24,7 @@ interface SnackbarProps {
 function Snackbar({ message, footerHeight, onDismiss }: SnackbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const { appEnvironment } = useRuntime().services;
   const { data: hasScreenReader } = useQuery({
     queryKey: ['screenReader'],

@@ -13,7 +13,11 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, align, justify, isFlexible, style, ...viewProps }: StackProps): ReactElement {
   const layout = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
-  return <View {...viewProps} style={[layout, isFlexible && { flex: 1, minWidth: 0 }, style]} />;
+  // Android would flatten a live region away, and TalkBack would announce nothing.
+  const isCollapsable = viewProps['aria-live'] === undefined;
+  return (
+    <View collapsable={isCollapsable} {...viewProps} style={[layout, isFlexible && { flex: 1, minWidth: 0 }, style]} />
+  );
 }
 
 export function Row({ align = 'center', wraps, style, ...stackProps }: StackProps & { wraps?: boolean }): ReactElement {

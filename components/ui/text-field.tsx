@@ -1,4 +1,4 @@
-import { useState, type ComponentPropsWithRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentPropsWithRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -9,6 +9,9 @@ import { Text } from './text';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { getFontStyle } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/contexts/theme';
+
+/** Android ignores a request for the keyboard until the window of a new sheet has the input focus. */
+const AUTO_FOCUS_DELAY_MS = 200;
 
 /** A TextInput in the app's type and colours, without a frame. */
 export function BareTextInput({ style, ...inputProps }: ComponentPropsWithRef<typeof TextInput>): ReactElement {
@@ -31,15 +34,21 @@ interface TextFieldProps extends TextInputProps {
   control?: ReactNode;
 }
 
-export function TextField({ label, error, control, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ label, error, control, autoFocus, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timeout = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [autoFocus]);
   return (
     <Column gap="xs">
       <Text variant="overline" color="onSurfaceVariant">
         {label}
       </Text>
       <Row style={[styles.frame, Boolean(error) && styles.invalidFrame]}>
-        <BareTextInput aria-label={label} {...inputProps} />
+        <BareTextInput ref={inputRef} aria-label={label} {...inputProps} />
         {control}
       </Row>
       {Boolean(error) && (

@@ -30,12 +30,15 @@ export function Text({
   isCentered,
   style,
   children,
+  'aria-live': liveRegion,
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
   return (
     <PaperText
       {...textProps}
+      // On Android only View reads aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         getFontStyle(variant, getPlainText(children)),
         { color: resolveColor(theme, color), textAlign: isCentered ? 'center' : 'left' },
