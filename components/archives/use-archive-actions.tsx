@@ -10,6 +10,7 @@ import { useShowSnackbar } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import type { Archive } from '@/lib/archives/archive';
+import { copyToCache } from '@/lib/archives/copy-to-cache';
 import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
 import type { ZipOptions } from '@/lib/archives/zip-creation';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -75,8 +76,10 @@ export function useArchiveActions(): ArchiveActions {
   };
 
   async function pickArchive(): Promise<void> {
-    const path = await services.archivePicker.pickArchive();
-    if (path) navigation.navigate('Archive', { path });
+    const document = await services.archivePicker.pickArchive();
+    if (!document) return;
+    showSnackbar({ text: t('reading', { name: document.name }) });
+    navigation.navigate('Archive', { path: await copyToCache(services, document) });
   }
 
   return { createZip, extractArchive, extractFiles, pickArchive };

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { copyToCache } from './copy-to-cache';
 import type { ExtractOptions } from './extraction';
 
 import { createRawZip, createTarGz } from '@/tests/archives/create-archives';
@@ -105,6 +106,16 @@ describe('extraction', () => {
     await extract();
     expect(readOutput()).toEqual({ 'Trip/a.txt': 'first', 'Trip/hard.txt': 'first' });
     expect((await runtime.archives.openArchive(path)).skippedCount).toBe(1);
+  });
+
+  test('extracts a picked document from a copy that replaces the previous one', async () => {
+    const { phone, runtime, path, readOutput } = await setUpArchive(createRawZip([TWO_FILES[0]]));
+    const uri = phone.storage.createDocumentUri(path);
+    const oldPath = await copyToCache(phone.services, { uri, name: 'Old.zip' });
+    await extractFile(runtime, await copyToCache(phone.services, { uri, name: 'New.zip' }), {
+      destinationDirectory: OUTPUT,
+    });
+    expect([readOutput(), await phone.services.fileSystem.getFileInfo(oldPath)]).toEqual([{ 'a.txt': 'first' }, null]);
   });
 
   test('never overwrites an existing file', async () => {

@@ -66,9 +66,12 @@ export class Inbox {
     return files.map((file) => {
       const sizeOnDisk = sizesOnDisk.get(file) ?? -1;
       const partialName = getPartialFileName(file);
-      if (sizeOnDisk < (verifiedOffsets.get(partialName) ?? 0)) verifiedOffsets.delete(partialName);
+      const verified = verifiedOffsets.get(partialName);
+      // When the offer changed between attempts, a partial file of this name can hold another source.
+      const canResume = verified?.fileKey === getFileKey(file) && sizeOnDisk >= verified.offsetBytes;
+      if (!canResume) verifiedOffsets.delete(partialName);
       const isSaved = savedPaths.has(getFileKey(file)) && sizeOnDisk === file.sizeBytes;
-      return { itemIndex: file.itemIndex, offsetBytes: verifiedOffsets.get(partialName) ?? 0, isSaved };
+      return { itemIndex: file.itemIndex, offsetBytes: canResume ? verified.offsetBytes : 0, isSaved };
     });
   }
 
@@ -99,8 +102,9 @@ export class Inbox {
   /** Makes every file that `verifiedRanges` complete durable and visible. Returns how many that is. */
   async commitRanges(verifiedRanges: readonly PlannedRange[]): Promise<number> {
     for (const { file, offsetBytes, byteCount, isLast } of verifiedRanges) {
+      const verified = { fileKey: getFileKey(file), offsetBytes: offsetBytes + byteCount };
       if (isLast) this.record.verifiedOffsets.delete(getPartialFileName(file));
-      else this.record.verifiedOffsets.set(getPartialFileName(file), offsetBytes + byteCount);
+      else this.record.verifiedOffsets.set(getPartialFileName(file), verified);
     }
     const files = verifiedRanges.filter((range) => range.isLast).map((range) => range.file);
     if (files.length === 0) return 0;

@@ -15,8 +15,8 @@ export interface ReceiveRecord {
   topNames: Map<string, string>;
   /** By file key. */
   savedPaths: Map<string, string>;
-  /** By partial name: the length that is verified and synced. */
-  verifiedOffsets: Map<string, number>;
+  /** By partial name: the file that it holds, and the length that is verified and synced. */
+  verifiedOffsets: Map<string, { fileKey: string; offsetBytes: number }>;
 }
 
 function createMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Map<string, Value>> {
@@ -26,7 +26,7 @@ function createMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Map<st
 const recordSchema = z.object({
   topNames: createMapSchema(z.string()),
   savedPaths: createMapSchema(z.string()),
-  verifiedOffsets: createMapSchema(z.int().nonnegative()),
+  verifiedOffsets: createMapSchema(z.object({ fileKey: z.string(), offsetBytes: z.int().nonnegative() })),
 });
 
 /** A source that changed between attempts has another key. */

@@ -111,6 +111,17 @@ test('starts again when the source changed between attempts', async () => {
   expect(pair.readReceived()['film.mp4'].slice(0, 5)).toBe('other');
 });
 
+test('does not resume from the partial file of another source with the same size and mtime', async () => {
+  const part = { ...LARGE_FILE['film.mp4'], modifiedAt: new Date(2026, 0, 1) };
+  const pair = await createPhonePair({ 'Film/part1': { ...part, content: 'first' } });
+  cutLinkAfterFirstRange(pair);
+  const operationId = await pair.runTransfer();
+  fs.rmSync(pair.sender.storage.resolveHostPath(`${INTERNAL_ROOT}/Film/part1`));
+  pair.sender.writeFiles({ [`${INTERNAL_ROOT}/Film/part2`]: { ...part, content: 'other' } });
+  await pair.retryTransfer(operationId);
+  expect(pair.readReceived()['Film/part2'].slice(0, 5)).toBe('other');
+});
+
 test('removes a kept partial file after a day', async () => {
   const pair = await createPhonePair(LARGE_FILE);
   cutLinkAfterFirstRange(pair);

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { createArchiveCodec } from './archive-codec';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import { APP_ROOT, INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import { getFileCategory } from '@/lib/files/file-types';
@@ -21,7 +21,7 @@ export interface ArchivesStandIns extends ArchivesServices {
 
 const STALLED_PROGRESS_RATIO = 0.4;
 
-/** Offers the archives in Download and, like the system picker, returns a copy in the app's cache. */
+/** Offers the archives in Download. */
 function createArchivePicker({ storage, systemUi }: StandInContext): ArchivePicker {
   const directoryPath = `${INTERNAL_ROOT}/Download`;
   return {
@@ -34,10 +34,7 @@ function createArchivePicker({ storage, systemUi }: StandInContext): ArchivePick
         message: 'Downloads',
         choices: [...names, 'Cancel'],
       });
-      if (!names.includes(name)) return null;
-      const path = `${APP_ROOT}/cache/${name}`;
-      fs.copyFileSync(storage.resolveHostPath(`${directoryPath}/${name}`), storage.resolveHostPath(path));
-      return path;
+      return names.includes(name) ? { uri: storage.createDocumentUri(`${directoryPath}/${name}`), name } : null;
     },
   };
 }

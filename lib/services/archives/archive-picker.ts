@@ -1,4 +1,10 @@
+export interface PickedDocument {
+  /** A content:// URI. */
+  uri: string;
+  name: string;
+}
+
 export interface ArchivePicker {
-  /** Opens the system picker and returns the path of a copy in the app's cache, or `null` when it is dismissed. */
-  pickArchive(): Promise<string | null>;
+  /** Opens the system picker. Resolves to `null` when it is dismissed. */
+  pickArchive(): Promise<PickedDocument | null>;
 }
