@@ -28,7 +28,7 @@ function createOperation(description: Description, steps: Step[]): FileOperation
 }
 
 export function createPlannedOperation(plan: OperationPlan, steps: Step[]): FileOperation {
-  const { kind, items, destinationDirectory, rootPaths, resolutions, task } = plan;
+  const { kind, items, destinationDirectory, rootPaths, conflicts, resolutions, task } = plan;
   const subject = task?.subject ?? items[0].source;
   const operation = createOperation(
     { kind, subject, itemCount: task ? (task.itemCount ?? 1) : items.length, destinationDirectory, rootPaths },
@@ -36,7 +36,8 @@ export function createPlannedOperation(plan: OperationPlan, steps: Step[]): File
   );
   if (!task) return { ...operation, hasLastCheck: plan.verifySources !== undefined };
   const { sourcePaths, payload, totalBytes, fileCount, requiredBytes = totalBytes, peerName = null } = task;
-  const taskRecord = { sourcePaths, payload, requiredBytes, resolutions, stagingDirectory: null };
+  const existingFiles = conflicts.map((conflict) => conflict.existing);
+  const taskRecord = { sourcePaths, payload, requiredBytes, resolutions, existingFiles, stagingDirectory: null };
   return { ...operation, totalBytes, fileCount, peerName, writesBytes: true, task: taskRecord };
 }
 

@@ -134,7 +134,7 @@ async function finishCopiedSteps(execution: Execution): Promise<void> {
   );
   for (const step of steps) {
     // The replaced file is already recorded, and may have left the trash since.
-    Object.assign(step, { trashItem: undefined, replacesTarget: false });
+    Object.assign(step, { trashItem: undefined, replacedFile: undefined });
     if (!isCopyOf(targets.get(step.targetPath), step.source)) step.state = 'pending';
   }
   await deleteCopiedSources(

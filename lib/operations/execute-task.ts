@@ -1,10 +1,10 @@
 import { buildSteps } from './build-steps';
 import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
-import type { Execution } from './execution';
+import { getStagingDirectory, type Execution } from './execution';
 import type { TaskRecord } from './operation';
-import { findCapacityError } from './operation-plan';
+import { createConflict, findCapacityError } from './operation-plan';
 import type { TaskRunner } from './operation-request';
-import { createPlanItems, findConflicts, requireVolumes } from './plan-operation';
+import { createPlanItems, requireVolumes } from './plan-operation';
 
 import { sumBy } from '@/lib/collections';
 import { AppError, throwIfCancelled } from '@/lib/errors';
@@ -19,8 +19,7 @@ async function saveStagingDirectory(execution: Execution, task: TaskRecord, path
 /** Checks the destination, then journals and creates the staging directory, unless a resumable run left it. */
 async function createStagingDirectory(execution: Execution, task: TaskRecord, destination: string): Promise<string> {
   const { fileWriter } = execution;
-  // The leading dot hides half-written files from the gallery.
-  const stagingDirectory = joinPath(destination, `.almari-${execution.getOperation().id}.partial`);
+  const stagingDirectory = getStagingDirectory(destination, execution.getOperation().id);
   const volumes = await execution.readVolumes();
   requireVolumes(volumes, execution.rootPaths, false);
   const [keptDirectory] = await statFiles(execution, [stagingDirectory]);
@@ -46,7 +45,11 @@ async function planCommit(execution: Execution, task: TaskRecord, stagingDirecto
   const outputs = stagedFiles.filter((file) => getParentPath(file.path) === stagingDirectory);
   const allItems = await createPlanItems(execution, outputs, ({ name }) => joinPath(destinationDirectory, name));
   const items = allItems.filter((item) => task.resolutions[getPathKey(item.targetPath)] !== 'skip');
-  const conflicts = await findConflicts(execution, items);
+  const existingFiles = new Map(task.existingFiles.map((file) => [getPathKey(file.path), file]));
+  const conflicts = items.flatMap(({ source, targetPath }) => {
+    const existing = existingFiles.get(getPathKey(targetPath));
+    return existing ? createConflict(source, existing) : [];
+  });
   const steps = await buildSteps(execution, { kind: 'move', items, conflicts, resolutions: task.resolutions });
   await execution.saveSteps(steps);
   execution.steps = steps;

@@ -18,6 +18,7 @@ export interface Session {
   /** The flushed partial file from which a paused copy continues. */
   pausedPartial?: FileInfo;
   verifySources?: VerifySources;
+  keptPaths?: readonly string[];
   secret?: string;
 }
 
@@ -36,6 +37,8 @@ export interface Execution extends Disk {
   reportChanges(changes: Partial<PathChanges>): void;
   /** Returns the mounted volumes with their current free space. */
   readVolumes(): Promise<Volume[]>;
+  /** Throws unless the files of the operation's volumes are visible. */
+  requireFileAccess(): void;
 }
 
 type StepTotals = Pick<FileOperation, 'totalBytes' | 'doneBytes' | 'fileCount' | 'doneFileCount' | 'skippedFileCount'>;
@@ -54,14 +57,21 @@ export function getStepTotals(steps: readonly Step[]): StepTotals {
   };
 }
 
+export function getStagingDirectory(destinationDirectory: string, operationId: string): string {
+  // The leading dot hides half-written files from the gallery.
+  return joinPath(destinationDirectory, `.almari-${operationId}.partial`);
+}
+
 /** Returns the paths that no other operation may change while `execution` runs. */
-export function listLockedPaths({ steps, rootPaths, getOperation }: Execution): string[] {
-  const { id, kind, task } = getOperation();
+export function listLockedPaths({ steps, rootPaths, session, getOperation }: Execution): string[] {
+  const { id, kind, task, destinationDirectory } = getOperation();
   const openSteps = steps.filter((step) => !isStepFinished(step) && !isDirectoryStep(step));
   // A path of its own inside each trash directory excludes reconcileTrash, but not another trash operation.
   const trashPaths = kind === 'trash' ? rootPaths.map((rootPath) => joinPath(getTrashDirectory(rootPath), id)) : [];
   return [
     ...(task?.sourcePaths ?? []),
+    ...(task && destinationDirectory ? [getStagingDirectory(destinationDirectory, id)] : []),
+    ...(session.keptPaths ?? []),
     ...trashPaths,
     ...openSteps.flatMap((step) => [step.source.path, step.targetPath]),
   ];

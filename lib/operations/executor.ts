@@ -1,18 +1,20 @@
 import { Mutex } from 'async-mutex';
 
+import { concludeSteps } from './execute-steps';
 import { listLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
 import { createJournalReserve } from './journal-reserve';
 import { isOperationActive, type FileOperation, type OperationKind } from './operation';
 import type { TaskRunner } from './operation-request';
 import type { OperationStore } from './operation-store';
+import { PathSet } from './path-set';
 import { cleanUpOperation, runUntilStopped, type Outcome } from './run-operation';
 import type { Scheduler } from './scheduler';
 import { createSpeedMeter } from './speed-meter';
-import type { Step } from './step';
+import { isStepInDoubt } from './step';
 
 import { DAY_MS } from '@/constants/limits';
-import { getErrorDetails, hasErrorCode } from '@/lib/errors';
+import { AppError, getErrorDetails, hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
@@ -32,6 +34,8 @@ export interface Executor {
   /** Reads the journal once, and makes room for writing to it. */
   prepareJournal(): Promise<void>;
   getSession(operationId: string): Session;
+  /** Throws `permission_denied` for an operation on a volume while all-files access is missing. */
+  requireFileAccess(operationId: string): void;
   /** Queues the unfinished part of an operation, and runs it in the background. */
   enqueueOperation(operationId: string): void;
   /** Removes what a failed operation left behind, and marks it as cancelled. */
@@ -78,7 +82,15 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
     await reserve.releaseWhenFull();
   }
 
-  function createExecution(operationId: string, steps: Step[]): Execution {
+  function requireFileAccess(operationId: string): void {
+    const { rootPaths, subject } = getOperation(operationId);
+    // Without the permission, existing files look absent, and the journal would record them as gone.
+    const isDenied = rootPaths.length > 0 && !storageMonitor.store.getState().hasAllFilesAccess;
+    if (isDenied) throw new AppError('permission_denied', { name: subject.name });
+  }
+
+  async function loadExecution(operationId: string): Promise<Execution> {
+    const steps = await journal.loadSteps(operationId);
     const { kind, rootPaths } = getOperation(operationId);
     const measureSpeed = createSpeedMeter();
     return {
@@ -100,6 +112,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
         indexUpdates = update.catch(() => undefined);
       },
       readVolumes: async () => (await storageMonitor.refreshState()).volumes,
+      requireFileAccess: () => requireFileAccess(operationId),
     };
   }
 
@@ -121,17 +134,29 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
     }
   }
 
+  /** A paused copy holds no lock, so its partial file is removed before another operation can take it along. */
+  async function removePausedPartials(operationId: string, lockedPaths: string[]): Promise<void> {
+    for (const [otherId, session] of sessions) {
+      const partialPath = otherId !== operationId && session.pausedPartial?.path;
+      if (!partialPath || !new PathSet(lockedPaths).coversPath(partialPath)) continue;
+      session.pausedPartial = undefined;
+      const execution = await loadExecution(otherId);
+      await concludeSteps(execution, execution.steps.filter(isStepInDoubt));
+    }
+  }
+
   async function runWhenScheduled(operationId: string): Promise<Outcome> {
     const { kind, writesBytes } = getOperation(operationId);
     await prepareJournal();
     await recoverOperations();
-    const execution = createExecution(operationId, await journal.loadSteps(operationId));
+    const execution = await loadExecution(operationId);
     const paths = listLockedPaths(execution);
     const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
     const { signal } = execution.session.controller;
     try {
-      return await scheduler.runExclusive({ paths, isBulkWriter, signal }, () => {
+      return await scheduler.runExclusive({ paths, isBulkWriter, signal }, async () => {
         updateOperation(operationId, { state: 'running' });
+        await removePausedPartials(operationId, paths);
         return runUntilStopped(execution);
       });
     } catch (error) {
@@ -166,7 +191,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   async function recoverOperation(operationId: string): Promise<void> {
     await prepareJournal();
     const { state, task, finishedAt } = getOperation(operationId);
-    const execution = createExecution(operationId, await journal.loadSteps(operationId));
+    const execution = await loadExecution(operationId);
     const hasUncommittedOutput = task !== null && execution.steps.length > 0;
     const mayRetry =
       state === 'failed' && (hasUncommittedOutput || Date.now() - (finishedAt ?? 0) < STAGING_RETENTION_MS);
@@ -181,11 +206,9 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   function recoverOperations(): Promise<void> {
     return recoveryMutex.runExclusive(async () => {
       await loadMutex.runExclusive(loadOperations);
-      // Without the permission, existing files look absent.
-      if (!storageMonitor.store.getState().hasAllFilesAccess) return;
       for (const operationId of new Set([...interruptedIds, ...(await journal.listUnsettledIds())])) {
         const operation = store.getState().operations.find(({ id }) => id === operationId);
-        // A volume that is absent or failing keeps its entries for the next start, mount or operation.
+        // A volume that is absent, inaccessible or failing keeps its entries for the next start, mount or operation.
         if (operation && !isOperationActive(operation)) await recoverOperation(operationId).catch(() => undefined);
       }
     });
@@ -194,11 +217,12 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   return {
     prepareJournal,
     getSession,
+    requireFileAccess,
     enqueueOperation,
     abandonOperation: (operationId) =>
       recoveryMutex.runExclusive(async () => {
-        const execution = createExecution(operationId, await journal.loadSteps(operationId));
-        await finishRun(operationId, await cancelExecution(execution));
+        const execution = await loadExecution(operationId);
+        await finishRun(operationId, { ...(await cancelExecution(execution)), canRetry: false });
       }),
     recoverOperations,
     replenishReserve: reserve.replenishReserve,

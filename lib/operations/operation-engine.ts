@@ -100,7 +100,8 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     await deleteSettledOperations(finishedOperations.slice(HISTORY_LENGTH).map(({ id }) => id));
     const operation = createPlannedOperation(plan, steps);
     await journal.saveOperation(operation, steps);
-    return startOperation(operation, { verifySources: plan.verifySources, secret: plan.task?.secret });
+    const { verifySources, keptPaths, task } = plan;
+    return startOperation(operation, { verifySources, keptPaths, secret: task?.secret });
   }
 
   async function runOperation(request: OperationRequest): Promise<FileOperation> {
@@ -132,6 +133,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     updateOperation(operationId, { canUndo: false, canRetry: false });
     try {
       await executor.prepareJournal();
+      executor.requireFileAccess(operationId);
       await executor.recoverOperations();
       const disk = { fileWriter, rootPaths: operation.rootPaths };
       const steps = await buildUndoSteps(disk, database, operationId, await journal.loadSteps(operationId));

@@ -39,6 +39,7 @@ export interface OperationPlan {
   /** Requested sources that no longer exist. */
   missingPaths: string[];
   verifySources?: VerifySources;
+  keptPaths?: readonly string[];
   task?: TaskRequest;
 }
 

@@ -20,6 +20,8 @@ export interface TransferRequest extends SourceSelection {
 
 export interface RemovalRequest extends SourceSelection {
   kind: 'trash' | 'delete';
+  /** The files that `verifySources` relies on. They are locked against other operations while this one runs. */
+  keptPaths?: readonly string[];
 }
 
 export interface RenameRequest {

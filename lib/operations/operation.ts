@@ -12,6 +12,8 @@ export interface TaskRecord extends Pick<TaskRequest, 'sourcePaths' | 'payload'>
   requiredBytes: number;
   /** By the path key of the existing entry. */
   resolutions: Record<string, ConflictResolution>;
+  /** The existing entries as the conflict sheet showed them. */
+  existingFiles: FileInfo[];
   /** Set before the directory is created, and cleared after it is removed. */
   stagingDirectory: string | null;
 }

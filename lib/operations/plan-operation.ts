@@ -133,10 +133,10 @@ async function planTransfer(disk: Disk, request: TransferRequest): Promise<PlanC
 }
 
 async function planRemoval(disk: Disk, request: RemovalRequest): Promise<PlanContent> {
-  const { isSourceIncluded = () => true, verifySources } = request;
+  const { isSourceIncluded = () => true, verifySources, keptPaths } = request;
   const [sources, missingPaths] = await readSources(disk, request.sourcePaths);
   const items = await createPlanItems(disk, sources.filter(isSourceIncluded), (source) => source.path);
-  return { items, missingPaths, verifySources };
+  return { items, missingPaths, verifySources, keptPaths };
 }
 
 async function planRename(disk: Disk, { sourcePath, newName }: RenameRequest): Promise<PlanContent> {

@@ -1,7 +1,7 @@
 import { findAvailablePaths, findExistingFiles, findRootPath } from './disk';
 import type { Execution } from './execution';
 import { getPartialName } from './names';
-import { findSourceChange, isCopyStep, isDirectoryStep, isDocumentUri, type Step } from './step';
+import { findSourceChange, isCopyStep, isDocumentUri, type Step } from './step';
 
 import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
@@ -13,22 +13,29 @@ function changesOnlyCase(step: Step): boolean {
   return step.action === 'rename' && getPathKey(step.source.path) === getPathKey(step.targetPath);
 }
 
-/** A permanent deletion must not take files that were added to a directory after it was confirmed. */
+/** Trash and delete must not take files that were added to a directory after it was confirmed. */
 async function findDirectoryGrowth({ fileWriter }: Execution, step: Step): Promise<ErrorDetails | undefined> {
-  if (step.action !== 'delete' || !step.source.isDirectory) return undefined;
+  const isRemoval = step.action === 'trash' || step.action === 'delete';
+  if (!isRemoval || !step.source.isDirectory) return undefined;
   const files = (await fileWriter.listTree(step.source.path)).filter((file) => !file.isDirectory);
   const hasGrown = files.length > step.fileCount || sumBy(files, (file) => file.sizeBytes) > step.source.sizeBytes;
   return hasGrown ? { code: 'source_changed', parameters: { path: step.source.path } } : undefined;
 }
 
 async function skipChangedSources(execution: Execution, steps: Step[]): Promise<void> {
-  const checkedSteps = steps.filter((step) => !isDirectoryStep(step) && !isDocumentUri(step.source.path));
+  const checkedSteps = steps.filter((step) => step.action !== 'create_directory' && !isDocumentUri(step.source.path));
   const sources = await findExistingFiles(
     execution,
     checkedSteps.map((step) => step.source.path),
   );
   for (const step of checkedSteps) {
-    step.error = findSourceChange(step.source, sources.get(step.source.path));
+    const currentStat = sources.get(step.source.path);
+    if (step.action === 'remove_directory') {
+      // deletePaths would also delete a file that has taken the name of the directory.
+      if (currentStat?.isDirectory === false) step.state = 'skipped';
+      continue;
+    }
+    step.error = findSourceChange(step.source, currentStat);
     step.error ??= await findDirectoryGrowth(execution, step);
     if (step.error) step.state = 'skipped';
   }
@@ -38,7 +45,7 @@ function assignTrashItem(execution: Execution, step: Step, file: FileInfo): void
   step.trashItem = createTrashItem(file, step.fileCount, findRootPath(execution, file.path) as string);
 }
 
-/** Decides what happens to a file at each target: it is replaced if that was chosen, and otherwise both are kept. */
+/** Decides what happens to a file at each target: the chosen `replacedFile` is replaced, and any other is kept. */
 async function claimTargets(execution: Execution, steps: Step[], reservedKeys: Set<string>): Promise<void> {
   const existingFiles = await findExistingFiles(
     execution,
@@ -47,14 +54,15 @@ async function claimTargets(execution: Execution, steps: Step[], reservedKeys: S
   const displacedSteps: Step[] = [];
   for (const step of steps) {
     const existing = existingFiles.get(step.targetPath);
-    if (existing?.isDirectory === false && step.replacesTarget) assignTrashItem(execution, step, existing);
-    else if (existing) displacedSteps.push(step);
+    if (!existing) continue;
+    if (step.replacedFile && !findSourceChange(step.replacedFile, existing)) assignTrashItem(execution, step, existing);
+    else displacedSteps.push(step);
   }
   // The user typed the name of a rename, so that step fails on the existing file instead.
   if (execution.getOperation().kind === 'rename') return;
   const entries = displacedSteps.map((step) => ({ path: step.targetPath, isDirectory: step.source.isDirectory }));
   (await findAvailablePaths(execution, entries, reservedKeys)).forEach((targetPath, stepIndex) =>
-    Object.assign(displacedSteps[stepIndex], { targetPath, replacesTarget: false }),
+    Object.assign(displacedSteps[stepIndex], { targetPath, replacedFile: undefined }),
   );
 }
 

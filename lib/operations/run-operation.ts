@@ -19,6 +19,7 @@ export type Outcome = Pick<FileOperation, 'state' | 'error' | 'canRetry' | 'canU
 export async function cleanUpOperation(execution: Execution, mayRetry: boolean): Promise<void> {
   const { steps, session, runner, database } = execution;
   session.pausedPartial = undefined;
+  execution.requireFileAccess();
   await concludeSteps(execution, steps.filter(isStepInDoubt));
   const isComplete = steps.every(isStepFinished);
   if (!isComplete) await removeEmptyDirectories(execution);
@@ -48,6 +49,7 @@ export async function runUntilStopped(execution: Execution): Promise<Outcome> {
   const { session } = execution;
   let failure: ErrorDetails | undefined;
   try {
+    execution.requireFileAccess();
     if (task && execution.steps.length === 0) await stageTask(execution, task, execution.runner as TaskRunner);
     // A commit only renames, and stopping it would leave half of the output.
     await executeSteps(execution, task ? undefined : session.controller.signal);

@@ -25,8 +25,8 @@ export interface Step {
   targetPath: string;
   /** Where the content of a removed directory went. Reporting that as a move lets favourites follow it. */
   movedToPath?: string;
-  /** An existing file at `targetPath` goes to the trash. */
-  replacesTarget?: boolean;
+  /** The stat of the file at `targetPath` that goes to the trash, unless it has changed since. */
+  replacedFile?: FileInfo;
   /** The partial file of a copy, or the intermediate name of a rename that only changes letter case. */
   temporaryPath?: string;
   /** What this step moves to the trash: the source of a `trash` step, otherwise the replaced target. */
