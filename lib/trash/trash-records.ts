@@ -2,13 +2,16 @@ import type { TrashItem } from './trash-item';
 
 import type { SqlExecutor } from '@/lib/database/database';
 
-/** Items rebuilt from the disk have no `operationId`, and never replace a record. */
+/**
+ * Items rebuilt from the disk have no `operationId`. One replaces a record only when its `trashPath` differs, as it does
+ * after a card was copied to another.
+ */
 export async function saveTrashItems(sql: SqlExecutor, items: TrashItem[], operationId: string | null): Promise<void> {
   if (items.length === 0) return;
   await sql.executeStatement(
     `INSERT INTO trash_items (id, operation_id, item) SELECT value ->> 'id', ?, value FROM json_each(?) WHERE TRUE
      ON CONFLICT DO UPDATE SET operation_id = excluded.operation_id, item = excluded.item
-     WHERE excluded.operation_id IS NOT NULL`,
+     WHERE excluded.operation_id IS NOT NULL OR excluded.item ->> 'trashPath' != trash_items.item ->> 'trashPath'`,
     [operationId, JSON.stringify(items)],
   );
 }

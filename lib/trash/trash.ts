@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { findExpiredItems, resetImplausibleExpiry } from './expiry';
 import { remindOfExpiry } from './expiry-reminder';
 import { reconcileTrash } from './reconcile-trash';
 import { getTrashDirectory, type TrashItem } from './trash-item';
@@ -69,11 +70,11 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     await operationEngine.recoverOperations();
     // One failing drive must not stop the purge of the others.
     const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
+    await resetImplausibleExpiry(database, await listItems());
     markChanged();
     const writableVolumes = getVolumes().filter((volume) => !volume.readOnly);
-    const expiredItems = (await listItems()).filter(
-      (item) => item.expiresAt <= Date.now() && findVolumeOfPath(writableVolumes, item.trashPath),
-    );
+    const deletableItems = (await listItems()).filter((item) => findVolumeOfPath(writableVolumes, item.trashPath));
+    const expiredItems = await findExpiredItems(operationEngine, deletableItems);
     if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
     await remindOfExpiry(dependencies, await listItems());
     for (const result of results) if (result.status === 'rejected') throw result.reason;

@@ -1,0 +1,64 @@
+import fs from 'node:fs';
+
+import { DAY_MS } from '@/constants/limits';
+import { createEngineFixture, DOWNLOAD } from '@/tests/utilities/operations';
+import { SD_ROOT, USB_ROOT } from '@/tests/utilities/test-phone';
+
+const A = `${DOWNLOAD}/a.jpg`;
+const NOW = new Date(2027, 0, 10).getTime();
+
+afterEach(() => jest.restoreAllMocks());
+
+function setClock(timestamp: number): void {
+  jest.spyOn(Date, 'now').mockReturnValue(timestamp);
+}
+
+async function trashFile(path: string, timestamp = NOW) {
+  const fixture = await createEngineFixture({ [path]: 'a' });
+  setClock(timestamp);
+  await fixture.runRequest({ kind: 'trash', sourcePaths: [path] });
+  const { trash } = fixture.runtime;
+
+  async function countItemsAfterPurge(purgedAt: number): Promise<number> {
+    setClock(purgedAt);
+    await trash.purgeExpiredItems();
+    return (await trash.listItems()).length;
+  }
+  return { ...fixture, trash, countItemsAfterPurge };
+}
+
+test('an item that was trashed while the clock showed 1970 gets 30 days from its correction', async () => {
+  const { countItemsAfterPurge } = await trashFile(A, DAY_MS);
+
+  expect(await countItemsAfterPurge(NOW)).toBe(1);
+  expect(await countItemsAfterPurge(NOW + 29 * DAY_MS)).toBe(1);
+  expect(await countItemsAfterPurge(NOW + 31 * DAY_MS)).toBe(0);
+});
+
+test('an item outlasts a clock that is a year ahead, and expires 30 days after its correction', async () => {
+  const { countItemsAfterPurge } = await trashFile(A);
+
+  expect(await countItemsAfterPurge(NOW + 365 * DAY_MS)).toBe(1);
+  expect(await countItemsAfterPurge(NOW)).toBe(1);
+  expect(await countItemsAfterPurge(NOW + 31 * DAY_MS)).toBe(0);
+});
+
+test('an expired item whose restore failed stays for Retry', async () => {
+  const { phone, trash, runRequest, countItemsAfterPurge } = await trashFile(A);
+  jest.spyOn(phone.services.fileWriter, 'renamePaths').mockResolvedValueOnce([{ code: 'io_error', parameters: {} }]);
+  await runRequest({ kind: 'restore', items: await trash.listItems() });
+
+  expect(await countItemsAfterPurge(NOW + 31 * DAY_MS)).toBe(1);
+});
+
+test('the items of a card that was copied to a new one are listed on the new one', async () => {
+  const { phone, trash } = await trashFile(`${SD_ROOT}/a.jpg`);
+  const newDirectory = `${phone.rootDirectory}/new-card`;
+  fs.cpSync(phone.storage.resolveHostPath(SD_ROOT), newDirectory, { recursive: true });
+  phone.storage.updateVolume(SD_ROOT, { mounted: false });
+  phone.storage.addVolume('usb', newDirectory);
+
+  await trash.purgeExpiredItems();
+
+  expect(await trash.listItems()).toMatchObject([{ originalPath: `${USB_ROOT}/a.jpg` }]);
+});
