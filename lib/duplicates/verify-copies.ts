@@ -18,7 +18,7 @@ interface VerificationContext {
 }
 
 /**
- * Hashes both files of each pair again, and returns the paths that are still a copy of another file which stays.
+ * Hashes both files of each pair again, and returns the paths that are still a copy of their `keptPath`.
  * The cached hashes of the other pairs are discarded, so that the next scan does not propose them again.
  */
 export async function verifyCopies(
@@ -26,7 +26,6 @@ export async function verifyCopies(
   pairs: readonly CopyPair[],
   signal: AbortSignal,
 ): Promise<string[]> {
-  const removedPaths = new Set(pairs.map((pair) => pair.path));
   const verifiedPaths: string[] = [];
   for (const batch of splitIntoChunks(pairs, PAIRS_PER_BATCH)) {
     const paths = [...new Set(batch.flatMap((pair) => [pair.path, pair.keptPath]))];
@@ -39,7 +38,7 @@ export async function verifyCopies(
       const [copy, kept] = [readings.get(path), readings.get(keptPath)];
       // Equal file keys mean two paths to one file, of which no copy would stay.
       const isCopy = copy?.hash && copy.hash === kept?.hash && kept.fileKey && kept.fileKey !== copy.fileKey;
-      if (isCopy && !removedPaths.has(keptPath)) verifiedPaths.push(path);
+      if (isCopy) verifiedPaths.push(path);
       else await discardHashes(database, [path, keptPath]);
     }
   }

@@ -1,0 +1,57 @@
+import { createFreeSpacePlan } from './free-space-plan';
+
+import type { FileOperation } from '@/lib/operations/operation';
+import { createIndexedPhone } from '@/tests/utilities/indexed-phone';
+import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+const DIRECTORY = `${INTERNAL_ROOT}/x`;
+
+async function createPair(oldName: string, newName: string) {
+  const indexedPhone = await createIndexedPhone({
+    [`x/${oldName}`]: { content: 'same', ageDays: 9 },
+    [`x/${newName}`]: { content: 'same', ageDays: 1 },
+  });
+  const files = await indexedPhone.phone.services.fileSystem.listDirectory(DIRECTORY);
+  const [oldFile, newFile] = files.sort((left, right) => left.modifiedAt - right.modifiedAt);
+  return { ...indexedPhone, oldFile, newFile };
+}
+
+test('a duplicate stays when another card of the same request takes its kept copy', async () => {
+  const { cleaner, operationEngine, phone, oldFile, newFile } = await createPair('a', 'b');
+
+  await operationEngine.runOperation(
+    cleaner.createTrashRequest([{ file: oldFile, keptPath: newFile.path }, { file: newFile }]),
+  );
+
+  expect(phone.listFiles(DIRECTORY)).toEqual(['a']);
+});
+
+test('an installed package that is the kept copy of a duplicate is not counted as safe', async () => {
+  const { cleaner, phone, storageMonitor } = await createPair('metro.bak', 'metro.apk');
+  const info = { label: 'Metro', packageName: 'metro', versionName: '4.2', minSdkVersion: 30, permissionLabels: [] };
+  phone.services.filePreviews.getAppPackageInfo = async () => ({ ...info, installedVersionName: '4.2' });
+  await cleaner.duplicateFinder.runScan();
+
+  const suggestions = await cleaner.getSuggestions(storageMonitor.store.getState().volumes[0]);
+
+  expect(createFreeSpacePlan(suggestions, [], null).removals.map(({ file }) => file.name)).toEqual(['metro.bak']);
+});
+
+test('a request for the kept copy waits while the other copy is verified', async () => {
+  const { cleaner, operationEngine, phone, oldFile, newFile } = await createPair('a', 'b');
+  const { directoryScanner } = phone.services;
+  const { readStats } = directoryScanner;
+  let secondOperation: FileOperation | undefined;
+  jest.spyOn(directoryScanner, 'readStats').mockImplementationOnce(async (paths) => {
+    const request = cleaner.createTrashRequest([{ file: newFile, keptPath: oldFile.path }]);
+    const secondId = await operationEngine.executePlan(await operationEngine.planOperation(request));
+    // Unless it is blocked, the second request starts before an operation that is queued after it.
+    await operationEngine.createTextFile(INTERNAL_ROOT, 'unrelated.txt', '');
+    secondOperation = operationEngine.store.getState().operations.find(({ id }) => id === secondId);
+    return readStats(paths);
+  });
+
+  await operationEngine.runOperation(cleaner.createTrashRequest([{ file: oldFile, keptPath: newFile.path }]));
+
+  expect(secondOperation?.state).toBe('queued');
+});
