@@ -6,7 +6,7 @@ import { ReadingStatus } from './reading-status';
 import type { TierActions } from './use-tier-actions';
 
 import { FailureRow } from '@/components/ai/failure-row';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -25,16 +25,18 @@ function DownloadFailure({ error, onRetry }: { error: ErrorDetails; onRetry(): v
   const navigation = useStackNavigation();
   const { missingBytes } = error.parameters;
   const advice = missingBytes ? ` ${t('missingSpace', { size: formatBytes(Number(missingBytes)) })}` : '';
+  const cleanButton: ButtonProps = {
+    variant: 'outlined',
+    label: t('freeUpSpace'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Clean' }),
+  };
   return (
-    <FailureRow icon={ERROR_ICONS[error.code]} message={formatErrorDetails(error) + advice} onRetry={onRetry}>
-      {error.code === 'storage_full' && (
-        <Button
-          variant="outlined"
-          label={t('freeUpSpace')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Clean' })}
-        />
-      )}
-    </FailureRow>
+    <FailureRow
+      icon={ERROR_ICONS[error.code]}
+      message={formatErrorDetails(error) + advice}
+      onRetry={onRetry}
+      otherButton={error.code === 'storage_full' ? cleanButton : undefined}
+    />
   );
 }
 

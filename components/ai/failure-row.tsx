@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -11,24 +12,26 @@ interface FailureRowProps {
   message: string;
   icon?: IconName;
   onRetry(): void;
-  /** Another button, placed before Retry. */
-  children?: ReactNode;
+  otherButton?: ButtonProps;
 }
 
-/** The buttons wrap below a long message. */
-export function FailureRow({ message, icon = 'error-outline', onRetry, children }: FailureRowProps): ReactElement {
+/** Retry wraps below a long message. */
+export function FailureRow({ message, icon = 'error-outline', onRetry, otherButton }: FailureRowProps): ReactElement {
   const { t } = useTranslation();
+  const retryButton = { label: t('retry'), onPress: onRetry };
   return (
-    <Row gap="ms" justify="flex-end" wraps aria-live="polite">
-      <Row gap="ms" style={styles.cause}>
-        <Icon name={icon} color="error" />
-        <Text variant="label" color="error" style={styles.message}>
-          {message}
-        </Text>
+    <>
+      <Row gap="ms" justify="flex-end" wraps aria-live="polite">
+        <Row gap="ms" style={styles.cause}>
+          <Icon name={icon} color="error" />
+          <Text variant="label" color="error" style={styles.message}>
+            {message}
+          </Text>
+        </Row>
+        {!otherButton && <Button {...retryButton} />}
       </Row>
-      {children}
-      <Button label={t('retry')} onPress={onRetry} />
-    </Row>
+      {otherButton && <ButtonRow buttons={[otherButton, retryButton]} />}
+    </>
   );
 }
 

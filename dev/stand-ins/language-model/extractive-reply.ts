@@ -1,6 +1,7 @@
 // No trained language model is available offline. These replies only let the preview show its screens.
 import { scoreTexts } from '@/lib/ai/language-model/retrieve-passages';
 import type { Intent } from '@/lib/intent/intent';
+import { parseFollowUp } from '@/lib/intent/parse-follow-up';
 import { parseRequest } from '@/lib/intent/parse-request';
 import type { ChatRequest } from '@/lib/services/language-model/language-model';
 
@@ -27,17 +28,23 @@ function quoteBestLine(userPrompt: string): object {
   return bestScore > 0 ? { sources: [documentIndex + 1], answer: text.slice(0, 300) } : { sources: [], answer: '' };
 }
 
-function describeStep({ action, filters, destination, contactQuery }: Intent, stepIndex: number): object {
+function describeStep({ action, filters, destination, contactQuery }: Intent, isFollowUp: boolean): object {
   const { types, docKind, text: words, storageLocation: location, after, before } = filters;
-  const hasOwnFiles = stepIndex === 0 || types.length > 0 || docKind !== null;
-  const files = hasOwnFiles ? { types, docKind, words, location, after, before } : 'result';
+  const previousFiles = action === 'trash' ? 'same' : 'result';
+  const files = isFollowUp ? previousFiles : { types, docKind, words, location, after, before };
   return { action, files, destination, contact: contactQuery };
 }
 
 /** Parses each clause with the rules. */
 function planClauses(requestText: string): object {
-  const clauses = requestText.split(/,? (?:and then|and|then|aur|phir|und|puis|et) /i);
-  return { steps: clauses.map((clause) => parseRequest(clause, { now: new Date() })).map(describeStep) };
+  const options = { now: new Date() };
+  const [firstClause, ...laterClauses] = requestText.split(/,? (?:and then|and|then|aur|phir|und|puis|et) /i);
+  const firstIntent = parseRequest(firstClause, options);
+  const laterSteps = laterClauses.map((clause) => {
+    const followUp = parseFollowUp(clause, firstIntent.filters, options);
+    return describeStep(followUp ?? parseRequest(clause, options), followUp !== null);
+  });
+  return { steps: [describeStep(firstIntent, false), ...laterSteps] };
 }
 
 export function createExtractiveReply({ systemPrompt, userPrompt, jsonSchema }: ChatRequest): string {
