@@ -3,10 +3,14 @@ import { AndroidConfig, withAndroidManifest, withProjectBuildGradle, type Config
 const SERVICE_NAME = 'app.notifee.core.ForegroundService';
 
 // Notifee's own build script adds this repository too late under Gradle's configuration on demand, which Expo uses.
+// It asks for any version, so without exclusiveContent Gradle also queries JitPack and fails when that times out.
 const REPOSITORY_BLOCK = `
 allprojects {
   repositories {
-    maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+    exclusiveContent {
+      forRepository { maven { url = "$rootDir/../node_modules/@notifee/react-native/android/libs" } }
+      filter { includeGroup 'app.notifee' }
+    }
   }
 }
 `;

@@ -13,11 +13,15 @@ const SERVICE_NOTIFICATION_ID = 'foreground-service';
 const MAX_SERVICE_DURATION_MS = 5.5 * 60 * 60 * 1000;
 const ONGOING_OPTIONS = { ongoing: true, autoCancel: false, onlyAlertOnce: true };
 
+let serviceTask = Promise.resolve();
 let finishServiceTask: (() => void) | undefined;
 
-/** The headless task of the service. JavaScript timers keep running in the background until it resolves. */
+/**
+ * The headless task of the service. JavaScript timers keep running in the background until it resolves. Notifee starts
+ * it up to 500 ms after the service, which may have stopped by then.
+ */
 export function runServiceTask(): Promise<void> {
-  return new Promise((resolve) => (finishServiceTask = resolve));
+  return serviceTask;
 }
 
 export function createForegroundService(): ForegroundService {
@@ -42,6 +46,7 @@ export function createForegroundService(): ForegroundService {
       foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC],
     });
     await notifee.cancelDisplayedNotification(content.id);
+    if (stopTimer === undefined) serviceTask = new Promise((resolve) => (finishServiceTask = resolve));
     await notifee.displayNotification({ ...notification, id: SERVICE_NOTIFICATION_ID });
     if (stopTimer !== undefined) return;
     backgroundWorkModule.acquireWakeLock(MAX_SERVICE_DURATION_MS);

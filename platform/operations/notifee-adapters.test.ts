@@ -2,7 +2,7 @@ import notifee, { AlarmType, AndroidNotificationSetting, EventType, type Notific
 import { AppState } from 'react-native';
 
 import { backgroundWorkModule } from './background-work';
-import { createForegroundService } from './foreground-service';
+import { createForegroundService, runServiceTask } from './foreground-service';
 import { dispatchNotifeeEvent, notifications } from './notifications';
 
 import type { NotificationContent } from '@/lib/services/operations/notifications';
@@ -66,6 +66,18 @@ test('the last release stops the service and the wake lock', async () => {
 
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
   expect(backgroundWorkModule.releaseWakeLock).toHaveBeenCalledTimes(1);
+});
+
+test('a headless task that starts after the service has stopped ends at once', async () => {
+  const service = createForegroundService();
+  await service.holdService(createContent('copy'));
+  await service.releaseService('copy');
+  const onFinish = jest.fn();
+
+  void runServiceTask().then(onFinish);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onFinish).toHaveBeenCalled();
 });
 
 test('the service stops before the six-hour limit of Android 15', async () => {
