@@ -18,7 +18,10 @@ import type { Volume } from '@/lib/volumes/volume';
 
 const CONFIRMED_KINDS = ['copy', 'move', 'trash', 'delete'] as const;
 
-export type PlanPresentation = Pick<Confirmation, 'filterLabels' | 'getGroup' | 'note'>;
+export interface PlanPresentation extends Pick<Confirmation, 'filterLabels' | 'getGroup' | 'note'> {
+  /** The caller has had its own confirmation. A copy or move is still shown when a source is gone or gets another name. */
+  skipsConfirmation?: boolean;
+}
 
 /** Returns a function that resolves to the part of a plan that the user confirms, or `undefined` on Cancel. */
 export function useConfirmPlan(): (
@@ -54,9 +57,11 @@ export function useConfirmPlan(): (
     };
   }
 
-  return async (plan, { filterLabels, getGroup, note }) => {
+  return async (plan, { filterLabels, getGroup, note, skipsConfirmation }) => {
     const kind = CONFIRMED_KINDS.find((confirmedKind) => confirmedKind === plan.kind);
-    if (!kind) return plan;
+    const warnings = listWarnings(plan);
+    const differsFromRequest = plan.destinationDirectory !== null && warnings.length > 0;
+    if (!kind || (skipsConfirmation && !differsFromRequest)) return plan;
     const chosenFiles = await confirmFiles({
       files: plan.items.map((item) => item.source),
       getTitle: (files) => t(`confirmTitle_${kind}`, { items: formatItemCount(files) }),
@@ -65,7 +70,7 @@ export function useConfirmPlan(): (
       filterLabels,
       getGroup,
       note: note ?? (kind === 'trash' || kind === 'delete' ? t(`${kind}Note`) : undefined),
-      warnings: listWarnings(plan),
+      warnings,
       getFacts: (files, volumes) => getFacts(selectPlanItems(plan, files), volumes),
     });
     return chosenFiles && selectPlanItems(plan, chosenFiles);

@@ -103,6 +103,12 @@ test('the valid name of a file is offered before it moves', async () => {
   expect(await screen.findByText(/will be saved as “rec 10_30.wav”/)).toBeOnTheScreen();
 });
 
+test('a source that vanished is named even when the caller skips the confirmation', async () => {
+  await startFlow({ [A]: 'aaa' }, MOVE, { skipsConfirmation: true });
+
+  expect(await screen.findByText('“b.txt” is no longer there and is left out.')).toBeOnTheScreen();
+});
+
 test('the confirmation for a directory says so and counts its files', async () => {
   await startFlow(FILES, { kind: 'trash', sourcePaths: [DOWNLOAD] });
 

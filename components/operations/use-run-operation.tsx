@@ -11,8 +11,6 @@ import { resolveConflicts, type OperationPlan } from '@/lib/operations/operation
 import type { OperationRequest } from '@/lib/operations/operation-request';
 
 export interface RunOptions extends PlanPresentation {
-  /** For a caller that has shown its own confirmation. */
-  skipsConfirmation?: boolean;
   /** The caller shows the progress and result instead of the snackbar. */
   isSilent?: boolean;
   onStart?(operationId: string): void;
@@ -44,8 +42,8 @@ export function useRunOperation(): RunOperation {
   async function runOperation(request: OperationRequest, options: RunOptions): Promise<FileOperation | undefined> {
     const resolvedPlan = await askAboutConflicts(await followPreparation(operationEngine.planOperation(request)));
     // The system picker has already shown the documents of an import.
-    const isConfirmed = options.skipsConfirmation || request.kind === 'import';
-    const plan = resolvedPlan && !isConfirmed ? await confirmPlan(resolvedPlan, options) : resolvedPlan;
+    const skipsConfirmation = options.skipsConfirmation || request.kind === 'import';
+    const plan = resolvedPlan && (await confirmPlan(resolvedPlan, { ...options, skipsConfirmation }));
     if (!plan) return undefined;
     const operationId = await followPreparation(operationEngine.executePlan(plan));
     options.onStart?.(operationId);
