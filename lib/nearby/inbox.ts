@@ -9,10 +9,10 @@ import {
 } from './receive-record';
 import { listFiles, type PlannedRange } from './transfer-plan';
 
-import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
+import { throwFirstError } from '@/lib/operations/disk';
 import { getNumberedName } from '@/lib/operations/names';
 import type { Services } from '@/lib/services';
 
@@ -76,7 +76,7 @@ export class Inbox {
   }
 
   /** Creates the directories, and gives each top-level node a name that the receiving directory does not have. */
-  async prepareFor(topNodes: readonly TreeNode[]): Promise<void> {
+  async prepareDirectories(topNodes: readonly TreeNode[]): Promise<void> {
     const { fileSystem } = this.services;
     const { topNames } = this.record;
     await fileSystem.createDirectory(this.stagingDirectory);
@@ -118,7 +118,7 @@ export class Inbox {
   }
 
   /** After a failure: removes the partial files, except those with a verified start when `keepsVerifiedRanges`. */
-  async suspend(keepsVerifiedRanges: boolean): Promise<void> {
+  async suspendTransfer(keepsVerifiedRanges: boolean): Promise<void> {
     const { fileSystem, fileWriter } = this.services;
     const { verifiedOffsets } = this.record;
     if (!keepsVerifiedRanges) verifiedOffsets.clear();
@@ -150,7 +150,7 @@ export class Inbox {
     for (const path of paths) await this.services.fileSystem.createDirectory(path);
   }
 
-  /** A file whose name has been taken since prepareFor gets the next number. */
+  /** A file whose name has been taken since prepareDirectories gets the next number. */
   private async renameFiles(files: readonly TreeNode[], number: number): Promise<void> {
     const renames = files.map((file) => ({
       sourcePath: this.getPartialPath(file),
@@ -164,8 +164,7 @@ export class Inbox {
       addedPaths.push(renames[index].targetPath);
     });
     await this.fileIndex.recordChanges({ addedPaths });
-    const failure = errors.find((error) => error && error.code !== 'already_exists');
-    if (failure) throw new AppError(failure.code, failure.parameters);
+    throwFirstError(errors, 'already_exists');
     const conflictingFiles = files.filter((_file, index) => errors[index]);
     if (conflictingFiles.length > 0) await this.renameFiles(conflictingFiles, number + 1);
   }

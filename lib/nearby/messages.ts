@@ -42,23 +42,23 @@ const REASONS_BY_LOCAL_ERROR_CODE: Partial<Record<ErrorCode, AbortReason>> = {
   nearby_peer_silent: 'silent',
 };
 
-const count = z.int().nonnegative();
+const countSchema = z.int().nonnegative();
 
 const itemSchema = z.object({
   path: z.string(),
   isDirectory: z.boolean(),
-  sizeBytes: count,
-  modifiedAt: count.max(MAX_TIMESTAMP),
+  sizeBytes: countSchema,
+  modifiedAt: countSchema.max(MAX_TIMESTAMP),
 });
 
-const acceptedFileSchema = z.object({ itemIndex: count, offsetBytes: count, isSaved: z.boolean() });
+const acceptedFileSchema = z.object({ itemIndex: countSchema, offsetBytes: countSchema, isSaved: z.boolean() });
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
     version: z.literal(PROTOCOL_VERSION),
     deviceName: z.string().max(MAX_DEVICE_NAME_LENGTH),
-    nonce: count.lt(CODE_MODULUS),
+    nonce: countSchema.lt(CODE_MODULUS),
   }),
   z.object({
     type: z.literal('offer'),
@@ -71,7 +71,7 @@ const messageSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('accept'), files: z.array(acceptedFileSchema).max(MAX_OFFER_FILE_COUNT) }),
   z.object({ type: z.literal('start') }),
-  z.object({ type: z.literal('progress'), doneBytes: count, savedCount: count }),
+  z.object({ type: z.literal('progress'), doneBytes: countSchema, savedCount: countSchema }),
   z.object({ type: z.literal('complete') }),
   z.object({ type: z.literal('finish') }),
   z.object({ type: z.literal('abort'), reason: z.enum(Object.keys(ERROR_CODES_BY_REASON) as AbortReason[]) }),

@@ -33,7 +33,7 @@ export async function receiveFiles(
 ): Promise<void> {
   const files = await inbox.describeFiles(topNodes);
   const { batches, rows, totalBytes, fileCount } = planTransfer(topNodes, files);
-  await inbox.prepareFor(topNodes);
+  await inbox.prepareDirectories(topNodes);
   const namedRows = rows.map((row) => ({ ...row, node: { ...row.node, name: inbox.getSavedName(row.node) } }));
   updateSession({ phase: 'transferring', rows: namedRows, totalBytes, fileCount });
   await channel.writeMessage({ type: 'accept', files });

@@ -67,7 +67,9 @@ export function createReceiver(context: NearbyContext): Receiver {
       await offer.channel.runGuarded(task.signal, () => receiveFiles(offer, context.createSessionUpdater(task)));
     } catch (error) {
       // On a full disk the record may not be writable; a retry then starts the file again.
-      await Promise.allSettled([offer.inbox.suspend(!hasErrorCode(error, 'cancelled', 'nearby_peer_cancelled'))]);
+      await Promise.allSettled([
+        offer.inbox.suspendTransfer(!hasErrorCode(error, 'cancelled', 'nearby_peer_cancelled')),
+      ]);
       throw error;
     }
   }

@@ -1,7 +1,7 @@
 import { findAvailablePaths, findExistingFiles, findMissingAncestors, getParentPaths, type Disk } from './disk';
 import { makeNameValid } from './names';
 import type { OperationPlan, PlanItem } from './operation-plan';
-import { listLineageKeys } from './path-set';
+import { listPrefixKeys } from './path-set';
 import { isDirectoryStep, numberSteps, type Step, type StepAction, type StepDraft } from './step';
 
 import { groupBy, sumBy } from '@/lib/collections';
@@ -78,18 +78,21 @@ async function placeLevel(context: BuildContext, placements: Placement[]): Promi
     placements.map((placement) => placement.targetPath),
   );
   const children: Placement[][] = [];
-  const displaced: Placement[] = [];
+  const conflictingPlacements: Placement[] = [];
   for (const placement of placements) {
     const key = getPathKey(placement.targetPath);
     const existing = existingFiles.get(placement.targetPath);
     const isReplacing = placement.mayReplace && existing?.isDirectory === placement.source.isDirectory;
-    if (reservedKeys.has(key) || (existing && !isReplacing)) displaced.push(placement);
+    if (reservedKeys.has(key) || (existing && !isReplacing)) conflictingPlacements.push(placement);
     else children.push(addDrafts(context, placement, existing && (placement.confirmedTarget ?? existing)));
     reservedKeys.add(key);
   }
-  const entries = displaced.map(({ source, targetPath }) => ({ path: targetPath, isDirectory: source.isDirectory }));
+  const entries = conflictingPlacements.map(({ source, targetPath }) => ({
+    path: targetPath,
+    isDirectory: source.isDirectory,
+  }));
   (await findAvailablePaths(disk, entries, reservedKeys)).forEach((targetPath, placementIndex) =>
-    children.push(addDrafts(context, { ...displaced[placementIndex], targetPath })),
+    children.push(addDrafts(context, { ...conflictingPlacements[placementIndex], targetPath })),
   );
   return children.flat();
 }
@@ -136,7 +139,7 @@ export async function buildSteps(
   );
   const descendants = items.flatMap((item) => item.descendants);
   const childrenByParent = groupBy(descendants, (file) => getParentPath(file.path));
-  const targetAncestorKeys = new Set(getParentPaths(items.map((item) => item.targetPath)).flatMap(listLineageKeys));
+  const targetAncestorKeys = new Set(getParentPaths(items.map((item) => item.targetPath)).flatMap(listPrefixKeys));
   const context: BuildContext = { disk, childrenByParent, targetAncestorKeys, reservedKeys: new Set(), drafts: [] };
   let placements = items.map<Placement>((item) => ({
     source: item.source,

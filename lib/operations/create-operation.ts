@@ -18,7 +18,7 @@ function createOperation(description: Description, steps: Step[]): FileOperation
     bytesPerSecond: null,
     error: null,
     writesBytes: steps.some(isCopyStep),
-    hasLastCheck: false,
+    verifiesSources: false,
     canRetry: false,
     canUndo: false,
     task: null,
@@ -34,7 +34,7 @@ export function createPlannedOperation(plan: OperationPlan, steps: Step[]): File
     { kind, subject, itemCount: task ? (task.itemCount ?? 1) : items.length, destinationDirectory, rootPaths },
     steps,
   );
-  if (!task) return { ...operation, hasLastCheck: plan.verifySources !== undefined };
+  if (!task) return { ...operation, verifiesSources: plan.verifySources !== undefined };
   const { sourcePaths, payload, totalBytes, fileCount, requiredBytes = totalBytes, peerName = null } = task;
   const existingFiles = conflicts.map((conflict) => conflict.existing);
   const taskRecord = { sourcePaths, payload, requiredBytes, resolutions, existingFiles, stagingDirectory: null };

@@ -159,7 +159,7 @@ async function checkVolumes(execution: Execution, steps: Step[]): Promise<void> 
   }
 }
 
-async function runLastCheck(execution: Execution): Promise<void> {
+async function verifyPendingSources(execution: Execution): Promise<void> {
   const { verifySources, controller } = execution.session;
   if (!verifySources) return;
   const steps = execution.steps.filter((step) => step.state === 'pending' && !isDirectoryStep(step));
@@ -181,7 +181,7 @@ function blocksDirectoryRemoval(step: Step): boolean {
 export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
   await settleEarlierRun(execution);
   await finishCopiedSteps(execution);
-  await runLastCheck(execution);
+  await verifyPendingSources(execution);
   const steps = execution.steps.filter((step) => step.state === 'pending' || step.state === 'started');
   // The step of a paused partial file goes first, so that it is a batch of its own again.
   steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));

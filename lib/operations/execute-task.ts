@@ -6,7 +6,6 @@ import { createConflict, findCapacityError } from './operation-plan';
 import type { TaskRunner } from './operation-request';
 import { createPlanItems, requireVolumes } from './plan-operation';
 
-import { sumBy } from '@/lib/collections';
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
@@ -16,17 +15,15 @@ async function saveStagingDirectory(execution: Execution, task: TaskRecord, path
   await execution.saveSteps();
 }
 
-/** Checks the destination, then journals and creates the staging directory, unless a resumable run left it. */
+/** Checks the destination, then journals and creates the staging directory. */
 async function createStagingDirectory(execution: Execution, task: TaskRecord, destination: string): Promise<string> {
   const { fileWriter } = execution;
   const stagingDirectory = getStagingDirectory(destination, execution.getOperation().id);
   const volumes = await execution.readVolumes();
   requireVolumes(volumes, execution.rootPaths, false);
-  const [keptDirectory] = await statFiles(execution, [stagingDirectory]);
-  const keptBytes = sumBy(keptDirectory ? await fileWriter.listTree(stagingDirectory) : [], (file) => file.sizeBytes);
   const volume = findVolumeOfPath(volumes, destination);
   if (volume?.readOnly) throw new AppError('read_only', { path: destination });
-  const error = volume && findCapacityError(volume, [], task.requiredBytes - keptBytes);
+  const error = volume && findCapacityError(volume, [], task.requiredBytes);
   if (error) throw new AppError(error.code, error.parameters);
 
   await saveStagingDirectory(execution, task, stagingDirectory);
@@ -59,7 +56,7 @@ async function planCommit(execution: Execution, task: TaskRecord, stagingDirecto
 export async function stageTask(execution: Execution, task: TaskRecord, runner: TaskRunner): Promise<void> {
   const { id, destinationDirectory } = execution.getOperation();
   const { secret, controller } = execution.session;
-  if (!runner.keepsStaging) await removeStagingDirectory(execution);
+  await removeStagingDirectory(execution);
   const stagingDirectory =
     destinationDirectory && (await createStagingDirectory(execution, task, destinationDirectory));
   await runner.runTask({

@@ -13,13 +13,9 @@ import type { Scheduler } from './scheduler';
 import { createSpeedMeter } from './speed-meter';
 import { isStepInDoubt } from './step';
 
-import { DAY_MS } from '@/constants/limits';
 import { AppError, getErrorDetails, hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-
-/** How long the staging directory of a failed, resumable task waits for a retry. */
-const STAGING_RETENTION_MS = 7 * DAY_MS;
 
 interface ExecutorDependencies extends CoreRuntime {
   fileIndex: FileIndex;
@@ -66,8 +62,8 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   async function loadOperations(): Promise<void> {
     if (store.getState().isLoaded) return;
     const operations = (await journal.loadOperations()).map((operation): FileOperation => {
-      // The last check of an operation is a function, which did not survive its process.
-      const canRetry = !operation.hasLastCheck && (operation.canRetry || isOperationActive(operation));
+      // verifySources is a function, so it did not survive the process that journalled the operation.
+      const canRetry = !operation.verifiesSources && (operation.canRetry || isOperationActive(operation));
       if (!isOperationActive(operation)) return { ...operation, canRetry };
       interruptedIds.add(operation.id);
       const error = { code: 'interrupted', parameters: {} } as const;
@@ -190,12 +186,10 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
 
   async function recoverOperation(operationId: string): Promise<void> {
     await prepareJournal();
-    const { state, task, finishedAt } = getOperation(operationId);
+    const { state, task } = getOperation(operationId);
     const execution = await loadExecution(operationId);
     const hasUncommittedOutput = task !== null && execution.steps.length > 0;
-    const mayRetry =
-      state === 'failed' && (hasUncommittedOutput || Date.now() - (finishedAt ?? 0) < STAGING_RETENTION_MS);
-    await cleanUpOperation(execution, mayRetry);
+    await cleanUpOperation(execution, state === 'failed');
     await indexUpdates;
     if (!interruptedIds.has(operationId)) return;
     await execution.saveSteps();

@@ -65,7 +65,7 @@ describe('without all-files access', () => {
   });
 });
 
-test('giving up an operation whose last check was lost does not make it retryable', async () => {
+test('cancelling a failed operation whose verifySources was lost does not make it retryable', async () => {
   const { phone, runRequest } = await createEngineFixture({ [A]: 'a' });
   const verifySources = () => Promise.reject(new Error('hash failed'));
   const { id } = await runRequest({ kind: 'trash', sourcePaths: [A], verifySources });

@@ -4,22 +4,18 @@ import type { TrashItem } from '@/lib/trash/trash-item';
 /** Runs at execution and returns those of `sourcePaths` that may still be changed. The others are skipped. */
 export type VerifySources = (sourcePaths: string[], signal: AbortSignal) => Promise<readonly string[]>;
 
-interface SourceSelection {
-  sourcePaths: readonly string[];
-  /** Applies the caller's filters again, to the fresh stat of each source. */
-  isSourceIncluded?(source: FileInfo): boolean;
-  verifySources?: VerifySources;
-}
-
-export interface TransferRequest extends SourceSelection {
+export interface TransferRequest {
   kind: 'copy' | 'move';
+  sourcePaths: readonly string[];
   destinationDirectory: string;
   /** A source on another volume keeps its path below its volume root, such as `DCIM/Camera`. */
   keepsRelativePaths?: boolean;
 }
 
-export interface RemovalRequest extends SourceSelection {
+export interface RemovalRequest {
   kind: 'trash' | 'delete';
+  sourcePaths: readonly string[];
+  verifySources?: VerifySources;
   /** The files that `verifySources` relies on. They are locked against other operations while this one runs. */
   keptPaths?: readonly string[];
 }
@@ -84,8 +80,6 @@ export interface TaskContext extends Pick<TaskRequest, 'sourcePaths' | 'payload'
 export interface TaskRunner {
   /** Must have stopped writing when it settles, and must reject with `cancelled` soon after `signal` aborts. */
   runTask(context: TaskContext): Promise<void>;
-  /** After a failure or crash, the staging directory stays for a retry. */
-  keepsStaging?: boolean;
   /** The task does not queue behind copies, because a peer or the user is waiting for it. */
   startsAtOnce?: boolean;
   /** Transfers offers no Retry, because only the runner's own feature can start it again. */

@@ -37,13 +37,13 @@ export interface FileOperation {
   /** These counts include the files inside directories. */
   fileCount: number;
   doneFileCount: number;
-  /** Files that were left alone because they changed, vanished or failed the last check. */
+  /** Files that were left alone because they changed, vanished or were rejected by verifySources. */
   skippedFileCount: number;
   /** The cause of a failure; in a `done` operation, the cause of the first skipped file. */
   error: ErrorDetails | null;
   /** True when it writes file content, false when it only renames or deletes. */
   writesBytes: boolean;
-  hasLastCheck: boolean;
+  verifiesSources: boolean;
   canRetry: boolean;
   canUndo: boolean;
   task: TaskRecord | null;

@@ -1,7 +1,7 @@
 import { getParentPath, getPathKey } from '@/lib/files/paths';
 
 /** Returns the path keys of `path` and of each of its ancestors. */
-export function listLineageKeys(path: string): string[] {
+export function listPrefixKeys(path: string): string[] {
   const keys: string[] = [];
   for (let key = getPathKey(path); key !== ''; key = getParentPath(key)) keys.push(key);
   return keys;
@@ -17,7 +17,7 @@ export class PathSet {
 
   /** Returns whether `path` is a member or lies below one. */
   coversPath(path: string): boolean {
-    return listLineageKeys(path).some((key) => this.keys.has(key));
+    return listPrefixKeys(path).some((key) => this.keys.has(key));
   }
 
   overlapsSet(other: PathSet): boolean {

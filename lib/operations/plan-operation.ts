@@ -84,7 +84,7 @@ export async function createPlanItems(
 }
 
 /** An item whose target is its own source, or the target of an earlier item, is no conflict: it keeps both. */
-export async function findConflicts(
+async function findConflicts(
   disk: Disk,
   items: readonly Pick<PlanItem, 'source' | 'targetPath'>[],
 ): Promise<Conflict[]> {
@@ -112,30 +112,29 @@ function getTransferTarget(disk: Disk, request: TransferRequest, source: FileInf
 }
 
 async function planTransfer(disk: Disk, request: TransferRequest): Promise<PlanContent> {
-  const { kind, destinationDirectory, isSourceIncluded = () => true, verifySources } = request;
+  const { kind, destinationDirectory } = request;
   const [allSources, missingPaths] = await readSources(disk, request.sourcePaths);
-  const includedSources = allSources.filter(isSourceIncluded);
-  const container = includedSources.find((source) => isSameOrDescendant(destinationDirectory, source.path));
+  const container = allSources.find((source) => isSameOrDescendant(destinationDirectory, source.path));
   if (container) {
     throw new AppError(container.isDirectory ? 'destination_inside_source' : 'not_a_directory', {
       path: container.path,
     });
   }
   const destinationKey = getPathKey(destinationDirectory);
-  const sources = includedSources.filter(
+  const sources = allSources.filter(
     (source) => kind === 'copy' || getPathKey(getParentPath(source.path)) !== destinationKey,
   );
-  if (sources.length === 0 && includedSources.length > 0) throw new AppError('already_in_destination');
+  if (sources.length === 0 && allSources.length > 0) throw new AppError('already_in_destination');
   const items = await createPlanItems(disk, sources, (source) => getTransferTarget(disk, request, source));
   const destinationRoot = findRootPath(disk, destinationDirectory);
   for (const item of items) item.isCopied = kind === 'copy' || findRootPath(disk, item.source.path) !== destinationRoot;
-  return { items, missingPaths, verifySources, conflicts: await findConflicts(disk, items) };
+  return { items, missingPaths, conflicts: await findConflicts(disk, items) };
 }
 
 async function planRemoval(disk: Disk, request: RemovalRequest): Promise<PlanContent> {
-  const { isSourceIncluded = () => true, verifySources, keptPaths } = request;
+  const { verifySources, keptPaths } = request;
   const [sources, missingPaths] = await readSources(disk, request.sourcePaths);
-  const items = await createPlanItems(disk, sources.filter(isSourceIncluded), (source) => source.path);
+  const items = await createPlanItems(disk, sources, (source) => source.path);
   return { items, missingPaths, verifySources, keptPaths };
 }
 
@@ -214,6 +213,10 @@ export async function planOperation(
       ...requireVolumes(volumes, listVolumePaths(getSourcePaths(request)), changesSources),
     ]),
   ];
+  // A file that is written into the trash would be purged with the item around it.
+  if (destinationDirectory && new PathSet(rootPaths.map(getTrashDirectory)).coversPath(destinationDirectory)) {
+    throw new AppError('permission_denied', { path: destinationDirectory });
+  }
   const content = await planContent({ fileWriter: services.fileWriter, rootPaths }, request);
   if (content.items.length === 0 && !content.task) throw new AppError('nothing_selected');
   return { kind, destinationDirectory, rootPaths, conflicts: [], resolutions: {}, missingPaths: [], ...content };

@@ -51,18 +51,18 @@ async function claimTargets(execution: Execution, steps: Step[], reservedKeys: S
     execution,
     steps.map((step) => step.targetPath),
   );
-  const displacedSteps: Step[] = [];
+  const conflictingSteps: Step[] = [];
   for (const step of steps) {
     const existing = existingFiles.get(step.targetPath);
     if (!existing) continue;
     if (step.replacedFile && !findSourceChange(step.replacedFile, existing)) assignTrashItem(execution, step, existing);
-    else displacedSteps.push(step);
+    else conflictingSteps.push(step);
   }
   // The user typed the name of a rename, so that step fails on the existing file instead.
   if (execution.getOperation().kind === 'rename') return;
-  const entries = displacedSteps.map((step) => ({ path: step.targetPath, isDirectory: step.source.isDirectory }));
+  const entries = conflictingSteps.map((step) => ({ path: step.targetPath, isDirectory: step.source.isDirectory }));
   (await findAvailablePaths(execution, entries, reservedKeys)).forEach((targetPath, stepIndex) =>
-    Object.assign(displacedSteps[stepIndex], { targetPath, replacedFile: undefined }),
+    Object.assign(conflictingSteps[stepIndex], { targetPath, replacedFile: undefined }),
   );
 }
 

@@ -14,17 +14,16 @@ export type Outcome = Pick<FileOperation, 'state' | 'error' | 'canRetry' | 'canU
 
 /**
  * Removes what a stopped operation left behind: partial files, empty directories, and its staging directory unless a
- * retry can use it. It runs after each run, and again in recovery if it rejects.
+ * retry can commit it. It runs after each run, and again in recovery if it rejects.
  */
 export async function cleanUpOperation(execution: Execution, mayRetry: boolean): Promise<void> {
-  const { steps, session, runner, database } = execution;
+  const { steps, session, database } = execution;
   session.pausedPartial = undefined;
   execution.requireFileAccess();
   await concludeSteps(execution, steps.filter(isStepInDoubt));
   const isComplete = steps.every(isStepFinished);
   if (!isComplete) await removeEmptyDirectories(execution);
-  const isStagingUseful = steps.length > 0 ? !isComplete : runner?.keepsStaging;
-  if (!mayRetry || !isStagingUseful) await removeStagingDirectory(execution);
+  if (isComplete || !mayRetry) await removeStagingDirectory(execution);
   const sourcePaths = steps.map((step) => step.source.path);
   await updateTrashRecords(execution, database, sourcePaths);
 }
@@ -60,10 +59,7 @@ export async function runUntilStopped(execution: Execution): Promise<Outcome> {
     return { state: 'paused', error: null, canRetry: false, canUndo: false };
   }
   try {
-    await cleanUpOperation(
-      execution,
-      failure !== undefined ? failure.code !== 'cancelled' : execution.steps.length > 0,
-    );
+    await cleanUpOperation(execution, failure?.code !== 'cancelled');
   } catch (error) {
     // The journal still lists what is left, for recovery. An ejection explains the failure better than its symptom.
     const cleanUpFailure = getErrorDetails(error);

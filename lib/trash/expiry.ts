@@ -6,7 +6,7 @@ import type { Database } from '@/lib/database/database';
 import { getPathKey } from '@/lib/files/paths';
 import { isOperationActive } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
-import { listLineageKeys } from '@/lib/operations/path-set';
+import { listPrefixKeys } from '@/lib/operations/path-set';
 
 /** An `expiresAt` farther than this from the present suggests a wrong clock, now or when the item was trashed. */
 const MAX_EXPIRY_OFFSET_MS = 180 * DAY_MS;
@@ -29,7 +29,7 @@ export async function findExpiredItems(engine: OperationEngine, items: readonly 
   for (const operation of engine.store.getState().operations.filter(({ kind }) => kind === 'restore')) {
     const isUnfinished = isOperationActive(operation) || (operation.state === 'failed' && operation.canRetry);
     const steps = isUnfinished ? await engine.listSteps(operation.id) : [];
-    for (const key of steps.flatMap((step) => listLineageKeys(step.source.path))) restoringKeys.add(key);
+    for (const key of steps.flatMap((step) => listPrefixKeys(step.source.path))) restoringKeys.add(key);
   }
   return items.filter((item) => item.expiresAt <= Date.now() && !restoringKeys.has(getPathKey(item.trashPath)));
 }
