@@ -77,7 +77,7 @@ const ANSWER = `
 const DEVICE_QUESTIONS: Record<DeviceTopic, string> = {
   battery: `
     (will|can) my phone (last|survive|make it) (the day|until tonight|the trip);
-    how much (juice|power) (is left|have i got);
+    how much (juice|power) (is left|have i got|does my phone have|do i have);
     my phone (dies|drains|runs flat) (so fast|by noon); phone jaldi (discharge|band) ho jata hai;
     फोन जल्दी डिस्चार्ज हो जाता है;
     (wie viel saft|wie viel prozent) (habe ich|hat das handy) noch; mon téléphone se décharge (trop vite|très vite)`,

@@ -7,9 +7,11 @@ import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-locale';
+import { useHasAllFilesAccess } from '@/hooks/use-storage';
 import { hasErrorCode } from '@/lib/errors';
+import type { FileFilters } from '@/lib/files/file-filters';
 import type { Intent } from '@/lib/intent/intent';
-import type { ListAction } from '@/lib/requests/file-actions';
+import { getListAction, getOfferedAction, type ListAction } from '@/lib/requests/file-actions';
 
 const ACTION_ICONS: Record<ListAction, IconName> = {
   move: 'drive-file-move',
@@ -31,15 +33,19 @@ export interface RequestedAction {
   openConfirmation(): void;
 }
 
-/** Opens the Confirm sheet of `action` once, when the result appears. `intent` carries the filters on screen. */
-export function useRequestedAction(intent: Intent, action: ListAction | null): RequestedAction {
+/** Opens the Confirm sheet of a stated action once, when the result appears. An offered action waits for its button. */
+export function useRequestedAction(intent: Intent, filters: FileFilters): RequestedAction {
   const runFileAction = useRunFileAction();
-  const { mutate, isPending, data, error } = useMutation({ mutationFn: () => runFileAction(intent) });
+  const statedAction = useHasAllFilesAccess() ? getListAction(intent) : null;
+  const action = statedAction ?? getOfferedAction(intent);
+  const { mutate, isPending, data, error } = useMutation({
+    mutationFn: () => runFileAction({ ...intent, kind: 'file_action', action, filters }),
+  });
   const openConfirmation = (): void => mutate();
   const openInitialConfirmation = useEffectEvent(openConfirmation);
   useEffect(() => {
-    if (action) openInitialConfirmation();
-  }, [action]);
+    if (statedAction) openInitialConfirmation();
+  }, [statedAction]);
   return { action, isPending, isDone: Boolean(data), error, openConfirmation };
 }
 

@@ -13,6 +13,8 @@ beforeEach(async () => {
     [`${INTERNAL_ROOT}/DCIM/Camera/a.jpg`]: 'camera',
     [`${INTERNAL_ROOT}/${WHATSAPP_IMAGES}/b.jpg`]: 'chat',
     [`${INTERNAL_ROOT}/Download/c.pdf`]: 'document',
+    [`${INTERNAL_ROOT}/Music/Manali.mp3`]: 'first',
+    [`${INTERNAL_ROOT}/Music/Shimla.mp3`]: 'second',
     [`${INTERNAL_ROOT}/Documents/Taxes/`]: '',
   });
 });
@@ -72,6 +74,37 @@ test('a delete request moves the files to the trash', async () => {
 test('a delete request with an exception offers no action', async () => {
   await submitOnPhone('delete all photos except the ones from Goa');
   expect(await screen.findByText('Nothing was changed')).toBeOnTheScreen();
+});
+
+test('a delete request with an unknown name offers the action for the files of that name', async () => {
+  await submitOnPhone('delete Manali audio files');
+  await pressControl('Move to trash…');
+  await confirmAction('Move to trash');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Music`)).toEqual(['Shimla.mp3']);
+});
+
+test('a request to clean up certain files trashes only those', async () => {
+  await submitOnPhone('clean up the pdfs in Downloads');
+  await pressControl('Move to trash…');
+  await confirmAction('Move to trash');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Download`)).toEqual([]);
+});
+
+test('a request to clean up a whole location leaves the choice of files to the user', async () => {
+  await submitOnPhone('clean up Downloads');
+  await screen.findByText(/^Long-press what you no longer need/);
+  expect(screen.queryByRole('button', { name: 'Move to trash…' })).toBeNull();
+});
+
+test('an action on the biggest file selects that file alone', async () => {
+  await submitOnPhone('copy the biggest photo to the Taxes folder');
+  await confirmAction('Copy');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['a.jpg']);
+});
+
+test('a request to restore files opens the trash', async () => {
+  await submitOnPhone('restore my deleted photos');
+  expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();
 });
 
 test('"zip them" archives the files of the result', async () => {

@@ -24,6 +24,7 @@ import { Chip } from '@/components/ui/chip';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
@@ -33,13 +34,12 @@ import { useFileSearch } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useSaveFileCount } from '@/hooks/use-history';
 import { useRunAction } from '@/hooks/use-run-action';
-import { useHasAllFilesAccess } from '@/hooks/use-storage';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/filters/default-presentation';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
-import { getListAction, getRequestedFilters } from '@/lib/requests/file-actions';
+import { getRequestedFilters } from '@/lib/requests/file-actions';
 
 /** Keeps the history entry of `query` up to date with the number of files that it finds. */
 function useRecordFileCount(query: Query, fileCount: number | undefined): void {
@@ -56,7 +56,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const { intent } = query;
   const { t } = useTranslation(['result', 'filters', 'common']);
   const [filters, setFilters] = useState(getRequestedFilters(intent));
-  const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(filters));
+  const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(intent));
   const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
   const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
   const { files, totals, isLoading, isStale, error, retry, loadNextPage, listAllFiles } = useFileSearch(
@@ -68,10 +68,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const { composerProps, editRequest } = useComposer(filters);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
-  const requestedAction = useRequestedAction(
-    { ...intent, filters },
-    useHasAllFilesAccess() ? getListAction(intent) : null,
-  );
+  const requestedAction = useRequestedAction(intent, filters);
   const isAsRequested = filters === intent.filters;
   useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
 
@@ -102,7 +99,13 @@ export function FileResult({ query }: { query: Query }): ReactElement {
           ))}
         </Row>
       )}
-      {intent.confidence < CONFIDENCE_THRESHOLD && (
+      {intent.action === 'free_space' && !requestedAction.action && files.length > 0 && (
+        <Notice icon="touch-app" accent="yellow" text={t('cleanUpHint')} />
+      )}
+      {intent.unconfirmedAction && !requestedAction.isDone && files.length > 0 && (
+        <Notice icon="help" accent="yellow" text={t('checkFilesHint')} />
+      )}
+      {intent.confidence < CONFIDENCE_THRESHOLD && !intent.unconfirmedAction && (
         <RefineCard filters={filters} isRejectedAction={intent.isDestructiveRejection} onChangeFilters={setFilters} />
       )}
       <ResultNotices filters={filters} />

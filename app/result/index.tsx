@@ -12,6 +12,7 @@ import { PhoneTaskReply } from '@/components/replies/phone-task-reply';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import type { Query } from '@/lib/history/query';
 import type { Intent } from '@/lib/intent/intent';
+import { isFilteredCleanUp } from '@/lib/requests/file-actions';
 
 /** Returns `null` for a request that is answered with a list of files. */
 function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
@@ -23,7 +24,7 @@ function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | nu
     case 'answer':
       return AnswerReply;
     case 'file_action':
-      return intent.action === 'free_space' ? FreeSpaceReply : null;
+      return intent.action === 'free_space' && !isFilteredCleanUp(intent) ? FreeSpaceReply : null;
     case 'contact':
       return ContactReply;
     case 'device_info':

@@ -12,8 +12,10 @@ import { useRuntime } from '@/contexts/runtime';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
+import { sortFiles } from '@/lib/browse/sort-files';
 import { AppError } from '@/lib/errors';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
+import { SORT_ORDERS } from '@/lib/filters/default-presentation';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import type { FileOperation } from '@/lib/operations/operation';
@@ -51,8 +53,13 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
   const { sendToCompanion } = useFileHandOff();
   const { createZip, extractFiles } = useArchiveActions();
 
-  function getPresentation({ intent, action }: ActionRun) {
+  function getPresentation({ intent, action, files }: ActionRun) {
     function getGroup(file: FileInfo): GroupAssignment {
+      // "Send my latest bill" means the first of the sorted files.
+      if (intent.order) {
+        const isFirst = file.path === files[0].path;
+        return { label: t(isFirst ? `order_${intent.order}` : 'otherMatches'), isSelected: isFirst };
+      }
       const { chatLocation, directoryName, isSelected } = getSourceGroup(file, action, intent.filters);
       return { label: chatLocation ? t(`filters:location_${chatLocation}`) : directoryName, isSelected };
     }
@@ -119,10 +126,11 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     return true;
   }
 
-  async function findFiles({ filters }: Intent): Promise<FileInfo[]> {
+  async function findFiles({ filters, order }: Intent): Promise<FileInfo[]> {
     if (matchesEveryFile(filters)) throw new AppError('filter_required');
     await fileIndex.waitForScan();
-    return fileIndex.listVerifiedMatches({ filters });
+    const files = await fileIndex.listVerifiedMatches({ filters });
+    return order ? sortFiles(files, SORT_ORDERS[order]) : files;
   }
 
   return async (intent, givenFiles) => {

@@ -26,12 +26,14 @@ type QuantityConcept =
   | 'more'
   | 'less'
   | 'large'
-  | 'small';
+  | 'small'
+  | 'superlative'; // Makes `large`, `small`, `older` or `newer` an order: biggest, oldest.
 
 // prettier-ignore
 type TimeConcept =
   | 'monthName' | 'weekdayName'
   | 'second' | 'minute' | 'hour' | 'day' | 'week' | 'weekend' | 'month' | 'year'
+  | 'fortnight' // Doubles `week`.
   | 'now' | 'today' | 'yesterday' | 'dayBeforeYesterday' | 'tomorrow' | 'dayAfterTomorrow' | 'recent'
   | 'this' | 'last' | 'past' | 'next' | 'ago' | 'later' | 'startOf'
   | 'since' | 'until' | 'before' | 'after' | 'older' | 'newer'
@@ -73,6 +75,8 @@ type ModifierConcept =
   | 'recurring' // Every day. Alarms and reminders are set once.
   | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
   | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
+  | 'deleted' // The `destructiveMention` of files that are in the trash.
+  | 'restore' // The `qualifier` that asks for them back.
   | 'anaphor' // Refers to the previous result: them, ones.
   | 'only'
   | 'question'

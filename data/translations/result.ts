@@ -129,6 +129,23 @@ export const RESULT_MESSAGES = {
     de: 'Almari verschiebt oder löscht nur, wenn klar ist, welche Dateien du meinst. Grenze die Liste ein und wähle durch langes Drücken aus.',
     fr: 'Almari ne déplace ou ne supprime que s’il sait de quels fichiers vous parlez. Affinez la liste, puis sélectionnez par un appui long.',
   },
+  checkFilesHint: {
+    en: 'Are these the files you mean? Nothing changes until you confirm.',
+    hi: 'क्या आप इन्हीं फ़ाइलों की बात कर रहे हैं? आपकी पुष्टि से पहले कुछ नहीं बदलेगा।',
+    de: 'Meinst du diese Dateien? Bis du bestätigst, ändert sich nichts.',
+    fr: 'S’agit-il bien de ces fichiers\u00a0? Rien ne change avant votre confirmation.',
+  },
+  cleanUpHint: {
+    en: 'Long-press what you no longer need, then move it to the trash.',
+    hi: 'जो नहीं चाहिए उसे देर तक दबाकर चुनें, फिर ट्रैश में डालें।',
+    de: 'Halte gedrückt, was du nicht mehr brauchst, und leg es in den Papierkorb.',
+    fr: 'Faites un appui long sur ce qui ne sert plus, puis mettez-le à la corbeille.',
+  },
+  order_largest: { en: 'Largest', hi: 'सबसे बड़ी', de: 'Größte', fr: 'Le plus lourd' },
+  order_smallest: { en: 'Smallest', hi: 'सबसे छोटी', de: 'Kleinste', fr: 'Le plus léger' },
+  order_newest: { en: 'Newest', hi: 'सबसे नई', de: 'Neueste', fr: 'Le plus récent' },
+  order_oldest: { en: 'Oldest', hi: 'सबसे पुरानी', de: 'Älteste', fr: 'Le plus ancien' },
+  otherMatches: { en: 'Other matches', hi: 'बाकी नतीजे', de: 'Weitere Treffer', fr: 'Autres résultats' },
   whereTo: { en: 'Where to?', hi: 'कहाँ रखें?', de: 'Wohin?', fr: 'Où\u00a0?' },
   chooseThisDirectory: {
     en: 'Choose this folder',

@@ -1,11 +1,21 @@
 import type { SortOrder } from '@/lib/browse/sort-files';
 import type { FileFilters } from '@/lib/files/file-filters';
+import type { Intent, ResultOrder } from '@/lib/intent/intent';
 import type { Settings } from '@/lib/settings/settings';
 
+export const SORT_ORDERS: Record<ResultOrder, SortOrder> = {
+  largest: { sortBy: 'size', sortDesc: true },
+  smallest: { sortBy: 'size', sortDesc: false },
+  newest: { sortBy: 'date', sortDesc: true },
+  oldest: { sortBy: 'date', sortDesc: false },
+};
+
 /** Returns the order that suits a request. `null` is best match first. */
-export function getDefaultSortOrder({ text, docKind, minBytes }: FileFilters): SortOrder | null {
-  if (text !== null || docKind !== null) return null;
-  return { sortBy: minBytes === null ? 'date' : 'size', sortDesc: true };
+export function getDefaultSortOrder({ filters, order, action }: Intent): SortOrder | null {
+  if (order) return SORT_ORDERS[order];
+  if (action === 'free_space') return SORT_ORDERS.largest;
+  if (filters.text !== null || filters.docKind !== null) return null;
+  return filters.minBytes === null ? SORT_ORDERS.newest : SORT_ORDERS.largest;
 }
 
 /** Photos and videos are recognised by their thumbnails; other files, and matches of words, by their names. */

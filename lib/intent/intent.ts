@@ -47,6 +47,8 @@ export type ContactChannel = (typeof CONTACT_CHANNELS)[number];
 
 export type ChatApp = 'whatsapp' | 'telegram' | 'signal';
 
+export type ResultOrder = 'largest' | 'smallest' | 'newest' | 'oldest';
+
 /** A parsed request. A field that the request does not state is `null`. */
 export interface Intent {
   kind: IntentKind;
@@ -54,6 +56,8 @@ export interface Intent {
   filters: FileFilters;
   /** A FileAction for `file_action`, a DeviceTopic for `device_info`, `duplicates` for `search`. */
   action: FileAction | DeviceTopic | 'duplicates' | null;
+  /** The files that come first in the result. */
+  order: ResultOrder | null;
   /** A StorageLocation, or a directory name as typed. `nearby` for a share with a nearby phone. */
   destination: string | null;
   /** The amount that a `free_space` request names. */
@@ -64,6 +68,8 @@ export interface Intent {
   messageBody: string | null;
   /** Local time of the next occurrence as YYYY-MM-DDTHH:mm. */
   time: string | null;
+  /** YYYY-MM-DD, for an alarm or reminder that states a day but no `time`. */
+  day: string | null;
   durationSeconds: number | null;
   appQuery: string | null;
   address: string | null;
@@ -75,6 +81,10 @@ export interface Intent {
   hasSeveralSteps: boolean;
   /** A trash or move request is negated or has a qualifier that was not understood. No model may override this. */
   isDestructiveRejection: boolean;
+  /** The action of a request that was rejected only because its name words are unknown. The result offers it. */
+  unconfirmedAction: 'move' | 'trash' | null;
+  /** The request asks to see, restore or empty the trash, which the user does on the Trash screen. */
+  isAboutTrash: boolean;
   /** A model supplied the Intent, so the reply says that AI can be wrong. */
   isModelParsed: boolean;
 }
@@ -89,6 +99,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     language: 'en',
     filters: EMPTY_FILTERS,
     action: null,
+    order: null,
     destination: null,
     targetBytes: null,
     contactQuery: null,
@@ -96,6 +107,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     chatApp: null,
     messageBody: null,
     time: null,
+    day: null,
     durationSeconds: null,
     appQuery: null,
     address: null,
@@ -104,6 +116,8 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     confidence: 1,
     hasSeveralSteps: false,
     isDestructiveRejection: false,
+    unconfirmedAction: null,
+    isAboutTrash: false,
     isModelParsed: false,
     ...overrides,
   };

@@ -46,10 +46,15 @@ function readRefinement(sentence: Sentence, previousFilters: FileFilters): Readi
   if (isSummary) return { kind: 'summarise', filters };
   if (!description.isRepresentable) return { confidence: CONFIDENCE.rejected, filters: previousFilters };
   const isDuplicates = mentionsConcept(sentence, 'duplicate');
-  const hasCondition = isDuplicates || countConditions(description.filters) > 0 || description.filters.text !== null;
+  const { order } = description;
+  const hasCondition =
+    isDuplicates || order !== null || countConditions(description.filters) > 0 || description.filters.text !== null;
   const isBareName =
-    sentence.terms.length === 1 && !hasConcept(sentence.terms[0], 'large', 'monthName', 'number', 'today', 'yesterday');
-  return hasCondition && !isBareName ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters } : null;
+    sentence.terms.length === 1 &&
+    !hasConcept(sentence.terms[0], 'large', 'superlative', 'monthName', 'number', 'today', 'yesterday');
+  return hasCondition && !isBareName
+    ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters, order }
+    : null;
 }
 
 /**

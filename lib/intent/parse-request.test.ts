@@ -58,6 +58,27 @@ test.each([
   expect(parse(text)).toMatchObject({ ...expectedFields, action: null });
 });
 
+test.each([
+  ['delete Goa photos', { unconfirmedAction: 'trash', filters: { text: 'Goa' } }],
+  ['move Goa photos to the SD card', { unconfirmedAction: 'move', destination: 'sd_card' }],
+])('leaves the action of "%s" for the user to start', (text, expectedFields) => {
+  expect(parse(text)).toMatchObject({ ...expectedFields, action: null });
+});
+
+test.each(['delete the blurry Goa photos', "don't delete Goa photos", 'delete the oldest Goa photos', 'delete Goa'])(
+  'offers no action for "%s"',
+  (text) => {
+    expect(parse(text)).toMatchObject({ action: null, unconfirmedAction: null });
+  },
+);
+
+test.each(['open the trash', 'trash kholo', 'recover deleted files', 'डिलीट की हुई फोटो वापस लाओ', 'vide la corbeille'])(
+  'reads "%s" as being about the trash',
+  (text) => {
+    expect(parse(text).isAboutTrash).toBe(true);
+  },
+);
+
 test('flags a request with several steps', () => {
   const intent = parse("zip last month's bills and send them to Ravi");
   expect(intent).toMatchObject({ hasSeveralSteps: true, isDestructiveRejection: false });

@@ -9,6 +9,7 @@ import { readOpenApp } from './rules/open-app';
 import { CONFIDENCE, type Reading, type Rule } from './rules/rule';
 import { readAlarm, readReminder, readTimer } from './rules/scheduling';
 import { describeSearch, readSearch } from './rules/search';
+import { readTrashRequest } from './rules/trash-request';
 import { hasConcept, mentionsConcept, type Sentence, type Term } from './sentence';
 import { countConditions } from './slots/file-description';
 import { tagSentence } from './tagging/tag-sentence';
@@ -30,6 +31,7 @@ const RULES: Rule[] = [
   readTimer,
   readAlarm,
   readDirections,
+  readTrashRequest,
   readSummary,
   readDeviceInfo,
   readMusic,
@@ -53,13 +55,18 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
   return createIntent({
     language: sentence.language,
     filters: isEmpty ? { ...filters, text: sentence.text.trim() || null } : filters,
+    order: reading.order ?? null,
+    destination: reading.unconfirmedAction ? (reading.destination ?? null) : null,
+    unconfirmedAction: reading.unconfirmedAction ?? null,
+    isAboutTrash: reading.isAboutTrash ?? false,
     confidence: reading.confidence ?? CONFIDENCE.unsure,
     hasSeveralSteps: reading.hasSeveralSteps ?? false,
     isDestructiveRejection: isDestructiveRejection(sentence, reading),
   });
 }
 
-function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps }: Reading): boolean {
+function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps, isAboutTrash }: Reading): boolean {
+  if (isAboutTrash) return true;
   // French "mets" means "move" only beside files.
   const isDestructiveTerm = (term: Term): boolean =>
     hasConcept(term, 'trash', 'move', 'destructiveMention') &&

@@ -34,6 +34,19 @@ export function matchesEveryFile(filters: FileFilters): boolean {
   return filters.types.length === 0 && fields.every((field) => field === 'types' || filters[field] === null);
 }
 
+/** A `free_space` request that names files lists them, because the plan for internal storage would ignore its filters. */
+export function isFilteredCleanUp({ action, filters }: Intent): boolean {
+  const storageLocation = filters.storageLocation === 'internal' ? null : filters.storageLocation;
+  return action === 'free_space' && !matchesEveryFile({ ...filters, storageLocation });
+}
+
+/** Returns the action that a result offers with a button, where the request is too unclear to open its Confirm sheet. */
+export function getOfferedAction(intent: Intent): ListAction | null {
+  // "Clean up the SD card" and "free 2 GB of videos" mean only some of the files that match.
+  const namesFiles = intent.targetBytes === null && !matchesEveryFile({ ...intent.filters, storageLocation: null });
+  return isFilteredCleanUp(intent) && namesFiles ? 'trash' : intent.unconfirmedAction;
+}
+
 export interface SourceGroup {
   /** The chat app that holds the file, or `null`. */
   chatLocation: ChatLocation | null;

@@ -89,9 +89,9 @@ export const FILE_WORDS: Vocabulary = {
   share: 'share, send, forward, airdrop, beam, (email|mail|whatsapp|telegram) (my|the|these|them)',
   play: 'play, ply, listen, listen to, hear, shuffle, stream, watch',
   summarise: 'summarise, summarize, summary, sum up, gist, tldr, tl dr, (key|main) points, overview, recap',
-  put: 'put, back up, backup, save',
+  put: 'put, back up, backup, save, make a (copy|backup) of, save a copy of',
   clean: `
     free up, clean, clean up, cleanup, clear, clear (out|up), declutter, make (some|more|) (space|room), free some,
     need (more|some) (space|storage|room), reclaim, running (out of|low on), free, out of (space|storage),
-    get (some|more|) (space|storage) back, (give|get) me more (space|storage|room)`,
+    get (some|more|) (space|storage) back, (give|get) me more (space|storage|room), tidy, tidy up`,
 };

@@ -49,11 +49,15 @@ export const GRAMMAR_WORDS: Vocabulary = {
     gros(se|ses|), grand(e|s|es|), lourd(e|s|es|), volumineu(x|se|ses), énorme(s|),
     plus (gros|grosses|lourds|lourdes|volumineux|volumineuses)`,
   small: 'petit(e|s|es|), léger(s|)',
+  superlative: `
+    plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), plus (vieux|vieille|vieilles),
+    plus ancien(s|ne|nes|), plus récent(e|s|es|)`,
   second: 'seconde(s|)',
   minute: 'minute(s|), mn',
   hour: 'heure(s|), h',
   day: 'jour(s|)',
-  week: 'semaine(s|)',
+  week: 'semaine(s|), quinzaine',
+  fortnight: 'quinzaine',
   weekend: 'week end',
   month: 'mois',
   year: 'an(s|), année(s|)',
@@ -74,7 +78,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
   until: "jusqu'(à|au|en)",
   before: 'avant, antérieur(e|s|es|) (à|au)',
   after: 'après',
-  older: 'vieux, vieille(s|), ancien(s|ne|nes|), plus (vieux|vieilles|anciens|anciennes)',
+  older: `
+    vieux, vieille(s|), ancien(s|ne|nes|), plus (vieux|vieilles|anciens|anciennes), plus (ancien|ancienne|vieille)`,
   newer: 'nouveau(x|), nouvel(le|), plus récent(e|s|es|)',
   morning: 'matin, ce matin, matinée',
   afternoon: 'après midi, soir, soirée, ce soir, cet après midi',
@@ -88,11 +93,13 @@ export const GRAMMAR_WORDS: Vocabulary = {
   qualifier: `
     flou(e|s|es|), raté(e|s|es|), inutile(s|), moche(s|), déjà, si, lorsque, définitivement, similaires,
     vid(e|er|es), restaur(e|er), récupèr(e|er)`,
+  restore: 'restaur(e|er), récupèr(e|er)',
   imprecise: `
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
     envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
     puis je, très, sauvegardé(s|es)`,
   destructiveMention: 'supprimé(s|es), effacé(s|es), déplacé(s|es), suppression',
+  deleted: 'supprimé(s|es), effacé(s|es)',
   anaphor: 'ces, ça, cela, ceux, celles, (ceux|celles) (ci|là), parmi (eux|elles)',
   only: 'seulement, uniquement, juste (les|ceux|celles), que (les|ceux|celles)',
   question: `

@@ -48,7 +48,7 @@ export const FILE_WORDS: Vocabulary = {
     lösch(e|en|), loesch(e|en|), entfern(e|en|), wirf, wegwerfen, wegschmeißen, schmeiß, weg mit, entsorge(n|),
     beseitige(n|)`,
   move: 'verschieb(e|en|), schieb(e|en|), beweg(e|en|), verlager(e|n), übertrag(e|en|), leg(e|en|)',
-  copy: 'kopier(e|en|), sicher(e|n)',
+  copy: 'kopier(e|en|), sicher(e|n), (mach|mache|erstell|erstelle) eine (kopie|sicherung) (von|)',
   zip: `
     zip(pe|pen|p), archivier(e|en|), (ein|ver)packen, pack(e|en|), verpacke,
     (erstelle|erstell|mach|mache) (ein|eine) zip`,
@@ -59,7 +59,7 @@ export const FILE_WORDS: Vocabulary = {
     teil(e|en|), send(e|en|), schick(e|en|), verschick(e|en|), versend(e|en), weiterleiten, schickst, sendest, leite`,
   play: 'spiel(e|en|st|t|), abspielen, vorspielen, hör(e|en|), anhören, wiedergeben',
   summarise: 'zusammenfassen, zusammenfassung, fass(e|), kurzfassung, worum geht',
-  put: 'sicher(e|n), leg(e|en|)',
+  put: 'sicher(e|n), leg(e|en|), (mach|mache|erstell|erstelle) eine (kopie|sicherung) (von|)',
   clean: `
     freigeben, freimachen, frei machen, aufräumen, räum(e|), bereinig(e|en), (platz|speicherplatz) schaffen,
     schaff(e|), (mach|mache|gib) (etwas|mehr|mir|) (platz|speicher|speicherplatz),

@@ -53,7 +53,7 @@ function readFiles(
   taggedTerms: TaggedTerms,
 ): Reading | null {
   const filters = selectFilters(sentence, description, taggedTerms);
-  return filters && { ...reading, filters };
+  return filters && { ...reading, filters, order: description.order };
 }
 
 function readFileAction(sentence: Sentence, taggedTerms: TaggedTerms): Reading | null {
@@ -84,12 +84,13 @@ function readSlots(
       return { kind: 'contact', channel: 'call', contactQuery: name };
     case 'message':
       return { ...createMessageReading(sentence.terms), contactQuery: name, messageBody: content };
-    case 'alarm':
-      return { kind: 'alarm', time: parseScheduledTime(sentence).time };
     case 'timer':
       return { kind: 'timer', durationSeconds: parseTimerSeconds(sentence) };
-    case 'reminder':
-      return { kind: 'reminder', time: parseScheduledTime(sentence).time, reminderText: content };
+    case 'alarm':
+    case 'reminder': {
+      const { time, day } = parseScheduledTime(sentence);
+      return { kind: sentenceClass, time, day, reminderText: sentenceClass === 'reminder' ? content : null };
+    }
     case 'open_app':
       return content ? { kind: 'open_app', appQuery: content } : null;
     case 'directions':

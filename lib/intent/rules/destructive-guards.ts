@@ -118,7 +118,7 @@ const GUARDS = [
   isPlaybackControl,
 ];
 
-export function isDestructive(action: string | null | undefined): boolean {
+export function isDestructive(action: string | null | undefined): action is 'trash' | 'move' {
   return action === 'trash' || action === 'move';
 }
 

@@ -3,6 +3,7 @@ import { UNSURE, type Rule } from './rule';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { DeviceTopic } from '@/lib/intent/intent';
 import { isUnknown, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import { findMakeSpaceIndex } from '@/lib/intent/slots/file-verbs';
 
 const MAX_UNKNOWN_TERMS = 5;
 
@@ -29,7 +30,9 @@ export const readDeviceInfo: Rule = (sentence) => {
   const topic = findTopic(sentence);
   if (!topic || mentionsConcept(sentence, ...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork')) return null;
   const isAboutVolumes = topic === 'storage' || topic === 'memory';
-  const isCleanUp = mentionsConcept(sentence, 'clean') && !mentionsConcept(sentence, 'factQuestion');
+  const isCleanUp =
+    (mentionsConcept(sentence, 'clean') && !mentionsConcept(sentence, 'factQuestion')) ||
+    findMakeSpaceIndex(sentence.terms) >= 0;
   if (isAboutVolumes && (isCleanUp || mentionsConcept(sentence, 'trash', 'move', 'copy', 'play'))) return null;
   const isUnserved =
     mentionsConcept(sentence, 'unserved', 'off') ||

@@ -2,15 +2,16 @@ import { isDestructive, isUnambiguous } from './destructive-guards';
 import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
 import { rateDescription } from './search';
 
-import { NEARBY_DESTINATION } from '@/lib/intent/intent';
+import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import { includesConcept, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
 
 export function createCommandReading({ action, targets, description }: FileCommand): Reading {
   // The other words of "free up some space, it is full" are not names.
-  const filters = action === 'free_space' ? { ...description.filters, text: null } : description.filters;
-  return { kind: 'file_action', action, filters, ...targets.fields };
+  const hasNames = action !== 'free_space' || description.filters.types.length > 0;
+  const filters = hasNames ? description.filters : { ...description.filters, text: null };
+  return { kind: 'file_action', action, filters, order: description.order, ...targets.fields };
 }
 
 /** Whether a destructive command names files. "Delete WhatsApp" does not, and "delete my files" names all of them. */
@@ -34,11 +35,20 @@ function isSelfEvident({ action, description, targets }: FileCommand, sentence: 
   );
 }
 
+function isSafe(command: FileCommand, sentence: Sentence): boolean {
+  return isUnambiguous(command, sentence) && hasDefiniteObject(command, sentence);
+}
+
+/** "Delete Goa photos" would be safe if "Goa" were known to be a name. The user can tell from the result. */
+function findUnconfirmedAction(command: FileCommand, sentence: Sentence): Intent['unconfirmedAction'] {
+  const { action, description } = command;
+  if (!isDestructive(action) || description.isExact) return null;
+  const namingCommand = { ...command, description: { ...description, isExact: description.hasExactConditions } };
+  return isSafe(namingCommand, sentence) ? action : null;
+}
+
 function rateCommand(command: FileCommand, sentence: Sentence): number {
-  if (isDestructive(command.action)) {
-    const isSafe = isUnambiguous(command, sentence) && hasDefiniteObject(command, sentence);
-    return isSafe ? CONFIDENCE.certain : CONFIDENCE.rejected;
-  }
+  if (isDestructive(command.action)) return isSafe(command, sentence) ? CONFIDENCE.certain : CONFIDENCE.rejected;
   if (!command.description.isRepresentable) return CONFIDENCE.rejected;
   return isSelfEvident(command, sentence) ? CONFIDENCE.likely : rateDescription(sentence, command.description);
 }
@@ -61,5 +71,9 @@ export const readFileAction: Rule = (sentence) => {
   }
   const isJunkRemoval = command.action === 'trash' && mentionsConcept(sentence, 'junk');
   if (isJunkRemoval || mentionsConcept(sentence, 'duplicate')) return readCleanUp(command, sentence);
-  return { ...createCommandReading(command), confidence: rateCommand(command, sentence) };
+  return {
+    ...createCommandReading(command),
+    confidence: rateCommand(command, sentence),
+    unconfirmedAction: findUnconfirmedAction(command, sentence),
+  };
 };

@@ -141,8 +141,8 @@ export const readReminder: Rule = (sentence) => {
   if (triggerIndex < 0) return null;
   if (mentionsConcept(sentence, 'recurring')) return REJECTED;
   if (isManagement(sentence, getReminderCommandTerms(sentence, triggerIndex))) return REJECTED;
-  const { time, spans } = parseScheduledTime(sentence);
-  return { kind: 'reminder', time, reminderText: parseReminderText(sentence, triggerIndex, spans) };
+  const { time, day, spans } = parseScheduledTime(sentence);
+  return { kind: 'reminder', time, day, reminderText: parseReminderText(sentence, triggerIndex, spans) };
 };
 
 export function parseTimerSeconds({ terms }: Sentence): number | null {
@@ -195,6 +195,6 @@ export const readAlarm: Rule = (sentence) => {
   if (triggerIndex < 0 || namesFiles(sentence)) return null;
   const isSongTitle = hasConcept(sentence.terms[0], 'play') && !mentionsConcept(sentence, 'alarm');
   if (isSongTitle) return null;
-  const { time } = parseScheduledTime(sentence);
-  return readClockRequest(sentence, triggerIndex, { kind: 'alarm', time }, time !== null);
+  const { time, day } = parseScheduledTime(sentence);
+  return readClockRequest(sentence, triggerIndex, { kind: 'alarm', time, day }, time !== null);
 };

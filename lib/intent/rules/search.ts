@@ -54,6 +54,7 @@ export function readSearch(sentence: Sentence): Reading {
     kind: 'search',
     action: mentionsConcept(sentence, 'duplicate') ? 'duplicates' : null,
     filters: description.filters,
+    order: description.order,
     confidence: rateDescription(sentence, description),
   };
 }

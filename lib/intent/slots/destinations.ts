@@ -27,6 +27,7 @@ export interface DestinationSlot extends Span {
 }
 
 export const VOLUME_LOCATIONS = ['sd_card', 'usb', 'internal'] as const;
+const SOURCE_LOCATIONS = ['downloads', 'camera', 'screenshots', 'whatsapp', 'telegram', 'bluetooth'];
 const MAX_DIRECTORY_NAME_TERMS = 3;
 // prettier-ignore
 const NAME_BOUNDARIES: TermConcept[] = [
@@ -81,12 +82,17 @@ function isTimeOrSize(term: Term | undefined): boolean {
   return hasConcept(term, 'monthName', 'number', 'last', 'past', 'this', 'today', 'yesterday', 'now', 'weekdayName');
 }
 
+/** "Make a copy of the PDFs in Downloads" names their source, and "on the SD card" their destination. */
+function isSourceOfCopy(sentence: Sentence, adposition: Term, { destination }: DestinationSlot): boolean {
+  return mentionsConcept(sentence, 'copy') && !hasConcept(adposition, 'to') && SOURCE_LOCATIONS.includes(destination);
+}
+
 /** Finds the last place that "to" marks. The span includes the adposition. */
 export function parseDestination(sentence: Sentence, terms: Term[]): DestinationSlot | null {
   const markers: TermConcept[] = mentionsConcept(sentence, 'put') ? ['to', 'in'] : ['to'];
   for (const adpositionIndex of findConceptIndexes(terms, ...markers).reverse()) {
     const slot = readDestinationAt(sentence, terms, adpositionIndex);
-    if (!slot) continue;
+    if (!slot || isSourceOfCopy(sentence, terms[adpositionIndex], slot)) continue;
     const isDirectory =
       hasConcept(terms[slot.end], 'directory') || hasConcept(terms[slot.start - 1], 'directory', 'named');
     if (isTimeOrSize(terms[slot.start]) && !isDirectory) continue;

@@ -1,4 +1,4 @@
-import { readFraction, readNumber } from './numbers';
+import { getUnitMultiple, readFraction, readNumber } from './numbers';
 
 import { findSlots, getConcept, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
 
@@ -14,7 +14,8 @@ function readPart(terms: Term[], start: number): (DurationSlot & { unitSeconds: 
   const number = readNumber(terms, start);
   const unit = number && getConcept(terms[number.end], DURATION_UNITS);
   if (!number || !unit) return null;
-  return { seconds: number.value * UNIT_SECONDS[unit], unitSeconds: UNIT_SECONDS[unit], start, end: number.end + 1 };
+  const unitSeconds = UNIT_SECONDS[unit] * getUnitMultiple(terms[number.end]);
+  return { seconds: number.value * unitSeconds, unitSeconds, start, end: number.end + 1 };
 }
 
 /** Reads "90 seconds", "2 hours and 6 minutes", "an hour and a half" or "1 h 30". */

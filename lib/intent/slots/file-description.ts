@@ -4,6 +4,7 @@ import { parseSizes } from './sizes';
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import { STORAGE_LOCATIONS, type FileFilters, type StorageLocation } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES, type FileType } from '@/lib/files/file-types';
+import type { ResultOrder } from '@/lib/intent/intent';
 import {
   consumeSpans,
   createSpan,
@@ -25,6 +26,7 @@ import {
 /** The files that a request describes, and how completely the filters express that description. */
 export interface FileDescription {
   filters: FileFilters;
+  order: ResultOrder | null;
   /** The request's terms, with its sizes and dates consumed. */
   terms: Term[];
   /** The request has a word for files: a type, a document kind, a file name, or "files". */
@@ -37,6 +39,8 @@ export interface FileDescription {
   isRepresentable: boolean;
   /** False when the filters may select more files than the request means. */
   isExact: boolean;
+  /** `isExact`, provided that `unexplainedTerms` are names. */
+  hasExactConditions: boolean;
 }
 
 // prettier-ignore
@@ -53,6 +57,14 @@ const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
 ];
 const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
 const MAX_INTRODUCED_NAME_TERMS = 3;
+const ORDER_CONCEPTS = ['large', 'small', 'older', 'newer', 'last'] as const;
+const ORDERS = { large: 'largest', small: 'smallest', older: 'oldest', newer: 'newest', last: 'newest' } as const;
+
+/** Reads an adjective that no size or date has consumed: "biggest videos", "old photos", "my last bill". */
+function parseOrder(terms: Term[]): ResultOrder | null {
+  const concept = getConcept(terms[findConceptIndex(terms, ...ORDER_CONCEPTS)], ORDER_CONCEPTS);
+  return concept ? ORDERS[concept] : null;
+}
 
 /** "documents" is the directory in "in documents" and "documents folder", and the file type elsewhere. */
 function isLocation(terms: Term[], termIndex: number): boolean {
@@ -139,7 +151,8 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     dates.before !== null && dates.after === null ? findConceptIndexes(termsWithoutSizes, 'older').map(createSpan) : [];
   const termsWithoutDates = consumeSpans(termsWithoutSizes, [...dates.spans, ...ageSpans]);
   const { locations, typeSpans } = parseLocations(termsWithoutDates);
-  const terms = consumeSpans(termsWithoutDates, typeSpans);
+  const superlativeSpans = findConceptIndexes(termsWithoutDates, 'superlative').map(createSpan);
+  const terms = consumeSpans(termsWithoutDates, [...typeSpans, ...superlativeSpans]);
   const { types, isExact: areTypesExact } = parseTypes(terms);
   const docKinds = [...new Set(terms.flatMap((term) => getConcept(term, DOC_KINDS) ?? []))];
 
@@ -155,6 +168,12 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     docKinds.length <= 1 &&
     !isScreenshotsAndOtherType &&
     !includesConcept(terms, ...UNREPRESENTABLE_CONCEPTS);
+  const hasExactConditions =
+    isRepresentable &&
+    sizes.isExact &&
+    areTypesExact &&
+    superlativeSpans.length === 0 &&
+    !terms.some((_, termIndex) => isInexact(terms, termIndex));
   return {
     filters: {
       types,
@@ -166,17 +185,14 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
       text: getTypedText(sentence, nameTerms.map(getNameWord)),
       docKind: docKinds[0] ?? null,
     },
+    order: parseOrder(termsWithoutDates),
     terms,
     hasFileNoun: terms.some(isFileName) || includesConcept(terms, 'file', ...FILE_TYPES, ...DOC_KINDS),
     nameTerms,
     unexplainedTerms,
     isRepresentable,
-    isExact:
-      isRepresentable &&
-      sizes.isExact &&
-      areTypesExact &&
-      unexplainedTerms.length === 0 &&
-      !terms.some((_, termIndex) => isInexact(terms, termIndex)),
+    isExact: hasExactConditions && unexplainedTerms.length === 0,
+    hasExactConditions,
   };
 }
 

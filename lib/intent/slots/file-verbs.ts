@@ -1,9 +1,12 @@
+import { findAmounts } from './sizes';
+
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { FileAction } from '@/lib/intent/intent';
 import {
   createSpan,
   findConceptIndex,
   findConceptIndexes,
+  findNearbyIndex,
   getConcept,
   hasAdposition,
   hasConcept,
@@ -72,8 +75,21 @@ function findComplement(terms: Term[], action: FileAction): { action: FileAction
   return action === 'convert' || action === 'compress' ? { action, termIndex: formatIndex } : null;
 }
 
+/** Returns the index of the general verb in "create some space", "space banao" or "mach 2 GB frei", or -1. */
+export function findMakeSpaceIndex(terms: Term[]): number {
+  const verbIndex = findConceptIndex(terms, 'create');
+  if (verbIndex < 0 || includesConcept(terms, 'question', 'factQuestion')) return -1;
+  const direction = terms[verbIndex].isPostposition ? -1 : 1;
+  const options = { target: ['storage'], skipped: ['imprecise', 'more', 'filler'] } as const;
+  const hasSpaceObject = findNearbyIndex(terms, verbIndex + direction, direction, options) >= 0;
+  const hasAmountObject = findAmounts(terms).length > 0 && hasConcept(terms[terms.length - 1], 'fillLevel');
+  return hasSpaceObject || hasAmountObject ? verbIndex : -1;
+}
+
 /** A general verb takes its meaning from its complement: "turn into MP3", "make smaller", "put on the video". */
 function parseGeneralVerb(terms: Term[]): FileVerbSlot {
+  const makeSpaceIndex = findMakeSpaceIndex(terms);
+  if (makeSpaceIndex >= 0) return { actions: ['free_space'], spans: [createSpan(makeSpaceIndex)] };
   const verbIndex = findConceptIndex(terms, 'start', 'create', 'manage');
   if (verbIndex < 0 || !includesConcept(terms, ...FILE_TYPES)) return { actions: [], spans: [] };
   const createSlot = (action: FileAction, ...complementIndexes: number[]): FileVerbSlot => ({
@@ -106,6 +122,8 @@ export function parseFileVerbs(terms: Term[]): FileVerbSlot {
 
   // German "pack … aus" reverses the verb with a final particle.
   if (actions[0] === 'zip' && hasConcept(terms[terms.length - 1], 'off')) return { actions: ['extract'], spans };
+  // In "copy SD card mein banao" the final verb only completes "copy".
+  if (actions[0] === 'copy' && hasConcept(terms[terms.length - 1], 'create')) spans.push(createSpan(terms.length - 1));
   const complement = findComplement(terms, actions[0]);
   return complement
     ? { actions: [complement.action], spans: [...spans, createSpan(complement.termIndex)] }

@@ -63,3 +63,8 @@ export function readNumberBefore(terms: Term[], end: number): NumberSlot | null 
   }
   return null;
 }
+
+/** Returns how many of its unit of time the term stands for. */
+export function getUnitMultiple(term: Term | undefined): number {
+  return hasConcept(term, 'fortnight') ? 2 : 1;
+}

@@ -8,7 +8,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 
 import { getYearValue, readCalendarDate } from './calendar-dates';
-import { readNumber } from './numbers';
+import { getUnitMultiple, readNumber } from './numbers';
 
 import { extendSpan, findNearbyIndex, getConcept, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
 
@@ -76,8 +76,10 @@ const readRelativeUnit: PeriodReader = (terms, start, today) => {
   const phrase = readRelatedTerm(terms, start, (term) => hasConcept(term, ...UNITS));
   const unit = getConcept(phrase?.head, UNITS);
   if (!phrase?.relation || !unit) return null;
-  if (phrase.relation === 'this') return { ...phrase.span, firstDay: START_OF_UNIT[unit](today), endDay: null };
-  const firstDay = addUnits(today, unit, -1);
+  const unitCount = getUnitMultiple(phrase.head);
+  if (phrase.relation === 'this' && unitCount === 1)
+    return { ...phrase.span, firstDay: START_OF_UNIT[unit](today), endDay: null };
+  const firstDay = addUnits(today, unit, -unitCount);
   const isRolling = phrase.relation === 'past' || unit === 'week' || unit === 'day';
   return isRolling ? { ...phrase.span, firstDay, endDay: null } : createPeriod(phrase.span, firstDay, unit);
 };
@@ -90,7 +92,7 @@ const readAge: PeriodReader = (terms, start, today) => {
   // Filters hold whole days.
   const isHours = number !== null && hasConcept(terms[unitIndex], 'hour') && number.value % HOURS_PER_DAY === 0;
   const unit = isHours ? 'day' : getConcept(terms[unitIndex], UNITS);
-  const count = (number?.value ?? 1) / (isHours ? HOURS_PER_DAY : 1);
+  const count = ((number?.value ?? 1) * getUnitMultiple(terms[unitIndex])) / (isHours ? HOURS_PER_DAY : 1);
   if (!unit || count * DAYS_PER_UNIT[unit] > MAX_AGE_DAYS) return null;
 
   const boundary = addUnits(today, unit, -count);

@@ -37,6 +37,8 @@ import {
 export interface ScheduledTimeSlot {
   /** YYYY-MM-DDTHH:mm, or `null` when the request states no time of day. */
   time: string | null;
+  /** YYYY-MM-DD, when the request states a day but no time of day. */
+  day: string | null;
   /** The terms that state the day and the time, with their adpositions. */
   spans: Span[];
 }
@@ -132,6 +134,10 @@ function formatTime(date: Date | undefined): string | null {
   return date ? lightFormat(date, "yyyy-MM-dd'T'HH:mm") : null;
 }
 
+function formatDay(date: Date | undefined): string | null {
+  return date ? lightFormat(date, 'yyyy-MM-dd') : null;
+}
+
 /** Parses the next occurrence of the time that an alarm or a reminder states. */
 export function parseScheduledTime(sentence: Sentence): ScheduledTimeSlot {
   const { now, terms } = sentence;
@@ -145,7 +151,7 @@ export function parseScheduledTime(sentence: Sentence): ScheduledTimeSlot {
   const clockTimes = findSlots(timeTerms, (start) => readClockTime(timeTerms, start));
   const clockTime: ClockTime | undefined = clockTimes.find(({ isExplicit }) => isExplicit) ?? clockTimes[0];
   if (offset && (!clockTime || offset.seconds < SECONDS_PER_DAY)) {
-    return { time: formatTime(addSeconds(now, offset.seconds)), spans: [offset] };
+    return { time: formatTime(addSeconds(now, offset.seconds)), day: null, spans: [offset] };
   }
 
   const dayPartIndex = findDayPartIndex(terms, clockTime);
@@ -154,15 +160,16 @@ export function parseScheduledTime(sentence: Sentence): ScheduledTimeSlot {
     .map(createSpan);
   const statedSpans = [...days.slice(0, 2), clockTime, offset, ...dayPartSpans];
   const spans = statedSpans.flatMap((span) => (span ? [includeAdpositions(terms, span)] : []));
-  if (!clockTime) return { time: null, spans };
 
   // In "Friday, 5 May" the date is more specific than the weekday.
-  const day = days.find(({ start, end }) => end - start > 1) ?? days[0];
+  const day: DaySlot | undefined = days.find(({ start, end }) => end - start > 1) ?? days[0];
+  if (!clockTime) return { time: null, day: formatDay(day?.candidates.find((date) => date >= today)), spans };
+
   const candidateDays = offset ? [addSeconds(today, offset.seconds)] : (day?.candidates ?? [today, addDays(today, 1)]);
   const isLaterDay = candidateDays[0].getTime() !== today.getTime();
   const minutes = getCandidateMinutes(sentence, clockTime, getConcept(terms[dayPartIndex], DAY_PARTS), isLaterDay);
   const candidates = candidateDays.flatMap((date) =>
     minutes.map((minute) => new Date(date.getFullYear(), date.getMonth(), date.getDate(), 0, minute)),
   );
-  return { time: formatTime(candidates.find((candidate) => candidate > now)), spans };
+  return { time: formatTime(candidates.find((candidate) => candidate > now)), day: null, spans };
 }

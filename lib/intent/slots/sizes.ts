@@ -77,10 +77,22 @@ function parseComparisons(terms: Term[], amounts: Amount[]): SizeSlot {
   return slot;
 }
 
+/** A superlative is an order, not a size. */
+function findSizeAdjectives(terms: Term[], concept: 'large' | 'small'): Span[] {
+  return findConceptIndexes(terms, concept)
+    .filter((termIndex) => !hasConcept(terms[termIndex], 'superlative'))
+    .map(createSpan);
+}
+
 export function parseSizes(terms: Term[]): SizeSlot {
   const amounts = findAmounts(terms);
   const slot = (amounts.length > 0 && parseRange(terms, amounts)) || parseComparisons(terms, amounts);
-  const largeSpans = findConceptIndexes(terms, 'large').map(createSpan);
-  if (largeSpans.length === 0) return slot;
-  return { ...slot, minBytes: slot.minBytes ?? LARGE_FILE_BYTES, spans: [...slot.spans, ...largeSpans] };
+  const largeSpans = findSizeAdjectives(terms, 'large');
+  // In "tiny images under 50 KB" the amount says how small.
+  const smallSpans = slot.maxBytes === null ? [] : findSizeAdjectives(terms, 'small');
+  return {
+    ...slot,
+    minBytes: slot.minBytes ?? (largeSpans.length > 0 ? LARGE_FILE_BYTES : null),
+    spans: [...slot.spans, ...largeSpans, ...smallSpans],
+  };
 }
