@@ -5,20 +5,31 @@ import {
   relocateDirectory,
   type DirectoryRow,
 } from './directory-rows';
-import { deleteFiles, findFile, hasSameStat, insertFiles, relocateFile, updateFileStat } from './file-rows';
+import {
+  deleteFiles,
+  FILE_ROW_COLUMNS,
+  findFile,
+  hasSameStat,
+  insertFiles,
+  relocateFile,
+  updateFileStat,
+  type FileRow,
+} from './file-rows';
 import type { IndexContext } from './index-context';
 import { listMarkedDirectories } from './list-directories';
 import type { PathChanges, PathMove } from './path-changes';
 import { isIndexedDirectory, isIndexedName } from './visibility';
 
-import { splitIntoChunks } from '@/lib/collections';
+import { groupBy, splitIntoChunks } from '@/lib/collections';
 import type { SqlExecutor } from '@/lib/database/database';
-import { executeSql, selectRows, sql } from '@/lib/database/sql-fragment';
+import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
 import { getBaseName, getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
-import type { PathStat } from '@/lib/services/file-index/directory-scanner';
+import type { DirectoryEntry } from '@/lib/services/file-index/directory-scanner';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 const PATHS_PER_TRANSACTION = 100;
+/** A refresh takes a few statements for each directory, where a move takes them for each path. */
+const REFRESHED_PATHS_PER_TRANSACTION = 512;
 
 async function removePath(transaction: SqlExecutor, path: string): Promise<void> {
   const file = await findFile(transaction, path);
@@ -68,33 +79,43 @@ async function movePath(transaction: SqlExecutor, volumes: Volume[], { fromPath,
   await relocateFile(transaction, file.id, directory.id, name);
 }
 
-/** Makes the row of `path` agree with `stat`. Returns true for a directory, which is then marked for listing. */
-async function refreshPath(transaction: SqlExecutor, volume: Volume, path: string, stat: PathStat): Promise<boolean> {
-  const name = getBaseName(path);
-  const directoryPath = stat.isDirectory ? path : getParentPath(path);
-  if (!isIndexedName(name) || !isIndexedDirectory(getRelativePath(directoryPath, volume.rootPath))) return false;
-  const directory = await ensureDirectory(transaction, volume, directoryPath);
-  if (stat.isDirectory) {
-    await markSubtreeForListing(transaction, path);
-    return true;
+/** Makes the rows of files in one directory agree with their stats. New files share one insert. */
+async function refreshFiles(transaction: SqlExecutor, directoryId: number, entries: DirectoryEntry[]): Promise<void> {
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const rows = await selectRows<FileRow>(
+    transaction,
+    sql`SELECT ${FILE_ROW_COLUMNS} FROM files
+      WHERE directory_id = ${directoryId} AND name IN ${listValues([...entriesByName.keys()])}`,
+  );
+  for (const row of rows) {
+    const entry = entriesByName.get(row.name) as DirectoryEntry;
+    if (!hasSameStat(row, entry)) await updateFileStat(transaction, row.id, entry);
+    entriesByName.delete(row.name);
   }
-  const file = await findFile(transaction, path);
-  if (!file) await insertFiles(transaction, directory.id, [{ ...stat, name }]);
-  else if (!hasSameStat(file, stat)) await updateFileStat(transaction, file.id, stat);
-  return false;
+  await insertFiles(transaction, directoryId, [...entriesByName.values()]);
 }
 
 /** Reads `paths` from storage into the index, directories with their whole subtree. */
 export async function refreshPaths(context: IndexContext, paths: readonly string[]): Promise<void> {
-  for (const chunk of splitIntoChunks(paths, PATHS_PER_TRANSACTION)) {
+  for (const chunk of splitIntoChunks(paths, REFRESHED_PATHS_PER_TRANSACTION)) {
     const stats = await context.services.directoryScanner.readStats(chunk);
+    const entries = chunk.flatMap((path, index) => {
+      const stat = stats[index];
+      const name = getBaseName(path);
+      return stat && isIndexedName(name) ? { ...stat, name, path } : [];
+    });
+    const entriesByDirectory = groupBy(entries, ({ path, isDirectory }) => (isDirectory ? path : getParentPath(path)));
     const markedDirectories: { volume: Volume; path: string }[] = [];
     await context.database.runTransaction(async (transaction) => {
-      for (const [index, path] of chunk.entries()) {
+      for (const [path, directoryEntries] of entriesByDirectory) {
         const volume = findVolumeOfPath(context.getVolumes(), path);
-        const stat = stats[index];
-        if (volume && stat && (await refreshPath(transaction, volume, path, stat)))
-          markedDirectories.push({ volume, path });
+        if (!volume || !isIndexedDirectory(getRelativePath(path, volume.rootPath))) continue;
+        const directory = await ensureDirectory(transaction, volume, path);
+        const fileEntries = directoryEntries.filter((entry) => !entry.isDirectory);
+        await refreshFiles(transaction, directory.id, fileEntries);
+        if (fileEntries.length === directoryEntries.length) continue;
+        await markSubtreeForListing(transaction, path);
+        markedDirectories.push({ volume, path });
       }
     });
     for (const { volume, path } of markedDirectories) await listMarkedDirectories(context, volume, path, () => {});
