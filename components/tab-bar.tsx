@@ -48,7 +48,14 @@ export function TabBar(): ReactElement {
               }}
             >
               <Icon name={icon} color={color} />
-              <Text variant="overline" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              <Text
+                variant="overline"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1}
+                style={styles.label}
+              >
                 {t(`tab_${name}`)}
               </Text>
             </Touchable>
@@ -72,5 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  label: { letterSpacing: 0 },
   selectedTab: { backgroundColor: colors.primaryContainer },
 }));

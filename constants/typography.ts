@@ -39,6 +39,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 const DEVANAGARI = /[\u0900-\u097f]/;
+const MIN_DEVANAGARI_FONT_SIZE = 12;
 // Vowel signs extend above and below the Latin line box.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.45;
 
@@ -57,10 +58,11 @@ export function getFontStyle(variant: TextVariant, text = ''): FontStyle {
   if (!DEVANAGARI.test(text)) {
     return { fontFamily: `Archivo-${weight}`, fontSize, lineHeight, letterSpacing, textTransform };
   }
+  const legibleFontSize = Math.max(fontSize, MIN_DEVANAGARI_FONT_SIZE);
   return {
     fontFamily: `NotoSansDevanagari-${Math.min(weight, 800)}`,
-    fontSize,
-    lineHeight: Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    fontSize: legibleFontSize,
+    lineHeight: Math.round(legibleFontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
     letterSpacing: 0,
     textTransform,
   };

@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   highlighted: { backgroundColor: colors.primaryContainer },
   content: { minHeight: HEADER_HEIGHT },
   header: { paddingHorizontal: SPACING.xs },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flex: 1, padding: SPACING.xs },
 }));

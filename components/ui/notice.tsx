@@ -20,23 +20,26 @@ export function Notice({ icon, text, accent = 'orange', action }: NoticeProps): 
   return (
     <Row gap="ms" aria-live="polite" style={[styles.notice, { backgroundColor: ACCENT_COLORS[accent] }]}>
       <Icon name={icon} color="onAccent" />
-      <Text variant="captionStrong" color="onAccent" style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="button" color="onAccent" isCentered style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <Row isFlexible wraps justify="flex-end" style={styles.content}>
+        <Text variant="captionStrong" color="onAccent" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="button" color="onAccent" isCentered style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.ms, borderRadius: RADIUS.control },
-  text: { flex: 1, paddingVertical: SPACING.sm },
-  action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  content: { columnGap: SPACING.ms },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: SPACING.sm },
+  action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

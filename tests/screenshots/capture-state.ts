@@ -16,9 +16,17 @@ async function applyVariant(page: Page, { viewport, settings }: (typeof VARIANTS
   await page.evaluate((changes) => globalThis.almari.runtime.settings.store.setState(changes), settings);
 }
 
+/** FlashList measures in one frame and places its rows in the next. */
+async function waitForLayout(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) await new Promise(requestAnimationFrame);
+  });
+}
+
 /** A state such as a running copy always has a pending call, so the wait ends after THUMBNAIL_TIMEOUT_MS. */
 async function waitForThumbnails(page: Page) {
-  await page.waitForTimeout(150);
+  await waitForLayout(page);
   await page
     .waitForFunction(() => !globalThis.almari.hasPendingCalls(), null, { timeout: THUMBNAIL_TIMEOUT_MS })
     .catch(() => undefined);
@@ -30,7 +38,7 @@ export async function captureState(page: Page, name: string): Promise<void> {
   await waitForThumbnails(page);
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);
-    await page.waitForTimeout(150);
+    await waitForLayout(page);
     await page.waitForFunction(() => [...document.images].every((image) => image.complete));
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
   }
