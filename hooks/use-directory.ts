@@ -5,6 +5,7 @@ import { useSettings } from './use-settings';
 
 import { useRuntime } from '@/contexts/runtime';
 import { listIndexedEntries, mergeListings } from '@/lib/browse/directory-listing';
+import { prepareForSorting } from '@/lib/browse/sort-files';
 import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 
@@ -41,12 +42,12 @@ export function useDirectory(directoryPath: string, isWatched: boolean): Directo
   const { services, fileIndex } = useRuntime();
   const indexed = useQuery({
     queryKey: ['directory', directoryPath, 'indexed'],
-    queryFn: () => listIndexedEntries(fileIndex, directoryPath),
+    queryFn: () => listIndexedEntries(fileIndex, directoryPath).then(prepareForSorting),
     enabled: isWatched,
   });
   const disk = useQuery({
     queryKey: ['directory', directoryPath, 'disk'],
-    queryFn: () => services.fileSystem.listDirectory(directoryPath),
+    queryFn: () => services.fileSystem.listDirectory(directoryPath).then(prepareForSorting),
     enabled: isWatched,
   });
   useRefreshOnChange(directoryPath, isWatched);

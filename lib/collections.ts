@@ -4,17 +4,26 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   return chunks;
 }
 
+export function addToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
   return groups;
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, computeValue(key));
+    return values.get(key) as Value;
+  };
 }

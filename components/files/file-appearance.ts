@@ -1,14 +1,14 @@
 import type { IconName } from '@/components/ui/icon';
 import type { AccentName } from '@/constants/theme';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getFileCategory, type FileCategory } from '@/lib/files/file-types';
+import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
 
 export interface FileAppearance {
   icon: IconName;
   accent: AccentName;
 }
 
-export const FILE_APPEARANCES: Record<FileCategory | 'directory', FileAppearance> = {
+export const FILE_APPEARANCES: Record<EntryCategory, FileAppearance> = {
   image: { icon: 'image', accent: 'cyan' },
   video: { icon: 'movie', accent: 'violet' },
   audio: { icon: 'music-note', accent: 'pink' },
@@ -21,5 +21,5 @@ export const FILE_APPEARANCES: Record<FileCategory | 'directory', FileAppearance
 };
 
 export function getFileAppearance(file: Pick<FileInfo, 'name' | 'isDirectory'>): FileAppearance {
-  return FILE_APPEARANCES[file.isDirectory ? 'directory' : getFileCategory(file.name)];
+  return FILE_APPEARANCES[getEntryCategory(file)];
 }

@@ -10,8 +10,9 @@ import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import { listFileCommands, type CommandOption, type FileCommand } from '@/lib/browse/file-commands';
 import type { ListedFile } from '@/lib/files/file-info';
-import { getFileCategory } from '@/lib/files/file-types';
+import { getEntryCategory, getFileCategory, type EntryCategory } from '@/lib/files/file-types';
 import { getPathKey } from '@/lib/files/paths';
+import { collectInSlices } from '@/lib/time-slices';
 
 export interface FileActions {
   /** Opens Browse, Archive or Preview. Preview can swipe to the `siblings` of the same kind. */
@@ -19,6 +20,7 @@ export interface FileActions {
   showFileMenu(file: ListedFile): void;
   /** Shows the commands that do not fit in the selection toolbar. */
   showSelectionMenu(files: readonly ListedFile[], onAccepted: () => void): void;
+  /** Leaves out the commands that depend on the files' categories, which only the menus offer. */
   listCommands(files: readonly ListedFile[]): CommandOption[];
   /** `onAccepted` is called unless the user backs out or the command fails. A failure appears in the snackbar. */
   runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void;
@@ -49,10 +51,10 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
     }
   }
 
-  function listCommands(files: readonly ListedFile[]): CommandOption[] {
+  function listCommands(files: readonly ListedFile[], categories?: ReadonlySet<EntryCategory>): CommandOption[] {
     const favouriteKeys = new Set(favourites.map(({ path }) => getPathKey(path)));
     const areAllFavourites = files.every(({ path }) => favouriteKeys.has(getPathKey(path)));
-    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites });
+    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites, categories });
   }
 
   function runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void {
@@ -61,8 +63,9 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
 
   async function showMenu(files: readonly ListedFile[], hasCommandBar: boolean, onAccepted?: () => void) {
     const title = files.length === 1 ? files[0].name : t('itemCount', { count: files.length });
+    const options = listCommands(files, await collectInSlices(files, getEntryCategory));
     const command = await openSheet<FileCommand>((closeSheet) => (
-      <CommandMenu title={title} options={listCommands(files)} hasCommandBar={hasCommandBar} closeSheet={closeSheet} />
+      <CommandMenu title={title} options={options} hasCommandBar={hasCommandBar} closeSheet={closeSheet} />
     ));
     if (command) runCommand(command, files, onAccepted);
   }

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useRunAction } from '@/hooks/use-run-action';
+import { isPathSelected, NO_SELECTED_FILES, selectFiles, toggleSelectedFile } from '@/lib/browse/selected-files';
 import type { ListedFile } from '@/lib/files/file-info';
 
 export interface FileSelection {
@@ -23,10 +24,6 @@ interface SelectionOptions {
   listKey?: string;
 }
 
-type FilesByPath = ReadonlyMap<string, ListedFile>;
-
-const NO_FILES: FilesByPath = new Map();
-
 /** Holds a selection by path, so it survives a refresh of `files`. Back clears it. */
 export function useFileSelection(
   files: readonly ListedFile[],
@@ -34,36 +31,33 @@ export function useFileSelection(
 ): FileSelection {
   const { t } = useTranslation('fileActions');
   const runAction = useRunAction();
-  const [state, setState] = useState({ listKey, filesByPath: NO_FILES });
-  if (state.listKey !== listKey) setState({ listKey, filesByPath: NO_FILES });
-  const { filesByPath } = state;
+  const [state, setState] = useState({ listKey, selected: NO_SELECTED_FILES });
+  if (state.listKey !== listKey) setState({ listKey, selected: NO_SELECTED_FILES });
+  const { selected } = state;
 
+  const isSelected = (file: ListedFile): boolean => isPathSelected(selected, file.path);
   // In a complete list, a selected file that is no longer listed has been removed.
-  const selectedFiles =
-    loadAllFiles || filesByPath.size === 0
-      ? [...filesByPath.values()]
-      : files.filter((file) => filesByPath.has(file.path));
+  const selectedFiles = loadAllFiles || selected.files.length === 0 ? selected.files : files.filter(isSelected);
   const isActive = selectedFiles.length > 0;
-
-  function selectFiles(nextFiles: readonly ListedFile[]): void {
-    setState({ listKey, filesByPath: new Map(nextFiles.map((file) => [file.path, file])) });
-  }
 
   function toggleFile(file: ListedFile): void {
     if (!isActive) AccessibilityInfo.announceForAccessibility(t('selectionStarted'));
-    const otherFiles = selectedFiles.filter(({ path }) => path !== file.path);
-    selectFiles(filesByPath.has(file.path) ? otherFiles : [...otherFiles, file]);
+    setState({ listKey, selected: toggleSelectedFile(isActive ? selected : NO_SELECTED_FILES, file) });
   }
 
-  const clearSelection = (): void => selectFiles([]);
+  async function selectAllFiles(): Promise<void> {
+    setState({ listKey, selected: await selectFiles(loadAllFiles ? await loadAllFiles() : files) });
+  }
+
+  const clearSelection = (): void => setState({ listKey, selected: NO_SELECTED_FILES });
   useBackHandler(isActive, clearSelection);
 
   return {
     selectedFiles,
     isActive,
-    isSelected: (file) => filesByPath.has(file.path),
+    isSelected,
     toggleFile,
-    selectAll: () => runAction(async () => selectFiles(loadAllFiles ? await loadAllFiles() : files)),
+    selectAll: () => runAction(selectAllFiles),
     clearSelection,
   };
 }

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSummary, type SelectionFacts } from './confirm-summary';
+import { collectChosenFiles, type ChosenFiles, type SelectionFacts } from './chosen-files';
+import { ConfirmSummary } from './confirm-summary';
 import { FileChecklist } from './file-checklist';
-import { groupFiles, type FileGroup, type GroupAssignment } from './file-groups';
+import type { FileGroup, GroupAssignment, GroupedFiles } from './file-groups';
 import { SingleFile, ThumbnailStrip } from './thumbnail-strip';
 
 import { ButtonRow } from '@/components/ui/button-row';
@@ -15,14 +16,11 @@ import { Text } from '@/components/ui/text';
 import type { CloseSheet } from '@/contexts/sheets';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
-import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getBaseName, getParentPath } from '@/lib/files/paths';
-import type { Volume } from '@/lib/volumes/volume';
 
 export interface Confirmation {
   files: readonly FileInfo[];
-  getTitle(chosenFiles: FileInfo[]): string;
+  getTitle(chosen: ChosenFiles): string;
   confirmLabel: string;
   isDestructive?: boolean;
   destinationDirectory?: string | null;
@@ -32,8 +30,13 @@ export interface Confirmation {
   getGroup?(file: FileInfo): GroupAssignment;
   note?: string;
   warnings?: string[];
-  /** An `error` explains why `chosenFiles` cannot be confirmed. */
-  getFacts?(chosenFiles: FileInfo[], volumes: readonly Volume[]): SelectionFacts & { error?: ErrorDetails | null };
+  getFacts?(chosenFiles: FileInfo[]): Promise<SelectionFacts>;
+}
+
+interface ConfirmSheetProps extends Confirmation {
+  grouping: GroupedFiles;
+  initialChoice: ChosenFiles;
+  onClose: CloseSheet<FileInfo[]>;
 }
 
 interface GroupChipsProps {
@@ -63,32 +66,17 @@ function GroupChips({ groups, deselectedPaths, onChange }: GroupChipsProps): Rea
   );
 }
 
-function useGetDirectoryGroup(): (file: FileInfo) => GroupAssignment {
-  const { formatVolumeName } = useFormatters();
-  const volumes = useVolumes();
-  return (file) => {
-    const directoryPath = getParentPath(file.path);
-    const volume = volumes.find(({ rootPath }) => rootPath === directoryPath);
-    return { label: volume ? formatVolumeName(volume) : getBaseName(directoryPath) };
-  };
-}
-
 /** Shows exactly which files an action will use, and lets the user leave some out. */
-export function ConfirmSheet({
-  onClose,
-  ...confirmation
-}: Confirmation & { onClose: CloseSheet<FileInfo[]> }): ReactElement {
+export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation }: ConfirmSheetProps): ReactElement {
   const { files, confirmLabel, destinationDirectory, filterLabels = [], warnings = [], note } = confirmation;
   const { t } = useTranslation(['transfers', 'common']);
   const { formatErrorDetails } = useFormatters();
   const volumes = useVolumes();
-  const getDirectoryGroup = useGetDirectoryGroup();
-  const [grouping] = useState(() =>
-    groupFiles(files, confirmation.getGroup ?? getDirectoryGroup, t('otherDirectories')),
-  );
   const [deselectedPaths, setDeselectedPaths] = useState(grouping.deselectedPaths);
   const [isListOpen, setIsListOpen] = useState(false);
-  const chosenFiles = files.filter((file) => !deselectedPaths.has(file.path));
+  const [chosen, setChosen] = useState(initialChoice);
+  const latestPaths = useRef(deselectedPaths);
+  const chosenCount = files.length - deselectedPaths.size;
 
   function changeSelection(changedFiles: readonly FileInfo[], isSelected: boolean): void {
     const paths = new Set(deselectedPaths);
@@ -97,6 +85,11 @@ export function ConfirmSheet({
       else paths.add(path);
     }
     setDeselectedPaths(paths);
+    latestPaths.current = paths;
+    // With many files the summary follows a moment later, and an earlier one can finish last.
+    void collectChosenFiles(files, paths, confirmation.getFacts).then((nextChoice) => {
+      if (latestPaths.current === paths) setChosen(nextChoice);
+    });
   }
 
   if (isListOpen) {
@@ -106,7 +99,7 @@ export function ConfirmSheet({
       <Sheet
         key="list"
         isFullHeight
-        title={t('selectedCount', { selected: chosenFiles.length, total: files.length })}
+        title={t('selectedCount', { selected: chosenCount, total: files.length })}
         onDismiss={() => setIsListOpen(false)}
         footer={
           <ButtonRow
@@ -122,11 +115,11 @@ export function ConfirmSheet({
     );
   }
 
-  const { error, ...facts } = confirmation.getFacts?.(chosenFiles, volumes) ?? {};
+  const error = chosen.facts?.findError?.(volumes);
   const targetDirectories = destinationDirectory ? [destinationDirectory] : [];
   return (
     <Sheet
-      title={confirmation.getTitle(chosenFiles)}
+      title={confirmation.getTitle(chosen)}
       subtitle={t('confirmSubtitle', { action: confirmLabel })}
       onDismiss={onClose}
       footer={
@@ -138,8 +131,8 @@ export function ConfirmSheet({
               {
                 label: confirmLabel,
                 variant: confirmation.isDestructive ? 'danger' : 'primary',
-                isDisabled: chosenFiles.length === 0 || Boolean(error),
-                onPress: () => onClose(chosenFiles),
+                isDisabled: chosenCount === 0 || Boolean(error),
+                onPress: () => onClose(files.filter((file) => !deselectedPaths.has(file.path))),
               },
             ]}
           />
@@ -159,9 +152,9 @@ export function ConfirmSheet({
       {files.length === 1 ? (
         <SingleFile file={files[0]} />
       ) : (
-        <ThumbnailStrip files={chosenFiles} onSeeAll={() => setIsListOpen(true)} />
+        <ThumbnailStrip files={chosen.files} onSeeAll={() => setIsListOpen(true)} />
       )}
-      {chosenFiles.length > 0 && <ConfirmSummary files={chosenFiles} facts={{ targetDirectories, ...facts }} />}
+      {chosen.files.length > 0 && <ConfirmSummary chosen={chosen} facts={{ targetDirectories, ...chosen.facts }} />}
       {warnings.map((warning) => (
         <Notice key={warning} icon="info-outline" accent="yellow" text={warning} />
       ))}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ChosenFiles, SelectionFacts } from './chosen-files';
+
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -10,22 +12,10 @@ import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
-import { sumBy } from '@/lib/collections';
-import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, isSameOrDescendant } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 const ARROW_SIZE = 24;
-
-/** What the chosen files amount to, where the caller knows more than their stats. */
-export interface SelectionFacts {
-  /** The directories into which the files go. */
-  targetDirectories?: string[];
-  /** The bytes that the destination gains. Without it, the space left is not shown. */
-  addedBytes?: number;
-  /** The number of files, including those inside directories. */
-  fileCount?: number;
-}
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -46,28 +36,27 @@ function useFormatCommonDirectory(): (directories: string[]) => string {
   const { formatVolumeName } = useFormatters();
   const volumes = useVolumes();
   return (directories) => {
-    const uniqueDirectories = [...new Set(directories)];
-    let commonPath = uniqueDirectories[0] ?? '';
-    for (const directory of uniqueDirectories) {
+    let commonPath = directories[0] ?? '';
+    for (const directory of directories) {
       while (commonPath !== '' && !isSameOrDescendant(directory, commonPath)) commonPath = getParentPath(commonPath);
     }
     const volume = findVolumeOfPath(volumes, commonPath);
-    if (!volume) return t('count_directory', { count: uniqueDirectories.length });
+    if (!volume) return t('count_directory', { count: directories.length });
     const volumeName = formatVolumeName(volume);
     return commonPath === volume.rootPath ? volumeName : `${volumeName} › ${getBaseName(commonPath)}`;
   };
 }
 
-export function ConfirmSummary({ files, facts }: { files: FileInfo[]; facts: SelectionFacts }): ReactElement {
+export function ConfirmSummary({ chosen, facts }: { chosen: ChosenFiles; facts: SelectionFacts }): ReactElement {
   const { t } = useTranslation(['transfers', 'common']);
   const styles = useStyles();
   const { formatBytes, formatVolumeName } = useFormatters();
   const formatCommonDirectory = useFormatCommonDirectory();
   const { targetDirectories = [], addedBytes, fileCount } = facts;
   const targetVolume = findVolumeOfPath(useVolumes(), targetDirectories[0] ?? '');
-  const from = <Fact label={t('from')} value={formatCommonDirectory(files.map((file) => getParentPath(file.path)))} />;
-  const sizeText = formatBytes(sumBy(files, (file) => file.sizeBytes));
-  const hasDirectory = fileCount !== undefined && files.some((file) => file.isDirectory);
+  const from = <Fact label={t('from')} value={formatCommonDirectory([...chosen.sourceDirectories])} />;
+  const sizeText = formatBytes(chosen.totalBytes);
+  const hasDirectory = fileCount !== undefined && chosen.categories.has('directory');
   const totalSize = (
     <Fact
       label={t('totalSize')}

@@ -10,8 +10,8 @@ function createFiles(directoryNames: string) {
   }));
 }
 
-test('small groups beyond the limit are folded into one', () => {
-  const { groups } = groupFiles(createFiles('abbcdefgh'), (file) => ({ label: file.name }), 'other');
+test('small groups beyond the limit are folded into one', async () => {
+  const { groups } = await groupFiles(createFiles('abbcdefgh'), (file) => ({ label: file.name }), 'other');
 
   expect(groups.map(({ label, files }) => `${label} ${files.length}`)).toEqual([
     'b 2',
@@ -23,8 +23,8 @@ test('small groups beyond the limit are folded into one', () => {
   ]);
 });
 
-test('a group that starts deselected is never folded', () => {
-  const { groups } = groupFiles(
+test('a group that starts deselected is never folded', async () => {
+  const { groups } = await groupFiles(
     createFiles('abcdefgh'),
     (file) => ({ label: file.name, isSelected: file.name !== 'h' }),
     'other',

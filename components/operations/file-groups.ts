@@ -1,5 +1,6 @@
-import { groupBy } from '@/lib/collections';
+import { addToGroup } from '@/lib/collections';
 import type { FileInfo } from '@/lib/files/file-info';
+import { forEachInSlices } from '@/lib/time-slices';
 
 /** More groups than this are folded into one, so that the chips stay within a few rows. */
 const MAX_GROUP_COUNT = 6;
@@ -15,22 +16,23 @@ export interface FileGroup {
   files: FileInfo[];
 }
 
-interface GroupedFiles {
+export interface GroupedFiles {
   /** Largest first. */
   groups: FileGroup[];
   deselectedPaths: Set<string>;
 }
 
-export function groupFiles(
+export async function groupFiles(
   files: readonly FileInfo[],
   getGroup: (file: FileInfo) => GroupAssignment,
   otherLabel: string,
-): GroupedFiles {
+): Promise<GroupedFiles> {
   const deselectedPaths = new Set<string>();
-  const filesByLabel = groupBy(files, (file) => {
+  const filesByLabel = new Map<string, FileInfo[]>();
+  await forEachInSlices(files, (file) => {
     const { label, isSelected = true } = getGroup(file);
     if (!isSelected) deselectedPaths.add(file.path);
-    return label;
+    addToGroup(filesByLabel, label, file);
   });
   const groups = [...filesByLabel].map(([label, members]) => ({ label, files: members }));
   groups.sort((left, right) => right.files.length - left.files.length);

@@ -1,20 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { getPlanFacts, listInvalidNames } from './chosen-files';
 import type { Confirmation } from './confirm-sheet';
 import { useConfirmFiles } from './use-confirm-files';
 import { useFormatItemCount } from './use-format-item-count';
 
-import { sumBy } from '@/lib/collections';
 import { getBaseName } from '@/lib/files/paths';
-import { getParentPaths } from '@/lib/operations/disk';
-import { findNameError, makeNameValid } from '@/lib/operations/names';
-import {
-  findPlanCapacityError,
-  listCopiedFiles,
-  selectPlanItems,
-  type OperationPlan,
-} from '@/lib/operations/operation-plan';
-import type { Volume } from '@/lib/volumes/volume';
+import { makeNameValid } from '@/lib/operations/names';
+import { selectPlanItems, type OperationPlan } from '@/lib/operations/operation-plan';
 
 const CONFIRMED_KINDS = ['copy', 'move', 'trash', 'delete'] as const;
 
@@ -33,9 +26,9 @@ export function useConfirmPlan(): (
   const confirmFiles = useConfirmFiles();
   const formatItemCount = useFormatItemCount();
 
-  function listWarnings({ items, missingPaths, destinationDirectory }: OperationPlan): string[] {
-    const placedFiles = destinationDirectory ? items.flatMap((item) => [item.source, ...item.descendants]) : [];
-    const invalidNames = placedFiles.map((file) => file.name).filter(findNameError);
+  async function listWarnings(plan: OperationPlan): Promise<string[]> {
+    const { missingPaths } = plan;
+    const invalidNames = await listInvalidNames(plan);
     const [name] = invalidNames;
     return [
       ...(name ? [t('renamedNote', { count: invalidNames.length, name, validName: makeNameValid(name) })] : []),
@@ -45,33 +38,21 @@ export function useConfirmPlan(): (
     ];
   }
 
-  function getFacts(
-    plan: OperationPlan,
-    volumes: readonly Volume[],
-  ): ReturnType<NonNullable<Confirmation['getFacts']>> {
-    return {
-      targetDirectories: plan.destinationDirectory ? getParentPaths(plan.items.map((item) => item.targetPath)) : [],
-      addedBytes: sumBy(listCopiedFiles(plan), (file) => file.sizeBytes),
-      fileCount: sumBy(plan.items, (item) => item.fileCount),
-      error: findPlanCapacityError(plan, volumes),
-    };
-  }
-
   return async (plan, { filterLabels, getGroup, note, skipsConfirmation }) => {
     const kind = CONFIRMED_KINDS.find((confirmedKind) => confirmedKind === plan.kind);
-    const warnings = listWarnings(plan);
+    const warnings = await listWarnings(plan);
     const differsFromRequest = plan.destinationDirectory !== null && warnings.length > 0;
     if (!kind || (skipsConfirmation && !differsFromRequest)) return plan;
     const chosenFiles = await confirmFiles({
       files: plan.items.map((item) => item.source),
-      getTitle: (files) => t(`confirmTitle_${kind}`, { items: formatItemCount(files) }),
+      getTitle: (chosen) => t(`confirmTitle_${kind}`, { items: formatItemCount(chosen) }),
       confirmLabel: t(`confirm_${kind}`),
       isDestructive: kind === 'delete',
       filterLabels,
       getGroup,
       note: note ?? (kind === 'trash' || kind === 'delete' ? t(`${kind}Note`) : undefined),
       warnings,
-      getFacts: (files, volumes) => getFacts(selectPlanItems(plan, files), volumes),
+      getFacts: async (files) => getPlanFacts(await selectPlanItems(plan, files)),
     });
     return chosenFiles && selectPlanItems(plan, chosenFiles);
   };

@@ -20,12 +20,13 @@ import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import type { FileOperation } from '@/lib/operations/operation';
 import {
+  createSourceGrouper,
   createTransferRequest,
   getListAction,
-  getSourceGroup,
   matchesEveryFile,
   type ListAction,
 } from '@/lib/requests/file-actions';
+import { filterInSlices } from '@/lib/time-slices';
 
 /** The files that were acted on and those that resulted. `null` when the user backed out or the operation stopped. */
 type FileActionResult = { sourcePaths: string[]; outputPaths: string[] } | null;
@@ -54,14 +55,14 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
   const { createZip, extractFiles } = useArchiveActions();
 
   function getPresentation({ intent, action, files }: ActionRun) {
+    const chatLabels = { whatsapp: t('filters:location_whatsapp'), telegram: t('filters:location_telegram') };
+    const otherMatches = { label: t('otherMatches'), isSelected: false };
+    const getSourceGroup = createSourceGrouper(action, intent.filters);
     function getGroup(file: FileInfo): GroupAssignment {
       // "Send my latest bill" means the first of the sorted files.
-      if (intent.order) {
-        const isFirst = file.path === files[0].path;
-        return { label: t(isFirst ? `order_${intent.order}` : 'otherMatches'), isSelected: isFirst };
-      }
-      const { chatLocation, directoryName, isSelected } = getSourceGroup(file, action, intent.filters);
-      return { label: chatLocation ? t(`filters:location_${chatLocation}`) : directoryName, isSelected };
+      if (intent.order) return file.path === files[0].path ? { label: t(`order_${intent.order}`) } : otherMatches;
+      const { chatLocation, directoryName, isSelected } = getSourceGroup(file);
+      return { label: chatLocation ? chatLabels[chatLocation] : directoryName, isSelected };
     }
     return { getGroup, filterLabels: describeFilters(intent.filters, labelContext).map((chip) => chip.label) };
   }
@@ -75,10 +76,11 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
   async function transferFiles(kind: 'copy' | 'move', run: ActionRun): Promise<FileActionResult> {
     const destinationDirectory = await chooseDestination(run.intent.destination);
     if (!destinationDirectory) return null;
-    const request = createTransferRequest(kind, run.files, destinationDirectory, volumes);
+    const request = await createTransferRequest(kind, run.files, destinationDirectory, volumes);
     if (request.sourcePaths.length === 0) throw new AppError('already_at_destination');
-    const hasChatFiles = run.files.some((file) => !getSourceGroup(file, kind, run.intent.filters).isSelected);
-    const note = hasChatFiles ? t('chatFilesNote') : undefined;
+    const getSourceGroup = createSourceGrouper(kind, run.intent.filters);
+    const chatFiles = await filterInSlices(run.files, (file) => !getSourceGroup(file).isSelected);
+    const note = chatFiles.length > 0 ? t('chatFilesNote') : undefined;
     return getResult(await runOperation(request, { ...getPresentation(run), note }));
   }
 
@@ -89,8 +91,8 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
       files: run.files,
       destinationDirectory,
       confirmLabel,
-      getTitle: ({ length: count }) =>
-        t('confirmTitle', { action: confirmLabel, files: t('common:fileCount', { count }) }),
+      getTitle: ({ files }) =>
+        t('confirmTitle', { action: confirmLabel, files: t('common:fileCount', { count: files.length }) }),
     });
   }
 

@@ -59,7 +59,7 @@ export function createContacts({ contactBook, activityLauncher, clipboard }: Ser
     if (permissionStatus === 'denied') return { status: 'permissionDenied' };
     if (permissionStatus === 'blocked') return { status: 'permissionBlocked' };
 
-    const { contacts, isCertain } = rankContacts(await contactBook.listContacts(), contactQuery);
+    const { contacts, isCertain } = await rankContacts(await contactBook.listContacts(), contactQuery);
     if (contacts.length === 0) return { status: 'notFound' };
     const recipients = contacts.flatMap(listRecipients);
     if (recipients.length === 0) return { status: 'noNumber', displayName: contacts[0].displayName };

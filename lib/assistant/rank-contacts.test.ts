@@ -4,8 +4,8 @@ import { rankContacts } from './rank-contacts';
 
 import { createContact } from '@/dev/stand-ins/assistant/contact-book';
 
-function rankNames(displayNames: string[], contactQuery: string) {
-  const { contacts, isCertain } = rankContacts(
+async function rankNames(displayNames: string[], contactQuery: string) {
+  const { contacts, isCertain } = await rankContacts(
     displayNames.map((displayName) => createContact(displayName)),
     contactQuery,
   );
@@ -24,8 +24,11 @@ test.each([
   ['ma', 'Mom'],
   ['mama', 'Mama'],
   ['grand-mère', 'Mamie'],
-])('the kinship term %s finds %s', (contactQuery, displayName) => {
-  expect(rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({ names: [displayName], isCertain: true });
+])('the kinship term %s finds %s', async (contactQuery, displayName) => {
+  expect(await rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({
+    names: [displayName],
+    isCertain: true,
+  });
 });
 
 test.each([
@@ -45,8 +48,11 @@ test.each([
   ['jean pierre', 'Jean-Pierre Roux'],
   ['sharma ji', 'Anil Sharma'],
   ['kumar ravi', 'Ravi Kumar'],
-])('%s finds %s across scripts and spellings', (contactQuery, displayName) => {
-  expect(rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({ names: [displayName], isCertain: true });
+])('%s finds %s across scripts and spellings', async (contactQuery, displayName) => {
+  expect(await rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({
+    names: [displayName],
+    isCertain: true,
+  });
 });
 
 test.each([
@@ -58,54 +64,60 @@ test.each([
   ['dadi', 'Nani'],
   ['Paul’s sister', 'Paul S'],
   ['my brother Paul', 'Paul Smith'],
-])('%s only suggests %s', (contactQuery, displayName) => {
-  expect(rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({ names: [displayName], isCertain: false });
+])('%s only suggests %s', async (contactQuery, displayName) => {
+  expect(await rankNames([...OTHER_NAMES, displayName], contactQuery)).toEqual({
+    names: [displayName],
+    isCertain: false,
+  });
 });
 
-test('offers a given name before the same family name', () => {
-  expect(rankNames(['Jean Camille', 'Camille Laurent'], 'Camille').names).toEqual(['Camille Laurent', 'Jean Camille']);
+test('offers a given name before the same family name', async () => {
+  expect((await rankNames(['Jean Camille', 'Camille Laurent'], 'Camille')).names).toEqual([
+    'Camille Laurent',
+    'Jean Camille',
+  ]);
 });
 
-test('ranks a nickname above a given name and a family name', () => {
+test('ranks a nickname above a given name and a family name', async () => {
   const contacts = [
     createContact('Jean Camille'),
     createContact('Camille Laurent'),
     createContact('Marie Dubois', undefined, { nicknames: ['Camille'] }),
   ];
 
-  const names = rankContacts(contacts, 'Camille').contacts.map((contact) => contact.displayName);
+  const names = (await rankContacts(contacts, 'Camille')).contacts.map((contact) => contact.displayName);
 
   expect(names).toEqual(['Marie Dubois', 'Camille Laurent', 'Jean Camille']);
 });
 
-test('ranks a starred contact first among equal matches', () => {
+test('ranks a starred contact first among equal matches', async () => {
   const contacts = [createContact('Priya Nair'), createContact('Priya Sharma', undefined, { isStarred: true })];
 
-  expect(rankContacts(contacts, 'priya').contacts[0].displayName).toBe('Priya Sharma');
+  expect((await rankContacts(contacts, 'priya')).contacts[0].displayName).toBe('Priya Sharma');
 });
 
-test('offers both spellings of a name that sounds the same', () => {
-  expect(rankNames(['Sarah Lee', 'Sara Ali'], 'sara').names).toEqual(['Sara Ali', 'Sarah Lee']);
+test('offers both spellings of a name that sounds the same', async () => {
+  expect((await rankNames(['Sarah Lee', 'Sara Ali'], 'sara')).names).toEqual(['Sara Ali', 'Sarah Lee']);
 });
 
-test('prefers the user’s own relative to someone else’s', () => {
-  expect(rankNames(['Priya’s Mom', 'Mummy'], 'mom')).toEqual({ names: ['Mummy'], isCertain: true });
+test('prefers the user’s own relative to someone else’s', async () => {
+  expect(await rankNames(['Priya’s Mom', 'Mummy'], 'mom')).toEqual({ names: ['Mummy'], isCertain: true });
 });
 
-test('leaves out approximate matches when a name matches exactly', () => {
-  expect(rankNames(['Ravindra Jain', 'Ravi Kumar'], 'ravi').names).toEqual(['Ravi Kumar']);
+test('leaves out approximate matches when a name matches exactly', async () => {
+  expect((await rankNames(['Ravindra Jain', 'Ravi Kumar'], 'ravi')).names).toEqual(['Ravi Kumar']);
 });
 
-test.each(['Zoltan', '', '!?', 'grandpa', 'क्'])('finds nobody for "%s"', (contactQuery) => {
-  expect(rankNames([...OTHER_NAMES, ''], contactQuery).names).toEqual([]);
+test.each(['Zoltan', '', '!?', 'grandpa', 'क्'])('finds nobody for "%s"', async (contactQuery) => {
+  expect((await rankNames([...OTHER_NAMES, ''], contactQuery)).names).toEqual([]);
 });
 
-test('always finds a contact by its full name', () => {
-  fc.assert(
-    fc.property(
+test('always finds a contact by its full name', async () => {
+  await fc.assert(
+    fc.asyncProperty(
       fc.stringMatching(/^[A-Za-zéüकमलरा]{2,9}( [A-Za-z]{2,9})?$/).filter((name) => !/^ा/.test(name)),
-      (displayName) => {
-        expect(rankNames([...OTHER_NAMES, displayName], displayName).names).toContain(displayName);
+      async (displayName) => {
+        expect((await rankNames([...OTHER_NAMES, displayName], displayName)).names).toContain(displayName);
       },
     ),
     { seed: 1 },

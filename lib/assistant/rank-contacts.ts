@@ -3,6 +3,7 @@ import { compareNameMatches, createNameMatcher, MATCH_QUALITY, type NameMatch } 
 import { AMBIGUOUS_KINSHIP_TERMS, KINSHIP_TERMS, NAME_PREFIXES, NAME_SUFFIXES } from '@/data/assistant/kinship-terms';
 import type { Contact } from '@/lib/services/assistant/contact-book';
 import { extractWords } from '@/lib/text/phonetic-key';
+import { forEachInSlices } from '@/lib/time-slices';
 
 const MAX_CONTACT_COUNT = 20;
 
@@ -55,16 +56,19 @@ function createRelativeMatcher(queryTerm: string): ContactMatcher {
   };
 }
 
-function selectBestContacts(contacts: readonly Contact[], matchNames: ContactMatcher): ContactRanking | null {
-  const matches = contacts
-    .flatMap((contact) => {
-      const match = matchNames(listNames(contact));
-      return match ? { ...match, contact } : [];
-    })
-    .sort(
-      (first, second) =>
-        compareNameMatches(first, second) || Number(second.contact.isStarred) - Number(first.contact.isStarred),
-    );
+async function selectBestContacts(
+  contacts: readonly Contact[],
+  matchNames: ContactMatcher,
+): Promise<ContactRanking | null> {
+  const matches: (NameMatch & { contact: Contact })[] = [];
+  await forEachInSlices(contacts, (contact) => {
+    const match = matchNames(listNames(contact));
+    if (match) matches.push({ ...match, contact });
+  });
+  matches.sort(
+    (first, second) =>
+      compareNameMatches(first, second) || Number(second.contact.isStarred) - Number(first.contact.isStarred),
+  );
   if (matches.length === 0) return null;
   // Speech recognition picks a spelling at random, so "Sara" and "Sarah" are both offered.
   const worstQuality = Math.max(matches[0].quality, MATCH_QUALITY.phonetic);
@@ -78,15 +82,17 @@ function selectBestContacts(contacts: readonly Contact[], matchNames: ContactMat
 }
 
 /** Finds the contacts that `contactQuery` names, across scripts, spellings and kinship terms. */
-export function rankContacts(contacts: readonly Contact[], contactQuery: string): ContactRanking {
+export async function rankContacts(contacts: readonly Contact[], contactQuery: string): Promise<ContactRanking> {
   const words = removeAffixes(extractWords(contactQuery));
   const joinedWords = words.join('');
   const ranking =
-    (RELATIVE_BY_TERM.has(joinedWords) ? selectBestContacts(contacts, createRelativeMatcher(joinedWords)) : null) ??
-    selectBestContacts(contacts, createNameMatcher(words));
+    (RELATIVE_BY_TERM.has(joinedWords)
+      ? await selectBestContacts(contacts, createRelativeMatcher(joinedWords))
+      : null) ?? (await selectBestContacts(contacts, createNameMatcher(words)));
   if (ranking) return ranking;
 
   // "my brother Paul" means Paul, but "Paul's brother" does not, so these are suggestions.
   const nameWords = words.filter((word) => !RELATIVE_BY_TERM.has(word));
-  return { contacts: selectBestContacts(contacts, createNameMatcher(nameWords))?.contacts ?? [], isCertain: false };
+  const suggestions = await selectBestContacts(contacts, createNameMatcher(nameWords));
+  return { contacts: suggestions?.contacts ?? [], isCertain: false };
 }

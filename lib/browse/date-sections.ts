@@ -21,11 +21,14 @@ export function insertDateSections<File extends FileInfo>(
     ['thisMonth', startOfMonth(now)],
     ['thisYear', startOfYear(now)],
   ];
+  const sections = sectionStarts.map(([name, start]) => ({ name, startsAt: start.getTime() }));
   const insertedSections = new Set<DateSection>();
-  return files.flatMap((file) => {
-    const section = sectionStarts.find(([, start]) => file.modifiedAt >= start.getTime())?.[0] ?? 'older';
-    if (insertedSections.has(section)) return [file];
+  const items: (File | DateSection)[] = [];
+  for (const file of files) {
+    const section = sections.find(({ startsAt }) => file.modifiedAt >= startsAt)?.name ?? 'older';
+    if (!insertedSections.has(section)) items.push(section);
     insertedSections.add(section);
-    return [section, file];
-  });
+    items.push(file);
+  }
+  return items;
 }

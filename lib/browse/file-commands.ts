@@ -1,6 +1,6 @@
 import { getContentFormat } from '@/lib/ai/recognition/content-format';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getFileCategory, type FileCategory } from '@/lib/files/file-types';
+import type { EntryCategory } from '@/lib/files/file-types';
 import { isSameOrDescendant } from '@/lib/files/paths';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -9,6 +9,8 @@ export interface CommandContext {
   areAllFavourites: boolean;
   /** False where the files' directory is already on screen. */
   canShowInDirectory: boolean;
+  /** The categories of the files. Without them, the commands for certain categories only are left out. */
+  categories?: ReadonlySet<EntryCategory>;
 }
 
 interface CommandRule {
@@ -22,8 +24,9 @@ const isSingleEntry = (files: readonly FileInfo[]): boolean => files.length === 
 const hasNoDirectory = (files: readonly FileInfo[]): boolean => files.every((file) => !file.isDirectory);
 const isSingleFile = (files: readonly FileInfo[]): boolean => isSingleEntry(files) && hasNoDirectory(files);
 
-function createCategoryTest(...categories: FileCategory[]): (files: readonly FileInfo[]) => boolean {
-  return (files) => files.every((file) => !file.isDirectory && categories.includes(getFileCategory(file.name)));
+function createCategoryTest(...allowedCategories: EntryCategory[]): CommandRule['appliesTo'] {
+  return (_files, { categories }) =>
+    categories !== undefined && [...categories].every((category) => allowedCategories.includes(category));
 }
 
 /** In menu order. */

@@ -3,6 +3,7 @@ import { groupBy } from '@/lib/collections';
 import { foldName, getSortKey } from '@/lib/file-index/name-keys';
 import type { FileInfo, SortField } from '@/lib/files/file-info';
 import { getExtension, isHiddenName } from '@/lib/files/paths';
+import { forEachInSlices } from '@/lib/time-slices';
 
 export interface SortOrder {
   sortBy: SortField;
@@ -22,6 +23,12 @@ function getNameKey({ name }: FileInfo): string {
   const key = getSortKey(foldName(name));
   nameKeys.set(name, key);
   return key;
+}
+
+/** Computes the name keys of `files` in slices, so that sorting them while rendering is quick. */
+export async function prepareForSorting<File extends FileInfo>(files: File[]): Promise<File[]> {
+  await forEachInSlices(files, getNameKey);
+  return files;
 }
 
 const KEY_GETTERS: Record<SortField, (file: FileInfo) => string> = {

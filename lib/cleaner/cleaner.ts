@@ -18,6 +18,7 @@ import { isSameOrDescendant } from '@/lib/files/paths';
 import type { RemovalRequest } from '@/lib/operations/operation-request';
 import { PathSet } from '@/lib/operations/path-set';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { mapInSlices } from '@/lib/time-slices';
 import type { Trash } from '@/lib/trash/trash';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -79,10 +80,11 @@ export function createCleaner(
     ]);
 
     const context = getProtectionContext();
-    const duplicateGroups = groups
-      .map((group) => reviewGroup(group, DEFAULT_CHOICES, context))
-      .map((group) => ({ ...group, copies: group.copies.filter(({ file }) => isOnVolume(file.path)) }))
-      .filter((group) => group.copies.length > 0);
+    const reviewedGroups = await mapInSlices(groups, (group) => {
+      const reviewedGroup = reviewGroup(group, DEFAULT_CHOICES, context);
+      return { ...reviewedGroup, copies: reviewedGroup.copies.filter(({ file }) => isOnVolume(file.path)) };
+    });
+    const duplicateGroups = reviewedGroups.filter((group) => group.copies.length > 0);
     const safePackages = installedPackages.filter((file) => findFileProtection(file, context) === null);
     const packagePaths = new Set(safePackages.map((file) => file.path));
     const duplicates = duplicateGroups

@@ -15,7 +15,8 @@ import { createSearchQuery, type SearchQuery } from './search-query';
 
 import { splitIntoChunks } from '@/lib/collections';
 import { bindValues, joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
-import type { ListedFile } from '@/lib/files/file-info';
+import { getPaths, type ListedFile } from '@/lib/files/file-info';
+import { mapInSlices } from '@/lib/time-slices';
 
 const DEFAULT_PAGE_SIZE = 100;
 const BULK_PAGE_SIZE = 2000;
@@ -37,30 +38,44 @@ function getSortKeys(search: FileSearch, { terms }: SearchQuery, { field }: Sear
   ];
 }
 
-/** Returns the sort keys of the matching rows, in order. The last key is the id. */
+function orderByKeys(keys: readonly SqlFragment[], { field, isDescending }: SearchSort): SqlFragment {
+  const direction = isDescending || field === 'relevance' ? sql`DESC` : sql`ASC`;
+  return joinFragments(
+    keys.map((key) => sql`${key} ${direction}`),
+    ', ',
+  );
+}
+
+/** Returns the sort keys of one page of matching rows, in order. The last key is the id. */
 async function selectKeys(
   { database }: IndexContext,
   search: FileSearch,
   query: SearchQuery,
-  { sort = RELEVANCE_SORT, cursor, limit }: PageOptions,
+  { sort = RELEVANCE_SORT, cursor, limit }: PageOptions & { limit: number },
 ): Promise<PageCursor[]> {
   const keys = getSortKeys(search, query, sort);
   const isDescending = sort.isDescending || sort.field === 'relevance';
   const columns = keys.map(({ text, parameters }, index) => ({ text: `${text} AS key${index}`, parameters }));
-  const order = keys.map((_, index) => `key${index} ${isDescending ? 'DESC' : 'ASC'}`).join(', ');
   const isAfterCursor = cursor
     ? sql`(${joinFragments(keys, ', ')}) ${isDescending ? sql`<` : sql`>`} (${bindValues(cursor)})`
     : sql`TRUE`;
   const rows = await selectRows<Record<string, string | number>>(
     database,
     sql`SELECT ${joinFragments(columns, ', ')} ${query.clauses} AND ${isAfterCursor}
-      ORDER BY ${{ text: order, parameters: [] }} LIMIT ${limit ?? -1}`,
+      ORDER BY ${orderByKeys(keys, sort)} LIMIT ${limit}`,
   );
   return rows.map((row) => keys.map((_, index) => row[`key${index}`]));
 }
 
-function getIds(keyRows: readonly PageCursor[]): number[] {
-  return keyRows.map((keys) => Number(keys.at(-1)));
+/** Returns the ids of all matches, in order. They arrive as one JSON value: a row each would block JavaScript. */
+async function selectIds(context: IndexContext, search: FileSearch, sort = RELEVANCE_SORT): Promise<number[]> {
+  const query = await createSearchQuery(context, search, sort);
+  const order = orderByKeys(getSortKeys(search, query, sort), sort);
+  const [{ ids }] = await selectRows<{ ids: string }>(
+    context.database,
+    sql`SELECT json_group_array(files.id ORDER BY ${order}) AS ids ${query.clauses}`,
+  );
+  return JSON.parse(ids);
 }
 
 /** Returns the files with these ids, in the same order. */
@@ -76,8 +91,8 @@ export async function readFiles(
   return rows.map((row) => ({ ...row, isDirectory: false }));
 }
 
-function omitId({ id: _id, ...file }: IndexedFile): ListedFile {
-  return file;
+function omitId({ path, name, sizeBytes, modifiedAt, docKind }: IndexedFile): ListedFile {
+  return { path, name, sizeBytes, modifiedAt, docKind, isDirectory: false };
 }
 
 export async function searchFiles(
@@ -88,7 +103,7 @@ export async function searchFiles(
   const limit = options.limit ?? DEFAULT_PAGE_SIZE;
   const query = await createSearchQuery(context, search, options.sort);
   const keyRows = await selectKeys(context, search, query, { ...options, limit: limit + 1 });
-  const ids = getIds(keyRows.slice(0, limit));
+  const ids = keyRows.slice(0, limit).map((keys) => Number(keys.at(-1)));
   const files = await readFiles(context, ids);
   const snippets = await readSnippets(context, files, query.terms);
   return {
@@ -115,19 +130,31 @@ export async function countFilesByMonth(context: IndexContext, search: FileSearc
   );
 }
 
-async function listIndexedMatches(
-  context: IndexContext,
-  search: FileSearch,
-  sort?: SearchSort,
-): Promise<IndexedFile[]> {
-  const keyRows = await selectKeys(context, search, await createSearchQuery(context, search, sort), { sort });
-  const files: IndexedFile[] = [];
-  for (const ids of splitIntoChunks(getIds(keyRows), BULK_PAGE_SIZE)) files.push(...(await readFiles(context, ids)));
+export async function listMatches(context: IndexContext, search: FileSearch, sort?: SearchSort): Promise<ListedFile[]> {
+  const files: ListedFile[] = [];
+  for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
+    files.push(...(await readFiles(context, ids)).map(omitId));
+  }
   return files;
 }
 
-export async function listMatches(context: IndexContext, search: FileSearch, sort?: SearchSort): Promise<ListedFile[]> {
-  return (await listIndexedMatches(context, search, sort)).map(omitId);
+/** Stores the current stat of each file with one of these ids, and returns the files that still exist. */
+async function refreshFiles(context: IndexContext, ids: readonly number[]): Promise<IndexedFile[]> {
+  const files = await readFiles(context, ids);
+  const stats = await context.services.directoryScanner.readStats(getPaths(files));
+  const existingFiles = files.filter((_, index) => stats[index]?.isDirectory === false);
+  const changes = files.flatMap((file, index) => {
+    const stat = stats[index];
+    return stat && !stat.isDirectory && !hasSameStat(file, stat) ? { id: file.id, stat } : [];
+  });
+  if (changes.length === 0) return existingFiles;
+  await context.database.runTransaction(async (transaction) => {
+    for (const { id, stat } of changes) await updateFileStat(transaction, id, stat);
+  });
+  return readFiles(
+    context,
+    existingFiles.map((file) => file.id),
+  );
 }
 
 /** Reads the stat of every match from storage, and returns those that still exist and still match. */
@@ -136,17 +163,10 @@ export async function listVerifiedMatches(
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<ListedFile[]> {
-  const existingIds = new Set<number>();
-  for (const files of splitIntoChunks(await listIndexedMatches(context, search, sort), BULK_PAGE_SIZE)) {
-    const stats = await context.services.directoryScanner.readStats(files.map((file) => file.path));
-    await context.database.runTransaction(async (transaction) => {
-      for (const [index, file] of files.entries()) {
-        const stat = stats[index];
-        if (!stat || stat.isDirectory) continue;
-        existingIds.add(file.id);
-        if (!hasSameStat(file, stat)) await updateFileStat(transaction, file.id, stat);
-      }
-    });
+  const existingFiles = new Map<number, ListedFile>();
+  for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
+    for (const file of await refreshFiles(context, ids)) existingFiles.set(file.id, omitId(file));
   }
-  return (await listIndexedMatches(context, search, sort)).filter((file) => existingIds.has(file.id)).map(omitId);
+  const files = await mapInSlices(await selectIds(context, search, sort), (id) => existingFiles.get(id));
+  return files.filter((file) => file !== undefined);
 }

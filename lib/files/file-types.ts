@@ -30,6 +30,12 @@ export function getFileCategory(name: string): FileCategory {
   return TYPE_BY_EXTENSION.get(getExtension(name)) ?? 'other';
 }
 
+export type EntryCategory = FileCategory | 'directory';
+
+export function getEntryCategory(entry: { name: string; isDirectory: boolean }): EntryCategory {
+  return entry.isDirectory ? 'directory' : getFileCategory(entry.name);
+}
+
 export function getMimeType(name: string): string {
   return mime.getType(getExtension(name)) ?? 'application/octet-stream';
 }

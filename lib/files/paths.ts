@@ -24,6 +24,8 @@ export function getPathKey(path: string): string {
 }
 
 export function isSameOrDescendant(path: string, ancestorPath: string): boolean {
+  // Most calls compare paths of the same case, and long lists make many calls.
+  if (path.startsWith(ancestorPath) && path[ancestorPath.length] === '/') return true;
   return `${getPathKey(path)}/`.startsWith(`${getPathKey(ancestorPath)}/`);
 }
 

@@ -1,4 +1,4 @@
-import { findAvailablePaths, findExistingFiles, findMissingAncestors, getParentPaths, type Disk } from './disk';
+import { findAvailablePaths, findExistingFiles, findMissingAncestors, type Disk } from './disk';
 import { makeNameValid } from './names';
 import type { OperationPlan, PlanItem } from './operation-plan';
 import { listPrefixKeys } from './path-set';
@@ -7,6 +7,7 @@ import { isDirectoryStep, numberSteps, type Step, type StepAction, type StepDraf
 import { groupBy, sumBy } from '@/lib/collections';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { collectInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
 
 type FileAction = 'copy' | 'transfer' | 'rename';
 
@@ -79,14 +80,14 @@ async function placeLevel(context: BuildContext, placements: Placement[]): Promi
   );
   const children: Placement[][] = [];
   const conflictingPlacements: Placement[] = [];
-  for (const placement of placements) {
+  await forEachInSlices(placements, (placement) => {
     const key = getPathKey(placement.targetPath);
     const existing = existingFiles.get(placement.targetPath);
     const isReplacing = placement.mayReplace && existing?.isDirectory === placement.source.isDirectory;
     if (reservedKeys.has(key) || (existing && !isReplacing)) conflictingPlacements.push(placement);
     else children.push(addDrafts(context, placement, existing && (placement.confirmedTarget ?? existing)));
     reservedKeys.add(key);
-  }
+  });
   const entries = conflictingPlacements.map(({ source, targetPath }) => ({
     path: targetPath,
     isDirectory: source.isDirectory,
@@ -103,7 +104,7 @@ export async function completeSteps(disk: Disk, drafts: readonly StepDraft[]): P
   const removals = drafts.filter(({ action }) => action === 'remove_directory');
   const fileDrafts = drafts.filter((draft) => !isDirectoryStep(draft));
   const targetPaths = [...creations, ...fileDrafts].map((draft) => draft.targetPath);
-  const targetKeys = new Set(targetPaths.map(getPathKey));
+  const targetKeys = await collectInSlices(targetPaths, getPathKey);
   const ancestors = await findMissingAncestors(disk, targetPaths);
   const ancestorCreations = ancestors
     .filter((path) => !targetKeys.has(getPathKey(path)))
@@ -139,9 +140,10 @@ export async function buildSteps(
   );
   const descendants = items.flatMap((item) => item.descendants);
   const childrenByParent = groupBy(descendants, (file) => getParentPath(file.path));
-  const targetAncestorKeys = new Set(getParentPaths(items.map((item) => item.targetPath)).flatMap(listPrefixKeys));
+  const targetDirectories = await collectInSlices(items, (item) => getParentPath(item.targetPath));
+  const targetAncestorKeys = new Set([...targetDirectories].flatMap(listPrefixKeys));
   const context: BuildContext = { disk, childrenByParent, targetAncestorKeys, reservedKeys: new Set(), drafts: [] };
-  let placements = items.map<Placement>((item) => ({
+  let placements = await mapInSlices<PlanItem, Placement>(items, (item) => ({
     source: item.source,
     targetPath: item.targetPath,
     action: getFileAction(kind, item),

@@ -37,7 +37,9 @@ export async function statFiles(disk: Disk, paths: readonly string[]): Promise<(
 
 /** Like statFiles, by path, without the absent ones. */
 export async function findExistingFiles(disk: Disk, paths: readonly string[]): Promise<Map<string, FileInfo>> {
-  return new Map((await statFiles(disk, paths)).flatMap((stat) => (stat ? [[stat.path, stat]] : [])));
+  const files = new Map<string, FileInfo>();
+  for (const stat of await statFiles(disk, paths)) if (stat) files.set(stat.path, stat);
+  return files;
 }
 
 export function getParentPaths(paths: readonly string[]): string[] {

@@ -5,6 +5,7 @@ import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPathKey, isSameOrDescendant } from '@/lib/files/paths';
+import { collectInSlices, filterInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 /** One selected file or directory. */
@@ -60,9 +61,9 @@ export function resolveConflicts(plan: OperationPlan, resolutions: readonly Conf
   return { ...plan, items, resolutions: resolutionsByKey };
 }
 
-export function selectPlanItems(plan: OperationPlan, sources: readonly FileInfo[]): OperationPlan {
-  const selectedPaths = new Set(sources.map((source) => source.path));
-  return { ...plan, items: plan.items.filter((item) => selectedPaths.has(item.source.path)) };
+export async function selectPlanItems(plan: OperationPlan, sources: readonly FileInfo[]): Promise<OperationPlan> {
+  const selectedPaths = await collectInSlices(sources, (source) => source.path);
+  return { ...plan, items: await filterInSlices(plan.items, (item) => selectedPaths.has(item.source.path)) };
 }
 
 /** Returns why `files` and `extraBytes` do not fit on `volume`, or `null` when they do. */
@@ -76,9 +77,12 @@ export function findCapacityError(volume: Volume, files: readonly FileInfo[], ex
 
 /** Returns the files whose content the plan writes. */
 export function listCopiedFiles(plan: OperationPlan): FileInfo[] {
-  return plan.items
-    .filter((item) => item.isCopied)
-    .flatMap((item) => (item.source.isDirectory ? item.descendants : item.source));
+  const files: FileInfo[] = [];
+  for (const { isCopied, source, descendants } of plan.items) {
+    if (isCopied && !source.isDirectory) files.push(source);
+    else if (isCopied) for (const file of descendants) files.push(file);
+  }
+  return files;
 }
 
 export function findPlanCapacityError(plan: OperationPlan, volumes: readonly Volume[]): ErrorDetails | null {

@@ -17,7 +17,7 @@ export class PathSet {
 
   /** Returns whether `path` is a member or lies below one. */
   coversPath(path: string): boolean {
-    return listPrefixKeys(path).some((key) => this.keys.has(key));
+    return this.keys.size > 0 && listPrefixKeys(path).some((key) => this.keys.has(key));
   }
 
   overlapsSet(other: PathSet): boolean {

@@ -1,5 +1,6 @@
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
+import { mapInSlices } from '@/lib/time-slices';
 import type { TrashItem } from '@/lib/trash/trash-item';
 
 /** `transfer` is a move between volumes: a copy, then the deletion of its source. */
@@ -37,8 +38,8 @@ export interface Step {
 
 export type StepDraft = Omit<Step, 'index' | 'state'>;
 
-export function numberSteps(drafts: readonly StepDraft[]): Step[] {
-  return drafts.map((draft, index) => ({ ...draft, index, state: 'pending' }));
+export function numberSteps(drafts: readonly StepDraft[]): Promise<Step[]> {
+  return mapInSlices(drafts, (draft, index) => ({ ...draft, index, state: 'pending' }));
 }
 
 export function isCopyStep({ action }: StepDraft): boolean {

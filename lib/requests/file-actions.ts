@@ -1,3 +1,4 @@
+import { memoize } from '@/lib/collections';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import type { FileType } from '@/lib/files/file-types';
@@ -5,6 +6,7 @@ import { getBaseName, getParentPath, getPathKey, isSameOrDescendant } from '@/li
 import { isInLocation } from '@/lib/files/storage-locations';
 import { FILE_ACTIONS, type FileAction, type Intent } from '@/lib/intent/intent';
 import type { TransferRequest } from '@/lib/operations/operation-request';
+import { filterInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
 
 /** The file actions that apply to the files that a request's filters match. */
@@ -55,27 +57,30 @@ export interface SourceGroup {
 }
 
 /** Moving a chat app's file breaks it in the chat, so it starts deselected unless the request names that app. */
-export function getSourceGroup(file: FileInfo, action: ListAction, filters: FileFilters): SourceGroup {
-  const chatLocation = CHAT_LOCATIONS.find((location) => isInLocation(file.path, location)) ?? null;
-  return {
-    chatLocation,
-    directoryName: getBaseName(getParentPath(file.path)),
-    isSelected: action !== 'move' || chatLocation === null || chatLocation === filters.storageLocation,
-  };
+export function createSourceGrouper(action: ListAction, filters: FileFilters): (file: FileInfo) => SourceGroup {
+  const getDirectoryGroup = memoize((directoryPath: string) => {
+    const chatLocation = CHAT_LOCATIONS.find((location) => isInLocation(directoryPath, location)) ?? null;
+    return {
+      chatLocation,
+      directoryName: getBaseName(directoryPath),
+      isSelected: action !== 'move' || chatLocation === null || chatLocation === filters.storageLocation,
+    };
+  });
+  return (file) => getDirectoryGroup(getParentPath(file.path));
 }
 
 /** Leaves out the files that are already there. To a volume's root, files keep their directories, like DCIM/Camera. */
-export function createTransferRequest(
+export async function createTransferRequest(
   kind: TransferRequest['kind'],
   files: readonly FileInfo[],
   destinationDirectory: string,
   volumes: readonly Volume[],
-): TransferRequest {
+): Promise<TransferRequest> {
   const isVolumeRoot = volumes.some((volume) => volume.rootPath === destinationDirectory);
   const isAtDestination = (path: string): boolean =>
     isVolumeRoot
       ? isSameOrDescendant(path, destinationDirectory)
       : getPathKey(getParentPath(path)) === getPathKey(destinationDirectory);
-  const sourcePaths = getPaths(files).filter((path) => !isAtDestination(path));
+  const sourcePaths = await filterInSlices(getPaths(files), (path) => !isAtDestination(path));
   return { kind, sourcePaths, destinationDirectory, keepsRelativePaths: isVolumeRoot };
 }

@@ -18,6 +18,7 @@ import type { FileInfo } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
 import type { Intent } from '@/lib/intent/intent';
 import { parseRequest as parseWithRules } from '@/lib/intent/parse-request';
+import { prepareLexiconIndexes } from '@/lib/intent/tagging/lexicon-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 /** Bounds the memory that the text takes. The user is told when a document is longer. */
@@ -43,6 +44,7 @@ export function createLanguageAssistant(
 ): LanguageAssistant {
   const { lifecycle, modelManager, recognition } = dependencies;
   const { completeChat } = new ChatSession(dependencies);
+  lifecycle.addStartupTask(prepareLexiconIndexes);
 
   /** A failed or slow model leaves the request to the refine chips. */
   async function reparseWithLanguageModel(text: string, now: Date, language: RequestLanguage): Promise<Intent | null> {

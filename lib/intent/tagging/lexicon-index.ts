@@ -1,12 +1,13 @@
 import { createEntries, type LexiconEntry } from './lexicon-entries';
 
-import { REQUEST_LANGUAGES } from '@/constants/languages';
+import { REQUEST_LANGUAGES, type RequestLanguage } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
 import { LATIN_SCRIPT } from '@/data/lexicons/lexicon';
-import { groupBy } from '@/lib/collections';
+import { addToGroup, groupBy } from '@/lib/collections';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { isTypoOf } from '@/lib/text/is-typo-of';
 import type { Token } from '@/lib/text/tokenize';
+import { forEachInSlices } from '@/lib/time-slices';
 
 export interface LexiconIndex {
   entriesByFirstWord: Map<string, LexiconEntry[]>;
@@ -28,8 +29,16 @@ const CORRECTED_CONCEPTS = new Set<string>([
   'monthName', 'yesterday', 'tomorrow', 'minute', 'extract', 'convert', 'compress', 'summarise', 'battery', 'storage',
   'reminder', 'message', 'directions',
 ]);
-const LANGUAGES_BY_SCRIPT = [...groupBy(REQUEST_LANGUAGES, (language) => LEXICONS[language].script)];
-const indexesByScript = new Map<RegExp, LexiconIndex>();
+const SCRIPTS = [...groupBy(REQUEST_LANGUAGES, (language) => LEXICONS[language].script)].map(([script, languages]) => ({
+  script,
+  languages,
+  index: createEmptyIndex(),
+}));
+const indexedLanguages = new Set<RequestLanguage>();
+
+function createEmptyIndex(): LexiconIndex {
+  return { entriesByFirstWord: new Map(), stemEntries: new Map(), compoundEntries: new Map(), typoEntries: new Map() };
+}
 
 function isCorrected({ words, concepts }: LexiconEntry): boolean {
   return (
@@ -39,24 +48,31 @@ function isCorrected({ words, concepts }: LexiconEntry): boolean {
   );
 }
 
-function createIndex(entries: LexiconEntry[]): LexiconIndex {
-  const wholeWordEntries = entries.filter(({ words }) => !words[0].includes('*'));
-  const stemEntries = entries.filter(({ words }) => words[0].endsWith('*'));
-  const compoundEntries = entries.filter(({ words }) => words[0].startsWith('*'));
-  return {
-    entriesByFirstWord: groupBy(wholeWordEntries, ({ words }) => words[0]),
-    stemEntries: groupBy(stemEntries, ({ words }) => words[0].slice(0, KEY_LENGTH)),
-    compoundEntries: groupBy(compoundEntries, ({ words }) => words[0].slice(-KEY_LENGTH)),
-    typoEntries: groupBy(wholeWordEntries.filter(isCorrected), ({ words }) => words[0][0]),
-  };
+function indexEntry(index: LexiconIndex, entry: LexiconEntry): void {
+  const [word] = entry.words;
+  if (word.endsWith('*')) addToGroup(index.stemEntries, word.slice(0, KEY_LENGTH), entry);
+  if (word.startsWith('*')) addToGroup(index.compoundEntries, word.slice(-KEY_LENGTH), entry);
+  if (word.includes('*')) return;
+  addToGroup(index.entriesByFirstWord, word, entry);
+  if (isCorrected(entry)) addToGroup(index.typoEntries, word[0], entry);
 }
 
-/** Returns the indexes of the Latin script and of the other scripts in `text`, each built on first use. */
+function indexLanguage(index: LexiconIndex, language: RequestLanguage): void {
+  if (indexedLanguages.has(language)) return;
+  indexedLanguages.add(language);
+  for (const entry of createEntries(language)) indexEntry(index, entry);
+}
+
+/** Indexes every language in slices, so that the first request does not have to. */
+export async function prepareLexiconIndexes(): Promise<void> {
+  const lexicons = SCRIPTS.flatMap(({ index, languages }) => languages.map((language) => ({ index, language })));
+  await forEachInSlices(lexicons, ({ index, language }) => indexLanguage(index, language));
+}
+
+/** Returns the indexes of the Latin script and of the other scripts in `text`, each completed on first use. */
 export function getLexiconIndexes(text: string): LexiconIndex[] {
-  const usedScripts = LANGUAGES_BY_SCRIPT.filter(([script]) => script === LATIN_SCRIPT || script.test(text));
-  return usedScripts.map(([script, languages]) => {
-    const index = indexesByScript.get(script) ?? createIndex(languages.flatMap(createEntries));
-    indexesByScript.set(script, index);
+  return SCRIPTS.filter(({ script }) => script === LATIN_SCRIPT || script.test(text)).map(({ index, languages }) => {
+    for (const language of languages) indexLanguage(index, language);
     return index;
   });
 }

@@ -1,0 +1,73 @@
+import { sumBy } from '@/lib/collections';
+import type { ErrorDetails } from '@/lib/errors';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
+import { getParentPath } from '@/lib/files/paths';
+import { findNameError } from '@/lib/operations/names';
+import { findCapacityError, listCopiedFiles, type OperationPlan } from '@/lib/operations/operation-plan';
+import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
+import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+/** What the chosen files amount to, where the caller knows more than their stats. */
+export interface SelectionFacts {
+  /** The directories into which the files go. */
+  targetDirectories?: string[];
+  /** The bytes that the destination gains. Without it, the space left is not shown. */
+  addedBytes?: number;
+  /** The number of files, including those inside directories. */
+  fileCount?: number;
+  /** Returns why the files cannot be confirmed. */
+  findError?(volumes: readonly Volume[]): ErrorDetails | null;
+}
+
+/** All that the Confirm sheet shows about the chosen files, so that rendering never loops over them. */
+export interface ChosenFiles {
+  files: FileInfo[];
+  totalBytes: number;
+  sourceDirectories: Set<string>;
+  categories: Set<EntryCategory>;
+  facts?: SelectionFacts;
+}
+
+export async function collectChosenFiles(
+  files: readonly FileInfo[],
+  deselectedPaths: ReadonlySet<string>,
+  getFacts?: (chosenFiles: FileInfo[]) => Promise<SelectionFacts>,
+): Promise<ChosenFiles> {
+  const chosen: ChosenFiles = { files: [], totalBytes: 0, sourceDirectories: new Set(), categories: new Set() };
+  await forEachInSlices(files, (file) => {
+    if (deselectedPaths.has(file.path)) return;
+    chosen.files.push(file);
+    chosen.totalBytes += file.sizeBytes;
+    chosen.sourceDirectories.add(getParentPath(file.path));
+    chosen.categories.add(getEntryCategory(file));
+  });
+  return { ...chosen, facts: await getFacts?.(chosen.files) };
+}
+
+export async function getPlanFacts(plan: OperationPlan): Promise<SelectionFacts> {
+  const { items, destinationDirectory } = plan;
+  const placedItems = destinationDirectory ? items : [];
+  const targetDirectories = await collectInSlices(placedItems, (item) => getParentPath(item.targetPath));
+  const copiedFiles = listCopiedFiles(plan);
+  return {
+    targetDirectories: [...targetDirectories],
+    addedBytes: sumBy(copiedFiles, (file) => file.sizeBytes),
+    fileCount: sumBy(items, (item) => item.fileCount),
+    findError(volumes) {
+      const volume = findVolumeOfPath(volumes, destinationDirectory ?? '');
+      return volume ? findCapacityError(volume, copiedFiles) : null;
+    },
+  };
+}
+
+/** Returns the names that the plan has to change, because its destination does not allow them. */
+export async function listInvalidNames({ items, destinationDirectory }: OperationPlan): Promise<string[]> {
+  if (!destinationDirectory) return [];
+  const placedFiles: FileInfo[] = [];
+  await forEachInSlices(items, ({ source, descendants }) => {
+    placedFiles.push(source);
+    for (const file of descendants) placedFiles.push(file);
+  });
+  return (await filterInSlices(placedFiles, (file) => findNameError(file.name))).map((file) => file.name);
+}

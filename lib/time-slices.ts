@@ -1,0 +1,48 @@
+// Loops for lists that can be too long for one JavaScript task. A loop that ends within one slice sets no timer.
+// Android holds timers back while the app is in the background without a headless task, so scans do not use these.
+
+const SLICE_MS = 12;
+
+/** Calls `visitItem` for each item, and lets touches and rendering run after every SLICE_MS. */
+export async function forEachInSlices<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> {
+  let index = 0;
+
+  function runSlice(): void {
+    const deadline = Date.now() + SLICE_MS;
+    for (; index < items.length && Date.now() < deadline; index += 1) visitItem(items[index], index);
+  }
+
+  runSlice();
+  while (index < items.length) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    runSlice();
+  }
+}
+
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await forEachInSlices(items, (item, index) => results.push(mapItem(item, index)));
+  return results;
+}
+
+export async function filterInSlices<Item>(items: readonly Item[], isKept: (item: Item) => unknown): Promise<Item[]> {
+  const keptItems: Item[] = [];
+  await forEachInSlices(items, (item) => isKept(item) && keptItems.push(item));
+  return keptItems;
+}
+
+/** Returns the distinct values of `getValue`, in the order of their first items. */
+export async function collectInSlices<Item, Value>(
+  items: readonly Item[],
+  getValue: (item: Item) => Value,
+): Promise<Set<Value>> {
+  const values = new Set<Value>();
+  await forEachInSlices(items, (item) => values.add(getValue(item)));
+  return values;
+}
