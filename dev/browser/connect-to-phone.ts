@@ -28,6 +28,12 @@ function createServiceProxy(callPhone: CallPhone, serviceName: string): object {
   );
 }
 
+export async function createRemoteServices(callPhone: CallPhone): Promise<Services> {
+  const serviceNames = (await callPhone('listServiceNames')) as string[];
+  const services = Object.fromEntries(serviceNames.map((name) => [name, createServiceProxy(callPhone, name)]));
+  return services as unknown as Services;
+}
+
 /** Connects to the stand-ins in the preview's Node process. The page's `scenario` parameter selects the phone. */
 export async function connectToPhone(): Promise<PhoneConnection> {
   const socket = new WebSocket(`ws://127.0.0.1:${process.env.EXPO_PUBLIC_PHONE_PORT}/${window.location.search}`);
@@ -38,7 +44,9 @@ export async function connectToPhone(): Promise<PhoneConnection> {
     socket.addEventListener('error', () => reject(new Error(`Connection to ${socket.url} failed`)));
   });
   const callPhone: CallPhone = (methodPath, ...args) => peer.callEntryFunction(methodPath, ...args);
-  const serviceNames = (await callPhone('listServiceNames')) as string[];
-  const services = Object.fromEntries(serviceNames.map((name) => [name, createServiceProxy(callPhone, name)]));
-  return { services: services as unknown as Services, callPhone, hasPendingCalls: () => peer.pendingCallCount > 0 };
+  return {
+    services: await createRemoteServices(callPhone),
+    callPhone,
+    hasPendingCalls: () => peer.pendingCallCount > 0,
+  };
 }

@@ -18,7 +18,7 @@ interface PhoneServerOptions {
   defaultPhone: SimulatedPhoneOptions;
 }
 
-function callMethod(phone: SimulatedPhone, methodPath: string, args: unknown[]): unknown {
+export function callMethod(phone: SimulatedPhone, methodPath: string, args: unknown[]): unknown {
   if (methodPath === 'listServiceNames') return Object.keys(phone.services);
   const propertyNames = methodPath.split('.');
   const methodName = propertyNames.pop() ?? '';
