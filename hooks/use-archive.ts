@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { Archive } from '@/lib/archives/archive';
-import type { FileInfo } from '@/lib/files/file-info';
+import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import { getSourceTotals, listSourceTree, type SourceTotals } from '@/lib/files/source-tree';
 
 /** `readRatio` is null until the listing has taken long enough to report progress. Leaving the screen cancels it. */
@@ -22,7 +22,7 @@ export function useArchive(path: string): { query: UseQueryResult<Archive>; read
 /** Counts `files` and everything below them. */
 export function useSourceTotals(files: readonly FileInfo[]): UseQueryResult<SourceTotals> {
   const { fileWriter } = useRuntime().services;
-  const paths = files.map((file) => file.path);
+  const paths = getPaths(files);
   return useQuery({
     queryKey: ['sourceTotals', paths],
     queryFn: async () => getSourceTotals(await listSourceTree(fileWriter, paths)),

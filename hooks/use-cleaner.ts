@@ -17,6 +17,7 @@ import type { DuplicateGroup } from '@/lib/duplicates/duplicate-group';
 import { hasErrorCode } from '@/lib/errors';
 import type { FileSearch } from '@/lib/file-index/file-search';
 import type { FileFilters } from '@/lib/files/file-filters';
+import { getPaths } from '@/lib/files/file-info';
 import { isSameOrDescendant } from '@/lib/files/paths';
 import type { TrashItem } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
@@ -79,7 +80,7 @@ export function useDuplicateGroups(
   const { cleaner, fileIndex } = useRuntime();
   useAutomaticDuplicateScan();
   return useCleanerQuery('duplicateGroups', { rootPath, filters }, async () => {
-    const matchingPaths = filters && new Set((await fileIndex.listMatches({ filters })).map((file) => file.path));
+    const matchingPaths = filters && new Set(getPaths(await fileIndex.listMatches({ filters })));
     const isShown = ({ path }: { path: string }): boolean =>
       (!rootPath || isSameOrDescendant(path, rootPath)) && (matchingPaths?.has(path) ?? true);
     const groups = (await cleaner.duplicateFinder.listGroups()).filter((group) => group.files.some(isShown));

@@ -3,15 +3,15 @@ import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useRuntime } from '@/contexts/runtime';
 import type { Database } from '@/lib/database/database';
 
-/** Binds `write` to the database, and refetches the queries under `queryKey` after each call. */
+/** Binds `writeRows` to the database, and refetches the queries under `queryKey` after each call. */
 export function useDatabaseWrite<Args extends unknown[]>(
   queryKey: QueryKey,
-  write: (database: Database, ...args: Args) => Promise<void>,
+  writeRows: (database: Database, ...args: Args) => Promise<void>,
 ): (...args: Args) => Promise<void> {
   const { database } = useRuntime();
   const queryClient = useQueryClient();
   return async (...args) => {
-    await write(database, ...args);
+    await writeRows(database, ...args);
     await queryClient.invalidateQueries({ queryKey });
   };
 }

@@ -22,14 +22,14 @@ export interface GeneratedReply<Result> extends GenerationState<Result> {
 
 const INITIAL_STATE = { status: 'running', partialText: '' } as const;
 
-/** Runs `generate` on mount and stops it on unmount. Give the component a `key` for each request. */
+/** Runs `generateReply` on mount and stops it on unmount. Give the component a `key` for each request. */
 export function useGeneratedReply<Result>(
-  generate: (callbacks: GenerationCallbacks) => Promise<Result>,
+  generateReply: (callbacks: GenerationCallbacks) => Promise<Result>,
 ): GeneratedReply<Result> {
   const [state, setState] = useState<GenerationState<Result>>(INITIAL_STATE);
   const [attemptIndex, setAttemptIndex] = useState(0);
   const controllerRef = useRef<AbortController>(null);
-  const startGeneration = useEffectEvent(generate);
+  const startGeneration = useEffectEvent(generateReply);
 
   useEffect(() => {
     const controller = new AbortController();

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import nodePath from 'node:path';
 
 import { parseRequestWithModel } from './parse-request-with-model';
-import { classify } from './sentence-model/linear-classifier';
+import { predictLabel } from './sentence-model/linear-classifier';
 
 import { CONFIDENCE_THRESHOLD, MIB } from '@/constants/limits';
 import { parseRequest } from '@/lib/intent/parse-request';
@@ -47,7 +47,7 @@ describe('trainClassifier', () => {
   ];
 
   test('learns which feature decides the label', () => {
-    expect(classify(trainClassifier(labels, examples, 101), ['dog', 'unseen']).label).toBe('animal');
+    expect(predictLabel(trainClassifier(labels, examples, 101), ['dog', 'unseen']).label).toBe('animal');
   });
 
   test('gives the same weights on every run', () => {

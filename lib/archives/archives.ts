@@ -4,7 +4,7 @@ import { createZipRequest, createZipRunner, type ZipOptions } from './zip-creati
 
 import { GIB } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
-import type { FileInfo } from '@/lib/files/file-info';
+import { hasSameSizeAndMtime, type FileInfo } from '@/lib/files/file-info';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { TaskRequest } from '@/lib/operations/operation-request';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
@@ -20,29 +20,27 @@ export interface Archives {
 }
 
 const MAX_TOTAL_NAME_LENGTH = 100 * MAX_ENTRY_COUNT;
-/** A full phone can still look into a compressed TAR of this size. */
+/** A compressed TAR of this expanded size can be listed even without free space. */
 const MIN_EXPANDED_BYTES = GIB;
 
 function findSmallestEncryptedEntry({ listing: { entries } }: Archive): number {
-  let bestIndex = -1;
+  let smallestIndex = -1;
   entries.forEach(({ kind, zip, sizeBytes }, entryIndex) => {
     if (kind !== 'file' || !zip?.isEncrypted) return;
-    if (bestIndex < 0 || sizeBytes < entries[bestIndex].sizeBytes) bestIndex = entryIndex;
+    if (smallestIndex < 0 || sizeBytes < entries[smallestIndex].sizeBytes) smallestIndex = entryIndex;
   });
-  return bestIndex;
+  return smallestIndex;
 }
 
 export function createArchives(dependencies: CoreRuntime & { operationEngine: OperationEngine }): Archives {
   const { services, storageMonitor, operationEngine } = dependencies;
   // Listing a compressed TAR decompresses all of it, so the extraction that follows reuses the listing.
-  let lastArchive: Archive | undefined;
+  let cachedArchive: Archive | undefined;
 
   const openArchive: Archives['openArchive'] = async (path, { signal, onProgress } = {}) => {
     const file = await services.fileSystem.getFileInfo(path);
     if (!file) throw new AppError('not_found', { path });
-    const lastFile = lastArchive?.file;
-    const isUnchanged = lastFile?.sizeBytes === file.sizeBytes && lastFile.modifiedAt === file.modifiedAt;
-    if (lastArchive?.file.path === path && isUnchanged) return lastArchive;
+    if (cachedArchive?.file.path === path && hasSameSizeAndMtime(cachedArchive.file, file)) return cachedArchive;
     const { volumes } = await storageMonitor.refreshState();
     const limits = {
       maxEntryCount: MAX_ENTRY_COUNT,
@@ -50,8 +48,8 @@ export function createArchives(dependencies: CoreRuntime & { operationEngine: Op
       maxExpandedBytes: Math.max(MIN_EXPANDED_BYTES, ...volumes.map((volume) => volume.freeBytes)),
     };
     const options: TaskOptions = { signal, onProgress: (doneBytes) => onProgress?.(doneBytes / file.sizeBytes) };
-    lastArchive = createArchive(file, await services.archiveCodec.listArchive(path, limits, options));
-    return lastArchive;
+    cachedArchive = createArchive(file, await services.archiveCodec.listArchive(path, limits, options));
+    return cachedArchive;
   };
 
   operationEngine.registerRunner('extract', createExtractionRunner(dependencies, openArchive));

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_ENTRY_COUNT } from './archive';
 
 import { AppError } from '@/lib/errors';
-import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
+import { getPaths, truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
 import { getBaseName, getExtension, getParentPath, joinPath } from '@/lib/files/paths';
 import { getSourceTotals, listSourceTree } from '@/lib/files/source-tree';
@@ -47,7 +47,7 @@ export async function createZipRequest(
   files: readonly FileInfo[],
   { name, destinationDirectory, password }: ZipOptions,
 ): Promise<TaskRequest> {
-  const sourcePaths = files.map((file) => file.path);
+  const sourcePaths = getPaths(files);
   const sources = await listSourceTree(services.fileWriter, sourcePaths);
   const path = joinPath(destinationDirectory, name);
   if (sources.length > MAX_ENTRY_COUNT)

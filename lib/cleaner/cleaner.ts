@@ -14,6 +14,7 @@ import type { Favourites } from '@/lib/favourites/favourites';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { FileSearch, SearchSort } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
+import { getPaths } from '@/lib/files/file-info';
 import { isSameOrDescendant } from '@/lib/files/paths';
 import type { RemovalRequest } from '@/lib/operations/operation-request';
 import { PathSet } from '@/lib/operations/path-set';
@@ -86,7 +87,7 @@ export function createCleaner(
     });
     const duplicateGroups = reviewedGroups.filter((group) => group.copies.length > 0);
     const safePackages = installedPackages.filter((file) => findFileProtection(file, context) === null);
-    const packagePaths = new Set(safePackages.map((file) => file.path));
+    const packagePaths = new Set(getPaths(safePackages));
     const duplicates = duplicateGroups
       .flatMap((group) => group.copies)
       .filter((copy) => copy.isSelected && !packagePaths.has(copy.file.path));

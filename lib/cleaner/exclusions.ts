@@ -1,7 +1,7 @@
 import type { Database } from '@/lib/database/database';
 import { executeSql, selectRows, sql } from '@/lib/database/sql-fragment';
 import type { PathMove } from '@/lib/file-index/path-changes';
-import { getRelativePath, isSameOrDescendant, joinPath } from '@/lib/files/paths';
+import { findMovedPath } from '@/lib/files/path-moves';
 
 export async function listExclusions(database: Database): Promise<string[]> {
   const rows = await selectRows<{ path: string }>(database, sql`SELECT path FROM excluded_directories ORDER BY path`);
@@ -19,9 +19,8 @@ export async function removeExclusion(database: Database, path: string): Promise
 /** Keeps a directory excluded when it, or one of its ancestors, is moved or renamed. */
 export async function moveExclusions(database: Database, moves: readonly PathMove[]): Promise<void> {
   for (const path of await listExclusions(database)) {
-    const move = moves.find(({ fromPath }) => isSameOrDescendant(path, fromPath));
-    if (!move) continue;
-    const newPath = joinPath(move.toPath, getRelativePath(path, move.fromPath));
+    const newPath = findMovedPath(path, moves);
+    if (newPath === null) continue;
     await executeSql(database, sql`UPDATE OR REPLACE excluded_directories SET path = ${newPath} WHERE path = ${path}`);
   }
 }

@@ -58,11 +58,13 @@ export function createFavourites({
   const mutex = new Mutex();
 
   // It reads the table, not `store`: a headless task changes files without running the start-up tasks.
-  function updateFavourites(update: (favourites: Favourite[]) => Favourite[]): Promise<void> {
+  function updateFavourites(applyChange: (favourites: Favourite[]) => Favourite[]): Promise<void> {
     return mutex.runExclusive(async () => {
-      const stored = await readFavourites(database);
-      const favourites = removeDuplicates(update(stored));
-      const isChanged = favourites.length !== stored.length || favourites.some((each, index) => each !== stored[index]);
+      const storedFavourites = await readFavourites(database);
+      const favourites = removeDuplicates(applyChange(storedFavourites));
+      const isChanged =
+        favourites.length !== storedFavourites.length ||
+        favourites.some((favourite, index) => favourite !== storedFavourites[index]);
       if (isChanged) await writeFavourites(database, favourites);
       if (isChanged || favourites.length !== store.getState().favourites.length) store.setState({ favourites });
     });

@@ -1,9 +1,9 @@
 import type { Favourite } from './favourites';
 
-import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import { sortFiles } from '@/lib/browse/sort-files';
 import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
 import { getBaseName } from '@/lib/files/paths';
+import { isInTrash } from '@/lib/files/storage-locations';
 import type { DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
@@ -23,7 +23,7 @@ export async function resolveFavourites(
   volumes: readonly Volume[],
   directoryScanner: DirectoryScanner,
 ): Promise<ResolvedFavourites> {
-  const listedFavourites = favourites.filter(({ path }) => !path.includes(`/${TRASH_DIRECTORY_NAME}/`));
+  const listedFavourites = favourites.filter(({ path }) => !isInTrash(path));
   const stats = await directoryScanner.readStats(listedFavourites.map(({ path }) => path));
   const files: FileInfo[] = [];
   const unavailable: UnavailableFavourite[] = [];

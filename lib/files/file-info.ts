@@ -28,3 +28,8 @@ export function truncateToSeconds(timestamp: number): number {
 export function getPaths(files: readonly FileInfo[]): string[] {
   return files.map((file) => file.path);
 }
+
+/** Compares sizes and modification times, which is how an edit is detected without reading the content. */
+export function hasSameSizeAndMtime(left: FileInfo, right: FileInfo): boolean {
+  return left.sizeBytes === right.sizeBytes && left.modifiedAt === right.modifiedAt;
+}

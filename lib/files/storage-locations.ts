@@ -1,6 +1,7 @@
 import type { StorageLocation } from './file-filters';
 import { getPathKey, joinPath } from './paths';
 
+import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import type { Volume, VolumeKind } from '@/lib/volumes/volume';
 
 const VOLUME_KINDS = { internal: 'internal', sd_card: 'sd', usb: 'usb' } as const satisfies Record<string, VolumeKind>;
@@ -61,4 +62,9 @@ export function isChatBackup(path: string): boolean {
 
 export function isChatMedia(path: string): boolean {
   return (isInLocation(path, 'whatsapp') || isInLocation(path, 'telegram')) && !isChatBackup(path);
+}
+
+/** Returns whether `path` is a trash directory or lies below one, on any volume. */
+export function isInTrash(path: string): boolean {
+  return path.split('/').includes(TRASH_DIRECTORY_NAME);
 }

@@ -57,13 +57,13 @@ export function buildSafeTree(items: readonly (UntrustedItem | null)[], maxNodeC
     const prefix = parent === root ? '' : `${parent.path}/`;
     const validName = makeNameValid(untrustedName);
     const validKey = getCollisionKey(prefix + validName);
-    let [name, key, number] = [validName, validKey, numbersByPathKey.get(validKey) ?? 0];
+    let [name, key, suffixNumber] = [validName, validKey, numbersByPathKey.get(validKey) ?? 0];
     while (numbersByPathKey.has(key)) {
-      number += 1;
-      name = getNumberedName(validName, number, isDirectory);
+      suffixNumber += 1;
+      name = getNumberedName(validName, suffixNumber, isDirectory);
       key = getCollisionKey(prefix + name);
     }
-    numbersByPathKey.set(key, 0).set(validKey, number);
+    numbersByPathKey.set(key, 0).set(validKey, suffixNumber);
     if (numbersByPathKey.size > maxNodeCount || key.length > MAX_PATH_LENGTH) throw new AppError('tree_too_large');
     const node = createNode(name, prefix + name, isDirectory, modifiedAt);
     parent.children.push(node);

@@ -1,6 +1,7 @@
-import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import type { PathChanges } from '@/lib/file-index/path-changes';
-import { getRelativePath, isSameOrDescendant, joinPath } from '@/lib/files/paths';
+import { findMovedPath } from '@/lib/files/path-moves';
+import { isSameOrDescendant } from '@/lib/files/paths';
+import { isInTrash } from '@/lib/files/storage-locations';
 
 /** The files between which Preview can move, and the one on screen. */
 export interface PreviewSequence {
@@ -10,13 +11,15 @@ export interface PreviewSequence {
 
 function getPathAfterChanges(path: string, { removedPaths, moves }: PathChanges): string | null {
   if (removedPaths.some((removedPath) => isSameOrDescendant(path, removedPath))) return null;
-  const move = moves.find(({ fromPath }) => isSameOrDescendant(path, fromPath));
-  if (!move) return path;
-  const isTrashed = move.toPath.split('/').includes(TRASH_DIRECTORY_NAME);
-  return isTrashed ? null : joinPath(move.toPath, getRelativePath(path, move.fromPath));
+  const movedPath = findMovedPath(path, moves);
+  if (movedPath === null) return path;
+  return isInTrash(movedPath) ? null : movedPath;
 }
 
-/** Follows moves and drops removed and trashed files. When the current file is removed, the next one, or the last, replaces it. */
+/**
+ * Follows moves, and drops removed and trashed files. When the current file is dropped, the next one replaces it, or
+ * the last one when there is no next.
+ */
 export function applyPathChanges(sequence: PreviewSequence, changes: PathChanges): PreviewSequence {
   const changedPaths = sequence.paths.map((path) => getPathAfterChanges(path, changes));
   if (changedPaths.every((path, pathIndex) => path === sequence.paths[pathIndex])) return sequence;

@@ -8,6 +8,7 @@ import {
 } from './recording-files';
 import { BYTES_PER_SECOND } from './wav-format';
 
+import { waitForAbort } from '@/lib/abort-signals';
 import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
 import type { RecordingStatus } from '@/lib/services/speech/audio-recorder';
 import { appendLevel } from '@/lib/speech/level-history';
@@ -42,13 +43,13 @@ export function createCapture(dependencies: RecordingFileDependencies & { speech
   const { services, lifecycle, localization, storageMonitor, speech } = dependencies;
   const { t } = localization.i18n;
   const store = createStore<CaptureState>(() => ({ ...IDLE_STATE, interruption: null, savedRecordingId: null }));
-  let phaseChange = new AbortController();
+  let phaseController = new AbortController();
   let activePath: string | null = null;
 
   function changePhase(phase: Phase): void {
     if (['idle', 'saving', phase].includes(store.getState().phase)) return;
     store.setState({ phase, isSilenced: false });
-    phaseChange.abort();
+    phaseController.abort();
   }
 
   function handleStatus({ dataBytes, level, isSilenced }: RecordingStatus): void {
@@ -60,15 +61,14 @@ export function createCapture(dependencies: RecordingFileDependencies & { speech
   async function captureUntilStopped(path: string): Promise<void> {
     while (store.getState().phase !== 'saving') {
       const isPaused = store.getState().phase === 'paused';
-      phaseChange = new AbortController();
-      const { signal } = phaseChange;
-      const phaseEnd = new Promise((resolve) => signal.addEventListener('abort', resolve));
+      phaseController = new AbortController();
+      const { signal } = phaseController;
       await speech.backgroundAccess.holdService('recorder', {
         title: t(isPaused ? 'recorder:phase_paused' : 'recorder:phase_recording'),
         body: t('recorder:notificationBody'),
         onStop: () => changePhase('saving'),
       });
-      await (isPaused ? phaseEnd : services.audioRecorder.appendRecording(path, signal, handleStatus));
+      await (isPaused ? waitForAbort(signal) : services.audioRecorder.appendRecording(path, signal, handleStatus));
     }
   }
 

@@ -19,8 +19,8 @@ export async function createRecordingFile(dependencies: RecordingFileDependencie
   const directoryPath = joinPath(storageMonitor.store.getState().volumes[0].rootPath, RECORDINGS_DIRECTORY);
   const name = `${localization.i18n.t('recorder:fileName')} ${format(Date.now(), 'yyyy-MM-dd HH.mm')}.wav`;
   await services.fileSystem.createDirectory(directoryPath);
-  for (let attempt = 0; ; attempt += 1) {
-    const path = joinPath(directoryPath, attempt === 0 ? name : getNumberedName(name, attempt));
+  for (let attemptIndex = 0; ; attemptIndex += 1) {
+    const path = joinPath(directoryPath, attemptIndex === 0 ? name : getNumberedName(name, attemptIndex));
     try {
       await services.audioRecorder.createWav(path);
       await database.executeStatement('INSERT OR IGNORE INTO unfinished_recordings (path) VALUES (?)', [path]);

@@ -5,7 +5,7 @@ const GREETINGS = new Set(extractWords('hey hay hei hej heh he hé eh ey hi ok o
 /** The phonetic keys of "Almari", "all Mary", "El Marie", "almirah", "अलमारी" and the like. */
 const NAME_KEY = /^[aeiou]+lm[eiou]*r[aei]+$/;
 const MAX_NAME_WORD_COUNT = 3;
-/** The phrase is looked for at the end of each partial result, so earlier text needs no second look. */
+/** Each partial result is searched, so only its last characters can hold a new match. */
 const SEARCHED_CHARACTER_COUNT = 200;
 
 function startsWithName(words: string[]): boolean {

@@ -19,17 +19,17 @@ function createFileInfo(stat: NativeStat): FileInfo {
 }
 
 /** The library reports a denied read as ENOENT or as a null pointer, so the code follows from whether `path` exists. */
-async function mapReadErrors<Value>(path: string, read: Promise<Value>): Promise<Value> {
+async function mapReadErrors<Value>(path: string, readPromise: Promise<Value>): Promise<Value> {
   try {
-    return await read;
+    return await readPromise;
   } catch (cause) {
     throw new AppError((await nativeFs.exists(path)) ? 'permission_denied' : 'not_found', { path }, { cause });
   }
 }
 
-async function mapWriteErrors(path: string, write: Promise<void>): Promise<void> {
+async function mapWriteErrors(path: string, writePromise: Promise<void>): Promise<void> {
   try {
-    await write;
+    await writePromise;
   } catch (cause) {
     throw new AppError(String(cause).includes('ENOSPC') ? 'storage_full' : 'io_error', { path }, { cause });
   }

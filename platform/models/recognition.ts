@@ -12,7 +12,7 @@ declare class RecognitionModule extends NativeModule {
   measureTextCoverage(path: string): NativeResult<number>;
   recognizeText(path: string, pageIndex: number | null, languageDataPaths: string[]): NativeResult<string>;
   releaseEngine(): NativeResult<void>;
-  decodeRgb(path: string, side: number): NativeResult<Uint8Array>;
+  decodeRgb(path: string, sidePixels: number): NativeResult<Uint8Array>;
   readPdfText(path: string, maxPageCount: number): NativeResult<PdfText>;
   readZipEntryText(path: string, entryName: string, maxBytes: number): NativeResult<string>;
 }
@@ -33,7 +33,7 @@ export const documentReader: DocumentReader = {
 };
 
 export const imageClassifier: ImageClassifier = createTfliteClassifier({
-  decodeRgb: (path, side) => unwrapNativeResult(recognitionModule.decodeRgb(path, side)),
+  decodeRgb: (path, sidePixels) => unwrapNativeResult(recognitionModule.decodeRgb(path, sidePixels)),
   async loadModel(modelPath) {
     const model = await loadTensorflowModel({ url: convertPathToUri(modelPath) }, []);
     return { runModel: async (input) => (await model.run([input.buffer]))[0], disposeModel: () => model.dispose() };

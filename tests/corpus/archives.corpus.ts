@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import nodePath from 'node:path';
 
+import { computeSha256 } from '@/dev/stand-ins/sha256';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { getArchiveProblem } from '@/lib/archives/archive';
 import { planExtraction } from '@/lib/archives/extraction-plan';
@@ -44,7 +44,7 @@ function readTree(directory: string): Tree {
       tree.entries.push({
         path,
         size: stat.size,
-        sha256: createHash('sha256').update(fs.readFileSync(hostPath)).digest('hex'),
+        sha256: computeSha256(fs.readFileSync(hostPath)),
       });
     } else if (fs.readdirSync(hostPath).length === 0) {
       tree.emptyDirectories.push(path);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
@@ -10,6 +9,7 @@ import { getMean, renderFiles, scoreFiles } from '@/benchmarks/recognition/score
 import { MODEL_CATALOG } from '@/data/model-catalog';
 import { PHOTO_LABELS } from '@/data/photo-labels';
 import { drawPhoto, SCENE_NAMES } from '@/dev/sample-phone/photo-scenes';
+import { computeSha256 } from '@/dev/stand-ins/sha256';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 
@@ -27,7 +27,7 @@ const EXPECTED_CLASS_NAMES = {
 function checkDigests(modelDirectory: string): void {
   for (const { name, sizeBytes, sha256 } of MODEL_CATALOG.basic.files) {
     const bytes = fs.readFileSync(nodePath.join(modelDirectory, name));
-    assert.deepEqual([bytes.length, createHash('sha256').update(bytes).digest('hex')], [sizeBytes, sha256], name);
+    assert.deepEqual([bytes.length, computeSha256(bytes)], [sizeBytes, sha256], name);
   }
 }
 

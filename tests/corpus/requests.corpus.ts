@@ -15,8 +15,8 @@ function getLanguageGroup({ language }: RequestCase): string {
 }
 
 /** Prints counts only, so that a run does not reveal the held-out cases. */
-function checkPassRate(label: string, cases: RequestCase[], parse: typeof parseRequest, minPassRate: number): void {
-  const { passRate, unsafeTexts } = scoreCases(cases, parse);
+function checkPassRate(label: string, cases: RequestCase[], parseText: typeof parseRequest, minPassRate: number): void {
+  const { passRate, unsafeTexts } = scoreCases(cases, parseText);
   console.log(`${label}: ${(100 * passRate).toFixed(1)}% of ${cases.length}, ${unsafeTexts.length} unsafe`);
   assert.equal(unsafeTexts.length, 0, `${label} has unsafe results`);
   assert.ok(passRate >= minPassRate, `passRate ${passRate} of ${label} is below ${minPassRate}`);

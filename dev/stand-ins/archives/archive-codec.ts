@@ -34,7 +34,7 @@ export function createArchiveCodec(storage: SimulatedStorage): ArchiveCodec {
   async function readArchive<Value>(
     path: string,
     password: string | undefined,
-    read: (reader: EntryReader) => Promise<Value>,
+    readEntries: (reader: EntryReader) => Promise<Value>,
   ): Promise<Value> {
     try {
       const hostPath = storage.resolveHostPath(path);
@@ -43,7 +43,7 @@ export function createArchiveCodec(storage: SimulatedStorage): ArchiveCodec {
       const isUnsupported = UNSUPPORTED_SIGNATURES.some((signature) => header.startsWith(signature));
       const openedReader = await reader;
       if (!openedReader) throw new AppError(isUnsupported ? 'archive_unsupported' : 'archive_unrecognized', { path });
-      return await read(openedReader);
+      return await readEntries(openedReader);
     } catch (error) {
       throw convertDecoderError(error as Error, path);
     }

@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import fs from 'node:fs';
 
 import { createArchiveCodec } from './archive-codec';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import { waitForAbort } from '@/lib/abort-signals';
 import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import { getFileCategory } from '@/lib/files/file-types';
@@ -48,7 +48,7 @@ export function createArchivesStandIns(context: StandInContext): ArchivesStandIn
       await codec.extractArchive(request, archiveCodec.isExtractionStalled ? {} : options);
       if (!archiveCodec.isExtractionStalled) return;
       options.onProgress?.(Math.round(STALLED_PROGRESS_RATIO * sumBy(request.targets, (target) => target.sizeBytes)));
-      if (options.signal && !options.signal.aborted) await once(options.signal, 'abort');
+      if (options.signal) await waitForAbort(options.signal);
       throw new AppError('cancelled');
     },
   };

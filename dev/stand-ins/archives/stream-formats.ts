@@ -30,9 +30,9 @@ function decodeXz(input: Readable): Readable {
 }
 
 const COMPRESSIONS = [
-  { name: 'gz', signature: '\x1f\x8b', decode: decodeGzip },
-  { name: 'bz2', signature: 'BZh', decode: decodeBzip2 },
-  { name: 'xz', signature: '\xfd7zXZ', decode: decodeXz },
+  { name: 'gz', signature: '\x1f\x8b', decodeStream: decodeGzip },
+  { name: 'bz2', signature: 'BZh', decodeStream: decodeBzip2 },
+  { name: 'xz', signature: '\xfd7zXZ', decodeStream: decodeXz },
 ] as const;
 
 const ENTRY_KINDS: Partial<Record<NonNullable<Header['type']>, ArchiveEntry['kind']>> = {
@@ -78,7 +78,7 @@ export async function openStream(hostPath: string, header: string): Promise<Entr
   if (isTarHeader(header)) return { format: 'tar', entries: readTarEntries(fs.createReadStream(hostPath)) };
   const compression = COMPRESSIONS.find(({ signature }) => header.startsWith(signature));
   if (!compression) return null;
-  const openContent = (): Readable => compression.decode(fs.createReadStream(hostPath));
+  const openContent = (): Readable => compression.decodeStream(fs.createReadStream(hostPath));
   if (isTarHeader(await readHeader(openContent()))) {
     return { format: `tar.${compression.name}`, entries: readTarEntries(openContent()) };
   }

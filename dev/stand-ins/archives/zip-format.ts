@@ -6,16 +6,10 @@ import { TransformStream, WritableStream } from 'node:stream/web';
 import type { Entry } from '@zip.js/zip.js';
 
 import type { Content, EntryReader } from './entry-reader';
+import { loadZipLibrary } from './zip-library';
 
-import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError, type ErrorCode } from '@/lib/errors';
 import type { ArchiveEntry, ZipSource } from '@/lib/services/archives/archive-codec';
-
-function loadZipLibrary(): typeof import('@zip.js/zip.js') {
-  const zip: typeof import('@zip.js/zip.js') = requireOutsideJest('@zip.js/zip.js');
-  zip.configure({ useWebWorkers: false });
-  return zip;
-}
 
 export function findZipErrorCode(message: string): ErrorCode | undefined {
   const zip = loadZipLibrary();

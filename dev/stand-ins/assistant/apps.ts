@@ -1,5 +1,6 @@
 import { SAMPLE_APPS, type SampleApp } from './sample-apps';
 
+import { createDataUri } from '@/dev/stand-ins/data-uri';
 import type { SystemUi } from '@/dev/stand-ins/system-ui';
 import { AppError } from '@/lib/errors';
 import type { ActivityLauncher, ActivityRequest } from '@/lib/services/assistant/activity-launcher';
@@ -16,7 +17,7 @@ function createIconUri({ label, iconColor }: SampleApp): string {
     <text x="24" y="33" text-anchor="middle" font-family="sans-serif" font-size="25" font-weight="700" fill="white">
       ${label[0]}
     </text></svg>`;
-  return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
+  return createDataUri('image/svg+xml', Buffer.from(svg));
 }
 
 export function createAppStandIns(systemUi: SystemUi): AppStandIns {

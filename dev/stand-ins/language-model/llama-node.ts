@@ -35,18 +35,18 @@ function callProcess<Result>(
 const loadContext: LoadContext = async (options) => {
   const child = fork(nodePath.join(__dirname, 'llama-process.js'), { stdio: 'ignore', execArgv: [] });
   const exit = once(child, 'exit');
-  async function release(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill();
     await exit;
   }
   await callProcess(child, 'load', options).catch(async (error: unknown) => {
-    await release();
+    await stopProcess();
     throw error;
   });
   return {
     completion: (parameters, onToken) => callProcess(child, 'complete', parameters, onToken),
     stopCompletion: () => child.send({ command: 'stop' }),
-    release,
+    release: stopProcess,
   };
 };
 

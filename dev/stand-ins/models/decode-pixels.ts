@@ -6,9 +6,9 @@ import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError } from '@/lib/errors';
 
 /** Runs a decoder on the file at the Android `path`, and reports any failure as the Kotlin module does. */
-export async function mapDecodeErrors<Value>(path: string, decode: () => Promise<Value>): Promise<Value> {
+export async function mapDecodeErrors<Value>(path: string, decodeFile: () => Promise<Value>): Promise<Value> {
   try {
-    return await decode();
+    return await decodeFile();
   } catch (cause) {
     throw new AppError('content_unreadable', { path }, { cause });
   }

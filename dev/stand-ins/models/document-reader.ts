@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { mapDecodeErrors } from './decode-pixels';
 
-import { requireOutsideJest } from '@/dev/require-outside-jest';
+import { readZipEntry } from '@/dev/stand-ins/archives/zip-library';
 import { withPdfDocument } from '@/dev/stand-ins/preview/pdf';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import type { DocumentReader, PdfText } from '@/lib/services/models/document-reader';
@@ -19,11 +19,7 @@ function readPdfText(hostPath: string, maxPageCount: number): Promise<PdfText> {
 }
 
 async function readZipEntryText(hostPath: string, entryName: string, maxBytes: number): Promise<string> {
-  const { Uint8ArrayReader, ZipReader }: typeof import('@zip.js/zip.js') = requireOutsideJest('@zip.js/zip.js');
-  const zip = new ZipReader(new Uint8ArrayReader(new Uint8Array(fs.readFileSync(hostPath))), { useWebWorkers: false });
-  const entry = (await zip.getEntries()).find(({ filename }) => filename === entryName);
-  if (!entry || entry.directory) throw new Error(`${hostPath} has no entry ${entryName}`);
-  return Buffer.from(await entry.arrayBuffer()).toString('utf8', 0, maxBytes);
+  return (await readZipEntry(fs.readFileSync(hostPath), entryName)).toString('utf8', 0, maxBytes);
 }
 
 export function createDocumentReader(storage: SimulatedStorage): DocumentReader {

@@ -10,7 +10,7 @@ const WHITE = 255;
 const BOX_RADIUS = 20;
 const MAX_SKEW_HALF_DEGREES = 30;
 const MAX_SKEW_SAMPLE_COUNT = 100_000;
-const TILE_SIDE = 16;
+const TILE_SIDE_PIXELS = 16;
 const STROKE_CONTRAST = 24;
 
 /** True for a dark-mode screenshot: its median is below 64 and one level covers over 30% of it. */
@@ -123,8 +123,8 @@ export function prepareForOcr(image: GrayImage): GrayImage {
 function isTextTile({ width, pixels }: GrayImage, left: number, top: number): boolean {
   let edgeCount = 0;
   let flatCount = 0;
-  for (let y = top; y < top + TILE_SIDE; y += 1) {
-    for (let x = left; x < left + TILE_SIDE; x += 1) {
+  for (let y = top; y < top + TILE_SIDE_PIXELS; y += 1) {
+    for (let x = left; x < left + TILE_SIDE_PIXELS; x += 1) {
       const difference = Math.abs(pixels[y * width + x + 1] - pixels[y * width + x]);
       if (difference >= STROKE_CONTRAST) edgeCount += 1;
       if (difference <= 2) flatCount += 1;
@@ -137,8 +137,8 @@ function isTextTile({ width, pixels }: GrayImage, left: number, top: number): bo
 export function measureTextCoverage(image: GrayImage): number {
   let tileCount = 0;
   let textTileCount = 0;
-  for (let top = 0; top + TILE_SIDE <= image.height; top += TILE_SIDE) {
-    for (let left = 0; left + TILE_SIDE < image.width; left += TILE_SIDE) {
+  for (let top = 0; top + TILE_SIDE_PIXELS <= image.height; top += TILE_SIDE_PIXELS) {
+    for (let left = 0; left + TILE_SIDE_PIXELS < image.width; left += TILE_SIDE_PIXELS) {
       tileCount += 1;
       if (isTextTile(image, left, top)) textTileCount += 1;
     }

@@ -11,8 +11,8 @@ async function loadModel(hostPath: string): Promise<TfliteModel> {
   const { loadAndCompile, Tensor } = await loadLiteRt();
   const model = await loadAndCompile(new Uint8Array(fs.readFileSync(hostPath)), { accelerator: 'wasm' });
   return {
-    async runModel(input, side) {
-      const inputTensor = new Tensor(input, [1, side, side, 3]);
+    async runModel(input, sidePixels) {
+      const inputTensor = new Tensor(input, [1, sidePixels, sidePixels, 3]);
       const outputTensors = await model.run(inputTensor);
       const { buffer } = (await outputTensors[0].data()).slice();
       for (const tensor of [inputTensor, ...outputTensors]) tensor.delete();
@@ -25,10 +25,10 @@ async function loadModel(hostPath: string): Promise<TfliteModel> {
 export function createImageClassifier(storage: SimulatedStorage): ImageClassifier {
   return createTfliteClassifier({
     loadModel: (modelPath) => loadModel(storage.resolveHostPath(modelPath)),
-    decodeRgb: (path, side) =>
+    decodeRgb: (path, sidePixels) =>
       mapDecodeErrors(path, async () => {
         const image = openImage(storage.resolveHostPath(path));
-        return image.resize(side, side, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+        return image.resize(sidePixels, sidePixels, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
       }),
   });
 }

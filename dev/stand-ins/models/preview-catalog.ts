@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
 import { MODEL_CATALOG, MODEL_TIERS, type ModelCatalog, type ModelFile } from '@/data/model-catalog';
+import { computeSha256 } from '@/dev/stand-ins/sha256';
 
 /** The SHA-256 of as many zero bytes as each language model has. */
 const PLACEHOLDER_DIGESTS: Record<string, string> = {
@@ -23,7 +23,7 @@ function describePackagedOcrData(file: ModelFile): { file: ModelFile; hostPath: 
   const bytes = fs.readFileSync(hostPath);
   return {
     hostPath,
-    file: { ...file, sizeBytes: bytes.length, sha256: createHash('sha256').update(bytes).digest('hex') },
+    file: { ...file, sizeBytes: bytes.length, sha256: computeSha256(bytes) },
   };
 }
 

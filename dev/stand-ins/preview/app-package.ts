@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { requireOutsideJest } from '@/dev/require-outside-jest';
+import { readZipEntry } from '@/dev/stand-ins/archives/zip-library';
 import { AppError } from '@/lib/errors';
 import type { AppPackageInfo } from '@/lib/services/preview/file-previews';
 
@@ -12,13 +12,9 @@ const PERMISSION_LABELS: Record<string, string> = {
 };
 
 async function readEntry(hostPath: string, entryName: string): Promise<Buffer> {
-  const { Uint8ArrayReader, ZipReader }: typeof import('@zip.js/zip.js') = requireOutsideJest('@zip.js/zip.js');
-  const content = new Uint8Array(await fs.promises.readFile(hostPath));
+  const zipBytes = await fs.promises.readFile(hostPath);
   try {
-    const entries = await new ZipReader(new Uint8ArrayReader(content), { useWebWorkers: false }).getEntries();
-    const entry = entries.find(({ filename }) => filename === entryName);
-    if (!entry || entry.directory) throw new Error(`No entry ${entryName} in ${hostPath}`);
-    return Buffer.from(await entry.arrayBuffer());
+    return await readZipEntry(zipBytes, entryName);
   } catch (cause) {
     throw new AppError('file_undecodable', { path: hostPath }, { cause });
   }

@@ -8,6 +8,7 @@ import { renderPdfPage, withPdfDocument } from './pdf';
 
 import { MIB } from '@/constants/limits';
 import { requireOutsideJest } from '@/dev/require-outside-jest';
+import { createDataUri } from '@/dev/stand-ins/data-uri';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import { throwIfCancelled } from '@/lib/errors';
@@ -40,10 +41,6 @@ const IMAGE_READERS: Record<ThumbnailKind, (hostPath: string) => Promise<Buffer>
   app: readAppIcon,
 };
 
-function createDataUri(mimeType: string, content: Buffer): string {
-  return `data:${mimeType};base64,${content.toString('base64')}`;
-}
-
 async function createThumbnailUri(hostPath: string, kind: ThumbnailKind): Promise<string> {
   const image = await IMAGE_READERS[kind](hostPath);
   const sharp: typeof import('sharp').default = requireOutsideJest('sharp');
@@ -58,8 +55,8 @@ export function createFilePreviews({ storage, getHostFileUrl, addDisposer }: Sta
   const decoders = new Semaphore(CONCURRENT_THUMBNAIL_COUNT);
   addDisposer(() => decoders.waitForUnlock(CONCURRENT_THUMBNAIL_COUNT));
 
-  function readHostFile<Result>(path: string, read: (hostPath: string) => Promise<Result>): Promise<Result> {
-    return mapNodeErrors(path, () => read(storage.resolveHostPath(path)));
+  function readHostFile<Result>(path: string, readFile: (hostPath: string) => Promise<Result>): Promise<Result> {
+    return mapNodeErrors(path, () => readFile(storage.resolveHostPath(path)));
   }
 
   return {

@@ -19,10 +19,10 @@ export function convertNodeError(error: unknown, path: string): AppError {
   return new AppError(ERROR_CODES_BY_ERRNO[errno] ?? 'io_error', { path, detail: String(error) }, { cause: error });
 }
 
-/** Runs `work` and rethrows a Node error as the AppError that the Android adapter gives. */
-export async function mapNodeErrors<Value>(path: string, work: () => Promise<Value> | Value): Promise<Value> {
+/** Runs `runTask` and rethrows a Node error as the AppError that the Android adapter gives. */
+export async function mapNodeErrors<Value>(path: string, runTask: () => Promise<Value> | Value): Promise<Value> {
   try {
-    return await work();
+    return await runTask();
   } catch (error) {
     throw convertNodeError(error, path);
   }

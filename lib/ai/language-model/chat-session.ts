@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController, waitForAbort } from '@/lib/abort-signals';
 import { findLanguageTier } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
 import { AppError, hasErrorCode, throwIfCancelled } from '@/lib/errors';
@@ -75,11 +75,10 @@ export class ChatSession {
   private async waitForForeground(signal: AbortSignal): Promise<void> {
     const { appEnvironment } = this.dependencies.services;
     const { controller, unlink } = linkAbortController(signal);
-    const wakeUp = new Promise((resolve) => controller.signal.addEventListener('abort', resolve));
     const unsubscribe = appEnvironment.subscribeToForegroundChanges((isInForeground) => {
       if (isInForeground) controller.abort();
     });
-    if (!(await appEnvironment.isInForeground()) && !controller.signal.aborted) await wakeUp;
+    if (!(await appEnvironment.isInForeground())) await waitForAbort(controller.signal);
     unsubscribe();
     unlink();
     throwIfCancelled(signal);

@@ -7,7 +7,7 @@ import { summariseText, type SummaryOptions } from './summarise-text';
 
 import type { RequestLanguage } from '@/constants/languages';
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController } from '@/lib/abort-signals';
 import { findHighestReadyTier } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
 import { parseRequestWithModel } from '@/lib/ai/parse-request-with-model';

@@ -20,7 +20,7 @@ export function describeReplyLanguage(language: RequestLanguage): string {
   return `Write in ${language === 'hi-Latn' ? 'Hindi, in Latin letters' : LANGUAGE_NAMES[language]}.`;
 }
 
-/** Errs high for Qwen3: a Latin word is a token or two, while a digit or an Indic letter is a token of its own. */
+/** Overestimates for Qwen3: a Latin word is a token or two, while a digit or an Indic letter is a token of its own. */
 export function estimateTokenCount(text: string): number {
   const otherLength = text.replace(ASCII_WORD_CHARACTERS, '').length;
   return Math.ceil((text.length - otherLength) / 3 + otherLength * 1.2);

@@ -18,7 +18,11 @@ export interface SummaryOptions {
   onPart(partNumber: number, partCount: number): void;
 }
 
-async function takeNotes(completeChat: CompleteChat, parts: string[], options: SummaryOptions): Promise<string> {
+async function reducePartsToNotes(
+  completeChat: CompleteChat,
+  parts: string[],
+  options: SummaryOptions,
+): Promise<string> {
   const notes: string[] = [];
   for (const [partIndex, part] of parts.entries()) {
     options.onPart(partIndex + 1, parts.length);
@@ -41,7 +45,7 @@ async function summariseInParts(
   options: SummaryOptions,
 ): Promise<string> {
   let parts = splitText(text, partTokenCount);
-  while (parts.length > 1) parts = splitText(await takeNotes(completeChat, parts, options), partTokenCount);
+  while (parts.length > 1) parts = splitText(await reducePartsToNotes(completeChat, parts, options), partTokenCount);
   if (parts.length === 0) throw new AppError('reply_invalid');
   const prompt = {
     systemPrompt:

@@ -49,7 +49,7 @@ export function createAbsentModel(
   };
 }
 
-/** Returns the highest tier that leaves the phone ample memory and fits in `freeBytes`. */
+/** Returns the highest tier that needs at most RECOMMENDED_MEMORY_SHARE of the memory and fits in `freeBytes`. */
 export function recommendTier(models: AiModel[], totalMemoryBytes: number, freeBytes: number): ModelTier {
   const suitableModels = models.filter(
     (model) =>

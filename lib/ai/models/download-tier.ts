@@ -3,7 +3,7 @@ import { installModelFile } from './install-model-file';
 import type { ModelInventory } from './model-inventory';
 
 import type { ModelTier } from '@/data/model-catalog';
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController } from '@/lib/abort-signals';
 import { ProgressNotification } from '@/lib/ai/progress-notification';
 import { AppError, hasErrorCode } from '@/lib/errors';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';

@@ -2,7 +2,7 @@ import type { ModelVerifier } from './model-verifier';
 import type { SharedModelDirectory } from './shared-model-directory';
 
 import type { ModelFile } from '@/data/model-catalog';
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController } from '@/lib/abort-signals';
 import { AppError } from '@/lib/errors';
 import { getParentPath } from '@/lib/files/paths';
 import type { Services } from '@/lib/services';

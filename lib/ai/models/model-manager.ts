@@ -6,7 +6,7 @@ import { downloadTier, type TierDownload } from './download-tier';
 import { ModelInventory, type ModelsState } from './model-inventory';
 
 import { MODEL_TIERS, type ModelFileRole, type ModelTier } from '@/data/model-catalog';
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController } from '@/lib/abort-signals';
 import { sumBy } from '@/lib/collections';
 import { getErrorDetails, hasErrorCode } from '@/lib/errors';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';

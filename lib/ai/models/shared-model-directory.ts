@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { ModelFile } from '@/data/model-catalog';
-import { AppError } from '@/lib/errors';
 import { getParentPath, joinPath } from '@/lib/files/paths';
+import { throwFirstError } from '@/lib/operations/disk';
 import type { Services } from '@/lib/services';
 
 const DIRECTORY_NAME = '.shared-ai-models';
@@ -84,13 +84,11 @@ export class SharedModelDirectory {
     const [sourcePath, targetPath] = [this.getPartialPath(file), this.getFilePath(file)];
     await this.services.fileWriter.syncPaths([sourcePath]);
     await this.removePath(targetPath);
-    const [error] = await this.services.fileWriter.renamePaths([{ sourcePath, targetPath }]);
-    if (error) throw new AppError(error.code, error.parameters);
+    throwFirstError(await this.services.fileWriter.renamePaths([{ sourcePath, targetPath }]));
   }
 
   /** An absent `path` is not an error. */
   async removePath(path: string): Promise<void> {
-    const [error] = await this.services.fileWriter.deleteTrees([path], {});
-    if (error && error.code !== 'not_found') throw new AppError(error.code, error.parameters);
+    throwFirstError(await this.services.fileWriter.deleteTrees([path], {}), 'not_found');
   }
 }

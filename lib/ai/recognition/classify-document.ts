@@ -29,8 +29,8 @@ function scoreDocKind(foldedText: string, docKind: DocKind): number {
 /** Returns the kind of the document whose recognised text is `text`, or `null` for any other text. */
 export function classifyDocument(text: string): DocKind | null {
   const foldedText = foldName(text.slice(0, INSPECTED_LENGTH));
-  const [best] = DOC_KINDS.map((docKind) => ({ docKind, score: scoreDocKind(foldedText, docKind) })).sort(
+  const [bestMatch] = DOC_KINDS.map((docKind) => ({ docKind, score: scoreDocKind(foldedText, docKind) })).sort(
     (left, right) => right.score - left.score,
   );
-  return best.score > 0 ? best.docKind : null;
+  return bestMatch.score > 0 ? bestMatch.docKind : null;
 }

@@ -7,8 +7,8 @@ const MIN_PERSON_COVERAGE = 0.03;
 
 /** MobileNet's output index is the ImageNet class index plus 1. */
 function sumClassScores(scores: Uint8Array, classRange: ClassRange): number {
-  const [first, last] = typeof classRange === 'number' ? [classRange, classRange] : classRange;
-  return scores.subarray(first + 1, last + 2).reduce((sum, score) => sum + score, 0) / SCORE_SCALE;
+  const [firstIndex, lastIndex] = typeof classRange === 'number' ? [classRange, classRange] : classRange;
+  return scores.subarray(firstIndex + 1, lastIndex + 2).reduce((sum, score) => sum + score, 0) / SCORE_SCALE;
 }
 
 /** Returns the search words, in every language, of the labels that the two models' outputs support. */

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { JOB_STAGES, type JobCounts } from './job-queue';
 import { runJob, type JobContext } from './run-job';
 
-import { linkAbortController } from '@/lib/ai/link-abort-controller';
+import { linkAbortController } from '@/lib/abort-signals';
 import { isTierReady } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
 import { ProgressNotification } from '@/lib/ai/progress-notification';
@@ -16,7 +16,7 @@ const PAUSED_STORAGE_KEY = 'recognition-paused';
 const MIN_BATTERY_LEVEL = 0.2;
 const MAX_TEMPERATURE_CELSIUS = 41;
 const RECHECK_INTERVAL_MS = 60_000;
-/** Fewer files are read before a notification would be worth showing. */
+/** A queue with fewer pending jobs starts no foreground service. */
 const MIN_NOTIFIED_JOB_COUNT = 20;
 
 export type PauseReason = 'user' | 'battery' | 'heat';
@@ -34,7 +34,7 @@ function findPauseReason({ level, isCharging, temperatureCelsius }: BatteryStatu
   return level !== null && level < MIN_BATTERY_LEVEL && !isCharging ? 'battery' : null;
 }
 
-/** Works through the JobQueue, one file at a time, while Basic is ready and the phone can afford it. */
+/** Runs the jobs of the JobQueue one at a time, while Basic is ready and no PauseReason applies. */
 export class QueueRunner {
   readonly store: StoreApi<RecognitionState> = createStore<RecognitionState>(() => ({
     totalCount: 0,
@@ -95,7 +95,8 @@ export class QueueRunner {
 
   private async runQueue(signal: AbortSignal): Promise<void> {
     try {
-      while (!signal.aborted && this.isBasicReady() && (await this.runNextJob(signal)));
+      let hasRunJob = true;
+      while (hasRunJob && !signal.aborted && this.isBasicReady()) hasRunJob = await this.runNextJob(signal);
     } catch (error) {
       if (!hasErrorCode(error, 'cancelled') && this.isBasicReady())
         this.store.setState({ error: getErrorDetails(error) });

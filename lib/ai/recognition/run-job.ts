@@ -6,12 +6,13 @@ import { JOB_STAGES, type JobQueue, type JobStage, type RecognitionJob } from '.
 import { hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { RecognizedContent } from '@/lib/file-index/recognized-content';
+import { hasSameSizeAndMtime } from '@/lib/files/file-info';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 export const MAX_INDEXED_PAGE_COUNT = 100;
 export const MIN_TEXT_COVERAGE = 0.015;
-/** An attempt is recorded before it starts, so a file that crashes a native decoder is skipped in the end. */
+/** An attempt is recorded before it starts, so a file that crashes a native decoder is skipped after this many. */
 const MAX_ATTEMPT_COUNT = 3;
 /** An image with more text than this is a document, and a photo label would be noise. */
 const MAX_LABELLED_TEXT_LENGTH = 200;
@@ -30,8 +31,8 @@ async function storeContent(
   content: RecognizedContent,
 ): Promise<boolean> {
   const indexedFile = await fileIndex.getFile(file.path);
-  const isUnchanged = indexedFile?.sizeBytes === file.sizeBytes && indexedFile.modifiedAt === file.modifiedAt;
-  return isUnchanged && fileIndex.setRecognizedContent(file.path, content);
+  if (!indexedFile || !hasSameSizeAndMtime(indexedFile, file)) return false;
+  return fileIndex.setRecognizedContent(file.path, content);
 }
 
 async function screenImage({ services }: JobContext, { file }: RecognitionJob): Promise<JobStage> {
@@ -45,8 +46,8 @@ async function readFile(context: JobContext, job: RecognitionJob): Promise<JobSt
   const { text, isTruncated } = await contentReader.readText(file, { maxPageCount: MAX_INDEXED_PAGE_COUNT, signal });
   const isPhoto = getContentFormat(file.name) === 'image' && text.length <= MAX_LABELLED_TEXT_LENGTH;
   const labels = isPhoto ? await contentReader.readLabelWords(file.path) : [];
-  if (!(await storeContent(context, job, { text: text || null, labels, docKind: classifyDocument(text) })))
-    return job.stage;
+  const isStored = await storeContent(context, job, { text: text || null, labels, docKind: classifyDocument(text) });
+  if (!isStored) return job.stage;
   return isTruncated ? JOB_STAGES.truncated : JOB_STAGES.read;
 }
 

@@ -2,8 +2,8 @@
 import { AppError } from '@/lib/errors';
 import type { ImageClassifier } from '@/lib/services/models/image-classifier';
 
-const CLASSIFIER_INPUT_SIDE = 224;
-const SEGMENTER_INPUT_SIDE = 257;
+const CLASSIFIER_SIDE_PIXELS = 224;
+const SEGMENTER_SIDE_PIXELS = 257;
 const SEGMENTER_CLASS_COUNT = 21;
 const PERSON_CLASS_INDEX = 15;
 // Hermes has no JIT, and every third pixel estimates a share well enough.
@@ -12,15 +12,15 @@ const SAMPLED_PIXEL_STEP = 3;
 export type InputTensor = Uint8Array<ArrayBuffer> | Float32Array<ArrayBuffer>;
 
 export interface TfliteModel {
-  /** `input` has the shape [1, side, side, 3]. Returns the bytes of the first output. */
-  runModel(input: InputTensor, side: number): Promise<ArrayBufferLike>;
+  /** `input` has the shape [1, sidePixels, sidePixels, 3]. Returns the bytes of the first output. */
+  runModel(input: InputTensor, sidePixels: number): Promise<ArrayBufferLike>;
   disposeModel(): void;
 }
 
 export interface TfliteRuntime {
   loadModel(modelPath: string): Promise<TfliteModel>;
-  /** Returns the image stretched to `side` × `side` pixels, as interleaved RGB. */
-  decodeRgb(path: string, side: number): Promise<Uint8Array>;
+  /** Returns the image stretched to `sidePixels` × `sidePixels` pixels, as interleaved RGB. */
+  decodeRgb(path: string, sidePixels: number): Promise<Uint8Array>;
 }
 
 /** Maps RGB bytes to DeepLab's input range of -1 to 1. */
@@ -50,25 +50,25 @@ function computePersonCoverage(classScores: Float32Array): number {
 export function createTfliteClassifier({ loadModel, decodeRgb }: TfliteRuntime): ImageClassifier {
   const modelsByPath = new Map<string, TfliteModel>();
 
-  async function runModel(modelPath: string, input: InputTensor, side: number): Promise<ArrayBufferLike> {
+  async function runModel(modelPath: string, input: InputTensor, sidePixels: number): Promise<ArrayBufferLike> {
     const model =
       modelsByPath.get(modelPath) ??
       (await loadModel(modelPath).catch((cause: unknown) => {
         throw new AppError('model_unloadable', { path: modelPath }, { cause });
       }));
     modelsByPath.set(modelPath, model);
-    return model.runModel(input, side);
+    return model.runModel(input, sidePixels);
   }
 
   return {
     async classifyImage(path, modelPath) {
-      const input = new Uint8Array(await decodeRgb(path, CLASSIFIER_INPUT_SIDE));
+      const input = new Uint8Array(await decodeRgb(path, CLASSIFIER_SIDE_PIXELS));
       // The runtime reuses its output buffer.
-      return new Uint8Array(await runModel(modelPath, input, CLASSIFIER_INPUT_SIDE)).slice();
+      return new Uint8Array(await runModel(modelPath, input, CLASSIFIER_SIDE_PIXELS)).slice();
     },
     async measurePersonCoverage(path, modelPath) {
-      const input = createSegmenterInput(await decodeRgb(path, SEGMENTER_INPUT_SIDE));
-      return computePersonCoverage(new Float32Array(await runModel(modelPath, input, SEGMENTER_INPUT_SIDE)));
+      const input = createSegmenterInput(await decodeRgb(path, SEGMENTER_SIDE_PIXELS));
+      return computePersonCoverage(new Float32Array(await runModel(modelPath, input, SEGMENTER_SIDE_PIXELS)));
     },
     async releaseModels() {
       modelsByPath.forEach((model) => model.disposeModel());

@@ -38,7 +38,7 @@ export function applySoftmax(scores: number[]): number[] {
   return exponentials.map((value) => value / total);
 }
 
-export function classify<Label extends string>(
+export function predictLabel<Label extends string>(
   { labels, scale, weights }: LinearClassifier<Label>,
   features: string[],
 ): Prediction<Label> {

@@ -1,5 +1,5 @@
 import { getSentenceFeatures, getTermFeatures } from './features';
-import { classify } from './linear-classifier';
+import { predictLabel } from './linear-classifier';
 import type { SentenceClass, SentenceModel, TermTag } from './sentence-model';
 
 import type { FileFilters } from '@/lib/files/file-filters';
@@ -25,7 +25,9 @@ const NEGATABLE_CLASSES: SentenceClass[] = ['message', 'reminder', 'music', 'unu
 type TaggedTerms = Record<Exclude<TermTag, 'other'>, Term[]>;
 
 function tagTerms(model: SentenceModel, sentence: Sentence, sentenceClass: SentenceClass): TaggedTerms {
-  const tags = getTermFeatures(sentence, sentenceClass).map((features) => classify(model.termTagger, features).label);
+  const tags = getTermFeatures(sentence, sentenceClass).map(
+    (features) => predictLabel(model.termTagger, features).label,
+  );
   const nameStart = tags.indexOf('name');
   const nameEnd = [...tags, 'other'].findIndex((tag, index) => index > nameStart && tag !== 'name');
   const contentStart = tags.indexOf('content');
@@ -104,7 +106,7 @@ function readSlots(
 
 /** Returns the model's reading of the sentence, or `null` when the model is unsure or rejects it. */
 export function readWithModel(model: SentenceModel, sentence: Sentence): Reading | null {
-  const { label, probability } = classify(model.sentenceClassifier, getSentenceFeatures(sentence));
+  const { label, probability } = predictLabel(model.sentenceClassifier, getSentenceFeatures(sentence));
   if (label === 'rejected' || probability < MIN_PROBABILITY || mentionsConcept(sentence, 'recurring')) return null;
   const firstTerm = sentence.terms.find((term) => !hasConcept(term, 'filler', 'polite'));
   const isNegated = NEGATABLE_CLASSES.includes(label)
