@@ -1,26 +1,13 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import nodePath from 'node:path';
 
 import { applySourcePatches } from './patch-source';
 import { LOGGING_PATCHES } from './with-private-llama';
 
-let modulesDirectory: string;
-
-function readSources(): string {
-  return LOGGING_PATCHES.map(({ sourcePath }) => fs.readFileSync(nodePath.join(modulesDirectory, sourcePath))).join();
-}
-
-beforeEach(() => {
-  modulesDirectory = fs.mkdtempSync(nodePath.join(os.tmpdir(), 'almari-llama-'));
-  for (const { sourcePath } of LOGGING_PATCHES) {
-    fs.cpSync(nodePath.join(__dirname, '../node_modules', sourcePath), nodePath.join(modulesDirectory, sourcePath));
-  }
-});
-
-afterEach(() => fs.rmSync(modulesDirectory, { recursive: true }));
+import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
 
 test('removes each logging call from the installed version of llama.rn', () => {
+  const { modulesDirectory, readSources } = copyLibrarySources(LOGGING_PATCHES);
   applySourcePatches(modulesDirectory, LOGGING_PATCHES);
 
   const sources = readSources();
@@ -28,6 +15,7 @@ test('removes each logging call from the installed version of llama.rn', () => {
 });
 
 test('changes nothing on a second prebuild', () => {
+  const { modulesDirectory, readSources } = copyLibrarySources(LOGGING_PATCHES);
   applySourcePatches(modulesDirectory, LOGGING_PATCHES);
   const patchedSources = readSources();
 
@@ -37,6 +25,7 @@ test('changes nothing on a second prebuild', () => {
 });
 
 test('fails the prebuild when a patch does not apply', () => {
+  const { modulesDirectory } = copyLibrarySources(LOGGING_PATCHES);
   fs.writeFileSync(nodePath.join(modulesDirectory, LOGGING_PATCHES[0].sourcePath), 'LOG_INFO(prompt);');
 
   expect(() => applySourcePatches(modulesDirectory, LOGGING_PATCHES)).toThrow('found 0');

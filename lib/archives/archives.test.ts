@@ -6,35 +6,38 @@ import type { ExtractOptions } from './extraction';
 
 import { createRawZip, createTarGz } from '@/tests/archives/create-archives';
 import { extractFile } from '@/tests/archives/extract-file';
+import { findStoredText } from '@/tests/utilities/find-stored-text';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
 
-const OUTPUT = `${SD_ROOT}/Output`;
+const OUTPUT_DIRECTORY = `${SD_ROOT}/Output`;
 const TWO_FILES = [
   { name: 'a.txt', content: 'first' },
   { name: 'sub/b.txt', content: 'second' },
 ];
 
-async function setUp(files: Record<string, FileSpec>) {
-  const phone = await createTestPhone({ [`${OUTPUT}/`]: '', ...files });
+async function createOutputFixture(files: Record<string, FileSpec>) {
+  const phone = await createTestPhone({ [`${OUTPUT_DIRECTORY}/`]: '', ...files });
   const runtime = await phone.startTestRuntime();
   const readOutput = () =>
-    Object.fromEntries(phone.listFiles(OUTPUT).map((path) => [path, phone.readText(`${OUTPUT}/${path}`)]));
-  const listOutputNames = () => fs.readdirSync(phone.storage.resolveHostPath(OUTPUT));
+    Object.fromEntries(
+      phone.listFiles(OUTPUT_DIRECTORY).map((path) => [path, phone.readText(`${OUTPUT_DIRECTORY}/${path}`)]),
+    );
+  const listOutputNames = () => fs.readdirSync(phone.storage.resolveHostPath(OUTPUT_DIRECTORY));
   return { phone, runtime, readOutput, listOutputNames };
 }
 
-async function setUpArchive(content: Uint8Array, name = 'Trip.zip') {
+async function createArchiveFixture(content: Uint8Array, name = 'Trip.zip') {
   const path = `${INTERNAL_ROOT}/${name}`;
-  const context = await setUp({ [path]: { content } });
-  const extract = (options: Partial<ExtractOptions> = {}) =>
-    extractFile(context.runtime, path, { destinationDirectory: OUTPUT, ...options });
-  return { ...context, path, extract };
+  const fixture = await createOutputFixture({ [path]: { content } });
+  const extractArchive = (options: Partial<ExtractOptions> = {}) =>
+    extractFile(fixture.runtime, path, { destinationDirectory: OUTPUT_DIRECTORY, ...options });
+  return { ...fixture, path, extractArchive };
 }
 
 async function extractToMap(content: Uint8Array, name?: string) {
-  const { extract, readOutput } = await setUpArchive(content, name);
-  expect(await extract()).toMatchObject({ state: 'done' });
+  const { extractArchive, readOutput } = await createArchiveFixture(content, name);
+  expect(await extractArchive()).toMatchObject({ state: 'done' });
   return readOutput();
 }
 
@@ -48,8 +51,8 @@ describe('extraction', () => {
   });
 
   test('puts a selected entry directly into the destination', async () => {
-    const { extract, readOutput } = await setUpArchive(createRawZip(TWO_FILES));
-    await extract({ selectedPaths: ['sub/b.txt'] });
+    const { extractArchive, readOutput } = await createArchiveFixture(createRawZip(TWO_FILES));
+    await extractArchive({ selectedPaths: ['sub/b.txt'] });
     expect(readOutput()).toEqual({ 'b.txt': 'second' });
   });
 
@@ -96,32 +99,47 @@ describe('extraction', () => {
     });
   });
 
-  test('copies a hard link and skips a symbolic link', async () => {
-    const archive = await createTarGz([
-      TWO_FILES[0],
-      { name: 'hard.txt', type: 'link', linkname: './a.txt' },
-      { name: 'soft.txt', type: 'symlink', linkname: 'a.txt' },
-    ]);
-    const { extract, readOutput, runtime, path } = await setUpArchive(archive, 'Trip.tar.gz');
-    await extract();
-    expect(readOutput()).toEqual({ 'Trip/a.txt': 'first', 'Trip/hard.txt': 'first' });
-    expect((await runtime.archives.openArchive(path)).skippedCount).toBe(1);
+  describe('of a TAR with links', () => {
+    async function createLinkFixture() {
+      const archive = await createTarGz([
+        TWO_FILES[0],
+        { name: 'hard.txt', type: 'link', linkname: './a.txt' },
+        { name: 'soft.txt', type: 'symlink', linkname: 'a.txt' },
+      ]);
+      return createArchiveFixture(archive, 'Trip.tar.gz');
+    }
+
+    test('writes a copy for the hard link only', async () => {
+      const { extractArchive, readOutput } = await createLinkFixture();
+      await extractArchive();
+      expect(readOutput()).toEqual({ 'Trip/a.txt': 'first', 'Trip/hard.txt': 'first' });
+    });
+
+    test('counts the symbolic link as skipped', async () => {
+      const { runtime, path } = await createLinkFixture();
+      expect((await runtime.archives.openArchive(path)).skippedCount).toBe(1);
+    });
   });
 
-  test('extracts a picked document from a copy that replaces the previous one', async () => {
-    const { phone, runtime, path, readOutput } = await setUpArchive(createRawZip([TWO_FILES[0]]));
+  test('extracts a picked document from its copy', async () => {
+    const { phone, runtime, path, readOutput } = await createArchiveFixture(createRawZip([TWO_FILES[0]]));
+    const copyPath = await copyToCache(phone.services, { uri: phone.storage.createDocumentUri(path), name: 'New.zip' });
+    await extractFile(runtime, copyPath, { destinationDirectory: OUTPUT_DIRECTORY });
+    expect(readOutput()).toEqual({ 'a.txt': 'first' });
+  });
+
+  test('replaces the copy of the previously picked document', async () => {
+    const { phone, path } = await createArchiveFixture(createRawZip([TWO_FILES[0]]));
     const uri = phone.storage.createDocumentUri(path);
     const oldPath = await copyToCache(phone.services, { uri, name: 'Old.zip' });
-    await extractFile(runtime, await copyToCache(phone.services, { uri, name: 'New.zip' }), {
-      destinationDirectory: OUTPUT,
-    });
-    expect([readOutput(), await phone.services.fileSystem.getFileInfo(oldPath)]).toEqual([{ 'a.txt': 'first' }, null]);
+    await copyToCache(phone.services, { uri, name: 'New.zip' });
+    expect(await phone.services.fileSystem.getFileInfo(oldPath)).toBeNull();
   });
 
   test('never overwrites an existing file', async () => {
-    const { phone, extract, readOutput } = await setUpArchive(createRawZip([TWO_FILES[0]]));
-    phone.writeFiles({ [`${OUTPUT}/a.txt`]: 'mine' });
-    await extract();
+    const { phone, extractArchive, readOutput } = await createArchiveFixture(createRawZip([TWO_FILES[0]]));
+    phone.writeFiles({ [`${OUTPUT_DIRECTORY}/a.txt`]: 'mine' });
+    await extractArchive();
     expect(readOutput()).toEqual({ 'a.txt': 'mine', 'a (1).txt': 'first' });
   });
 
@@ -129,28 +147,30 @@ describe('extraction', () => {
     ['a CRC error in the last entry', 'archive_damaged', { crc: 1 }],
     ['an unknown compression method', 'archive_unsupported', { method: 98 }],
   ])('leaves nothing after %s', async (_description, code, fault) => {
-    const { extract, listOutputNames } = await setUpArchive(
+    const { extractArchive, listOutputNames } = await createArchiveFixture(
       createRawZip([TWO_FILES[0], { ...TWO_FILES[1], ...fault }]),
     );
-    expect(await extract()).toMatchObject({ state: 'failed', error: { code } });
+    expect(await extractArchive()).toMatchObject({ state: 'failed', error: { code } });
     expect(listOutputNames()).toEqual([]);
   });
 
   test('reports a wrong gzip trailer as damage', async () => {
     const archive = await createTarGz(TWO_FILES);
     archive[archive.length - 6] ^= 1;
-    await expect((await setUpArchive(archive)).extract()).rejects.toMatchObject({ code: 'archive_damaged' });
+    await expect((await createArchiveFixture(archive)).extractArchive()).rejects.toMatchObject({
+      code: 'archive_damaged',
+    });
   });
 
   test('reports a 7z file as unsupported', async () => {
-    const { extract } = await setUpArchive(Buffer.from('377abcaf271c0004', 'hex'));
-    await expect(extract()).rejects.toMatchObject({ code: 'archive_unsupported' });
+    const { extractArchive } = await createArchiveFixture(Buffer.from('377abcaf271c0004', 'hex'));
+    await expect(extractArchive()).rejects.toMatchObject({ code: 'archive_unsupported' });
   });
 
   test('refuses output beyond the free space before writing', async () => {
-    const { phone, extract, listOutputNames } = await setUpArchive(createRawZip(TWO_FILES));
+    const { phone, extractArchive, listOutputNames } = await createArchiveFixture(createRawZip(TWO_FILES));
     phone.storage.updateVolume(SD_ROOT, { freeBytes: 5 });
-    const error = await extract().then(
+    const error = await extractArchive().then(
       (operation) => operation.error,
       (rejection) => rejection,
     );
@@ -159,10 +179,10 @@ describe('extraction', () => {
   });
 
   test('leaves nothing when cancelled', async () => {
-    const { phone, runtime, extract, listOutputNames } = await setUpArchive(createRawZip(TWO_FILES));
+    const { phone, runtime, extractArchive, listOutputNames } = await createArchiveFixture(createRawZip(TWO_FILES));
     phone.services.archiveCodec.isExtractionStalled = true;
-    const extraction = extract();
-    await waitUntil(() => phone.listFiles(OUTPUT).length === 2);
+    const extraction = extractArchive();
+    await waitUntil(() => phone.listFiles(OUTPUT_DIRECTORY).length === 2);
     runtime.operationEngine.cancelOperation(runtime.operationEngine.store.getState().operations[0].id);
     expect(await extraction).toMatchObject({ state: 'cancelled' });
     expect(listOutputNames()).toEqual([]);
@@ -177,8 +197,8 @@ describe('ZIP creation', () => {
   };
 
   async function createZip(sourcePaths: string[], password?: string, destinationDirectory = INTERNAL_ROOT) {
-    const context = await setUp(SOURCES);
-    const { archives, operationEngine, services } = context.runtime;
+    const fixture = await createOutputFixture(SOURCES);
+    const { archives, operationEngine, services } = fixture.runtime;
     const files = (await services.fileWriter.statPaths(sourcePaths.map((path) => `${INTERNAL_ROOT}/${path}`))).flatMap(
       (file) => file ?? [],
     );
@@ -187,9 +207,9 @@ describe('ZIP creation', () => {
     );
     const path = `${destinationDirectory}/New.zip`;
     const entryNames = (await archives.openArchive(path)).listing.entries.map((entry) => entry.name).sort();
-    const extract = (candidate?: string) =>
-      extractFile(context.runtime, path, { destinationDirectory: OUTPUT, password: candidate });
-    return { ...context, entryNames, extract };
+    const extractArchive = (candidate?: string) =>
+      extractFile(fixture.runtime, path, { destinationDirectory: OUTPUT_DIRECTORY, password: candidate });
+    return { ...fixture, entryNames, extractArchive };
   }
 
   test('keeps the selected directory, Hindi names and empty directories', async () => {
@@ -211,20 +231,15 @@ describe('ZIP creation', () => {
   });
 
   test('opens with its password after a wrong one', async () => {
-    const { extract, readOutput } = await createZip(['Papers'], 'correct horse');
-    await expect(extract('wrong')).rejects.toMatchObject({ code: 'archive_wrong_password' });
-    await extract('correct horse');
+    const { extractArchive, readOutput } = await createZip(['Papers'], 'correct horse');
+    await expect(extractArchive('wrong')).rejects.toMatchObject({ code: 'archive_wrong_password' });
+    await extractArchive('correct horse');
     expect(readOutput()).toEqual({ 'Papers/sub/बिल.pdf': 'bill' });
   });
 
   test('stores the password nowhere', async () => {
-    const { phone, extract } = await createZip(['Papers'], 'correct horse');
-    await extract('correct horse');
-    const storedFiles = fs
-      .readdirSync(phone.rootDirectory, { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile());
-    expect(
-      storedFiles.filter((file) => fs.readFileSync(`${file.parentPath}/${file.name}`).includes('correct horse')),
-    ).toEqual([]);
+    const { phone, extractArchive } = await createZip(['Papers'], 'correct horse');
+    await extractArchive('correct horse');
+    expect(findStoredText(phone, 'correct horse')).toEqual([]);
   });
 });

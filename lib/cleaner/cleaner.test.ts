@@ -9,6 +9,7 @@ import { GIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import type { FileOperation } from '@/lib/operations/operation';
 import { createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
+import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 
 const WHATSAPP = 'Android/media/com.whatsapp/WhatsApp';
@@ -24,11 +25,6 @@ async function getSuggestions(indexedPhone: IndexedPhone): Promise<Suggestions> 
 
 async function listSafeNames(indexedPhone: IndexedPhone, targetBytes: number | null = null): Promise<string[]> {
   return createFreeSpacePlan(await getSuggestions(indexedPhone), [], targetBytes).removals.map(({ file }) => file.name);
-}
-
-function setInstalledVersion({ phone }: IndexedPhone, installedVersionName: string | null): void {
-  const info = { label: 'Metro', packageName: 'metro', versionName: '4.2', minSdkVersion: 30, permissionLabels: [] };
-  phone.services.filePreviews.getAppPackageInfo = async () => ({ ...info, installedVersionName });
 }
 
 describe('what is safe to free', () => {
@@ -59,13 +55,13 @@ describe('what is safe to free', () => {
     [null, []],
   ])('with version %s installed, the package of 4.2 gives %j', async (installedVersion, expectedNames) => {
     const indexedPhone = await createIndexedPhone({ 'a.apk': 'x' });
-    setInstalledVersion(indexedPhone, installedVersion);
+    setInstalledVersion(indexedPhone.phone, installedVersion);
     expect(await listSafeNames(indexedPhone)).toEqual(expectedNames);
   });
 
   test('a file in two cards counts once', async () => {
     const indexedPhone = await createIndexedPhone({ 'old.apk': OLD_COPY, 'new.apk': NEW_COPY });
-    setInstalledVersion(indexedPhone, '4.2');
+    setInstalledVersion(indexedPhone.phone, '4.2');
     expect(createFreeSpacePlan(await getSuggestions(indexedPhone), [], null).safeBytes).toBe(2 * 'same'.length);
   });
 });
@@ -131,6 +127,10 @@ describe('the kept copy', () => {
 });
 
 describe('execution', () => {
+  function editKeptCopy(getHostPath: (name: string) => string): void {
+    fs.writeFileSync(getHostPath('kept'), 'edit');
+  }
+
   async function cleanThreeCopies(
     changeStorage: (getHostPath: (name: string) => string) => void,
   ): Promise<[IndexedPhone, FileOperation]> {
@@ -146,7 +146,7 @@ describe('execution', () => {
   test.each<[string, (getHostPath: (name: string) => string) => void, string[]]>([
     ['nothing changed', () => {}, ['kept']],
     ['the kept copy was deleted', (getHostPath) => fs.rmSync(getHostPath('kept')), ['a', 'b']],
-    ['the kept copy was edited', (getHostPath) => fs.writeFileSync(getHostPath('kept'), 'edit'), ['a', 'b', 'kept']],
+    ['the kept copy was edited', editKeptCopy, ['a', 'b', 'kept']],
     ['one copy was edited', (getHostPath) => fs.writeFileSync(getHostPath('a'), 'edit'), ['a', 'kept']],
     [
       'the kept path became a second path to a copy',
@@ -161,13 +161,15 @@ describe('execution', () => {
     expect(phone.listFiles(`${INTERNAL_ROOT}/x`)).toEqual(expectedNames);
   });
 
-  test('a stale group is reported as skipped and not proposed again', async () => {
-    const [{ cleaner }, operation] = await cleanThreeCopies((getHostPath) =>
-      fs.writeFileSync(getHostPath('kept'), 'edit'),
-    );
+  test('the copies of a stale group are reported as skipped', async () => {
+    const [, operation] = await cleanThreeCopies(editKeptCopy);
+    expect(operation.skippedFileCount).toBe(2);
+  });
+
+  test('an edited copy leaves its group at the next scan', async () => {
+    const [{ cleaner }] = await cleanThreeCopies(editKeptCopy);
     await cleaner.duplicateFinder.runScan();
-    const groups = await cleaner.duplicateFinder.listGroups();
-    expect([operation.skippedFileCount, groups.map((group) => group.files.length)]).toEqual([2, [2]]);
+    expect((await cleaner.duplicateFinder.listGroups()).map((group) => group.files.length)).toEqual([2]);
   });
 
   test('a request for every copy of a group removes none', async () => {
@@ -226,13 +228,22 @@ test('chat media is split into sent and received, without the backups', async ()
   ]);
 });
 
-test('the storage segments add up to what the system reports as used', async () => {
-  const indexedPhone = await createIndexedPhone({ 'a.mp4': '12345', 'b.pdf': '1', 'c.txt': '12', 'd.bin': '1' });
-  const [volume] = getVolumes(indexedPhone);
-  const segments = listStorageSegments(volume, await indexedPhone.fileIndex.getCategoryTotals(volume.id));
-  expect(segments.slice(0, -1)).toEqual([
-    { type: 'video', sizeBytes: 5 },
-    { type: 'document', sizeBytes: 3 },
-  ]);
-  expect(sumBy(segments, (segment) => segment.sizeBytes)).toBe(getUsedBytes(volume));
+describe('the storage segments', () => {
+  async function readSegments() {
+    const indexedPhone = await createIndexedPhone({ 'a.mp4': '12345', 'b.pdf': '1', 'c.txt': '12', 'd.bin': '1' });
+    const [volume] = getVolumes(indexedPhone);
+    return { volume, segments: listStorageSegments(volume, await indexedPhone.fileIndex.getCategoryTotals(volume.id)) };
+  }
+
+  test('total each type, largest first', async () => {
+    expect((await readSegments()).segments.slice(0, -1)).toEqual([
+      { type: 'video', sizeBytes: 5 },
+      { type: 'document', sizeBytes: 3 },
+    ]);
+  });
+
+  test('add up to what the system reports as used', async () => {
+    const { volume, segments } = await readSegments();
+    expect(sumBy(segments, (segment) => segment.sizeBytes)).toBe(getUsedBytes(volume));
+  });
 });

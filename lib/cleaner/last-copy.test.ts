@@ -2,6 +2,7 @@ import { createFreeSpacePlan } from './free-space-plan';
 
 import type { FileOperation } from '@/lib/operations/operation';
 import { createIndexedPhone } from '@/tests/utilities/indexed-phone';
+import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 const DIRECTORY = `${INTERNAL_ROOT}/x`;
@@ -28,8 +29,7 @@ test('a duplicate stays when another card of the same request takes its kept cop
 
 test('an installed package that is the kept copy of a duplicate is not counted as safe', async () => {
   const { cleaner, phone, storageMonitor } = await createPair('metro.bak', 'metro.apk');
-  const info = { label: 'Metro', packageName: 'metro', versionName: '4.2', minSdkVersion: 30, permissionLabels: [] };
-  phone.services.filePreviews.getAppPackageInfo = async () => ({ ...info, installedVersionName: '4.2' });
+  setInstalledVersion(phone, '4.2');
   await cleaner.duplicateFinder.runScan();
 
   const suggestions = await cleaner.getSuggestions(storageMonitor.store.getState().volumes[0]);

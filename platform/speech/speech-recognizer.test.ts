@@ -149,12 +149,17 @@ test.each([
   await expect(session).rejects.toMatchObject({ code });
 });
 
-test('an aborted session rejects as cancelled and leaves no listener', async () => {
+test('an aborted session rejects as cancelled', async () => {
   const controller = new AbortController();
   const session = startSession({ signal: controller.signal });
-
   controller.abort();
-
   await expect(session).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+test('an aborted session leaves no listener', async () => {
+  const controller = new AbortController();
+  const session = startSession({ signal: controller.signal });
+  controller.abort();
+  await Promise.allSettled([session]);
   expect(mockEvents.eventNames()).toEqual([]);
 });

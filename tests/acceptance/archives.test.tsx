@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRawZip } from '@/tests/archives/create-archives';
 import { pressTopControl } from '@/tests/utilities/file-lists';
+import { DOWNLOAD } from '@/tests/utilities/operations';
 import { renderApp } from '@/tests/utilities/render-app';
-import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+import { createTestPhone } from '@/tests/utilities/test-phone';
 
-const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 const PATH = `${DOWNLOAD}/Goa trip.zip`;
 const ENTRIES = [
   { name: 'Itinerary.txt', content: 'Day 1: Palolem' },

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { MIB } from '@/constants/limits';
+import { DOWNLOAD } from '@/tests/utilities/operations';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
-
-const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 
 test('acceptance 1: Large files lists a 60 MB video in Downloads', async () => {
   const phone = await createTestPhone({

@@ -2,9 +2,8 @@ import net from 'node:net';
 
 import { DAY_MS, GIB } from '@/constants/limits';
 import { getProgressRatio } from '@/lib/operations/operation';
+import { DOWNLOAD } from '@/tests/utilities/operations';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
-
-const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -115,36 +115,60 @@ test('stores nothing of what it hears', async () => {
   expect(JSON.stringify(writes.map((write) => write.mock.calls))).not.toContain('4711');
 });
 
-test('yields to voice input and returns afterwards', async () => {
-  const { runtime, store, speechRecognizer, waitForSession } = await createListeningFixture();
-  speechRecognizer.playsSampleSpeech = false;
+describe('with voice input', () => {
+  async function startVoiceInput() {
+    const fixture = await createListeningFixture();
+    const { runtime, speechRecognizer } = fixture;
+    speechRecognizer.playsSampleSpeech = false;
+    const request = runtime.speech.listenForRequest({
+      locale: 'en-IN',
+      signal: new AbortController().signal,
+      onText() {},
+    });
+    await waitUntil(() => speechRecognizer.activeRequest?.source === 'utterance');
+    return { ...fixture, request };
+  }
 
-  const request = runtime.speech.listenForRequest({
-    locale: 'en-IN',
-    signal: new AbortController().signal,
-    onText() {},
+  test('yields the recogniser', async () => {
+    const { store, speechRecognizer, request } = await startVoiceInput();
+    expect(store.getState().status).toBe('yielding');
+    speechRecognizer.emitResult('my photos');
+    expect(await request).toBe('my photos');
   });
-  await waitUntil(() => speechRecognizer.activeRequest?.source === 'utterance');
-  expect(store.getState().status).toBe('yielding');
-  speechRecognizer.emitResult('my photos');
 
-  expect(await request).toBe('my photos');
-  await waitForSession();
+  test('listens again afterwards', async () => {
+    const { store, speechRecognizer, request, waitForSession } = await startVoiceInput();
+    speechRecognizer.emitResult('my photos');
+    await request;
+    await waitForSession();
+    expect(store.getState().status).toBe('listening');
+  });
 });
 
-test('yields to the recorder and returns when it stops in the background', async () => {
-  const { phone, runtime, microphone, speechRecognizer, waitForSession } = await createListeningFixture();
-  const { capture } = runtime.recorder;
-  const recording = capture.recordAudio();
-  await waitUntil(() => capture.store.getState().durationSeconds > 0);
-  expect(speechRecognizer.activeRequest).toBeNull();
+describe('with the recorder', () => {
+  async function startRecording() {
+    const fixture = await createListeningFixture();
+    const { capture } = fixture.runtime.recorder;
+    const sessionEnd = capture.recordAudio();
+    await waitUntil(() => capture.store.getState().durationSeconds > 0);
+    return { ...fixture, sessionEnd };
+  }
 
-  phone.systemUi.setAppInForeground(false);
-  microphone.pressStop();
-  await recording;
-  await waitForSession();
+  test('yields the microphone', async () => {
+    const { microphone, speechRecognizer, sessionEnd } = await startRecording();
+    expect(speechRecognizer.activeRequest).toBeNull();
+    microphone.pressStop();
+    await sessionEnd;
+  });
 
-  expect(microphone.notification?.title).toBe('Listening for “Hey Almari”');
+  test('listens again when the recording stops in the background', async () => {
+    const { phone, microphone, sessionEnd, waitForSession } = await startRecording();
+    phone.systemUi.setAppInForeground(false);
+    microphone.pressStop();
+    await sessionEnd;
+    await waitForSession();
+    expect(microphone.notification?.title).toBe('Listening for “Hey Almari”');
+  });
 });
 
 test('starts a new session when the recogniser ends one', async () => {
@@ -158,18 +182,26 @@ test('starts a new session when the recogniser ends one', async () => {
   expect(speechRecognizer.activeRequest).not.toBe(firstRequest);
 });
 
-test('reports repeated failures and doubles the delay between retries', async () => {
-  const { runtime, microphone, speechRecognizer, store } = await createFixture();
-  const recognizeSpeech = jest.spyOn(speechRecognizer, 'recognizeSpeech');
-  for (let failureCount = 0; failureCount < 3; failureCount += 1)
-    recognizeSpeech.mockRejectedValueOnce(new Error('busy'));
-  const waitForDelay = jest.spyOn(microphone, 'waitForDelay').mockResolvedValue();
+describe('after three failed sessions', () => {
+  async function failThreeSessions() {
+    const { runtime, microphone, speechRecognizer, store } = await createFixture();
+    const recognizeSpeech = jest.spyOn(speechRecognizer, 'recognizeSpeech');
+    for (let failureCount = 0; failureCount < 3; failureCount += 1) {
+      recognizeSpeech.mockRejectedValueOnce(new Error('busy'));
+    }
+    const waitForDelay = jest.spyOn(microphone, 'waitForDelay').mockResolvedValue();
+    await runtime.settings.updateSettings({ wakeWord: true });
+    await waitUntil(() => recognizeSpeech.mock.calls.length === 4);
+    return { status: store.getState().status, delaysMs: waitForDelay.mock.calls.map(([delayMs]) => delayMs) };
+  }
 
-  await runtime.settings.updateSettings({ wakeWord: true });
-  await waitUntil(() => recognizeSpeech.mock.calls.length === 4);
+  test('reports the failure', async () => {
+    expect((await failThreeSessions()).status).toBe('failed');
+  });
 
-  expect(waitForDelay.mock.calls.map(([delayMs]) => delayMs)).toEqual([500, 1000, 2000]);
-  expect(store.getState().status).toBe('failed');
+  test('has doubled the delay before each retry', async () => {
+    expect((await failThreeSessions()).delaysMs).toEqual([500, 1000, 2000]);
+  });
 });
 
 test('follows the language chip', async () => {
@@ -188,9 +220,9 @@ test.each<[string, (fixture: Fixture) => unknown]>([
   ['its notification would be hidden', ({ notifications }) => (notifications.permissionStatus = 'blocked')],
   ['audio could be uploaded', ({ speechRecognizer }) => (speechRecognizer.supportedLocales = [])],
   ['the language pack is missing', ({ speechRecognizer }) => (speechRecognizer.installedLocales = [])],
-])('does not listen when %s', async (_condition, arrange) => {
+])('does not listen when %s', async (_condition, createCondition) => {
   const fixture = await createFixture();
-  arrange(fixture);
+  createCondition(fixture);
 
   await fixture.runtime.settings.updateSettings({ wakeWord: true });
   await fixture.waitForStatus('blocked');

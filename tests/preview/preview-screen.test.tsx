@@ -1,9 +1,8 @@
-import fs from 'node:fs';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { RENT_AGREEMENT } from '@/dev/sample-phone/document-contents';
 import { drawPdf } from '@/dev/sample-phone/draw-pdf';
+import { findStoredText } from '@/tests/utilities/find-stored-text';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { APP_ROOT, createTestPhone, INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 
@@ -100,9 +99,7 @@ describe('a locked PDF', () => {
     const { phone } = await openLockedPdf();
     await enterPassword(PASSWORD);
     await screen.findByTestId('pdf-page-1');
-    const entries = fs.readdirSync(phone.rootDirectory, { recursive: true, withFileTypes: true });
-    const hostPaths = entries.filter((entry) => entry.isFile()).map((entry) => `${entry.parentPath}/${entry.name}`);
-    expect(hostPaths.filter((hostPath) => fs.readFileSync(hostPath).includes(PASSWORD))).toEqual([]);
+    expect(findStoredText(phone, PASSWORD)).toEqual([]);
   });
 
   test('is shared without being unlocked', async () => {

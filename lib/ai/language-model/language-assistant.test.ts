@@ -150,15 +150,23 @@ describe('answerQuestion', () => {
 });
 
 describe('summariseFile', () => {
-  test('every line of a long document reaches the model, in prompts that fit its context', async () => {
-    const lines = Array.from({ length: 3000 }, (_item, index) => `पंक्ति ${index} of the agreement.`);
-    const { model, summariseNote } = await startAssistant('x'.repeat(5000), { [NOTE_PATH]: lines.join('\n') });
+  const LONG_DOCUMENT_LINES = Array.from({ length: 3000 }, (_item, index) => `पंक्ति ${index} of the agreement.`);
 
+  async function listLongDocumentRequests() {
+    const { model, summariseNote } = await startAssistant('x'.repeat(5000), {
+      [NOTE_PATH]: LONG_DOCUMENT_LINES.join('\n'),
+    });
     await summariseNote();
+    return model.requests;
+  }
 
-    const promptLines = new Set(model.requests.flatMap(({ userPrompt }) => userPrompt.split('\n')));
-    expect(lines.filter((line) => !promptLines.has(line))).toEqual([]);
-    for (const { systemPrompt, userPrompt, maxTokenCount } of model.requests) {
+  test('every line of a long document reaches the model', async () => {
+    const promptLines = new Set((await listLongDocumentRequests()).flatMap(({ userPrompt }) => userPrompt.split('\n')));
+    expect(LONG_DOCUMENT_LINES.filter((line) => !promptLines.has(line))).toEqual([]);
+  });
+
+  test('each prompt for a long document fits the context', async () => {
+    for (const { systemPrompt, userPrompt, maxTokenCount } of await listLongDocumentRequests()) {
       expect(estimateTokenCount(systemPrompt + userPrompt) + maxTokenCount).toBeLessThan(4096);
     }
   });
@@ -236,20 +244,33 @@ describe('the model’s memory', () => {
     expect(model.isLoaded).toBe(false);
   });
 
-  test('is freed in the background, and the interrupted reply finishes on return', async () => {
+  /** Sends the app to the background during a summary. `resumeSummary` returns to it and resolves to the text. */
+  async function interruptSummary() {
     const { phone, model, runtime, summariseNote } = await startAssistant('The rent is 800.', {
       [NOTE_PATH]: 'Rent 800',
     });
     model.maxWordCount = 1;
     const summary = summariseNote();
     await waitUntil(() => model.isLoaded);
-
     phone.systemUi.setAppInForeground(false);
     await runtime.lifecycle.waitUntilIdle();
-    expect(model.isLoaded).toBe(false);
-    model.maxWordCount = Infinity;
-    phone.systemUi.setAppInForeground(true);
 
-    expect((await summary).text).toBe('The rent is 800.');
+    async function resumeSummary(): Promise<string> {
+      model.maxWordCount = Infinity;
+      phone.systemUi.setAppInForeground(true);
+      return (await summary).text;
+    }
+    return { model, resumeSummary };
+  }
+
+  test('is freed in the background', async () => {
+    const { model, resumeSummary } = await interruptSummary();
+    expect(model.isLoaded).toBe(false);
+    await resumeSummary();
+  });
+
+  test('is loaded again on return, so an interrupted reply finishes', async () => {
+    const { resumeSummary } = await interruptSummary();
+    expect(await resumeSummary()).toBe('The rent is 800.');
   });
 });

@@ -18,20 +18,20 @@ function getBasic({ modelManager }: Runtime): AiModel {
 }
 
 async function startDownloadPhone() {
-  const setup = await createDownloadPhone();
-  const runtime = await setup.phone.startTestRuntime();
+  const fixture = await createDownloadPhone();
+  const runtime = await fixture.phone.startTestRuntime();
   async function installBasic(allowsMetered = false): Promise<AiModel> {
     await runtime.modelManager.installTier('basic', { allowsMetered });
     return getBasic(runtime);
   }
   /** Resolves when half of the file has arrived and the server is silent. */
   async function startStalledDownload(): Promise<{ outcome: Promise<AiModel> }> {
-    setup.server.respond = sendHalfAndStall;
+    fixture.server.respond = sendHalfAndStall;
     const outcome = installBasic();
-    await waitUntil(async () => (await setup.getPartialBytes()) === HALF_BYTE_COUNT);
+    await waitUntil(async () => (await fixture.getPartialBytes()) === HALF_BYTE_COUNT);
     return { outcome };
   }
-  return { ...setup, runtime, installBasic, startStalledDownload };
+  return { ...fixture, runtime, installBasic, startStalledDownload };
 }
 
 test('a download is verified before it becomes ready', async () => {
@@ -138,12 +138,19 @@ test.each([
   expect(await outcome).toMatchObject({ state: 'failed', error: { code }, downloadedBytes: HALF_BYTE_COUNT });
 });
 
-test('mobile data is used only with consent', async () => {
+test('without consent, no request uses mobile data', async () => {
   const { phone, server, installBasic } = await startDownloadPhone();
   phone.services.connectionMonitor.setConnectionType('metered');
 
   await installBasic();
+
   expect(server.requestedOffsets).toEqual([]);
+});
+
+test('a retry with consent uses mobile data', async () => {
+  const { phone, installBasic } = await startDownloadPhone();
+  phone.services.connectionMonitor.setConnectionType('metered');
+  await installBasic();
 
   expect((await installBasic(true)).state).toBe('ready');
 });

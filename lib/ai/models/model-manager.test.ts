@@ -11,12 +11,12 @@ function getModels({ modelManager }: Runtime) {
 }
 
 async function createPhoneWithSibling(content: Uint8Array = MODEL_BYTES) {
-  const setup = await createDownloadPhone();
-  setup.phone.writeFiles({
-    [setup.modelPath]: { content },
-    [SIBLING_MARKER_PATH]: JSON.stringify({ version: 1, appName: 'Notes', digests: [setup.file.sha256] }),
+  const fixture = await createDownloadPhone();
+  fixture.phone.writeFiles({
+    [fixture.modelPath]: { content },
+    [SIBLING_MARKER_PATH]: JSON.stringify({ version: 1, appName: 'Notes', digests: [fixture.file.sha256] }),
   });
-  return { ...setup, runtime: await setup.phone.startTestRuntime() };
+  return { ...fixture, runtime: await fixture.phone.startTestRuntime() };
 }
 
 test('a sibling’s copy is verified and reused, also offline', async () => {
@@ -104,19 +104,25 @@ test('a higher tier brings Basic with it', async () => {
   expect(getModels(runtime).map((model) => model.state)).toEqual(['ready', 'paused', 'absent', 'absent']);
 });
 
-test.each([
+describe.each([
   [2.8, 'basic', [null, 'memory', 'memory', 'memory']],
   [5.5, 'standard', [null, null, null, 'memory']],
   [7.5, 'standard', [null, null, null, null]],
   [15, 'promax', [null, null, null, null]],
-])('a phone with %d GiB of memory is recommended %s', async (memoryGib, recommendedTier, incompatibilities) => {
-  const phone = await createTestPhone();
-  phone.services.deviceSensors.memory.totalBytes = memoryGib * GIB;
+])('a phone with %d GiB of memory', (memoryGib, recommendedTier, incompatibilities) => {
+  async function readModelsState() {
+    const phone = await createTestPhone();
+    phone.services.deviceSensors.memory.totalBytes = memoryGib * GIB;
+    return (await phone.startTestRuntime()).modelManager.store.getState();
+  }
 
-  const runtime = await phone.startTestRuntime();
+  test(`is recommended ${recommendedTier}`, async () => {
+    expect((await readModelsState()).recommendedTier).toBe(recommendedTier);
+  });
 
-  expect(runtime.modelManager.store.getState().recommendedTier).toBe(recommendedTier);
-  expect(getModels(runtime).map((model) => model.incompatibility)).toEqual(incompatibilities);
+  test('cannot run a tier that needs more than half of it', async () => {
+    expect((await readModelsState()).models.map((model) => model.incompatibility)).toEqual(incompatibilities);
+  });
 });
 
 test('a tier that does not fit the free space is not recommended', async () => {

@@ -70,9 +70,14 @@ test.each(['dog', 'kutte', 'कुत्ते', 'Hunde', 'chiens'])('a photo la
   expect(await findNames(runtime, { text })).toEqual(['IMG_1.jpg']);
 });
 
-test('nothing is read without Basic, and reading starts when it is ready', async () => {
+test('nothing is read without Basic', async () => {
   const runtime = await (await createTestPhone({ [NOTE_PATH]: 'saffron' })).startTestRuntime();
+
   expect(await findNames(runtime, { text: 'saffron' })).toEqual([]);
+});
+
+test('reading starts when Basic becomes ready', async () => {
+  const runtime = await (await createTestPhone({ [NOTE_PATH]: 'saffron' })).startTestRuntime();
 
   await runtime.modelManager.installTier('basic');
   await runtime.lifecycle.waitUntilIdle();
