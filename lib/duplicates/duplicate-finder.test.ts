@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { MIB } from '@/constants/limits';
+import { KIB, MIB } from '@/constants/limits';
 import { createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
@@ -54,6 +54,17 @@ test('a file of a size of its own is never read', async () => {
   expect(indexedPhone.phone.services.fileHasher.hashedFileCount).toBe(0);
 });
 
+test('a file whose head differs is never read in full', async () => {
+  const indexedPhone = await createIndexedPhone({ a: 'x', b: 'x', c: 'y' });
+  await findGroups(indexedPhone);
+  expect(indexedPhone.phone.services.fileHasher.hashedFileCount).toBe(2);
+});
+
+test('files that differ only after their head form no group', async () => {
+  const head = 'x'.repeat(8 * KIB);
+  expect(await findGroups(await createIndexedPhone({ a: `${head}a`, b: `${head}b` }))).toEqual([]);
+});
+
 test('a large file whose sample differs is never read in full', async () => {
   const indexedPhone = await createIndexedPhone({
     a: LARGE_COPY,
@@ -75,7 +86,11 @@ test('a second scan reads no content, even after a rename', async () => {
   const { fileHasher, fileSystem } = indexedPhone.phone.services;
   await findGroups(indexedPhone);
   await indexedPhone.operationEngine.runOperation({ kind: 'rename', sourcePath: `${INTERNAL_ROOT}/a`, newName: 'e' });
-  const reads = [jest.spyOn(fileHasher, 'hashFiles'), jest.spyOn(fileSystem, 'readBytes')];
+  const reads = [
+    jest.spyOn(fileHasher, 'hashFiles'),
+    jest.spyOn(fileHasher, 'checksumFileHeads'),
+    jest.spyOn(fileSystem, 'readBytes'),
+  ];
   expect(await findGroups(indexedPhone)).toHaveLength(2);
   expect(reads.flatMap((read) => read.mock.calls as unknown[])).toEqual([]);
 });
@@ -87,6 +102,44 @@ test('an edited file is hashed again', async () => {
   await indexedPhone.fileIndex.rescan('full');
   expect(await findGroups(indexedPhone)).toEqual([]);
 });
+
+test('a new copy of a file that an earlier scan found unique forms a group', async () => {
+  const indexedPhone = await createIndexedPhone({ a: { content: 'x', ageDays: 1 }, b: 'y' });
+  await findGroups(indexedPhone);
+  indexedPhone.phone.writeFiles({ [`${INTERNAL_ROOT}/c`]: 'x' });
+  await indexedPhone.fileIndex.rescan('full');
+  expect(await findGroups(indexedPhone)).toEqual([['c', 'a']]);
+});
+
+test('a new copy of a hashed file is the only one read in full', async () => {
+  const indexedPhone = await createIndexedPhone({ a: 'x', b: 'x' });
+  await findGroups(indexedPhone);
+  indexedPhone.phone.writeFiles({ [`${INTERNAL_ROOT}/c`]: 'x' });
+  await indexedPhone.fileIndex.rescan('full');
+  await findGroups(indexedPhone);
+  expect(indexedPhone.phone.services.fileHasher.hashedFileCount).toBe(3);
+});
+
+test('a file edited into a copy during a scan forms a group in the next', async () => {
+  const indexedPhone = await createIndexedPhone({ a: { content: 'x', ageDays: 1 }, b: { content: 'y', ageDays: 2 } });
+  jest.spyOn(indexedPhone.phone.services.fileHasher, 'checksumFileHeads').mockImplementationOnce(async () => {
+    indexedPhone.phone.writeFiles({ [`${INTERNAL_ROOT}/b`]: 'x' });
+    await indexedPhone.fileIndex.rescan('full');
+    return [1, 2];
+  });
+  await findGroups(indexedPhone);
+  expect(await findGroups(indexedPhone)).toEqual([['b', 'a']]);
+});
+
+test.each(['checksumFileHeads', 'hashFiles'] as const)(
+  'files that %s could not read are read again',
+  async (method) => {
+    const indexedPhone = await createIndexedPhone({ a: 'x', b: 'x' });
+    jest.spyOn(indexedPhone.phone.services.fileHasher, method).mockResolvedValueOnce([null, null]);
+    await findGroups(indexedPhone);
+    expect(await findGroups(indexedPhone)).toHaveLength(1);
+  },
+);
 
 test('files that vanished after indexing form no group', async () => {
   const indexedPhone = await createIndexedPhone({ a: 'x', b: 'x' });

@@ -12,6 +12,7 @@ declare class FileIndexModule extends NativeModule {
   closeDirectory(handle: number): void;
   readStats(paths: string[]): NativeResult<(IdentifiedStat | null)[]>;
   hashFiles(taskId: string, paths: string[]): NativeResult<(string | null)[]>;
+  checksumFileHeads(taskId: string, paths: string[]): NativeResult<(number | null)[]>;
   getMediaGeneration(volumeId: string): NativeResult<MediaGeneration | null>;
   listChangedMediaDirectories(volumeId: string, generation: number): NativeResult<string[]>;
   scanMediaPaths(paths: string[]): NativeResult<void>;
@@ -41,6 +42,8 @@ export function createFileIndexAdapters(): FileIndexServices {
     directoryScanner,
     fileHasher: {
       hashFiles: (paths, options) => runNativeTask(options, (taskId) => fileIndexModule.hashFiles(taskId, paths)),
+      checksumFileHeads: (paths, options) =>
+        runNativeTask(options, (taskId) => fileIndexModule.checksumFileHeads(taskId, paths)),
     },
     mediaStore: {
       getMediaGeneration: (volumeId) => unwrapNativeResult(fileIndexModule.getMediaGeneration(volumeId)),

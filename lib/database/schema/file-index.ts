@@ -72,11 +72,17 @@ export const FILE_INDEX_SCHEMA = `
   CREATE TABLE file_hashes (
     size_bytes INTEGER NOT NULL,
     file_id INTEGER NOT NULL,
-    sample_hash TEXT,
-    content_hash TEXT,
+    content_hash TEXT NOT NULL,
     PRIMARY KEY (size_bytes DESC, file_id DESC)
   ) WITHOUT ROWID;
   CREATE INDEX file_hashes_by_content ON file_hashes (size_bytes DESC, content_hash);
+
+  -- The files that share a size, as a JSON array. is_compared means that every duplicate among them is in file_hashes.
+  CREATE TABLE size_groups (
+    size_bytes INTEGER PRIMARY KEY,
+    file_ids TEXT NOT NULL,
+    is_compared INTEGER NOT NULL DEFAULT 0
+  );
 
   CREATE VIRTUAL TABLE pattern_search USING fts5 (
     pattern, content = name_patterns, content_rowid = id, detail = none, tokenize = 'trigram case_sensitive 1'
@@ -103,6 +109,7 @@ export const FILE_INDEX_SCHEMA = `
   CREATE TRIGGER file_edited AFTER UPDATE OF size_bytes, modified_at ON files
   WHEN new.size_bytes != old.size_bytes OR abs(new.modified_at - old.modified_at) >= 2000 BEGIN
     DELETE FROM file_hashes WHERE size_bytes = old.size_bytes AND file_id = old.id;
+    DELETE FROM size_groups WHERE size_bytes IN (old.size_bytes, new.size_bytes);
     DELETE FROM file_contents WHERE file_id = new.id;
   END;
 `;
