@@ -114,7 +114,7 @@ async function addTextImages(writer: SampleWriter): Promise<void> {
     [16, HINDI_ID_CARD],
   ] as const) {
     const date = writer.getDate(dayCount);
-    writer.writeFile(`${CAMERA_DIRECTORY}/${getCameraName(date)}`, await drawPaperPhoto(document), date);
+    writer.writeFile(`${CAMERA_DIRECTORY}/${getCameraName(date)}`, drawPaperPhoto(document), date);
   }
   const screenshots = [
     describeStatement('Paid to Sharma Kirana', 'Payment done', writer.getDate(1), 'Rs 1,260'),
@@ -127,7 +127,7 @@ async function addTextImages(writer: SampleWriter): Promise<void> {
   for (const [index, document] of screenshots.entries()) {
     const date = writer.getDate(1 + 3 * index ** 2);
     const path = `internal/Pictures/Screenshots/Screenshot_${format(date, 'yyyyMMdd-HHmmss')}.png`;
-    writer.writeFile(path, await drawScreenshot(document), date);
+    writer.writeFile(path, drawScreenshot(document), date);
   }
 }
 

@@ -43,7 +43,7 @@ function getSheetHeight(document: SampleDocument): number {
 }
 
 /** Returns a JPEG of `document` as paper on a table, slightly askew. */
-export function drawPaperPhoto(document: SampleDocument): Promise<Buffer> {
+export function drawPaperPhoto(document: SampleDocument): Buffer {
   const [sheetWidth, sheetHeight, border] = [940, getSheetHeight(document), 70];
   const canvas = createCanvas(sheetWidth + 2 * border, sheetHeight + 2 * border);
   const context = canvas.getContext('2d');
@@ -54,11 +54,11 @@ export function drawPaperPhoto(document: SampleDocument): Promise<Buffer> {
   context.fillStyle = '#B89C76';
   context.fillRect(8, 10, sheetWidth, sheetHeight);
   drawSheet(context, document, sheetWidth, sheetHeight);
-  return canvas.encode('jpeg', 90);
+  return canvas.encodeSync('jpeg', 90);
 }
 
 /** Returns a PNG of an app that shows `document`. */
-export function drawScreenshot(document: SampleDocument): Promise<Buffer> {
+export function drawScreenshot(document: SampleDocument): Buffer {
   const canvas = createCanvas(780, 1560);
   const context = canvas.getContext('2d');
   context.fillStyle = document.color;
@@ -78,5 +78,5 @@ export function drawScreenshot(document: SampleDocument): Promise<Buffer> {
   context.stroke();
   context.translate(30, 470);
   drawSheet(context, document, 720, getSheetHeight(document));
-  return canvas.encode('png');
+  return canvas.encodeSync('png');
 }

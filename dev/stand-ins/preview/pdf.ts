@@ -37,7 +37,8 @@ export async function renderPdfPage(
   const canvas = createCanvas(widthPixels, Math.round(viewport.height));
   const canvasContext = canvas.getContext('2d') as unknown as CanvasRenderingContext2D;
   await page.render({ canvasContext, viewport }).promise;
-  return canvas.encode('png');
+  // The asynchronous encode crashes the process when the canvas is garbage-collected before it ends.
+  return canvas.encodeSync('png');
 }
 
 /** Rejects with `pdf_locked` or `file_undecodable`. */
