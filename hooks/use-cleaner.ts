@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useUnusedApps } from './use-phone-status';
+import { useAppsBySize, useUnusedApps } from './use-phone-status';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { ChatDirection } from '@/lib/cleaner/chat-media';
@@ -11,6 +11,7 @@ import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-spac
 import type { ProtectionContext } from '@/lib/cleaner/protection';
 import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Suggestions } from '@/lib/cleaner/suggestions';
+import { sumBy } from '@/lib/collections';
 import type { InstalledApp } from '@/lib/device/phone-status';
 import type { DuplicateScanState } from '@/lib/duplicates/duplicate-finder';
 import type { DuplicateGroup } from '@/lib/duplicates/duplicate-group';
@@ -117,7 +118,13 @@ export function useFreeSpacePlan(volume: Volume, targetBytes: number | null = nu
 export function useStorageSegments(volume: Volume): StorageSegment[] {
   const { fileIndex } = useRuntime();
   const { data = [] } = useCleanerQuery('categoryTotals', volume.id, () => fileIndex.getCategoryTotals(volume.id));
-  return listStorageSegments(volume, data);
+  const appsQuery = useAppsBySize();
+  const apps = volume.kind === 'internal' && appsQuery.isSuccess ? appsQuery.data : [];
+  return listStorageSegments(
+    volume,
+    data,
+    sumBy(apps, (app) => app.sizeBytes ?? 0),
+  );
 }
 
 export function useChatSearches(volume: Volume): UseQueryResult<Record<ChatDirection, FileSearch>> {

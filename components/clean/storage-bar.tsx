@@ -14,7 +14,9 @@ const MIN_SEGMENT_WIDTH = 8;
 const HIGHLIGHT_ALPHA = 'B0';
 
 export function getSegmentColor({ type }: StorageSegment): string {
-  return ACCENT_COLORS[FILE_APPEARANCES[type].accent];
+  // Installed apps take the accent of app packages, so installers need another to be told apart.
+  if (type === 'app') return ACCENT_COLORS.yellow;
+  return ACCENT_COLORS[FILE_APPEARANCES[type === 'installedApps' ? 'app' : type].accent];
 }
 
 interface StorageBarProps {

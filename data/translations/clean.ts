@@ -9,12 +9,8 @@ export const CLEAN_MESSAGES = {
   trash: { en: 'Trash', hi: 'ट्रैश', de: 'Papierkorb', fr: 'Corbeille' },
   exclusions: { en: 'Excluded folders', hi: 'छोड़े गए फ़ोल्डर', de: 'Ausgenommene Ordner', fr: 'Dossiers exclus' },
   segment_app: { en: 'Installers', hi: 'इंस्टॉलर', de: 'APKs', fr: 'APK' },
-  segment_other: {
-    en: 'System, apps and other',
-    hi: 'सिस्टम, ऐप और अन्य',
-    de: 'System, Apps und Sonstiges',
-    fr: 'Système, applis et autres',
-  },
+  segment_installedApps: { en: 'Apps', hi: 'ऐप', de: 'Apps', fr: 'Applis' },
+  segment_other: { en: 'System, other', hi: 'सिस्टम, अन्य', de: 'System, Rest', fr: 'Système, autres' },
   ofTotalUsed: {
     en: 'of {{total}} used',
     hi: 'इस्तेमाल हुआ, कुल {{total}}',

@@ -247,3 +247,11 @@ describe('the storage segments', () => {
     expect(sumBy(segments, (segment) => segment.sizeBytes)).toBe(getUsedBytes(volume));
   });
 });
+
+test.each([
+  [30, [30, 70]],
+  [150, [100, 0]],
+])('installed apps of %d bytes take their segment from the 100 used bytes', async (appBytes, expectedSizes) => {
+  const volume = { ...getVolumes(await createIndexedPhone({}))[0], totalBytes: 200, freeBytes: 100 };
+  expect(listStorageSegments(volume, [], appBytes).map((segment) => segment.sizeBytes)).toEqual(expectedSizes);
+});

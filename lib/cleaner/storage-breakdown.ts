@@ -8,8 +8,8 @@ const SEGMENT_TYPES = ['video', 'image', 'audio', 'document', 'archive', 'app'] 
 export type SegmentType = (typeof SEGMENT_TYPES)[number];
 
 export interface StorageSegment {
-  /** `other` is the system, installed apps, hidden files, the trash and files of no known type. */
-  type: SegmentType | 'other';
+  /** `other` is the system, hidden files, the trash, files of no known type, and apps whose size is unknown. */
+  type: SegmentType | 'installedApps' | 'other';
   sizeBytes: number;
 }
 
@@ -18,16 +18,23 @@ export function getUsedBytes(volume: Volume): number {
 }
 
 /** Returns the types that take space, largest first, and then the rest of what the system reports as used. */
-export function listStorageSegments(volume: Volume, totals: readonly CategoryTotals[]): StorageSegment[] {
-  const segments = SEGMENT_TYPES.map((type) => ({
+export function listStorageSegments(
+  volume: Volume,
+  totals: readonly CategoryTotals[],
+  installedAppBytes = 0,
+): StorageSegment[] {
+  const fileSegments = SEGMENT_TYPES.map((type): StorageSegment => ({
     type,
     sizeBytes: sumBy(
       totals.filter(({ category }) => (category === 'pdf' ? 'document' : category) === type),
       ({ totalBytes }) => totalBytes,
     ),
-  }))
+  }));
+  const remainingBytes = Math.max(getUsedBytes(volume) - sumBy(fileSegments, ({ sizeBytes }) => sizeBytes), 0);
+  // Android counts Android/media in an app's size, and the index counts those files too.
+  const appSegment: StorageSegment = { type: 'installedApps', sizeBytes: Math.min(installedAppBytes, remainingBytes) };
+  const segments = [...fileSegments, appSegment]
     .filter(({ sizeBytes }) => sizeBytes > 0)
     .sort((left, right) => right.sizeBytes - left.sizeBytes);
-  const otherBytes = Math.max(getUsedBytes(volume) - sumBy(segments, ({ sizeBytes }) => sizeBytes), 0);
-  return [...segments, { type: 'other', sizeBytes: otherBytes }];
+  return [...segments, { type: 'other', sizeBytes: remainingBytes - appSegment.sizeBytes }];
 }

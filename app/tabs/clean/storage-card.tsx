@@ -24,7 +24,8 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
   const { type, sizeBytes } = segment;
-  const label = type === 'other' || type === 'app' ? t(`segment_${type}`) : t(`common:type_${type}`);
+  const label =
+    type === 'other' || type === 'app' || type === 'installedApps' ? t(`segment_${type}`) : t(`common:type_${type}`);
   const content = (
     <>
       <View style={[styles.swatch, { backgroundColor: getSegmentColor(segment) }]} />
@@ -36,7 +37,7 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
   if (type === 'other') {
     return (
-      <View accessible style={[styles.entry, styles.wideEntry]}>
+      <View accessible style={styles.entry}>
         {content}
       </View>
     );
@@ -45,7 +46,11 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
     <Touchable
       aria-label={`${label}, ${formatBytes(sizeBytes)}`}
       hitSlop={{ top: VERTICAL_SLOP, bottom: VERTICAL_SLOP }}
-      onPress={() => navigation.navigate('FilesOfType', { volumeId: volume.id, type })}
+      onPress={() =>
+        type === 'installedApps'
+          ? navigation.navigate('PhoneStatus')
+          : navigation.navigate('FilesOfType', { volumeId: volume.id, type })
+      }
       style={styles.entry}
     >
       {content}
@@ -86,7 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: '40%',
     minHeight: LEGEND_ROW_HEIGHT,
   },
-  wideEntry: { flexBasis: '100%' },
   swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
   label: { flex: 1 },
 }));
