@@ -18,6 +18,10 @@ test('a letter that folds to two does not shift later matches', () => {
   expect(listMatches('Straße Plan', 'plan')).toEqual(['Plan']);
 });
 
+test('a number with a separator is marked whole', () => {
+  expect(listMatches('Rs 2,340 for 2027', '2,340')).toEqual(['2,340']);
+});
+
 test('a vowel sign stays with its consonant', () => {
   expect(listMatches('बिजली', 'बिजल')).toEqual(['बिजली']);
 });
