@@ -26,7 +26,7 @@ interface ArchiveFailureProps {
 }
 
 export function ArchiveFailure({ path, error, onRetry }: ArchiveFailureProps): ReactElement {
-  const { t } = useTranslation('archives');
+  const { t } = useTranslation(['archives', 'models']);
   const { fileSystem } = useRuntime().services;
   const { formatErrorDetails } = useFormatters();
   const navigation = useStackNavigation();
@@ -62,6 +62,14 @@ export function ArchiveFailure({ path, error, onRetry }: ArchiveFailureProps): R
           <Button label={t('goBack')} size="large" onPress={navigation.goBack} />
           {problem === 'damaged' && canTrash && (
             <Button label={t('moveToTrash')} variant="outlined" size="large" onPress={trashArchive} />
+          )}
+          {problem === 'tooLarge' && (
+            <Button
+              label={t('models:freeUpSpace')}
+              variant="outlined"
+              size="large"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Clean' })}
+            />
           )}
           {problem === 'unsupported' && (
             <Button

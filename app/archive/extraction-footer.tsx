@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { usePickDirectory } from '@/components/files/directory-picker';
 import type { FileSelection } from '@/components/files/use-file-selection';
+import { ListFooter } from '@/components/list-footer';
 import { ActiveOperationCard } from '@/components/operations/active-operation-card';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Padded } from '@/components/ui/screen';
@@ -86,7 +87,7 @@ export function ExtractionFooter({ archive, selection, onArchiveError }: Extract
     );
   }
   return (
-    <Padded>
+    <ListFooter>
       <Text variant="caption" color="onSurfaceVariant" isCentered>
         {t(selection.isActive ? 'selectionDestination' : 'archiveDestination', {
           directory: formatDirectory(defaultDirectory, volumes),
@@ -98,6 +99,6 @@ export function ExtractionFooter({ archive, selection, onArchiveError }: Extract
           { label: t('extractHere'), onPress: () => runAction(() => extractTo(defaultDirectory)) },
         ]}
       />
-    </Padded>
+    </ListFooter>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer } from './trash-footer';
-
 import { SUGGESTION_TILES } from '@/components/clean/suggestion-card';
 import { usePickDirectory } from '@/components/files/directory-picker';
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
+import { ListFooter } from '@/components/list-footer';
 import { Button } from '@/components/ui/button';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -76,9 +75,9 @@ export function ExcludedDirectoriesScreen(): ReactElement {
     <Screen
       header={<Header title={t('exclusions')} />}
       footer={
-        <Footer>
+        <ListFooter>
           <Button icon="add" label={t('excludeDirectory')} onPress={() => runAction(addDirectory)} />
-        </Footer>
+        </ListFooter>
       }
     >
       <ExcludedDirectories />

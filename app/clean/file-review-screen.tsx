@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, TrashFooter } from './trash-footer';
+import { TrashFooter } from './trash-footer';
 
 import { FileList } from '@/components/files/file-list';
 import { SelectionHeader } from '@/components/files/selection-header';
 import { useFileSelection } from '@/components/files/use-file-selection';
+import { ListFooter } from '@/components/list-footer';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -63,14 +64,14 @@ export function FileReviewScreen({
     }
     if (files.length === 0) return null;
     return (
-      <Footer>
+      <ListFooter>
         <ButtonRow
           buttons={[
             { label: t('fileActions:selectAll'), variant: 'outlined', onPress: selection.selectAll },
             { label: t('common:select'), onPress: () => setIsSelecting(true) },
           ]}
         />
-      </Footer>
+      </ListFooter>
     );
   }
 

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FileRow } from '@/components/files/file-row';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { useFileSelection } from '@/components/files/use-file-selection';
+import { ListFooter } from '@/components/list-footer';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
-import { Padded, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useShowSnackbar } from '@/contexts/snackbar';
@@ -61,7 +62,7 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
     <Screen
       header={<Header title={t('chooseFiles')} />}
       footer={
-        <Padded>
+        <ListFooter>
           <ButtonRow
             buttons={[
               { label: t('browseDirectories'), variant: 'outlined', onPress: openBrowse },
@@ -72,7 +73,7 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
               },
             ]}
           />
-        </Padded>
+        </ListFooter>
       }
     >
       {renderContent()}

@@ -68,13 +68,17 @@ function ResultSummary({ session: { direction, peerName, rows, error } }: { sess
 }
 
 function useResultButtons({ direction, error, operationId, savedCount }: Session): ButtonProps[] {
-  const { t } = useTranslation(['nearby', 'common']);
+  const { t } = useTranslation(['nearby', 'common', 'models']);
   const { nearbyShare, operationEngine } = useRuntime();
   const navigation = useStackNavigation();
   const directoryPath = getReceivingDirectory(useVolumes()[0].rootPath);
   const closeButton = { label: t('common:close'), onPress: nearbyShare.dismissSession };
   const doneButton = { label: t('common:done'), onPress: navigation.goBack };
   if (direction === 'receive') {
+    if (error && OUTCOMES_BY_ERROR_CODE[error.code] === 'noSpace' && savedCount === 0) {
+      const openClean = (): void => navigation.popTo('Tabs', { screen: 'Clean' });
+      return [closeButton, { label: t('models:freeUpSpace'), onPress: openClean }];
+    }
     const showFiles = (): void => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } });
     return error && savedCount === 0 ? [closeButton] : [closeButton, { label: t('showFiles'), onPress: showFiles }];
   }

@@ -42,6 +42,23 @@ function useShowDetails(): (operation: FileOperation) => void {
     });
 }
 
+/** The cards are siblings across sections, so that one keeps TalkBack's focus when its state changes. */
+function ActiveSections({ operations }: { operations: FileOperation[] }): ReactElement {
+  const { t } = useTranslation('transfers');
+  const titlesByState = { running: t('running'), paused: t('state_paused'), queued: t('state_queued') };
+  return (
+    <>
+      <NotificationNotice text={t('notificationsOff')} />
+      {Object.entries(titlesByState).flatMap(([state, title]) => {
+        const cards = operations
+          .filter((operation) => operation.state === state)
+          .map((operation) => <ActiveOperationCard key={operation.id} operation={operation} />);
+        return cards.length > 0 ? [<SectionHeader key={state} title={title} />, ...cards] : [];
+      })}
+    </>
+  );
+}
+
 function FinishedSection({ operations }: { operations: FileOperation[] }): ReactElement {
   const { t } = useTranslation('transfers');
   const { operationEngine } = useRuntime();
@@ -95,15 +112,7 @@ function TransfersContent(): ReactElement {
   const finishedOperations = operations.filter((operation) => !isOperationActive(operation));
   return (
     <ScrollContent>
-      {activeOperations.length > 0 && (
-        <>
-          <NotificationNotice text={t('notificationsOff')} />
-          <SectionHeader title={t('running')} />
-        </>
-      )}
-      {activeOperations.map((operation) => (
-        <ActiveOperationCard key={operation.id} operation={operation} />
-      ))}
+      {activeOperations.length > 0 && <ActiveSections operations={activeOperations} />}
       {finishedOperations.length > 0 && <FinishedSection operations={finishedOperations} />}
     </ScrollContent>
   );

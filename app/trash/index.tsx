@@ -7,11 +7,12 @@ import { useTrashActions } from './use-trash-actions';
 import { AccessGate } from '@/components/access-gate';
 import { SelectionHeader } from '@/components/files/selection-header';
 import { useFileSelection } from '@/components/files/use-file-selection';
+import { ListFooter } from '@/components/list-footer';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Padded, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useTrashItems } from '@/hooks/use-trash';
@@ -48,7 +49,7 @@ export function TrashScreen(): ReactElement {
     <IconButton icon="select-all" label={t('transfers:selectAll')} onPress={selection.selectAll} />
   );
   const selectionButtons = (
-    <Padded>
+    <ListFooter>
       <ButtonRow
         buttons={[
           {
@@ -59,7 +60,7 @@ export function TrashScreen(): ReactElement {
           { label: t('restore'), onPress: () => void actions.restoreItems(selectedItems) },
         ]}
       />
-    </Padded>
+    </ListFooter>
   );
   return (
     <Screen

@@ -174,7 +174,7 @@ export const NEARBY_MESSAGES = {
   },
   offerTitle: {
     en: '{{name}} wants to send you files',
-    hi: '{{name}} से फ़ाइलें आ रही हैं',
+    hi: '{{name}} आपको फ़ाइलें भेजना चाहता है',
     de: '{{name}} möchte dir Dateien senden',
     fr: '{{name}} veut vous envoyer des fichiers',
   },

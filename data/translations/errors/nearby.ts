@@ -80,10 +80,10 @@ export const NEARBY_ERRORS = {
     fr: 'L’autre téléphone n’a pas pu lire ou enregistrer un fichier.',
   },
   nearby_link_lost: {
-    en: 'The connection was lost. Keep the phones close together.',
-    hi: 'कनेक्शन टूट गया। दोनों फ़ोन पास रखें।',
-    de: 'Die Verbindung ist abgerissen. Halte die Telefone nah beieinander.',
-    fr: 'La connexion a été perdue. Gardez les téléphones proches.',
+    en: 'The other phone went out of reach. Keep the phones close together.',
+    hi: 'दूसरे फ़ोन से संपर्क नहीं रहा। दोनों फ़ोन पास रखें।',
+    de: 'Das andere Telefon ist nicht mehr erreichbar. Halte beide nah beieinander.',
+    fr: 'L’autre téléphone n’est plus joignable. Gardez les deux proches.',
   },
   nearby_source_changed: {
     en: '“{{name}}” changed while it was being sent.',
