@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
+import { SAMPLE_CAPACITY } from '@/dev/sample-phone/sample-capacity';
 import { applyScenarios } from '@/dev/scenarios/scenario';
 import { createSimulatedPhone, type SimulatedPhone, type SimulatedPhoneOptions } from '@/dev/stand-ins/simulated-phone';
 
@@ -24,6 +25,7 @@ export function cloneSamplePhone(sampleDirectory: string, phoneDirectory: string
   return {
     stateDirectory: nodePath.join(phoneDirectory, 'state'),
     internalDirectory: nodePath.join(volumesDirectory, 'internal'),
+    internalCapacity: SAMPLE_CAPACITY,
     sdDirectory: nodePath.join(volumesDirectory, 'sd'),
   };
 }

@@ -9,6 +9,7 @@ import { MIB } from '@/constants/limits';
 
 const ID3V1_TAG_BYTES = 128;
 const BOX_HEADER_BYTES = 8;
+const AUDIOBOOK_PART_COUNT = 24;
 
 type ClipName = 'beach' | 'city' | 'mountains' | 'balloons';
 
@@ -43,6 +44,10 @@ function addVideos(writer: SampleWriter): void {
     ['internal/Download/Himalaya documentary.mp4', 'mountains', 60, 22],
     ['internal/Movies/Goa sunset.mp4', 'beach', 8.1, 368],
     ['internal/Movies/Telegram/Diwali lights.mp4', 'city', 22.7, 70],
+    ['internal/Movies/Ladakh/Khardung La 4K.mp4', 'mountains', 3480, 820],
+    ['internal/Movies/Ladakh/Pangong Lake 4K.mp4', 'beach', 2970, 821],
+    ['internal/Movies/Ladakh/Hemis festival 4K.mp4', 'balloons', 2610, 822],
+    ['internal/Movies/Ladakh/Leh by night 4K.mp4', 'city', 1890, 823],
     ['sd/Movies/Balloon festival.mp4', 'balloons', 340, 450],
     ['sd/Movies/शादी का वीडियो.mp4', 'city', 148, 720],
   ];
@@ -74,7 +79,16 @@ function addAudio(writer: SampleWriter): void {
   }
 }
 
+function addAudiobook(writer: SampleWriter): void {
+  const melody = readClip('melody.mp3');
+  for (let partNumber = 1; partNumber <= AUDIOBOOK_PART_COUNT; partNumber++) {
+    const path = `internal/Music/Audiobook/Panchatantra ${partNumber}.mp3`;
+    writer.writeFile(path, melody, writer.getDate(760), Math.round((48 - partNumber / 4) * MIB));
+  }
+}
+
 export function addClips(writer: SampleWriter): void {
   addVideos(writer);
   addAudio(writer);
+  addAudiobook(writer);
 }

@@ -6,6 +6,8 @@ import { drawPhoto, SCENE_NAMES, type SceneName } from './photo-scenes';
 import { Random } from './random';
 import { WHATSAPP_DIRECTORY, type SampleWriter } from './sample-writer';
 
+import { MIB } from '@/constants/limits';
+
 const CAMERA_DIRECTORY = 'internal/DCIM/Camera';
 const CHAT_IMAGES_DIRECTORY = `${WHATSAPP_DIRECTORY}/Media/WhatsApp Images`;
 
@@ -17,6 +19,8 @@ interface Album {
   getName(date: Date, index: number): string;
   longEdgePx: number;
   sceneNames?: SceneName[];
+  /** The size to which the photo at `index` is padded. Decoders stop at the JPEG end marker. */
+  getSizeBytes?(index: number): number;
 }
 
 function getCameraName(date: Date): string {
@@ -79,6 +83,15 @@ const ALBUMS: Album[] = [
     longEdgePx: 960,
     sceneNames: ['mountains'],
   },
+  {
+    directory: 'internal/Pictures/Ladakh',
+    photoCount: 48,
+    getDayCount: () => 821,
+    getName: (_, index) => `DSC_${7100 + index}.jpg`,
+    longEdgePx: 640,
+    sceneNames: ['mountains'],
+    getSizeBytes: (index) => Math.round((36 + index / 4) * MIB),
+  },
 ];
 
 async function addAlbum(writer: SampleWriter, album: Album, albumIndex: number): Promise<void> {
@@ -92,6 +105,7 @@ async function addAlbum(writer: SampleWriter, album: Album, albumIndex: number):
       `${directory}/${album.getName(date, index)}`,
       await drawPhoto(sceneName, seed, width, height),
       date,
+      album.getSizeBytes?.(index),
     );
   };
   await Promise.all(Array.from({ length: photoCount }, (_, index) => addPhoto(index)));

@@ -7,9 +7,12 @@ import type { StandInContext } from './stand-in-context';
 import { SimulatedStorage } from './storage/simulated-storage';
 import { SystemUi } from './system-ui';
 
+import type { Volume } from '@/lib/volumes/volume';
+
 export interface SimulatedPhoneOptions {
   stateDirectory: string;
   internalDirectory: string;
+  internalCapacity?: Pick<Volume, 'totalBytes' | 'freeBytes'>;
   sdDirectory?: string;
   getHostFileUrl?: (hostPath: string) => string;
 }
@@ -20,10 +23,10 @@ export interface SimulatedPhone extends StandInContext {
 }
 
 export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedPhone {
-  const { stateDirectory, internalDirectory, sdDirectory } = options;
+  const { stateDirectory, internalDirectory, internalCapacity, sdDirectory } = options;
   fs.mkdirSync(stateDirectory, { recursive: true });
   const storage = new SimulatedStorage(nodePath.join(stateDirectory, 'app'));
-  storage.addVolume('internal', internalDirectory);
+  storage.addVolume('internal', internalDirectory, internalCapacity);
   if (sdDirectory) storage.addVolume('sd', sdDirectory);
 
   const disposers: Parameters<StandInContext['addDisposer']>[0][] = [];
