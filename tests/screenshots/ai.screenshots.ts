@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureState } from './capture-state';
 
+import { chooseFileCommand, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 const QUESTION = 'how much is the amount due on my electricity bill?';
@@ -78,6 +79,24 @@ test('a streaming summary', async ({ page }) => {
   await captureWhenShown(page, /Landlord/, 'ai-summary-streaming');
   await pressControl(page, 'Stop');
   await captureWhenShown(page, 'Stopped before the end.', 'ai-summary-stopped');
+});
+
+test('the summary sheet of the file menu', async ({ page }) => {
+  await openApp(page, 'standard-ready', 'battery-low');
+  await openDirectory(page, 'Download');
+  await chooseFileCommand(page, 'Insurance renewal.pdf', 'Summarise');
+  await expect(page.getByText(/Banyan Health/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Stop' })).toBeHidden();
+  await captureState(page, 'ai-summary-sheet');
+});
+
+test('notices', async ({ page }) => {
+  await openApp(page, 'basic-ready', 'battery-low');
+  await submitRequest(page, 'electricity bill');
+  await captureWhenShown(page, /so far\. More may turn up/, 'ai-partly-read');
+  await pressControl(page, 'Back');
+  await submitRequest(page, 'how much juice does this have');
+  await captureWhenShown(page, /AI worked out what you meant/, 'ai-model-parsed');
 });
 
 test('without a model', async ({ page }) => {
