@@ -63,7 +63,7 @@ export function ArchiveFailure({ path, error, onRetry }: ArchiveFailureProps): R
           {problem === 'damaged' && canTrash && (
             <Button label={t('moveToTrash')} variant="outlined" size="large" onPress={trashArchive} />
           )}
-          {problem === 'tooLarge' && (
+          {error.code === 'archive_too_large' && (
             <Button
               label={t('models:freeUpSpace')}
               variant="outlined"

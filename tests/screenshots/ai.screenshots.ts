@@ -54,6 +54,8 @@ test('shared models and a full phone', async ({ page }) => {
 });
 
 test('replies', async ({ page }) => {
+  // Every photo and document of the sample phone is read first.
+  test.slow();
   await openApp(page, 'standard-ready', 'skip-photos');
   await page.evaluate(() => globalThis.almari.runtime.lifecycle.waitUntilIdle());
   for (const [request, text, stateName] of [
