@@ -50,7 +50,8 @@ export function useRefetchOnRevision(keyPrefix: string): void {
 export function useIndexQuery<Data>(
   queryKey: [string, ...QueryKey],
   queryFn: () => Promise<Data>,
+  isEnabled = true,
 ): UseQueryResult<Data> {
   useRefetchOnRevision(queryKey[0]);
-  return useQuery({ queryKey, queryFn, placeholderData: keepPreviousData });
+  return useQuery({ queryKey, queryFn, enabled: isEnabled, placeholderData: keepPreviousData });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useIndexQuery, useRefetchOnRevision } from './use-file-index';
@@ -30,9 +31,10 @@ export interface FileSearchResult {
 
 export function useFileTotals(search: FileSearch): FileTotals | null {
   const { fileIndex } = useRuntime();
-  return useIndexQuery(['fileTotals', search], () => fileIndex.countFiles(search)).data ?? null;
+  return useIndexQuery(['fileTotals', search], () => fileIndex.countFiles(search), useIsFocused()).data ?? null;
 }
 
+/** Reads only while the screen is focused: every earlier Result stays mounted below the current one. */
 export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_SORT): FileSearchResult {
   const { fileIndex } = useRuntime();
   useRefetchOnRevision('fileSearch');
@@ -43,6 +45,9 @@ export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_S
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.files),
     placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    // Only a change of the index makes the loaded pages stale, not a return to the screen.
+    staleTime: Infinity,
     gcTime: 0,
   });
   return {

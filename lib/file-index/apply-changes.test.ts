@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import { readFiles } from './search-files';
+
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { getRelativePath } from '@/lib/files/paths';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
@@ -70,6 +72,13 @@ test.each([PHOTO_PATH, `${INTERNAL_ROOT}/Trip`])(
     expect(await findPaths(indexedPhone, 'lease')).toEqual([PHOTO_PATH]);
   },
 );
+
+test('a file that is trashed after a search has read its id is left out', async () => {
+  const indexedPhone = await createRecognizedPhone();
+  const ids = await indexedPhone.database.queryRows<{ id: number }>('SELECT id FROM files');
+  await indexedPhone.operationEngine.runOperation({ kind: 'trash', sourcePaths: [PHOTO_PATH] });
+  expect(await readFiles(indexedPhone, [ids[0].id])).toEqual([]);
+});
 
 test('deleting a trashed file for good deletes its text', async () => {
   const { operationEngine, trash, database } = await createRecognizedPhone();

@@ -78,7 +78,7 @@ async function selectIds(context: IndexContext, search: FileSearch, sort = RELEV
   return JSON.parse(ids);
 }
 
-/** Returns the files with these ids, in the same order. */
+/** Returns the files with these ids, in the same order, but not one that was trashed since its id was read. */
 export async function readFiles(
   { database }: Pick<IndexContext, 'database'>,
   ids: readonly number[],
@@ -86,7 +86,8 @@ export async function readFiles(
   const rows = await selectRows<Omit<IndexedFile, 'isDirectory'>>(
     database,
     sql`SELECT file_entries.id, file_entries.path, name, size_bytes AS sizeBytes, modified_at AS modifiedAt, doc_kind AS docKind
-      FROM json_each(${JSON.stringify(ids)}) AS ids JOIN file_entries ON file_entries.id = ids.value ORDER BY ids.key`,
+      FROM json_each(${JSON.stringify(ids)}) AS ids JOIN file_entries ON file_entries.id = ids.value
+      WHERE NOT is_hidden ORDER BY ids.key`,
   );
   return rows.map((row) => ({ ...row, isDirectory: false }));
 }
