@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionCard, useRequestedAction } from './action-card';
+import { NextStep } from './next-step';
 import { NoMatch } from './no-match';
-import { RefineCard } from './refine-card';
 import { ReportButton } from './report-button';
 import { RequestBox } from './request-box';
 import { ResultNotices } from './result-notices';
@@ -24,11 +24,9 @@ import { Chip } from '@/components/ui/chip';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
-import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { useFileSearch } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
@@ -99,14 +97,8 @@ export function FileResult({ query }: { query: Query }): ReactElement {
           ))}
         </Row>
       )}
-      {intent.action === 'free_space' && !requestedAction.action && files.length > 0 && (
-        <Notice icon="touch-app" accent="yellow" text={t('cleanUpHint')} />
-      )}
-      {intent.unconfirmedAction && !requestedAction.isDone && files.length > 0 && (
-        <Notice icon="help" accent="yellow" text={t('checkFilesHint')} />
-      )}
-      {intent.confidence < CONFIDENCE_THRESHOLD && !intent.unconfirmedAction && (
-        <RefineCard filters={filters} isRejectedAction={intent.isDestructiveRejection} onChangeFilters={setFilters} />
+      {!requestedAction.isDone && (
+        <NextStep intent={intent} filters={filters} hasFiles={files.length > 0} onChangeFilters={setFilters} />
       )}
       <ResultNotices filters={filters} />
       <ActionCard {...requestedAction} hasFiles={files.length > 0} />

@@ -9,14 +9,16 @@ import { DeviceReply } from '@/components/replies/device-reply';
 import { FreeSpaceReply } from '@/components/replies/free-space-reply';
 import { MultiStepReply } from '@/components/replies/multi-step-reply';
 import { PhoneTaskReply } from '@/components/replies/phone-task-reply';
+import { useAiModels } from '@/hooks/use-ai-models';
 import type { StackScreenProps } from '@/hooks/use-navigation';
+import { findMissingModel } from '@/lib/ai/models/ai-model';
 import type { Query } from '@/lib/history/query';
 import type { Intent } from '@/lib/intent/intent';
 import { isFilteredCleanUp } from '@/lib/requests/file-actions';
 
 /** Returns `null` for a request that is answered with a list of files. */
-function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | null {
-  if (intent.hasSeveralSteps) return MultiStepReply;
+function getReplyComponent(intent: Intent, canPlan: boolean): ComponentType<{ query: Query }> | null {
+  if (intent.hasSeveralSteps) return canPlan ? MultiStepReply : null;
   switch (intent.kind) {
     case 'search':
       return null;
@@ -41,7 +43,9 @@ function getReplyComponent(intent: Intent): ComponentType<{ query: Query }> | nu
 
 export function ResultScreen({ route }: StackScreenProps<'Result'>): ReactElement {
   const { query } = route.params;
-  const replyComponent = getReplyComponent(query.intent);
+  const { models } = useAiModels();
+  // Without a tier that plans, the user takes the steps one at a time from the list of files.
+  const replyComponent = getReplyComponent(query.intent, !findMissingModel(models));
   if (!replyComponent) return <FileResult query={query} />;
   return (
     <ReplyResult query={query} isAiReply={replyComponent === AnswerReply || replyComponent === MultiStepReply}>

@@ -22,7 +22,9 @@ interface ReplyResultProps {
 export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): ReactElement {
   const { t } = useTranslation(['result', 'ask', 'answers']);
   const { composerProps, editRequest } = useComposer();
-  const title = query.intent.hasSeveralSteps ? t('answers:planTitle') : t(`ask:kind_${query.intent.kind}`);
+  const { kind, action, hasSeveralSteps } = query.intent;
+  const kindTitle = action === 'free_space' ? t('freeSpaceTitle') : t(`ask:kind_${kind}`);
+  const title = hasSeveralSteps ? t('answers:planTitle') : kindTitle;
   return (
     <Screen
       header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={title} />} />}

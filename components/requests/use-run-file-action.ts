@@ -60,7 +60,7 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     const getSourceGroup = createSourceGrouper(action, intent.filters);
     function getGroup(file: FileInfo): GroupAssignment {
       // "Send my latest bill" means the first of the sorted files.
-      if (intent.order) return file.path === files[0].path ? { label: t(`order_${intent.order}`) } : otherMatches;
+      if (intent.order) return file.path === files[0].path ? { label: file.name } : otherMatches;
       const { chatLocation, directoryName, isSelected } = getSourceGroup(file);
       return { label: chatLocation ? chatLabels[chatLocation] : directoryName, isSelected };
     }

@@ -2,6 +2,7 @@ import type { Catalog } from './catalog';
 
 export const RESULT_MESSAGES = {
   title: { en: 'Results', hi: 'नतीजे', de: 'Ergebnisse', fr: 'Résultats' },
+  freeSpaceTitle: { en: 'Free up space', hi: 'जगह खाली करें', de: 'Platz schaffen', fr: 'Libérer de l’espace' },
   editRequest: {
     en: 'Edit request: {{text}}',
     hi: 'सवाल बदलें: {{text}}',
@@ -141,10 +142,6 @@ export const RESULT_MESSAGES = {
     de: 'Halte gedrückt, was du nicht mehr brauchst, und leg es in den Papierkorb.',
     fr: 'Faites un appui long sur ce qui ne sert plus, puis mettez-le à la corbeille.',
   },
-  order_largest: { en: 'Largest', hi: 'सबसे बड़ी', de: 'Größte', fr: 'Le plus lourd' },
-  order_smallest: { en: 'Smallest', hi: 'सबसे छोटी', de: 'Kleinste', fr: 'Le plus léger' },
-  order_newest: { en: 'Newest', hi: 'सबसे नई', de: 'Neueste', fr: 'Le plus récent' },
-  order_oldest: { en: 'Oldest', hi: 'सबसे पुरानी', de: 'Älteste', fr: 'Le plus ancien' },
   otherMatches: { en: 'Other matches', hi: 'बाकी नतीजे', de: 'Weitere Treffer', fr: 'Autres résultats' },
   whereTo: { en: 'Where to?', hi: 'कहाँ रखें?', de: 'Wohin?', fr: 'Où\u00a0?' },
   chooseThisDirectory: {

@@ -1,5 +1,9 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { ASK_MESSAGES } from '@/data/translations/ask';
+
+const COMPOSER_LABEL = new RegExp(`^(${Object.values(ASK_MESSAGES.request).join('|')})$`);
+
 /** A Playwright `test` that fails when the page logs an error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -35,7 +39,7 @@ export function pressControl(page: Page, name: string | RegExp, role: Parameters
 
 /** Types `text` into the composer of the current screen and submits it. */
 export async function submitRequest(page: Page, text: string): Promise<void> {
-  const composer = page.getByRole('textbox', { name: 'Request', exact: true });
+  const composer = page.getByRole('textbox', { name: COMPOSER_LABEL });
   await composer.fill(text);
   await composer.press('Enter');
 }
