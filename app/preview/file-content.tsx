@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPackageView } from './app-package-view';
@@ -7,6 +8,7 @@ import { NoPreview } from './preview-states';
 import { TextView } from './text-view';
 
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
+import { useFileActions } from '@/components/files/use-file-actions';
 import { AudioPlayer } from '@/components/preview/audio-player';
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/empty-state';
@@ -32,6 +34,18 @@ function AudioView({ file }: { file: FileInfo }): ReactElement {
   );
 }
 
+function UnsupportedView({ file }: { file: FileInfo }): ReactElement {
+  const { t } = useTranslation();
+  const { runCommand } = useFileActions();
+  return (
+    <NoPreview
+      path={file.path}
+      reason="unsupported"
+      action={{ label: t('open'), icon: 'open-in-new', onPress: () => runCommand('openWith', [file]) }}
+    />
+  );
+}
+
 /** Shows any file but a photo or a video. */
 export function FileContent({ path }: { path: string }): ReactElement {
   const { data: file } = useFileInfo(path);
@@ -48,7 +62,7 @@ export function FileContent({ path }: { path: string }): ReactElement {
     case 'text':
       return <TextView file={file} />;
     default:
-      return <NoPreview path={path} reason="unsupported" />;
+      return <UnsupportedView file={file} />;
   }
 }
 

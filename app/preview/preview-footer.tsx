@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { COMMAND_ICONS } from '@/components/files/command-icons';
 import { useFileActions } from '@/components/files/use-file-actions';
+import { useFormatParentName } from '@/components/files/use-file-description';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
@@ -12,7 +13,6 @@ import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import type { FileCommand } from '@/lib/browse/file-commands';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getBaseName, getParentPath } from '@/lib/files/paths';
 import type { Volume } from '@/lib/volumes/volume';
 
 interface PreviewFooterProps {
@@ -25,15 +25,14 @@ interface PreviewFooterProps {
 export function PreviewFooter({ file, volume }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation('fileActions');
   const styles = useStyles();
-  const { formatBytes, formatDateTime, formatVolumeName } = useFormatters();
+  const { formatBytes, formatDateTime } = useFormatters();
+  const formatParentName = useFormatParentName();
   const { runCommand } = useFileActions();
   const runOnFile = (command: FileCommand): void => file && runCommand(command, [file]);
 
   function describeFile({ path, sizeBytes, modifiedAt }: FileInfo): string {
     if (!volume) return formatBytes(sizeBytes);
-    const directoryPath = getParentPath(path);
-    const directoryName = directoryPath === volume.rootPath ? formatVolumeName(volume) : getBaseName(directoryPath);
-    return [directoryName, formatBytes(sizeBytes), formatDateTime(modifiedAt)].join(' · ');
+    return [formatParentName(path), formatBytes(sizeBytes), formatDateTime(modifiedAt)].join(' · ');
   }
 
   return (
@@ -42,19 +41,14 @@ export function PreviewFooter({ file, volume }: PreviewFooterProps): ReactElemen
         {file ? describeFile(file) : ' '}
       </Text>
       <Row gap="ms">
-        <Button
-          label={t('action_share')}
-          icon={COMMAND_ICONS.share}
-          onPress={() => runOnFile('share')}
-          style={styles.button}
-        />
+        <Button label={t('action_share')} onPress={() => runOnFile('share')} style={styles.shareButton} />
         {volume && (
           <>
             <Button
               label={t('action_openWith')}
               variant="outlined"
               onPress={() => runOnFile('openWith')}
-              style={styles.button}
+              style={styles.openButton}
             />
             <IconButton
               icon={COMMAND_ICONS.trash}
@@ -77,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  shareButton: { flexGrow: 1, alignSelf: 'stretch' },
+  openButton: { flexGrow: 1, flexShrink: 1 },
 }));

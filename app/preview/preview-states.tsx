@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFileAppearance } from '@/components/files/file-appearance';
+import type { ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useFormatters } from '@/hooks/use-locale';
 import { getErrorDetails } from '@/lib/errors';
@@ -18,8 +19,14 @@ function getAppearance(path: string): ReturnType<typeof getFileAppearance> {
   return getFileAppearance({ name: getBaseName(path), isDirectory: false });
 }
 
-/** Says why there is nothing to show. The screen's footer holds the next steps. */
-export function NoPreview({ path, reason }: { path: string; reason: 'unsupported' | 'empty' | 'gone' }): ReactElement {
+interface NoPreviewProps {
+  path: string;
+  reason: 'unsupported' | 'empty' | 'gone';
+  action?: ButtonProps;
+}
+
+/** Says why there is nothing to show. */
+export function NoPreview({ path, reason, action }: NoPreviewProps): ReactElement {
   const { t } = useTranslation('preview');
   return (
     <EmptyState
@@ -27,6 +34,7 @@ export function NoPreview({ path, reason }: { path: string; reason: 'unsupported
       {...CORNER_TILES[reason]}
       title={t(`${reason}Title`)}
       message={t(`${reason}Message`)}
+      action={action}
     />
   );
 }

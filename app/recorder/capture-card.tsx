@@ -51,7 +51,7 @@ export function CaptureCard(): ReactElement {
   const isSaving = phase === 'saving';
   const pauseButton: ButtonProps =
     phase === 'paused'
-      ? { label: t('common:resume'), icon: 'mic', onPress: capture.resumeRecording }
+      ? { label: t('resume'), icon: 'mic', onPress: capture.resumeRecording }
       : { label: t('common:pause'), icon: 'pause', onPress: capture.pauseRecording };
   const buttons: ButtonProps[] =
     phase === 'idle'
@@ -76,6 +76,7 @@ export function CaptureCard(): ReactElement {
         {isSilenced && <Notice icon="phone-in-talk" accent="yellow" text={t('silenced')} />}
         <ButtonRow buttons={buttons.map((button) => ({ ...button, size: 'large' }))} />
       </Card>
+      {phase === 'recording' && <Notice icon="screen-lock-portrait" accent="cyan" text={t('continuesInBackground')} />}
       {reason && (
         <Notice icon="error-outline" text={savedRecordingId === null ? reason : t('interrupted', { reason })} />
       )}

@@ -39,6 +39,7 @@ export function RecordingRow({ recording, isExpanded, onToggle }: RecordingRowPr
           ' · ',
         )}
         leading={<IconTile icon={transcript ? 'subtitles' : 'graphic-eq'} accent={FILE_APPEARANCES.audio.accent} />}
+        lineCount={2}
         hasDivider={!isExpanded}
         onPress={onToggle}
         control={

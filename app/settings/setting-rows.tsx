@@ -15,7 +15,7 @@ interface SettingAppearance {
 export function SettingRow({ icon, accent, ...rowProps }: SettingAppearance & ListRowProps): ReactElement {
   return (
     <ListRow
-      lineCount={3}
+      lineCount={5}
       leading={<IconTile icon={icon} accent={accent} />}
       trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
       {...rowProps}

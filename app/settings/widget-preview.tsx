@@ -19,7 +19,7 @@ function WidgetNodeView({ node }: { node: WidgetNode }): ReactElement {
   if (node.kind === 'svg') return <SvgXml xml={node.svg} width={node.size} height={node.size} />;
   if (node.kind === 'text') {
     return (
-      <Text variant={node.variant} numberOfLines={1} style={{ color: node.color }}>
+      <Text variant={node.variant} numberOfLines={1} allowFontScaling={false} style={{ color: node.color }}>
         {node.text}
       </Text>
     );

@@ -15,14 +15,22 @@ const AVATAR_ACCENTS = ['cyan', 'violet', 'pink', 'green', 'orange', 'lime', 'ye
 const TRANSLATED_NUMBER_LABELS = ['mobile', 'home', 'work'] as const;
 const FIRST_LETTER = /\p{L}\p{M}*/u;
 
+function getInitials(displayName: string): string {
+  return displayName
+    .split(' ')
+    .flatMap((word) => word.match(FIRST_LETTER) ?? [])
+    .slice(0, 2)
+    .join('');
+}
+
 export function Avatar({ displayName, size = TILE_SIZE }: { displayName: string; size?: number }): ReactElement {
-  const initial = displayName.match(FIRST_LETTER)?.[0];
-  if (!initial) return <IconTile icon="dialpad" accent="green" size={size} />;
+  const initials = getInitials(displayName);
+  if (!initials) return <IconTile icon="dialpad" accent="green" size={size} />;
   const accent = AVATAR_ACCENTS[sumBy([...displayName], (letter) => letter.charCodeAt(0)) % AVATAR_ACCENTS.length];
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: ACCENT_COLORS[accent] }]}>
-      <Text variant="title" color="onAccent">
-        {initial}
+      <Text variant={size > TILE_SIZE ? 'title' : 'heading'} color="onAccent" allowFontScaling={false}>
+        {initials}
       </Text>
     </View>
   );

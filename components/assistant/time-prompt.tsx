@@ -2,11 +2,10 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceGrid } from './choice-grid';
 import { useFormatDay } from './use-format-day';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -40,15 +39,14 @@ export function TimePrompt({ suggestedHours, asksForDate, onSelect }: TimePrompt
 
   return (
     <>
-      <Row gap="ms" wraps>
-        {suggestions.map((timestamp) => (
-          <Chip
-            key={timestamp}
-            label={asksForDate ? `${formatDay(timestamp)}, ${formatTime(timestamp)}` : formatTime(timestamp)}
-            onPress={() => onSelect(timestamp)}
-          />
-        ))}
-      </Row>
+      <ChoiceGrid
+        values={suggestions}
+        columnCount={2}
+        formatValue={(timestamp) =>
+          asksForDate ? `${formatDay(timestamp)}\n${formatTime(timestamp)}` : formatTime(timestamp)
+        }
+        onSelect={onSelect}
+      />
       <Button label={t('pickTime')} icon="schedule" onPress={() => runAction(pickTimestamp)} />
     </>
   );

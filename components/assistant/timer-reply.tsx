@@ -1,21 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceGrid } from './choice-grid';
 import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
 import { ReplyCard } from './reply-card';
 import { useHandOff, type HandOffTrigger } from './use-hand-off';
 
 import type { ButtonProps } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Row } from '@/components/ui/stack';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { Query } from '@/lib/history/query';
 
 const APPEARANCE = { icon: 'timer', accent: 'cyan' } as const;
-const SUGGESTED_SECONDS = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60].map((minutes) => minutes * 60);
+const SUGGESTED_SECONDS = [1, 2, 3, 5, 10, 15, 20, 30, 60].map((minutes) => minutes * 60);
 
 interface TimerCardProps {
   trigger: HandOffTrigger;
@@ -59,15 +58,12 @@ export function TimerReply({ query }: { query: Query }): ReactElement {
   if (task) return <TimerCard {...task} onChangeTime={() => setTask(null)} />;
   return (
     <ReplyCard {...APPEARANCE} title={t('howLong')} message={t('howLongHint')}>
-      <Row gap="ms" wraps>
-        {SUGGESTED_SECONDS.map((seconds) => (
-          <Chip
-            key={seconds}
-            label={formatDuration(seconds)}
-            onPress={() => setTask({ durationSeconds: seconds, trigger: 'immediate' })}
-          />
-        ))}
-      </Row>
+      <ChoiceGrid
+        values={SUGGESTED_SECONDS}
+        columnCount={3}
+        formatValue={formatDuration}
+        onSelect={(seconds) => setTask({ durationSeconds: seconds, trigger: 'immediate' })}
+      />
     </ReplyCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { PendingTopicCard } from './topic-card';
 
@@ -19,30 +19,43 @@ interface CapacityCardProps {
   totalBytes: number;
   freeBytes: number;
   accent: AccentName;
+  /** Sets the free amount in large type, in place of the used amount. */
+  emphasisesFree?: boolean;
 }
 
-function CapacityCard({ title, totalBytes, freeBytes, accent }: CapacityCardProps): ReactElement {
+const MIN_CARD_WIDTH = 150;
+
+/** Two cards share a row on a phone, unless the user's font scale would wrap their figures. */
+function useCardStyle(): ViewStyle {
+  return { flexGrow: 1, flexBasis: MIN_CARD_WIDTH * useWindowDimensions().fontScale };
+}
+
+function CapacityCard({ title, totalBytes, freeBytes, accent, emphasisesFree }: CapacityCardProps): ReactElement {
   const { t } = useTranslation('phoneStatus');
   const { formatBytes } = useFormatters();
+  const cardStyle = useCardStyle();
   const usedBytes = totalBytes - freeBytes;
+  const total = formatBytes(totalBytes);
+  const [used, free] = [formatBytes(usedBytes), formatBytes(freeBytes)];
   return (
-    <Card style={styles.card}>
+    <Card style={cardStyle}>
       <Column accessible gap="xs">
         <Text variant="button" color="onSurfaceVariant">
           {title}
         </Text>
-        <Text variant="title">{formatBytes(usedBytes)}</Text>
+        <Text variant="title">{emphasisesFree ? free : used}</Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {t('usedOf', { total: formatBytes(totalBytes) })}
+          {t(emphasisesFree ? 'freeOf' : 'usedOf', { total })}
         </Text>
         <ProgressBar ratio={usedBytes / totalBytes} label={title} height={12} accent={accent} />
-        <Text variant="captionStrong">{t('freeAmount', { size: formatBytes(freeBytes) })}</Text>
+        <Text variant="captionStrong">
+          {emphasisesFree ? t('usedAmount', { size: used }) : t('freeAmount', { size: free })}
+        </Text>
       </Column>
     </Card>
   );
 }
 
-/** Lays capacity cards out two to a row. */
 export function CapacityGrid({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row gap="ms" align="stretch" wraps>
@@ -53,6 +66,7 @@ export function CapacityGrid({ children }: { children: ReactNode }): ReactElemen
 
 export function MemoryCard(): ReactElement {
   const { t } = useTranslation('phoneStatus');
+  const cardStyle = useCardStyle();
   const query = useMemoryInfo();
   if (query.isSuccess) {
     const { totalBytes, availableBytes } = query.data;
@@ -61,14 +75,14 @@ export function MemoryCard(): ReactElement {
     );
   }
   return (
-    <Column style={styles.card}>
+    <Column style={cardStyle}>
       <PendingTopicCard topic="memory" query={query} />
     </Column>
   );
 }
 
 /** One card for each volume that reports its size. */
-export function StorageCards(): ReactElement[] {
+export function StorageCards({ emphasisesFree }: Pick<CapacityCardProps, 'emphasisesFree'>): ReactElement[] {
   const { t } = useTranslation('phoneStatus');
   const { formatVolumeName } = useFormatters();
   const { lifecycle, storageMonitor } = useRuntime();
@@ -82,8 +96,7 @@ export function StorageCards(): ReactElement[] {
         totalBytes={volume.totalBytes}
         freeBytes={volume.freeBytes}
         accent={volume.kind === 'internal' ? 'cyan' : 'orange'}
+        emphasisesFree={emphasisesFree}
       />
     ));
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: '44%' } });

@@ -2,13 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UsageAccessCard, type UsageTopic } from './usage-access-card';
+import { USAGE_TOPIC_TILES, UsageAccessCard, type UsageTopic } from './usage-access-card';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
 import { FullBleed } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-locale';
 import { UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
@@ -64,7 +65,14 @@ export function UsageCard<Data>({ topic, query, renderData }: UsageCardProps<Dat
   return (
     <Card>
       <TopicHeading topic={topic} summary={view?.summary} />
-      {view?.content ?? <Text color="onSurfaceVariant">{t(`empty_${topic}`, { dayCount: UNUSED_APP_DAY_COUNT })}</Text>}
+      {view?.content ?? (
+        <Row gap="ms">
+          <IconTile {...USAGE_TOPIC_TILES[topic]} />
+          <Column isFlexible>
+            <Text color="onSurfaceVariant">{t(`empty_${topic}`, { dayCount: UNUSED_APP_DAY_COUNT })}</Text>
+          </Column>
+        </Row>
+      )}
     </Card>
   );
 }

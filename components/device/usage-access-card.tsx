@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useSystemScreens } from '@/hooks/use-phone-status';
@@ -12,13 +12,20 @@ import type { DeviceTopic } from '@/lib/intent/intent';
 /** The topics that need Android's usage access. */
 export type UsageTopic = Exclude<DeviceTopic, 'battery' | 'memory' | 'storage'>;
 
+export const USAGE_TOPIC_TILES: Record<UsageTopic, IconTileProps> = {
+  screen_time: { icon: 'hourglass-bottom', accent: 'violet' },
+  data_usage: { icon: 'signal-cellular-alt', accent: 'cyan' },
+  app_sizes: { icon: 'apps', accent: 'lime' },
+  unused_apps: { icon: 'auto-delete', accent: 'orange' },
+};
+
 export function UsageAccessCard({ topic }: { topic: UsageTopic }): ReactElement {
   const { t } = useTranslation(['phoneStatus', 'common']);
   const { openSetting } = useSystemScreens();
   return (
     <Card variant="dashed">
-      <Row gap="ms">
-        <IconTile icon="lock" accent="yellow" />
+      <Row gap="ms" align="flex-start">
+        <IconTile {...USAGE_TOPIC_TILES[topic]} />
         <Column isFlexible>
           <Text role="heading" variant="subheading">
             {t(`topic_${topic}`)}
@@ -28,7 +35,12 @@ export function UsageAccessCard({ topic }: { topic: UsageTopic }): ReactElement 
           </Text>
         </Column>
       </Row>
-      <Button label={t('common:openSettings')} variant="outlined" onPress={() => openSetting('usageAccess')} />
+      <Button
+        label={t('common:openSettings')}
+
+        variant="outlined"
+        onPress={() => openSetting('usageAccess')}
+      />
     </Card>
   );
 }

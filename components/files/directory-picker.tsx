@@ -21,6 +21,7 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import { useVolumes } from '@/hooks/use-storage';
 import { listVisibleEntries } from '@/lib/browse/sort-files';
+import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 interface PickerOptions {
@@ -70,6 +71,7 @@ function DirectoryPicker({
       title={title}
       isFullHeight
       onDismiss={closeSheet}
+      onBack={() => (directoryPath === volume.rootPath ? closeSheet() : setRequestedPath(getParentPath(directoryPath)))}
       footer={
         <>
           {volume.readOnly && <ReadOnlyNotice volume={volume} />}

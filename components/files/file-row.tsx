@@ -29,7 +29,9 @@ export function FileRow({ showsDirectory = true, subtitle, searchText, ...itemPr
   const { file, isSelected, onShowMenu } = itemProps;
   const { t } = useTranslation();
   const styles = useStyles();
-  const defaultDescription = useFileDescription(file, showsDirectory);
+  // The second line has no room for a directory, a date and a badge.
+  const showsDate = !(showsDirectory && file.docKind);
+  const defaultDescription = useFileDescription(file, showsDirectory, showsDate);
   const description = subtitle ?? defaultDescription;
   const kindLabel = file.docKind && t(`docKind_${file.docKind}`);
   const hasMenuButton = onShowMenu !== undefined && isSelected === undefined;

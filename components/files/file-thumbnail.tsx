@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getFileAppearance } from './file-appearance';
 
@@ -10,6 +11,7 @@ import { ACCENT_COLORS, BORDER_WIDTH, DURATION_MS, ON_ACCENT_COLOR, RADIUS } fro
 import { useThumbnailUri } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
+import { isHiddenName } from '@/lib/files/paths';
 
 /** The side length that icons are scaled for when the parent sets the size. */
 const NOMINAL_FILL_SIZE = 68;
@@ -23,12 +25,19 @@ interface FileThumbnailProps {
 /** The tile of the file's type, covered by a photo, a video frame, a first page or an app icon once that has loaded. */
 export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): ReactElement {
   const uri = useThumbnailUri(file);
+  const fadeDurationMs = useReducedMotion() ? 0 : DURATION_MS.fast;
   const { icon, accent } = getFileAppearance(file);
   const category = getFileCategory(file.name);
   const backgroundColor = ACCENT_COLORS[accent];
   const sideLength = size === 'fill' ? NOMINAL_FILL_SIZE : size;
   return (
-    <View style={[styles.tile, { width: size === 'fill' ? '100%' : size, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size === 'fill' ? '100%' : size, backgroundColor },
+        isHiddenName(file.name) && styles.dimmed,
+      ]}
+    >
       {uri ? (
         <Image
           aria-hidden
@@ -37,7 +46,7 @@ export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): R
           recyclingKey={uri}
           cachePolicy="memory"
           loading="eager"
-          transition={DURATION_MS.fast}
+          transition={fadeDurationMs}
           contentPosition={category === 'pdf' ? 'top' : 'center'}
           style={category === 'app' ? styles.appIcon : StyleSheet.absoluteFill}
         />
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: ON_ACCENT_COLOR,
     borderRadius: RADIUS.control,
   },
+  dimmed: { opacity: 0.5 },
   appIcon: { width: '76%', height: '76%' },
   corner: {
     position: 'absolute',

@@ -7,7 +7,7 @@ import { useSizeLabel } from './use-file-description';
 
 import { CheckMark } from '@/components/ui/check-mark';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 
 /** The space around a tile's thumbnail. */
@@ -20,7 +20,9 @@ export function FileTile(itemProps: FileItemProps): ReactElement {
   const sizeLabel = useSizeLabel(file);
   return (
     <FileTouchable {...itemProps} description={sizeLabel} style={[styles.tile, isSelected && styles.selected]}>
-      <FileThumbnail file={file} size="fill" />
+      <View style={isSelected && styles.selectedThumbnail}>
+        <FileThumbnail file={file} size="fill" />
+      </View>
       <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {file.name}
       </Text>
@@ -38,7 +40,11 @@ export function FileTile(itemProps: FileItemProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: TILE_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.card },
-  selected: { backgroundColor: colors.primaryContainer },
+  selected: {
+    backgroundColor: colors.primaryContainer,
+    boxShadow: `inset 0 0 0 ${BORDER_WIDTH.control}px ${colors.outline}`,
+  },
+  selectedThumbnail: { transform: [{ scale: 0.9 }] },
   name: { marginTop: SPACING.xs },
   checkMark: {
     position: 'absolute',

@@ -14,9 +14,7 @@ import { getExtension, getParentPath, getPathKey, joinPath } from '@/lib/files/p
 import { findNameError } from '@/lib/operations/names';
 
 interface NamePromptProps {
-  title: string;
-  confirmLabel: string;
-  /** The entry that is being renamed. */
+  /** The entry that is being renamed. Without it, the prompt names a new directory. */
   file?: FileInfo;
   /** Resolves to the result of the sheet. Its failure is shown under the field, which keeps its text. */
   submitName(name: string): Promise<string>;
@@ -27,7 +25,7 @@ function getStemLength({ name, isDirectory }: FileInfo): number {
   return isDirectory || getExtension(name) === '' ? name.length : name.lastIndexOf('.');
 }
 
-function NamePrompt({ title, confirmLabel, file, submitName, closeSheet }: NamePromptProps): ReactElement {
+function NamePrompt({ file, submitName, closeSheet }: NamePromptProps): ReactElement {
   const { t } = useTranslation(['fileActions', 'common']);
   const { formatErrorDetails, formatError } = useFormatters();
   const [text, setText] = useState(file?.name ?? '');
@@ -43,13 +41,13 @@ function NamePrompt({ title, confirmLabel, file, submitName, closeSheet }: NameP
 
   return (
     <Sheet
-      title={title}
+      title={t(file ? 'action_rename' : 'newDirectory')}
       onDismiss={closeSheet}
       footer={
         <ButtonRow
           buttons={[
             { label: t('common:cancel'), variant: 'outlined', onPress: () => closeSheet() },
-            { label: confirmLabel, isDisabled: !canSubmit, onPress: submitText },
+            { label: t(file ? 'action_rename' : 'create'), isDisabled: !canSubmit, onPress: submitText },
           ]}
         />
       }
@@ -77,23 +75,16 @@ function NamePrompt({ title, confirmLabel, file, submitName, closeSheet }: NameP
 
 /** Returns a function that asks for a name, creates that directory and resolves to its path. */
 export function useCreateDirectory(): (parentPath: string) => Promise<string | undefined> {
-  const { t } = useTranslation('fileActions');
   const { operationEngine } = useRuntime();
   const openSheet = useOpenSheet();
   return (parentPath) =>
     openSheet<string>((closeSheet) => (
-      <NamePrompt
-        title={t('newDirectory')}
-        confirmLabel={t('create')}
-        submitName={(name) => operationEngine.createDirectory(parentPath, name)}
-        closeSheet={closeSheet}
-      />
+      <NamePrompt submitName={(name) => operationEngine.createDirectory(parentPath, name)} closeSheet={closeSheet} />
     ));
 }
 
 /** Returns a function that resolves to a valid new name for `file` that no other entry of its directory has. */
 export function useRequestNewName(): (file: FileInfo) => Promise<string | undefined> {
-  const { t } = useTranslation('fileActions');
   const { fileSystem } = useRuntime().services;
   const openSheet = useOpenSheet();
 
@@ -106,12 +97,6 @@ export function useRequestNewName(): (file: FileInfo) => Promise<string | undefi
 
   return (file) =>
     openSheet<string>((closeSheet) => (
-      <NamePrompt
-        title={t('action_rename')}
-        confirmLabel={t('action_rename')}
-        file={file}
-        submitName={(name) => verifyNameIsFree(file, name)}
-        closeSheet={closeSheet}
-      />
+      <NamePrompt file={file} submitName={(name) => verifyNameIsFree(file, name)} closeSheet={closeSheet} />
     ));
 }

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
+import { FileThumbnail } from './file-thumbnail';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
 import { useFileHash, useTreeTotals } from '@/hooks/use-file-properties';
@@ -17,16 +18,18 @@ import type { FileInfo } from '@/lib/files/file-info';
 import { getMimeType } from '@/lib/files/file-types';
 import { getParentPath } from '@/lib/files/paths';
 
+const THUMBNAIL_SIZE = 88;
+
 function Property({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row gap="ms" align="flex-start">
-      <Text color="onSurfaceVariant" style={styles.label}>
+    <Column>
+      <Text variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
-      <Text selectable variant="label" style={styles.value}>
+      <Text selectable variant="label">
         {value}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -69,19 +72,26 @@ export function PropertiesSheet({ files, onDismiss }: { files: readonly FileInfo
   const pendingText = error ? formatError(error) : t('measuring');
   return (
     <Sheet title={file?.name ?? t('common:itemCount', { count: files.length })} isFileName onDismiss={onDismiss}>
-      <Card>
-        {file && (
-          <Property
-            label={t('property_type')}
-            value={file.isDirectory ? t('common:directory') : getMimeType(file.name)}
-          />
-        )}
-        <Property
-          label={t('property_size')}
-          value={
-            totals ? t('exactSize', { size: formatBytes(totals.totalBytes), count: totals.totalBytes }) : pendingText
-          }
-        />
+      <Card variant="primary">
+        <Row gap="md">
+          {file && <FileThumbnail file={file} size={THUMBNAIL_SIZE} />}
+          <Column isFlexible gap="ms">
+            {file && (
+              <Property
+                label={t('property_type')}
+                value={file.isDirectory ? t('common:directory') : getMimeType(file.name)}
+              />
+            )}
+            <Property
+              label={t('property_size')}
+              value={
+                totals
+                  ? t('exactSize', { size: formatBytes(totals.totalBytes), count: totals.totalBytes })
+                  : pendingText
+              }
+            />
+          </Column>
+        </Row>
         {totals && !isRegularFile && (
           <Property label={t('property_contents')} value={t('common:fileCount', { count: totals.fileCount })} />
         )}
@@ -97,5 +107,3 @@ export function PropertiesSheet({ files, onDismiss }: { files: readonly FileInfo
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ label: { width: '32%' }, value: { flex: 1, minWidth: 0 } });

@@ -35,5 +35,5 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.xs },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flex: 1, padding: SPACING.xs },
 });

@@ -26,46 +26,43 @@ const SORT_ORDERS: SortOrder[] = [
   { sortBy: 'type', sortDesc: true },
 ];
 
-interface SortButtonProps {
+interface SortOptions {
   /** `null` is the order of relevance. */
   sortOrder: SortOrder | null;
   onChange(sortOrder: SortOrder): void;
   /** When given, the menu also offers "Best match". */
   onChooseRelevance?(): void;
-  /** Shows the current order beside the icon. */
-  hasLabel?: boolean;
   /** Further ListRows, below the orders. */
   extraRows?: ReactNode;
 }
 
-/** Opens the sort menu. */
-export function SortButton({
+function getLabelKey(order: SortOrder | null) {
+  return order ? (`sort_${order.sortBy}_${order.sortDesc ? 'descending' : 'ascending'}` as const) : 'sort_relevance';
+}
+
+function SortSheet({
   sortOrder,
   onChange,
   onChooseRelevance,
-  hasLabel,
   extraRows,
-}: SortButtonProps): ReactElement {
+  onDismiss,
+}: SortOptions & { onDismiss(): void }): ReactElement {
   const { t } = useTranslation('fileActions');
-  const openSheet = useOpenSheet();
 
-  function getLabel(order: SortOrder | null): string {
-    return order ? t(`sort_${order.sortBy}_${order.sortDesc ? 'descending' : 'ascending'}`) : t('sort_relevance');
-  }
-
-  function renderOption(order: SortOrder | null, closeSheet: () => void): ReactElement {
-    const label = getLabel(order);
-    const isSelected = label === getLabel(sortOrder);
+  function renderOption(order: SortOrder | null): ReactElement {
+    const labelKey = getLabelKey(order);
+    const isSelected = labelKey === getLabelKey(sortOrder);
     return (
       <ListRow
-        key={label}
+        key={labelKey}
         role="radio"
         aria-checked={isSelected}
-        title={label}
+        title={t(labelKey)}
         leading={<CheckMark kind="radio" isChecked={isSelected} />}
+        isHighlighted={isSelected}
         hasDivider={Boolean(extraRows) && order === SORT_ORDERS.at(-1)}
         onPress={() => {
-          closeSheet();
+          onDismiss();
           if (order) onChange(order);
           else onChooseRelevance?.();
         }}
@@ -73,29 +70,30 @@ export function SortButton({
     );
   }
 
-  function showSortMenu(): void {
-    void openSheet((closeSheet) => (
-      <Sheet title={t('sortBy')} onDismiss={closeSheet}>
-        <FullBleed>
-          {onChooseRelevance && renderOption(null, closeSheet)}
-          {SORT_ORDERS.map((order) => renderOption(order, closeSheet))}
-          {extraRows}
-        </FullBleed>
-      </Sheet>
-    ));
-  }
+  return (
+    <Sheet title={t('sortBy')} onDismiss={onDismiss}>
+      <FullBleed>
+        {onChooseRelevance && renderOption(null)}
+        {SORT_ORDERS.map(renderOption)}
+        {extraRows}
+      </FullBleed>
+    </Sheet>
+  );
+}
+
+/** Opens the sort menu. `hasLabel` shows the current order beside the icon. */
+export function SortButton({ hasLabel, ...options }: SortOptions & { hasLabel?: boolean }): ReactElement {
+  const { t } = useTranslation('fileActions');
+  const openSheet = useOpenSheet();
+  const orderLabel = t(getLabelKey(options.sortOrder));
+  const showSortMenu = (): void => void openSheet((closeSheet) => <SortSheet {...options} onDismiss={closeSheet} />);
 
   if (!hasLabel) return <IconButton icon="swap-vert" label={t('sortBy')} onPress={showSortMenu} />;
   return (
-    <Touchable
-      aria-label={t('sortBy')}
-      accessibilityHint={getLabel(sortOrder)}
-      onPress={showSortMenu}
-      style={styles.button}
-    >
+    <Touchable aria-label={t('sortBy')} accessibilityHint={orderLabel} onPress={showSortMenu} style={styles.button}>
       <Icon name="swap-vert" size={18} color="onSurfaceVariant" />
       <Text variant="captionStrong" color="onSurfaceVariant">
-        {getLabel(sortOrder)}
+        {orderLabel}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { chooseFileCommand, pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
 import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
@@ -19,6 +20,10 @@ async function openDownloads(): Promise<TestPhone> {
 
 async function enterName(name: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Name'), name);
+}
+
+function pressBackInSheet(): void {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 }
 
 test('a selection moves into a directory that is created in the picker', async () => {
@@ -42,6 +47,24 @@ test('dismissing the picker keeps the selection', async () => {
   await pressTopControl('Copy');
   await pressTopControl('Cancel');
   expect(await screen.findByRole('checkbox', { name: 'a.txt' })).toBeChecked();
+});
+
+test('Back in the picker opens the parent directory', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Copy');
+  await screen.findByRole('button', { name: 'Copy here' });
+  pressBackInSheet();
+  expect(await screen.findByRole('heading', { name: 'Phone' })).toBeOnTheScreen();
+});
+
+test('Back in the picker closes it at the root of the volume', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Copy');
+  await screen.findByRole('button', { name: 'Copy here' });
+  pressBackInSheet();
+  await screen.findByRole('heading', { name: 'Phone' });
+  pressBackInSheet();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Copy here' })).toBeNull());
 });
 
 test('a renamed file is listed under its new name', async () => {

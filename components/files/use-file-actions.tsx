@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { CommandMenu } from './command-menu';
 import { useCommandHandlers } from './use-command-handlers';
 
@@ -31,7 +29,6 @@ function isPhotoOrVideo(file: ListedFile): boolean {
 }
 
 export function useFileActions({ canShowInDirectory = true }: { canShowInDirectory?: boolean } = {}): FileActions {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
@@ -62,10 +59,9 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
   }
 
   async function showMenu(files: readonly ListedFile[], hasCommandBar: boolean, onAccepted?: () => void) {
-    const title = files.length === 1 ? files[0].name : t('itemCount', { count: files.length });
     const options = listCommands(files, await collectInSlices(files, getEntryCategory));
     const command = await openSheet<FileCommand>((closeSheet) => (
-      <CommandMenu title={title} options={options} hasCommandBar={hasCommandBar} closeSheet={closeSheet} />
+      <CommandMenu files={files} options={options} hasCommandBar={hasCommandBar} closeSheet={closeSheet} />
     ));
     if (command) runCommand(command, files, onAccepted);
   }

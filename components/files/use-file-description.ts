@@ -15,12 +15,23 @@ export function useSizeLabel(file: FileInfo): string {
   return entryCount === undefined ? t('directory') : t('itemCount', { count: entryCount });
 }
 
+/** Returns a function that gives the name of the directory that holds `path`, or of the volume at its root. */
+export function useFormatParentName(): (path: string) => string {
+  const { formatVolumeName } = useFormatters();
+  const volumes = useVolumes();
+  return (path) => {
+    const parentPath = getParentPath(path);
+    const parentVolume = volumes.find((volume) => volume.rootPath === parentPath);
+    return parentVolume ? formatVolumeName(parentVolume) : getBaseName(parentPath);
+  };
+}
+
 /** Returns "directory · size · date". */
-export function useFileDescription(file: FileInfo, showsDirectory: boolean): string {
-  const { formatRecentDate, formatVolumeName } = useFormatters();
-  const parentPath = getParentPath(file.path);
-  const parentVolume = useVolumes().find((volume) => volume.rootPath === parentPath);
-  const directoryName = parentVolume ? formatVolumeName(parentVolume) : getBaseName(parentPath);
+export function useFileDescription(file: FileInfo, showsDirectory: boolean, showsDate = true): string {
+  const { formatRecentDate } = useFormatters();
+  const formatParentName = useFormatParentName();
   const sizeLabel = useSizeLabel(file);
-  return [showsDirectory && directoryName, sizeLabel, formatRecentDate(file.modifiedAt)].filter(Boolean).join(' · ');
+  return [showsDirectory && formatParentName(file.path), sizeLabel, showsDate && formatRecentDate(file.modifiedAt)]
+    .filter(Boolean)
+    .join(' · ');
 }

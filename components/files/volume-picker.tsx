@@ -46,7 +46,7 @@ function VolumeCard({ volume, selectedVolume, onSelect }: VolumePickerProps & { 
           {name}
         </Text>
       </Row>
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.status}>
+      <Text variant="caption" color="onSurfaceVariant" style={styles.status}>
         {getStatus()}
       </Text>
       {volume.isPathAccessible && (

@@ -23,7 +23,7 @@ const TOPIC_CARDS: Record<DeviceTopic, ReactElement> = {
   ),
   storage: (
     <CapacityGrid>
-      <StorageCards />
+      <StorageCards emphasisesFree />
     </CapacityGrid>
   ),
   app_sizes: <AppSizesCard />,

@@ -76,7 +76,7 @@ export function ListeningSheet({ language, locale, closeSheet }: ListeningSheetP
       </Card>
       <Row gap="sm" justify="center">
         <Icon name="lock" size={16} color="onSurfaceVariant" />
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
           {t('staysOnPhone')}
         </Text>
       </Row>
@@ -84,5 +84,8 @@ export function ListeningSheet({ language, locale, closeSheet }: ListeningSheetP
   );
 }
 
-// Two lines, so that the sheet does not jump when the text wraps.
-const styles = StyleSheet.create({ text: { minHeight: 52 } });
+const styles = StyleSheet.create({
+  // Two lines, so that the sheet does not jump when the text wraps.
+  text: { minHeight: 52 },
+  note: { flexShrink: 1 },
+});

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { ButtonProps } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Illustration } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
 
 interface SpeechNoticeSheetProps {
   icon: IconName;
@@ -26,12 +28,18 @@ export function SpeechNoticeSheet({
   action,
   children,
 }: SpeechNoticeSheetProps): ReactElement {
+  const styles = useStyles();
   const buttons: ButtonProps[] = action ? [{ ...dismissButton, variant: 'outlined' }, action] : [dismissButton];
   return (
-    <Sheet title={title} onDismiss={dismissButton.onPress} footer={<ButtonRow buttons={buttons} />}>
-      <Illustration icon={icon} accent="cyan" cornerIcon={cornerIcon} cornerAccent="yellow" />
-      <Text isCentered>{message}</Text>
+    <Sheet title={title} subtitle={message} onDismiss={dismissButton.onPress} footer={<ButtonRow buttons={buttons} />}>
+      <View style={styles.panel}>
+        <Illustration icon={icon} accent="cyan" cornerIcon={cornerIcon} cornerAccent="yellow" />
+      </View>
       {children}
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { paddingTop: SPACING.md, borderRadius: RADIUS.card, backgroundColor: colors.primaryContainer },
+}));

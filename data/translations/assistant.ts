@@ -49,7 +49,7 @@ export const ASSISTANT_MESSAGES = {
   contactsPermissionMessage: {
     en: 'Almari reads your contacts only to find “{{name}}”. They stay on this phone.',
     hi: 'Almari आपके संपर्क सिर्फ़ “{{name}}” को ढूँढने के लिए पढ़ता है। वे इसी फ़ोन में रहते हैं।',
-    de: 'Almari liest deine Kontakte nur, um „{{name}}“ zu finden. Sie bleiben auf diesem Handy.',
+    de: 'Almari liest deine Kontakte nur, um „{{name}}“ zu finden. Sie bleiben auf diesem Telefon.',
     fr: 'Almari lit vos contacts uniquement pour trouver «\u00a0{{name}}\u00a0». Ils restent sur ce téléphone.',
   },
   allowContacts: {
@@ -85,7 +85,7 @@ export const ASSISTANT_MESSAGES = {
   chatAppMissing: {
     en: '{{app}} is not installed on this phone.',
     hi: 'इस फ़ोन में {{app}} नहीं है।',
-    de: '{{app}} ist auf diesem Handy nicht installiert.',
+    de: '{{app}} ist auf diesem Telefon nicht installiert.',
     fr: '{{app}} n’est pas installé sur ce téléphone.',
   },
   shareTitle: { en: 'Send to {{name}}', hi: '{{name}} को भेजें', de: 'An {{name}} senden', fr: 'Envoyer à {{name}}' },
@@ -112,7 +112,7 @@ export const ASSISTANT_MESSAGES = {
   clockAppMissing: {
     en: 'No clock app on this phone takes alarms and timers from other apps.',
     hi: 'इस फ़ोन का कोई घड़ी ऐप दूसरे ऐप से अलार्म या टाइमर नहीं लेता।',
-    de: 'Keine Uhr-App auf diesem Handy nimmt Wecker und Timer von anderen Apps an.',
+    de: 'Keine Uhr-App auf diesem Telefon nimmt Wecker und Timer von anderen Apps an.',
     fr: 'Aucune horloge de ce téléphone n’accepte les alarmes et minuteurs d’autres applications.',
   },
   timer: { en: 'Timer', hi: 'टाइमर', de: 'Timer', fr: 'Minuteur' },
@@ -196,13 +196,13 @@ export const ASSISTANT_MESSAGES = {
   mapsAppMissing: {
     en: 'There is no maps app on this phone.',
     hi: 'इस फ़ोन में कोई मैप ऐप नहीं है।',
-    de: 'Auf diesem Handy gibt es keine Karten-App.',
+    de: 'Auf diesem Telefon gibt es keine Karten-App.',
     fr: 'Il n’y a pas d’application de cartes sur ce téléphone.',
   },
   music: { en: 'Music', hi: 'संगीत', de: 'Musik', fr: 'Musique' },
   musicApp: { en: 'Music app', hi: 'म्यूज़िक ऐप', de: 'Musik-App', fr: 'Appli de musique' },
   play: { en: 'Play', hi: 'चलाएँ', de: 'Abspielen', fr: 'Écouter' },
-  onThisPhone: { en: 'On this phone', hi: 'इस फ़ोन में', de: 'Auf dem Handy', fr: 'Sur ce téléphone' },
+  onThisPhone: { en: 'On this phone', hi: 'इस फ़ोन में', de: 'Auf dem Telefon', fr: 'Sur ce téléphone' },
   noLocalTrack: {
     en: 'Not among your files',
     hi: 'आपकी फ़ाइलों में नहीं है',
@@ -212,7 +212,7 @@ export const ASSISTANT_MESSAGES = {
   musicAppMissing: {
     en: 'No music app on this phone takes a search.',
     hi: 'इस फ़ोन का कोई म्यूज़िक ऐप खोज नहीं लेता।',
-    de: 'Keine Musik-App auf diesem Handy nimmt eine Suche an.',
+    de: 'Keine Musik-App auf diesem Telefon nimmt eine Suche an.',
     fr: 'Aucune application de musique de ce téléphone n’accepte de recherche.',
   },
 } as const satisfies Catalog;

@@ -56,7 +56,7 @@ export const BROWSE_MESSAGES = {
     en: '{{volume}} was removed. It appears here again when you put it back.',
     hi: '{{volume}} अब जुड़ा नहीं है। दोबारा लगाने पर यह यहाँ दिखेगा।',
     de: '{{volume}} wurde entfernt. Nach dem Einstecken erscheint das Laufwerk wieder hier.',
-    fr: '{{volume}} a été retiré. Ce support réapparaîtra ici une fois rebranché.',
+    fr: 'Support retiré\u00a0: {{volume}}. Il réapparaîtra ici une fois rebranché.',
   },
   unexposedTitle: {
     en: 'Can’t browse this drive',
@@ -67,7 +67,7 @@ export const BROWSE_MESSAGES = {
   unexposedMessage: {
     en: 'This phone doesn’t let apps open the drive directly. You can still pick files on it with Android’s picker and copy them.',
     hi: 'यह फ़ोन ऐप्स को ड्राइव सीधे नहीं खोलने देता। आप Android के पिकर से इसकी फ़ाइलें चुनकर कॉपी कर सकते हैं।',
-    de: 'Dieses Handy lässt Apps nicht direkt auf das Laufwerk zugreifen. Du kannst Dateien aber in der Android-Auswahl wählen und kopieren.',
+    de: 'Dieses Telefon lässt Apps nicht direkt auf das Laufwerk zugreifen. Du kannst Dateien aber in der Android-Auswahl wählen und kopieren.',
     fr: 'Ce téléphone n’autorise pas les applis à ouvrir ce support. Vous pouvez choisir des fichiers avec le sélecteur d’Android et les copier.',
   },
   copyFromDrive: {

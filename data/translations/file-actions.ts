@@ -49,7 +49,7 @@ export const FILE_ACTIONS_MESSAGES = {
   action_sendNearby: {
     en: 'Send to a nearby phone',
     hi: 'पास के फ़ोन पर भेजें',
-    de: 'An Handy in der Nähe senden',
+    de: 'An ein Telefon in der Nähe senden',
     fr: 'Envoyer à un téléphone proche',
   },
   action_zip: { en: 'Make a ZIP', hi: 'ZIP बनाएँ', de: 'ZIP erstellen', fr: 'Créer un ZIP' },

@@ -80,6 +80,8 @@ export const PHONE_STATUS_MESSAGES = {
     de: 'von {{total}} belegt',
     fr: 'utilisés sur {{total}}',
   },
+  freeOf: { en: 'free of {{total}}', hi: '{{total}} में से खाली', de: 'von {{total}} frei', fr: 'libres sur {{total}}' },
+  usedAmount: { en: '{{size}} used', hi: '{{size}} भरी', de: '{{size}} belegt', fr: '{{size}} utilisés' },
   freeAmount: { en: '{{size}} free', hi: '{{size}} खाली', de: '{{size}} frei', fr: '{{size}} libres' },
   freeUpSpace: { en: 'Free up space', hi: 'जगह खाली करें', de: 'Platz schaffen', fr: 'Libérer de l’espace' },
   tipsTitle: { en: 'Save battery', hi: 'बैटरी बचाएँ', de: 'Akku sparen', fr: 'Économiser la batterie' },

@@ -4,9 +4,16 @@ export const RECORDER_MESSAGES = {
   title: { en: 'Recorder', hi: 'रिकॉर्डर', de: 'Rekorder', fr: 'Dictaphone' },
   fileName: { en: 'Recording', hi: 'रिकॉर्डिंग', de: 'Aufnahme', fr: 'Enregistrement' },
   record: { en: 'Record', hi: 'रिकॉर्ड करें', de: 'Aufnehmen', fr: 'Enregistrer' },
+  resume: { en: 'Resume', hi: 'जारी रखें', de: 'Weiter', fr: 'Reprendre' },
+  continuesInBackground: {
+    en: 'Recording continues when you lock the phone or open another app.',
+    hi: 'फ़ोन लॉक करने या दूसरा ऐप खोलने पर भी रिकॉर्डिंग चलती रहती है।',
+    de: 'Die Aufnahme läuft weiter, wenn du das Telefon sperrst oder eine andere App öffnest.',
+    fr: 'L’enregistrement continue si vous verrouillez le téléphone ou ouvrez une autre appli.',
+  },
   stop: { en: 'Stop', hi: 'पूरा करें', de: 'Stopp', fr: 'Arrêter' },
   phase_idle: { en: 'Ready', hi: 'तैयार', de: 'Bereit', fr: 'Prêt' },
-  phase_recording: { en: 'Recording', hi: 'रिकॉर्डिंग चालू', de: 'Aufnahme läuft', fr: 'En cours' },
+  phase_recording: { en: 'Recording', hi: 'रिकॉर्डिंग चालू', de: 'Aufnahme', fr: 'En cours' },
   phase_paused: { en: 'Paused', hi: 'रुकी हुई', de: 'Pausiert', fr: 'En pause' },
   phase_saving: { en: 'Saving', hi: 'सेव हो रही है', de: 'Wird gespeichert', fr: 'Sauvegarde' },
   notificationBody: {
@@ -30,7 +37,7 @@ export const RECORDER_MESSAGES = {
   permissionMessage: {
     en: 'The recorder needs the microphone. Recordings stay on this phone.',
     hi: 'रिकॉर्डर को माइक चाहिए। रिकॉर्डिंग इसी फ़ोन में रहती हैं।',
-    de: 'Der Rekorder braucht das Mikrofon. Aufnahmen bleiben auf diesem Handy.',
+    de: 'Der Rekorder braucht das Mikrofon. Aufnahmen bleiben auf diesem Telefon.',
     fr: 'Le dictaphone a besoin du micro. Les enregistrements restent sur ce téléphone.',
   },
   recordings: { en: 'Recordings', hi: 'रिकॉर्डिंग', de: 'Aufnahmen', fr: 'Enregistrements' },
@@ -58,7 +65,7 @@ export const RECORDER_MESSAGES = {
   languageHint: {
     en: 'The text is made on this phone and saved next to the audio.',
     hi: 'टेक्स्ट इसी फ़ोन पर बनता है और ऑडियो के साथ सेव होता है।',
-    de: 'Der Text entsteht auf diesem Handy und wird neben der Aufnahme gespeichert.',
+    de: 'Der Text entsteht auf diesem Telefon und wird neben der Aufnahme gespeichert.',
     fr: 'Le texte est produit sur ce téléphone et enregistré à côté de l’audio.',
   },
   transcriptSaved: {

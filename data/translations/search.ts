@@ -14,7 +14,7 @@ export const SEARCH_MESSAGES = {
   pdfFinderHint: {
     en: 'Every PDF on this phone',
     hi: 'इस फ़ोन की हर PDF',
-    de: 'Alle PDFs auf diesem Handy',
+    de: 'Alle PDFs auf diesem Telefon',
     fr: 'Tous les PDF du téléphone',
   },
   stillIndexing: {

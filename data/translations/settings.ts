@@ -47,26 +47,26 @@ export const SETTINGS_MESSAGES = {
   reportCount_one: {
     en: '{{count, number}} on this phone',
     hi: 'इस फ़ोन पर {{count, number}}',
-    de: '{{count, number}} auf diesem Handy',
+    de: '{{count, number}} auf diesem Telefon',
     fr: '{{count, number}} sur ce téléphone',
   },
   reportCount_other: {
     en: '{{count, number}} on this phone',
     hi: 'इस फ़ोन पर {{count, number}}',
-    de: '{{count, number}} auf diesem Handy',
+    de: '{{count, number}} auf diesem Telefon',
     fr: '{{count, number}} sur ce téléphone',
   },
   noReportsTitle: { en: 'Nothing reported', hi: 'कोई रिपोर्ट नहीं', de: 'Nichts gemeldet', fr: 'Aucun signalement' },
   noReportsMessage: {
-    en: 'When a reply is wrong, tap Report under it. The report stays here until you share it.',
-    hi: 'कोई जवाब गलत हो तो उसके नीचे “रिपोर्ट” दबाएँ। जब तक आप शेयर न करें, रिपोर्ट यहीं रहती है।',
-    de: 'Ist eine Antwort falsch, tippe darunter auf „Melden“. Die Meldung bleibt hier, bis du sie teilst.',
-    fr: 'Si une réponse est fausse, touchez «\u00a0Signaler\u00a0» en dessous. Le signalement reste ici tant que vous ne le partagez pas.',
+    en: 'When a reply is wrong, tap its flag. The report stays here until you share it.',
+    hi: 'कोई जवाब गलत हो तो उसका झंडा दबाएँ। जब तक आप शेयर न करें, रिपोर्ट यहीं रहती है।',
+    de: 'Ist eine Antwort falsch, tippe auf ihre Flagge. Die Meldung bleibt hier, bis du sie teilst.',
+    fr: 'Si une réponse est fausse, touchez son drapeau. Le signalement reste ici tant que vous ne le partagez pas.',
   },
   reportsNote: {
     en: 'Reports stay on this phone unless you share them.',
     hi: 'आपके शेयर करने तक रिपोर्ट इसी फ़ोन पर रहती हैं।',
-    de: 'Meldungen bleiben auf diesem Handy, solange du sie nicht teilst.',
+    de: 'Meldungen bleiben auf diesem Telefon, solange du sie nicht teilst.',
     fr: 'Les signalements restent sur ce téléphone, sauf si vous les partagez.',
   },
   reportText: {
@@ -122,7 +122,7 @@ export const SETTINGS_MESSAGES = {
   privacyHint: {
     en: 'What stays on your phone',
     hi: 'आपके फ़ोन पर क्या रहता है',
-    de: 'Was auf deinem Handy bleibt',
+    de: 'Was auf deinem Telefon bleibt',
     fr: 'Ce qui reste sur votre téléphone',
   },
   privacyHeadline: {
@@ -153,7 +153,7 @@ export const SETTINGS_MESSAGES = {
   privacy_voice_text: {
     en: 'Speech is recognised on this phone or not at all. What the wake phrase hears is never stored.',
     hi: 'आवाज़ सिर्फ़ इसी फ़ोन पर पहचानी जाती है। जगाने वाला वाक्य जो सुनता है, वह कभी सेव नहीं होता।',
-    de: 'Sprache wird auf diesem Handy erkannt oder gar nicht. Was der Weckruf hört, wird nie gespeichert.',
+    de: 'Sprache wird auf diesem Telefon erkannt oder gar nicht. Was der Weckruf hört, wird nie gespeichert.',
     fr: 'La voix est reconnue sur ce téléphone, ou pas du tout. Ce qu’entend la phrase d’activation n’est jamais conservé.',
   },
   privacy_contacts_title: { en: 'Contacts', hi: 'संपर्क', de: 'Kontakte', fr: 'Contacts' },
@@ -167,7 +167,7 @@ export const SETTINGS_MESSAGES = {
   privacy_network_text: {
     en: 'Used only to download an AI model that you choose. Nearby share goes straight from phone to phone.',
     hi: 'सिर्फ़ आपका चुना AI मॉडल डाउनलोड करने के लिए। पास के फ़ोन पर फ़ाइलें सीधे जाती हैं।',
-    de: 'Nur für den Download eines KI-Modells, das du wählst. Das Teilen in der Nähe läuft direkt von Handy zu Handy.',
+    de: 'Nur für den Download eines KI-Modells, das du wählst. Das Teilen in der Nähe läuft direkt von Telefon zu Telefon.',
     fr: 'Utilisé seulement pour télécharger le modèle d’IA de votre choix. Le partage à proximité va directement d’un téléphone à l’autre.',
   },
   privacy_apps_title: { en: 'Other apps', hi: 'दूसरे ऐप', de: 'Andere Apps', fr: 'Autres applis' },

@@ -11,7 +11,7 @@ export const VOICE_MESSAGES = {
   staysOnPhone: {
     en: 'Your voice stays on this phone.',
     hi: 'आपकी आवाज़ इसी फ़ोन में रहती है।',
-    de: 'Deine Stimme bleibt auf diesem Handy.',
+    de: 'Deine Stimme bleibt auf diesem Telefon.',
     fr: 'Votre voix reste sur ce téléphone.',
   },
   typeInstead: { en: 'Type instead', hi: 'टाइप करें', de: 'Lieber tippen', fr: 'Écrire plutôt' },
@@ -19,7 +19,7 @@ export const VOICE_MESSAGES = {
   silenceMessage: {
     en: 'Hold the phone closer and say it again.',
     hi: 'फ़ोन पास रखकर दोबारा बोलें।',
-    de: 'Halte das Handy näher und sag es noch einmal.',
+    de: 'Halte das Telefon näher und sag es noch einmal.',
     fr: 'Rapprochez le téléphone et répétez.',
   },
   failedTitle: {
@@ -37,7 +37,7 @@ export const VOICE_MESSAGES = {
   unavailableMessage: {
     en: 'This phone could upload your voice to recognise it, and Almari never does that. Speech needs Android 13 or later with an on-device speech service.',
     hi: 'आवाज़ पहचानने के लिए यह फ़ोन उसे अपलोड कर सकता है, और Almari ऐसा कभी नहीं करता। इसके लिए Android 13 या नया, और फ़ोन पर चलने वाली आवाज़ सेवा चाहिए।',
-    de: 'Dieses Handy könnte deine Stimme zum Erkennen hochladen, und das tut Almari nie. Nötig ist Android 13 oder neuer mit Spracherkennung auf dem Gerät.',
+    de: 'Dieses Telefon könnte deine Stimme zum Erkennen hochladen, und das tut Almari nie. Nötig ist Android 13 oder neuer mit Spracherkennung auf dem Gerät.',
     fr: 'Ce téléphone pourrait envoyer votre voix en ligne pour la reconnaître, ce qu’Almari ne fait jamais. Il faut Android 13 ou plus récent, avec un service vocal sur l’appareil.',
   },
   languageUnsupportedTitle: {
@@ -49,7 +49,7 @@ export const VOICE_MESSAGES = {
   languageUnsupportedMessage: {
     en: 'This phone cannot recognise {{language}} without uploading your voice. Choose another language.',
     hi: 'यह फ़ोन आवाज़ अपलोड किए बिना {{language}} नहीं पहचान सकता। कोई और भाषा चुनें।',
-    de: 'Dieses Handy erkennt {{language}} nicht, ohne deine Stimme hochzuladen. Wähle eine andere Sprache.',
+    de: 'Dieses Telefon erkennt {{language}} nicht, ohne deine Stimme hochzuladen. Wähle eine andere Sprache.',
     fr: 'Ce téléphone ne reconnaît pas cette langue ({{language}}) sans envoyer votre voix en ligne. Choisissez-en une autre.',
   },
   permissionTitle: {
@@ -73,7 +73,7 @@ export const VOICE_MESSAGES = {
   languagePackMessage: {
     en: 'Android downloads the {{language}} pack once. After that, speech is recognised on this phone, even offline.',
     hi: 'Android {{language}} पैक एक बार डाउनलोड करता है। उसके बाद आवाज़ इसी फ़ोन पर पहचानी जाती है, ऑफ़लाइन भी।',
-    de: 'Android lädt das Paket für {{language}} einmal herunter. Danach wird Sprache auf diesem Handy erkannt, auch offline.',
+    de: 'Android lädt das Paket für {{language}} einmal herunter. Danach wird Sprache auf diesem Telefon erkannt, auch offline.',
     fr: 'Android télécharge une fois le pack {{language}}. La parole est ensuite reconnue sur ce téléphone, même hors ligne.',
   },
   download: { en: 'Download', hi: 'डाउनलोड करें', de: 'Herunterladen', fr: 'Télécharger' },
@@ -88,13 +88,13 @@ export const VOICE_MESSAGES = {
   wake_off: {
     en: 'Ask without touching the phone. Uses more battery.',
     hi: 'फ़ोन छुए बिना पूछें। बैटरी ज़्यादा खर्च होती है।',
-    de: 'Frag, ohne das Handy zu berühren. Braucht mehr Akku.',
+    de: 'Frag, ohne das Telefon zu berühren. Braucht mehr Akku.',
     fr: 'Demandez sans toucher le téléphone. Consomme plus de batterie.',
   },
   wake_listening: {
     en: 'Listening on this phone only. Nothing is stored.',
     hi: 'सिर्फ़ इसी फ़ोन पर सुन रहा है। कुछ भी सेव नहीं होता।',
-    de: 'Hört nur auf diesem Handy zu. Nichts wird gespeichert.',
+    de: 'Hört nur auf diesem Telefon zu. Nichts wird gespeichert.',
     fr: 'Écoute sur ce téléphone uniquement. Rien n’est conservé.',
   },
   wake_yielding: {

@@ -6,6 +6,8 @@ import { expect, pressControl } from './preview-page';
 export async function openFileByName(page: Page, fileName: string, searchText = fileName): Promise<void> {
   await pressControl(page, 'Search', 'tab');
   await page.getByRole('searchbox').or(page.getByRole('textbox')).last().fill(searchText);
+  // Recent can list the same file, in a row that is recycled when the matches arrive.
+  await page.getByRole('button', { name: 'Sort by' }).waitFor();
   await pressControl(page, fileName);
   await expect(page.getByRole('heading', { name: fileName })).toBeVisible();
 }

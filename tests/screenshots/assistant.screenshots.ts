@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
@@ -14,14 +14,13 @@ function returnToAlmari(page: Page): Promise<void> {
 
 async function captureReply(page: Page, name: string, request: string, expectedText: string): Promise<void> {
   await submitRequest(page, request);
-  await page.getByText(expectedText).last().waitFor();
-  await captureState(page, `result-${name}`);
+  await captureWhenShown(page, `result-${name}`, expectedText);
 }
 
 async function captureHandOff(page: Page, name: string, request: string): Promise<void> {
   await submitRequest(page, request);
   await returnToAlmari(page);
-  await captureState(page, `result-${name}`);
+  await captureWhenShown(page, `result-${name}`, /^(Opened|Sent to clock)$/i);
 }
 
 test('contacts', async ({ page }) => {
@@ -35,6 +34,15 @@ test('contacts', async ({ page }) => {
   await captureReply(page, 'chat-app-missing', 'message Ravi on Signal', 'not installed');
 });
 
+test('sharing a file with a contact', async ({ page }) => {
+  await openApp(page, 'contacts-granted');
+  await submitRequest(page, 'send the lab report pdf to Priya');
+  await pressControl(page, 'Share');
+  await captureWhenShown(page, 'share-chat-app', 'Telegram');
+  await pressControl(page, 'WhatsApp');
+  await captureWhenShown(page, 'share-contact', 'Which contact?');
+});
+
 test('phone tasks', async ({ page }) => {
   await openApp(page);
   await captureHandOff(page, 'alarm', 'wake me at 6:30 am');
@@ -46,9 +54,9 @@ test('phone tasks', async ({ page }) => {
   await captureHandOff(page, 'directions', 'directions to Pune railway station');
   await captureHandOff(page, 'music-app', 'play Kesariya');
   await submitRequest(page, 'play Monsoon Raga');
-  await page.getByRole('button', { name: 'Pause' }).waitFor();
+  await page.getByRole('slider').waitFor();
   await pressControl(page, 'Back');
-  await captureState(page, 'result-music');
+  await captureWhenShown(page, 'result-music', 'On this phone');
 });
 
 test('reminders', async ({ page }) => {
@@ -57,9 +65,8 @@ test('reminders', async ({ page }) => {
   await pressControl(page, /1:00/);
   await captureReply(page, 'reminder', 'remind me to pay the electricity bill tomorrow at 6 pm', 'can be late');
   await pressControl(page, 'See all');
-  await captureState(page, 'reminders');
+  await captureWhenShown(page, 'reminders', page.getByRole('button', { name: 'Cancel reminder: water the plants' }));
   await pressControl(page, 'Cancel reminder: water the plants');
   await pressControl(page, 'Cancel reminder: pay the electricity bill');
-  await page.getByText('No reminders').waitFor();
-  await captureState(page, 'reminders-empty');
+  await captureWhenShown(page, 'reminders-empty', 'No reminders');
 });

@@ -1,34 +1,35 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 import { openFileByName } from '@/tests/e2e/open-file';
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
 async function captureFile(page: Page, stateName: string, fileName: string, expectedText: string | RegExp) {
   await openFileByName(page, fileName);
-  await expect(page.getByText(expectedText).last()).toBeVisible();
-  await captureState(page, `preview-${stateName}`);
+  await captureWhenShown(page, `preview-${stateName}`, expectedText);
   await pressControl(page, 'Back');
 }
 
 test('photos, players and companions', async ({ page }) => {
   await openApp(page);
   await openFileByName(page, 'Goa beach 3.jpg', 'Goa beach');
-  await captureState(page, 'preview-photo');
+  await captureWhenShown(page, 'preview-photo', page.getByRole('img', { name: 'Goa beach 3.jpg' }));
   for (const [command, stateName] of [
     [/^Compress/, 'preview-companions'],
     [/^Convert/, 'preview-no-companion'],
   ] as const) {
     await pressControl(page, 'More actions for Goa beach 3.jpg');
     await pressControl(page, command);
-    await expect(page.getByRole('button', { name: 'Another app', exact: true })).toBeVisible();
-    await captureState(page, stateName);
+    await captureWhenShown(page, stateName, /^Another app$/);
     await page.keyboard.press('Escape');
   }
+  await page.mouse.dblclick(195, 380, { delay: 40 });
+  await captureState(page, 'preview-photo-zoomed');
   await pressControl(page, 'Back');
-  await captureFile(page, 'video', 'Goa sunset.mp4', '0:02');
-  await captureFile(page, 'audio', 'Monsoon Raga.mp3', '0:02');
+  await captureFile(page, 'video', 'Goa sunset.mp4', '0:08');
+  await captureFile(page, 'audio', 'Monsoon Raga.mp3', '0:24');
 });
 
 test('documents and packages', async ({ page }) => {
@@ -37,7 +38,12 @@ test('documents and packages', async ({ page }) => {
   await expect(page.getByTestId('pdf-page-2')).toBeAttached();
   await captureState(page, 'preview-pdf');
   await pressControl(page, 'Back');
-  await captureFile(page, 'pdf-locked', 'Credit card statement.pdf', 'This PDF is locked');
+  await openFileByName(page, 'Credit card statement.pdf');
+  await captureWhenShown(page, 'preview-pdf-locked', 'This PDF is locked');
+  await page.getByLabel('Password', { exact: true }).fill('incorrect');
+  await pressControl(page, 'Unlock');
+  await captureWhenShown(page, 'preview-pdf-wrong-password', 'That password is not right. Try again.');
+  await pressControl(page, 'Back');
   await captureFile(page, 'text', 'Goa packing list.txt', /Water the tulsi/);
   await captureFile(page, 'app', 'CityMetro-4.2.0.apk', 'com.example.metro');
   await captureFile(page, 'unsupported', 'Cover letter.docx', 'Opens in another app');
@@ -51,6 +57,5 @@ test('files that cannot be shown in full', async ({ page }) => {
   await captureFile(page, 'text-truncated', 'Server.log', /Showing the first/);
   await openFileByName(page, 'Fridge warranty.pdf');
   await callPhone(page, 'storage.updateVolume', '/storage/1A2B-3C4D', { mounted: false });
-  await expect(page.getByText('This file is gone')).toBeVisible();
-  await captureState(page, 'preview-gone');
+  await captureWhenShown(page, 'preview-gone', 'This file is gone');
 });

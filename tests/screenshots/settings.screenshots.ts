@@ -1,21 +1,35 @@
 import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 const SETTINGS_LINK = 'almari://settings';
 const WIDGET_FILE_NAMES = { 'Ask bar': 'ask-widget', Storage: 'storage-widget' };
 
+const SUBSCREENS = [
+  ['settings-widgets', /^Widgets/, 'Quick Settings tile'],
+  ['settings-no-reports', /^Reported/, 'When a reply is wrong'],
+  ['settings-privacy', /^Privacy/, 'Manage permissions'],
+] as const;
+
 test('settings', async ({ page }) => {
   await openApp(page);
   await callPhone(page, 'services.linkSource.openLink', SETTINGS_LINK);
-  await page.getByRole('heading', { name: 'Settings' }).waitFor();
-  await captureState(page, 'settings');
-  const subscreens = { widgets: /^Widgets/, 'no-reports': /^Reported/, privacy: /^Privacy/, licences: /^Licences/ };
-  for (const [name, label] of Object.entries(subscreens)) {
+  await captureWhenShown(page, 'settings', 'No saved requests');
+  await pressControl(page, /^App language/);
+  await captureWhenShown(page, 'settings-language', 'Français');
+  await page.keyboard.press('Escape');
+  for (const [stateName, label, expectedText] of SUBSCREENS) {
     await pressControl(page, label);
-    await captureState(page, `settings-${name}`);
+    await captureWhenShown(page, stateName, expectedText);
     await pressControl(page, 'Back');
   }
+  await page.getByRole('button', { name: /^Licences/ }).scrollIntoViewIfNeeded();
+  await captureState(page, 'settings-end');
+  await pressControl(page, /^Licences/);
+  await captureWhenShown(page, 'settings-licences', 'MobileNet V2');
+  await pressControl(page, /^MobileNet V2/);
+  await captureWhenShown(page, 'settings-licence-text', 'Apache License');
 });
 
 test('reported replies', async ({ page }) => {
@@ -25,7 +39,7 @@ test('reported replies', async ({ page }) => {
   await pressControl(page, 'Something else');
   await callPhone(page, 'services.linkSource.openLink', SETTINGS_LINK);
   await pressControl(page, /^Reported/);
-  await captureState(page, 'settings-reports');
+  await captureWhenShown(page, 'settings-reports', 'Reports stay on this phone');
 });
 
 test.describe('at the density of the launcher previews in assets/images', () => {

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
-
-async function captureWhenShown(page: Page, name: string, expectedText: string | RegExp): Promise<void> {
-  await page.getByText(expectedText).last().waitFor();
-  await captureState(page, name);
-}
 
 /** Retries until the recogniser's session has started. */
 function emitSpeech(page: Page, text: string, isFinal: boolean): Promise<void> {
@@ -36,7 +31,7 @@ test('voice input', async ({ page }) => {
   for (let wordCount = 1; wordCount <= words.length; wordCount += 1) {
     await emitSpeech(page, words.slice(0, wordCount).join(' '), false);
   }
-  await captureState(page, 'ask-listening');
+  await captureWhenShown(page, 'ask-listening', 'from December');
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Speak');
   await page.getByText('Say what you are looking for.').waitFor();
@@ -55,9 +50,9 @@ test('recorder', async ({ page }) => {
   await openFromMore(page, /^Recorder/);
   await captureWhenShown(page, 'recorder-idle', 'No recordings yet');
   await pressControl(page, 'Record');
-  await captureWhenShown(page, 'recorder-recording', /^0:0[3-9]$/);
+  await captureWhenShown(page, 'recorder-recording', page.getByRole('timer').filter({ hasNotText: /^0:0[0-2]$/ }));
   await pressControl(page, 'Pause');
-  await captureState(page, 'recorder-paused');
+  await captureWhenShown(page, 'recorder-paused', 'Resume');
   await pressControl(page, 'Stop');
   await captureWhenShown(page, 'recorder-recordings', /^Transcribe$/);
   await pressControl(page, 'Transcribe');
@@ -67,9 +62,9 @@ test('recorder', async ({ page }) => {
   await pressControl(page, 'Transcribe');
   await pressControl(page, 'Français');
   await emitSpeech(page, 'Le plombier passe jeudi', false);
-  await captureState(page, 'recorder-transcribing');
+  await captureWhenShown(page, 'recorder-transcribing', 'Le plombier passe jeudi');
   await emitSpeech(page, 'Le plombier passe jeudi. Parle-lui du robinet de la cuisine.', true);
-  await captureWhenShown(page, 'recorder-transcript', /^Saved as/);
+  await captureWhenShown(page, 'recorder-transcript', page.getByRole('button', { name: 'Transcribe again' }));
   await callPhone(page, 'services.microphone.setPermissionStatus', 'blocked');
   await pressControl(page, 'Record');
   await captureWhenShown(page, 'recorder-microphone-denied', 'Allow the microphone');

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MatchList } from './match-list';
 
+import { ResultTotals } from '@/app/result/result-totals';
 import { SortButton, ViewModeButton } from '@/components/files/sort-menu';
 import type { FileSelection } from '@/components/files/use-file-selection';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import type { FileSearchResult } from '@/hooks/use-file-search';
-import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import type { FileFilters } from '@/lib/files/file-filters';
@@ -53,15 +52,10 @@ export function ResultsPane({
   onSort,
   onClearTypes,
 }: ResultsPaneProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
   const [viewMode, setViewMode] = useState<Settings['viewMode']>('list');
   const { totals } = result;
-  const summary = totals?.fileCount ? (
-    <Row gap="xs" style={styles.summary}>
-      <Text role="heading" aria-live="polite" variant="subheading" style={styles.count}>
-        {`${t('fileCount', { count: totals.fileCount })} · ${formatBytes(totals.totalBytes)}`}
-      </Text>
+  const controls = (
+    <Row>
       <SortButton
         hasLabel
         sortOrder={sortOrder}
@@ -70,6 +64,11 @@ export function ResultsPane({
       />
       <ViewModeButton viewMode={viewMode} onChange={setViewMode} />
     </Row>
+  );
+  const summary = totals?.fileCount ? (
+    <View style={styles.summary}>
+      <ResultTotals totals={totals} control={controls} />
+    </View>
   ) : undefined;
   return (
     <MatchList
@@ -86,6 +85,5 @@ export function ResultsPane({
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  count: { flex: 1 },
+  summary: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
 });

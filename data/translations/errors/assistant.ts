@@ -4,7 +4,7 @@ export const ASSISTANT_ERRORS = {
   activity_not_found: {
     en: 'No app on this phone can open that.',
     hi: 'इस फ़ोन का कोई ऐप इसे नहीं खोल सकता।',
-    de: 'Keine App auf diesem Handy kann das öffnen.',
+    de: 'Keine App auf diesem Telefon kann das öffnen.',
     fr: 'Aucune application de ce téléphone ne peut ouvrir cela.',
   },
   country_code_missing: {

@@ -22,13 +22,13 @@ export const SPEECH_ERRORS = {
   speech_unavailable: {
     en: 'This phone cannot recognise speech without uploading it.',
     hi: 'यह फ़ोन आवाज़ को अपलोड किए बिना नहीं पहचान सकता।',
-    de: 'Dieses Handy kann Sprache nicht erkennen, ohne sie hochzuladen.',
+    de: 'Dieses Telefon kann Sprache nicht erkennen, ohne sie hochzuladen.',
     fr: 'Ce téléphone ne peut pas reconnaître la voix sans l’envoyer en ligne.',
   },
   speech_failed: {
     en: 'The phone’s speech service stopped. Please try again.',
     hi: 'फ़ोन की आवाज़ पहचानने वाली सेवा रुक गई। कृपया फिर कोशिश करें।',
-    de: 'Die Spracherkennung des Handys wurde beendet. Bitte versuche es noch einmal.',
+    de: 'Die Spracherkennung des Telefons wurde beendet. Bitte versuche es noch einmal.',
     fr: 'Le service vocal du téléphone s’est arrêté. Veuillez réessayer.',
   },
   no_speech: {
@@ -40,7 +40,7 @@ export const SPEECH_ERRORS = {
   language_pack_missing: {
     en: 'The language pack is not on this phone.',
     hi: 'इस फ़ोन में भाषा पैक नहीं है।',
-    de: 'Das Sprachpaket fehlt auf diesem Handy.',
+    de: 'Das Sprachpaket fehlt auf diesem Telefon.',
     fr: 'Le pack de langue n’est pas sur ce téléphone.',
   },
   language_pack_failed: {

@@ -27,6 +27,15 @@ function createUsbScenario(overrides: Partial<Volume>): Scenario {
 }
 
 export const SCENARIOS: Record<string, Scenario> = {
+  // Alarms never finishes loading, and Podcasts fails to load.
+  'directory-faults': ({ services: { fileSystem } }) => {
+    const listDirectory = fileSystem.listDirectory.bind(fileSystem);
+    fileSystem.listDirectory = async (path) => {
+      if (path === `${INTERNAL_ROOT}/Alarms`) await new Promise(() => undefined);
+      if (path === `${INTERNAL_ROOT}/Podcasts`) throw new Error(`Simulated I/O error in ${path}`);
+      return listDirectory(path);
+    };
+  },
   usb: createUsbScenario({}),
   'usb-read-only': createUsbScenario({ readOnly: true }),
   'usb-without-path': createUsbScenario({ isPathAccessible: false, totalBytes: 0, freeBytes: 0 }),

@@ -5,6 +5,10 @@ export const SCENARIOS: Record<string, Scenario> = {
   'no-usage-records': ({ services }) => {
     services.appUsage.records = { statistics: [], events: [], dataTransfers: null };
   },
+  'sensor-faults': ({ services: { deviceSensors, appUsage } }) => {
+    deviceSensors.getBatteryStatus = () => Promise.reject(new Error('Simulated battery service failure'));
+    appUsage.listUsageEvents = () => new Promise(() => undefined);
+  },
   'battery-low': ({ services: { deviceSensors } }) => {
     Object.assign(deviceSensors.battery, { level: 0.14, temperatureCelsius: 42.5 });
     deviceSensors.display.isBrightnessAdaptive = false;
