@@ -68,7 +68,11 @@ export function AlarmReply({ query }: { query: Query }): ReactElement {
   if (task) return <AlarmCard {...task} onChangeTime={() => setTask(null)} />;
   return (
     <ReplyCard {...APPEARANCE} title={t('whenToRing')}>
-      <TimePrompt suggestedHours={SUGGESTED_HOURS} onSelect={(ringAt) => setTask({ ringAt, trigger: 'immediate' })} />
+      <TimePrompt
+        suggestedHours={SUGGESTED_HOURS}
+        day={query.intent.day}
+        onSelect={(ringAt) => setTask({ ringAt, trigger: 'immediate' })}
+      />
     </ReplyCard>
   );
 }

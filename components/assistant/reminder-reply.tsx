@@ -81,6 +81,7 @@ export function ReminderReply({ query }: { query: Query }): ReactElement {
     <ReplyCard {...APPEARANCE} title={t('whenToRemind')} message={reminderText ?? undefined}>
       <TimePrompt
         suggestedHours={SUGGESTED_HOURS}
+        day={query.intent.day}
         asksForDate
         onSelect={(dueAt) => setTask({ dueAt, trigger: 'immediate' })}
       />

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,28 +14,37 @@ import { getNextOccurrence } from '@/lib/assistant/phone-tasks';
 
 interface TimePromptProps {
   suggestedHours: number[];
-  /** Without it, the chosen time is its next occurrence. */
+  /** The day that the request names, as YYYY-MM-DD. Only its time is then asked for. */
+  day: string | null;
+  /** Without it or `day`, the chosen time is its next occurrence. */
   asksForDate?: boolean;
   onSelect(timestamp: number): void;
 }
 
-function listSuggestions(hours: number[]): number[] {
+function listSuggestions(hours: number[], day: string | null): number[] {
+  if (day) return hours.map((hour) => parseISO(day).setHours(hour, 0)).filter((timestamp) => timestamp > Date.now());
   return hours.map((hour) => getNextOccurrence(new Date().setHours(hour, 0))).sort((first, second) => first - second);
 }
 
 /** Suggested times, and the system pickers for any other. */
-export function TimePrompt({ suggestedHours, asksForDate, onSelect }: TimePromptProps): ReactElement {
+export function TimePrompt({ suggestedHours, day, asksForDate, onSelect }: TimePromptProps): ReactElement {
   const { t } = useTranslation('assistant');
   const { dateTimePicker } = useRuntime().services;
   const { formatTime } = useFormatters();
   const formatDay = useFormatDay();
   const runAction = useRunAction();
-  const [suggestions] = useState(() => listSuggestions(suggestedHours));
+  const [suggestions] = useState(() => listSuggestions(suggestedHours, day));
+  const hasDate = asksForDate || day !== null;
+
+  async function chooseDate() {
+    if (day) return parseISO(day).getTime();
+    return asksForDate ? dateTimePicker.pickDate(Date.now()) : Date.now();
+  }
 
   async function pickTimestamp(): Promise<void> {
-    const date = asksForDate ? await dateTimePicker.pickDate(Date.now()) : Date.now();
+    const date = await chooseDate();
     const timestamp = date && (await dateTimePicker.pickTime(date));
-    if (timestamp) onSelect(asksForDate ? startOfMinute(timestamp).getTime() : getNextOccurrence(timestamp));
+    if (timestamp) onSelect(hasDate ? startOfMinute(timestamp).getTime() : getNextOccurrence(timestamp));
   }
 
   return (
@@ -43,7 +53,7 @@ export function TimePrompt({ suggestedHours, asksForDate, onSelect }: TimePrompt
         values={suggestions}
         columnCount={2}
         formatValue={(timestamp) =>
-          asksForDate ? `${formatDay(timestamp)}\n${formatTime(timestamp)}` : formatTime(timestamp)
+          hasDate ? `${formatDay(timestamp)}\n${formatTime(timestamp)}` : formatTime(timestamp)
         }
         onSelect={onSelect}
       />

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { chooseFileCommand, pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
@@ -22,8 +22,8 @@ async function enterName(name: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Name'), name);
 }
 
-function pressBackInSheet(): void {
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+async function pressBackInSheet(): Promise<void> {
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
 }
 
 test('a selection moves into a directory that is created in the picker', async () => {
@@ -53,7 +53,7 @@ test('Back in the picker opens the parent directory', async () => {
   await openDownloads();
   await chooseFileCommand('a.txt', 'Copy');
   await screen.findByRole('button', { name: 'Copy here' });
-  pressBackInSheet();
+  await pressBackInSheet();
   expect(await screen.findByRole('heading', { name: 'Phone' })).toBeOnTheScreen();
 });
 
@@ -61,9 +61,9 @@ test('Back in the picker closes it at the root of the volume', async () => {
   await openDownloads();
   await chooseFileCommand('a.txt', 'Copy');
   await screen.findByRole('button', { name: 'Copy here' });
-  pressBackInSheet();
+  await pressBackInSheet();
   await screen.findByRole('heading', { name: 'Phone' });
-  pressBackInSheet();
+  await pressBackInSheet();
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Copy here' })).toBeNull());
 });
 

@@ -157,3 +157,9 @@ describe('other apps', () => {
     expect(listActivities(phone)).toMatchObject([{ extras: { query: 'monsoon' } }]);
   });
 });
+
+test('a reminder for a day without a time suggests only times on that day', async () => {
+  await renderReply(await createTestPhone(), { kind: 'reminder', day: format(Date.now() + DAY_MS, 'yyyy-MM-dd') });
+
+  expect(await screen.findAllByRole('button', { name: /^Tomorrow/ })).toHaveLength(4);
+});
