@@ -51,5 +51,5 @@ test('device requests', async ({ page }) => {
   await captureWhenShown(page, 'reply-battery', 'Turn on Battery Saver');
   await pressControl(page, 'Back');
   await submitRequest(page, 'how much storage is left');
-  await captureWhenShown(page, 'reply-storage', 'free of 128 GB');
+  await captureWhenShown(page, 'reply-storage', /^free of /);
 });
