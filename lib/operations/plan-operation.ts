@@ -1,4 +1,4 @@
-import { findExistingFiles, findRootPath, statFiles, type Disk } from './disk';
+import { findRootPath, statFiles, type Disk } from './disk';
 import { findNameError, makeNameValid } from './names';
 import { createConflict, type Conflict, type OperationPlan, type PlanItem } from './operation-plan';
 import type {
@@ -61,10 +61,11 @@ async function readSources(disk: Disk, paths: readonly string[]): Promise<[FileI
     .find((path) => path !== undefined);
   if (protectedPath) throw new AppError('permission_denied', { path: protectedPath });
 
-  const sources = await findExistingFiles(disk, outerPaths);
-  const missingPaths = await filterInSlices(outerPaths, (path) => !sources.has(path));
-  if (sources.size === 0 && missingPaths.length > 0) throw new AppError('not_found', { path: missingPaths[0] });
-  return [[...sources.values()], missingPaths];
+  const stats = await statFiles(disk, outerPaths);
+  const sources = stats.filter((stat) => stat !== null);
+  const missingPaths = outerPaths.filter((_, pathIndex) => !stats[pathIndex]);
+  if (sources.length === 0 && missingPaths.length > 0) throw new AppError('not_found', { path: missingPaths[0] });
+  return [sources, missingPaths];
 }
 
 export async function createPlanItems(
