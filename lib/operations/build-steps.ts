@@ -18,6 +18,8 @@ interface Placement {
   action: FileAction;
   /** An existing file is replaced and an existing directory is merged into. */
   mayReplace: boolean;
+  /** The parent of `targetPath` does not exist yet, so neither does the target. */
+  isInNewDirectory: boolean;
   /** The stat that the conflict sheet showed. The content of a merged directory has none. */
   confirmedTarget?: FileInfo;
 }
@@ -68,6 +70,7 @@ function addDrafts(context: BuildContext, placement: Placement, replacedFile?: F
     targetPath: joinPath(targetPath, makeNameValid(child.name)),
     action,
     mayReplace: isReplacing,
+    isInNewDirectory: !isReplacing,
   }));
 }
 
@@ -76,7 +79,7 @@ async function placeLevel(context: BuildContext, placements: Placement[]): Promi
   const { disk, reservedKeys } = context;
   const existingFiles = await findExistingFiles(
     disk,
-    placements.map((placement) => placement.targetPath),
+    placements.filter((placement) => !placement.isInNewDirectory).map((placement) => placement.targetPath),
   );
   const children: Placement[][] = [];
   const conflictingPlacements: Placement[] = [];
@@ -148,6 +151,7 @@ export async function buildSteps(
     targetPath: item.targetPath,
     action: getFileAction(kind, item),
     mayReplace: confirmedTargets.has(item.source.path),
+    isInNewDirectory: false,
     confirmedTarget: confirmedTargets.get(item.source.path),
   }));
   while (placements.length > 0) placements = await placeLevel(context, placements);

@@ -8,6 +8,7 @@ import { deleteCopiedSources, runBatch } from './run-batch';
 import { settleSteps } from './settle-steps';
 import { findSourceChange, isCopyOf, isCopyStep, isDirectoryStep, isDocumentUri } from './step';
 import { isStepFinished, isStepInDoubt, type Step } from './step';
+import { TaskGroup } from './task-group';
 
 import { MIB } from '@/constants/limits';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
@@ -17,6 +18,8 @@ import { findVolumeOfPath } from '@/lib/volumes/volume';
 // A batch shares its journal commits and directory fsyncs. Its length doubles from 1, so the first file arrives at once.
 const MAX_BATCH_LENGTH = 512;
 const MAX_BATCH_BYTES = 64 * MIB;
+/** While one batch copies, the next is prepared and the previous one is renamed and journalled. */
+const MAX_OVERLAPPING_BATCHES = 3;
 /** Errors that every later step would meet too. */
 const FATAL_ERROR_CODES: ErrorCode[] = ['storage_full', 'read_only', 'volume_removed'];
 
@@ -45,8 +48,10 @@ function updateTotals(execution: Execution): void {
   // The steps of a task only commit its output, and its runner has reported the totals.
   if (execution.getOperation().task) return;
   const totals = getStepTotals(execution.steps);
-  execution.updateOperation(totals);
-  execution.reportProgress(totals.doneBytes);
+  // The totals leave out what a running batch has copied so far.
+  const { doneBytes } = execution.runningBatchCount > 0 ? execution.getOperation() : totals;
+  execution.updateOperation({ ...totals, doneBytes });
+  execution.reportProgress(doneBytes);
 }
 
 /** Settles what is in doubt, then journals `steps` and reports their changes, even when settling fails. */
@@ -88,8 +93,8 @@ async function throwIfEjected(execution: Execution, batch: Step[]): Promise<void
   });
 }
 
-async function performBatch(execution: Execution, batch: Step[]): Promise<void> {
-  await prepareBatch(execution, batch);
+async function performBatch(execution: Execution, batch: Step[], reservedKeys: Set<string>): Promise<void> {
+  await prepareBatch(execution, batch, reservedKeys);
   await execution.saveSteps(batch);
   try {
     await runBatch(execution, batch.filter(isStepInDoubt));
@@ -98,10 +103,11 @@ async function performBatch(execution: Execution, batch: Step[]): Promise<void> 
   }
 }
 
-async function executeBatch(execution: Execution, batch: Step[]): Promise<void> {
+async function executeBatch(execution: Execution, batch: Step[], reservedKeys: Set<string>): Promise<void> {
   if (batch.length === 0) return;
+  execution.runningBatchCount += 1;
   try {
-    await performBatch(execution, batch);
+    await performBatch(execution, batch, reservedKeys).finally(() => (execution.runningBatchCount -= 1));
   } catch (error) {
     if (await keepPausedPartial(execution, batch)) throw error;
     await concludeSteps(execution, batch);
@@ -177,6 +183,39 @@ function blocksDirectoryRemoval(step: Step): boolean {
   return step.action !== 'remove_directory' && !isStepFinished(step);
 }
 
+/** A lone copy can be paused midway, and a replaced file may be the source of another step, so those run alone. */
+function canOverlap(batch: Step[]): boolean {
+  return batch.length > 1 && batch.every((step) => isCopyStep(step) && !step.replacedFile);
+}
+
+async function executeBatches(execution: Execution, steps: Step[], signal?: AbortSignal): Promise<void> {
+  const reservedKeys = new Set(steps.map((step) => getPathKey(step.targetPath)));
+  const occupiedKeys = new Set<string>();
+  const taskGroup = new TaskGroup();
+
+  async function executeUnblockedSteps(batch: Step[]): Promise<void> {
+    // In an undo, a replaced file returns to the path that an earlier step vacates, so it waits if that step failed.
+    const unblockedSteps = batch.filter((step) => !occupiedKeys.has(getPathKey(step.targetPath)));
+    await executeBatch(execution, unblockedSteps, reservedKeys);
+    for (const step of batch) if (!isStepFinished(step)) occupiedKeys.add(getPathKey(step.source.path));
+  }
+
+  for (let stepIndex = 0, maxLength = 1; stepIndex < steps.length; ) {
+    const batch = takeBatch(execution, steps, stepIndex, maxLength);
+    await taskGroup.waitUntilAtMost(canOverlap(batch) ? MAX_OVERLAPPING_BATCHES - 1 : 0);
+    if (signal?.aborted) {
+      await taskGroup.waitUntilAtMost(0);
+      throwIfCancelled(signal);
+    }
+    if (batch[0].action === 'remove_directory' && execution.steps.some(blocksDirectoryRemoval)) return;
+    if (canOverlap(batch)) taskGroup.addTask(executeUnblockedSteps(batch));
+    else await executeUnblockedSteps(batch);
+    stepIndex += batch.length;
+    maxLength = Math.min(2 * maxLength, MAX_BATCH_LENGTH);
+  }
+  await taskGroup.waitUntilAtMost(0);
+}
+
 /** Runs every unfinished step. One that fails keeps its error and stays unfinished; a fatal error rejects. */
 export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
   await settleEarlierRun(execution);
@@ -186,21 +225,7 @@ export async function executeSteps(execution: Execution, signal?: AbortSignal): 
   // The step of a paused partial file goes first, so that it is a batch of its own again.
   steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));
   await checkVolumes(execution, steps);
-
-  const occupiedKeys = new Set<string>();
-  for (let stepIndex = 0, maxLength = 1; stepIndex < steps.length;) {
-    throwIfCancelled(signal);
-    const batch = takeBatch(execution, steps, stepIndex, maxLength);
-    if (batch[0].action === 'remove_directory' && execution.steps.some(blocksDirectoryRemoval)) return;
-    // In an undo, a replaced file returns to the path that an earlier step vacates, so it waits if that step failed.
-    await executeBatch(
-      execution,
-      batch.filter((step) => !occupiedKeys.has(getPathKey(step.targetPath))),
-    );
-    for (const step of batch) if (!isStepFinished(step)) occupiedKeys.add(getPathKey(step.source.path));
-    stepIndex += batch.length;
-    maxLength = Math.min(2 * maxLength, MAX_BATCH_LENGTH);
-  }
+  await executeBatches(execution, steps, signal);
 }
 
 /** Removes the directories that an unfinished operation created and left empty. A retry creates them again. */

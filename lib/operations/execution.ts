@@ -1,3 +1,5 @@
+import type { Mutex } from 'async-mutex';
+
 import type { Disk } from './disk';
 import type { FileOperation } from './operation';
 import type { TaskRunner, VerifySources } from './operation-request';
@@ -28,6 +30,9 @@ export interface Execution extends Disk {
   steps: Step[];
   session: Session;
   runner: TaskRunner | undefined;
+  /** Of the batches that overlap, only the one that holds this writes file content. */
+  copyMutex: Mutex;
+  runningBatchCount: number;
   getOperation(): FileOperation;
   updateOperation(changes: Partial<FileOperation>): void;
   /** Journals the operation with `changedSteps`. */

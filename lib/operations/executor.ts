@@ -96,6 +96,8 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
       steps,
       session: getSession(operationId),
       runner: runners.get(kind),
+      copyMutex: new Mutex(),
+      runningBatchCount: 0,
       getOperation: () => getOperation(operationId),
       updateOperation: (changes) => updateOperation(operationId, changes),
       saveSteps: (changedSteps) => journal.saveOperation(getOperation(operationId), changedSteps),

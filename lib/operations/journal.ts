@@ -1,7 +1,7 @@
 import type { FileOperation } from './operation';
 import { isStepInDoubt, type Step } from './step';
 
-import { splitIntoChunks } from '@/lib/collections';
+import { groupBy, splitIntoChunks } from '@/lib/collections';
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import { saveTrashItems } from '@/lib/trash/trash-records';
 
@@ -22,11 +22,14 @@ export interface Journal {
 }
 
 async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): Promise<void> {
-  await sql.executeStatement(
-    `INSERT OR REPLACE INTO operation_steps (operation_id, step_index, is_in_doubt, step)
-     SELECT ?, value ->> 'index', value ->> 'state' IN ('started', 'written'), value FROM json_each(?)`,
-    [operationId, JSON.stringify(steps)],
-  );
+  // The index and the flag are passed apart from each step, which SQLite would otherwise parse again to read them.
+  for (const [isInDoubt, groupSteps] of groupBy(steps, isStepInDoubt)) {
+    await sql.executeStatement(
+      `INSERT OR REPLACE INTO operation_steps (operation_id, step_index, is_in_doubt, step)
+       SELECT ?, key, ?, value FROM json_each(?)`,
+      [operationId, Number(isInDoubt), JSON.stringify(Object.fromEntries(groupSteps.map((step) => [step.index, step])))],
+    );
+  }
   const trashItems = steps.flatMap((step) => (step.trashItem && !isStepInDoubt(step) ? [step.trashItem] : []));
   await saveTrashItems(sql, trashItems, operationId);
 }

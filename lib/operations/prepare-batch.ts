@@ -76,14 +76,16 @@ async function assignTemporaryPaths(execution: Execution, steps: Step[], reserve
   });
 }
 
-/** Checks each pending step against the disk, and starts it with every path that it will touch, or skips it. */
-export async function prepareBatch(execution: Execution, batch: Step[]): Promise<void> {
+/**
+ * Checks each pending step against the disk, and starts it with every path that it will touch, or skips it.
+ * `reservedKeys` holds the paths that no partial or numbered name may take, and gains those that are assigned.
+ */
+export async function prepareBatch(execution: Execution, batch: Step[], reservedKeys: Set<string>): Promise<void> {
   const pendingSteps = batch.filter((step) => step.state === 'pending');
   for (const step of pendingSteps) Object.assign(step, { error: undefined, trashItem: undefined });
   await skipChangedSources(execution, pendingSteps);
 
   const steps = pendingSteps.filter((step) => step.state === 'pending');
-  const reservedKeys = new Set(batch.map((step) => getPathKey(step.targetPath)));
   const claimingSteps = steps.filter(
     (step) => isCopyStep(step) || (step.action === 'rename' && !changesOnlyCase(step)),
   );

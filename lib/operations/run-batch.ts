@@ -1,7 +1,8 @@
 import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
-import type { Execution } from './execution';
+import { getStepTotals, type Execution } from './execution';
 import { findSourceChange, isDocumentUri, isStepFinished, type Step, type StepAction, type StepState } from './step';
 
+import { sumBy } from '@/lib/collections';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import type { BatchErrors, PathPair } from '@/lib/services/operations/file-writer';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
@@ -72,10 +73,11 @@ async function verifyPartials(execution: Execution, steps: Step[]): Promise<Step
   return steps.filter((step) => !step.error);
 }
 
-async function writePartials(execution: Execution, steps: Step[]): Promise<Step[]> {
+async function copyContent(execution: Execution, steps: Step[]): Promise<BatchErrors> {
   const { fileWriter, session } = execution;
   const { pausedPartial } = session;
-  const startBytes = execution.getOperation().doneBytes + (pausedPartial?.sizeBytes ?? 0);
+  const startBytes = pausedPartial ? getStepTotals(execution.steps).doneBytes : execution.getOperation().doneBytes;
+  const resumedBytes = pausedPartial?.sizeBytes ?? 0;
   session.pausedPartial = undefined;
   const errors = await fileWriter.copyFiles(
     steps.map((step) => ({
@@ -83,8 +85,19 @@ async function writePartials(execution: Execution, steps: Step[]): Promise<Step[
       targetPath: getTemporaryPath(step),
       isResumed: step.temporaryPath === pausedPartial?.path,
     })),
-    { signal: session.controller.signal, onProgress: (doneBytes) => execution.reportProgress(startBytes + doneBytes) },
+    {
+      signal: session.controller.signal,
+      onProgress: (doneBytes) => execution.reportProgress(startBytes + resumedBytes + doneBytes),
+    },
   );
+  // Progress events are throttled, and the next batch counts on from here.
+  const copiedSteps = steps.filter((_, stepIndex) => !errors[stepIndex]);
+  execution.updateOperation({ doneBytes: startBytes + sumBy(copiedSteps, (step) => step.source.sizeBytes) });
+  return errors;
+}
+
+async function writePartials(execution: Execution, steps: Step[]): Promise<Step[]> {
+  const errors = await execution.copyMutex.runExclusive(() => copyContent(execution, steps));
   errors.forEach((error, stepIndex) => {
     // Something else took the name first, so the file there must not be removed as a partial.
     if (error?.code === 'already_exists') steps[stepIndex].temporaryPath = undefined;

@@ -107,6 +107,16 @@ function createUndo(seed: number): Scenario {
   };
 }
 
+/** The files make batches of 1, 2, 4 and 2 steps, of which the last three overlap. */
+function createOverlappingMove(): Scenario {
+  const paths = [...'abcdefghi'];
+  const sourcePaths = getTopLevelPaths(`${INTERNAL_ROOT}/From`, paths);
+  return {
+    tree: { ...createTree(`${INTERNAL_ROOT}/From`, paths, 'new'), [`${SD_ROOT}/To/d.partial`]: 'own-0' },
+    start: (process) => startReplacing(process, { kind: 'move', sourcePaths, destinationDirectory: `${SD_ROOT}/To` }),
+  };
+}
+
 export const SCENARIOS: Record<string, (seed: number) => Scenario> = {
   copy: (seed) => createTransfer(seed, 'copy', INTERNAL_ROOT, SD_ROOT),
 
@@ -120,4 +130,5 @@ export const SCENARIOS: Record<string, (seed: number) => Scenario> = {
     tree: { [`${SD_ROOT}/x`]: 'new-0', [`${SD_ROOT}/x.partial`]: 'own-0' },
     start: (process) => startReplacing(process, { kind: 'rename', sourcePath: `${SD_ROOT}/x`, newName: 'X' }),
   }),
+  'move in overlapping batches': createOverlappingMove,
 };
