@@ -1,6 +1,6 @@
 import { completeSteps, createDirectoryDraft } from './build-steps';
 import { findExistingFiles, type Disk } from './disk';
-import { isDirectoryStep, type Step, type StepDraft } from './step';
+import { isCopyOf, isDirectoryStep, type Step, type StepDraft } from './step';
 
 import type { Database } from '@/lib/database/database';
 import { getBaseName } from '@/lib/files/paths';
@@ -16,15 +16,16 @@ export async function buildUndoSteps(
 ): Promise<Step[]> {
   const doneSteps = steps.filter((step) => step.state === 'done');
   const moves = doneSteps.filter((step) => step.action === 'rename' || step.action === 'transfer');
-  // A moved file may have been edited since, and FAT rounds its mtime.
   const targets = await findExistingFiles(
     disk,
     moves.map((step) => step.targetPath),
   );
   const reversedMoves = moves.map<StepDraft>(({ action, source, targetPath, fileCount }) => {
     const plannedTarget = { ...source, path: targetPath, name: getBaseName(targetPath) };
-    const target = (!source.isDirectory && targets.get(targetPath)) || plannedTarget;
-    return { action, source: target, targetPath: source.path, fileCount };
+    const target = targets.get(targetPath);
+    // FAT rounds the mtime of the moved file. Any other file differs from plannedTarget, so its step is skipped.
+    const movedFile = target && !source.isDirectory && isCopyOf(target, source) ? target : plannedTarget;
+    return { action, source: movedFile, targetPath: source.path, fileCount };
   });
   const originalPaths = new Map(doneSteps.map((step) => [step.movedToPath, step.source.path]));
   const reversedDirectories = doneSteps

@@ -83,6 +83,17 @@ test('Undo keeps a file that took the name of a directory which the move created
   expect(readFiles(`${SD_ROOT}/Trip`)).toEqual({ notes: 'text' });
 });
 
+test.each([TRIP, SD_ROOT])('Undo leaves another file that took the name of one moved to %s', async (directory) => {
+  const { phone, engine, runRequest } = await createEngineFixture({ [`${DOWNLOAD}/a.txt`]: 'moved' });
+  const { id } = await runRequest(createTransferRequest('move', [`${DOWNLOAD}/a.txt`], directory));
+  phone.writeFiles({ [`${directory}/a.txt`]: 'another file' });
+
+  const undo = await engine.waitForOperation(await engine.undoOperation(id));
+
+  expect(undo.error).toMatchObject({ code: 'source_changed' });
+  expect(phone.readText(`${directory}/a.txt`)).toBe('another file');
+});
+
 test('a rename of the destination of a running task waits for its output', async () => {
   const { phone, engine, startRequest, readFiles } = await createEngineFixture({ [`${TRIP}/`]: '' });
   let renameId = '';
