@@ -12,7 +12,7 @@ import { listFiles, type PlannedRange } from './transfer-plan';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
-import { throwFirstError } from '@/lib/operations/disk';
+import { setDirectoryTimes, throwFirstError } from '@/lib/operations/disk';
 import { getNumberedName } from '@/lib/operations/names';
 import type { Services } from '@/lib/services';
 
@@ -115,6 +115,15 @@ export class Inbox {
     await this.services.fileWriter.syncPaths(parentPaths);
     await this.saveRecord();
     return files.length;
+  }
+
+  /** Runs after the last file, because each new entry changes the mtime of its directory. */
+  finishDirectories(topNodes: readonly TreeNode[]): Promise<void> {
+    const directories = flattenTree(topNodes).filter((node) => node.isDirectory);
+    return setDirectoryTimes(
+      this.services.fileWriter,
+      directories.map((node) => ({ path: this.getTargetPath(node), modifiedAt: node.modifiedAt })),
+    );
   }
 
   /** After a failure: removes the partial files, except those with a verified start when `keepsVerifiedRanges`. */

@@ -69,6 +69,7 @@ export async function receiveFiles(
   }
 
   for (const batch of batches) await receiveBatch(batch);
+  await inbox.finishDirectories(topNodes);
 
   // The files are saved whatever happens now. Until the sender confirms that it knows, a retry needs the record.
   const [confirmation] = await Promise.allSettled([

@@ -5,7 +5,6 @@ import { buildOfferTree, planTransfer, type TransferPlan } from './transfer-plan
 
 import { AppError, hasErrorCode } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getParentPath } from '@/lib/files/paths';
 import { listSourceTree, type SourceFile } from '@/lib/files/source-tree';
 import { makeNameValid } from '@/lib/operations/names';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
@@ -24,12 +23,10 @@ export async function createOffer(
   sendSources: SendSources,
   transferId: string,
 ): Promise<Offer> {
-  const allSources =
+  const sources =
     'paths' in sendSources
       ? await listSourceTree(fileWriter, sendSources.paths)
       : sendSources.documents.map((document) => ({ ...document, relativePath: makeNameValid(document.name) }));
-  const parentPaths = new Set(allSources.map((source) => getParentPath(source.relativePath)));
-  const sources = allSources.filter((source) => !source.isDirectory || !parentPaths.has(source.relativePath));
   const items = sources.map(({ relativePath, isDirectory, sizeBytes, modifiedAt }) => ({
     path: relativePath,
     isDirectory,

@@ -34,8 +34,9 @@ interface BuildContext {
   drafts: StepDraft[];
 }
 
-export function createDirectoryDraft(action: StepAction, path: string): StepDraft {
-  const source = { path, name: getBaseName(path), isDirectory: true, sizeBytes: 0, modifiedAt: 0 };
+/** `modifiedAt` is the mtime of the directory that is copied or moved, and 0 when there is none. */
+export function createDirectoryDraft(action: StepAction, path: string, modifiedAt = 0): StepDraft {
+  const source = { path, name: getBaseName(path), isDirectory: true, sizeBytes: 0, modifiedAt };
   return { action, source, targetPath: path, fileCount: 0 };
 }
 
@@ -61,9 +62,12 @@ function addDrafts(context: BuildContext, placement: Placement, replacedFile?: F
     });
     return [];
   }
-  if (!isReplacing) context.drafts.push(createDirectoryDraft('create_directory', targetPath));
+  if (!isReplacing) context.drafts.push(createDirectoryDraft('create_directory', targetPath, source.modifiedAt));
   if (action !== 'copy') {
-    context.drafts.push({ ...createDirectoryDraft('remove_directory', source.path), movedToPath: targetPath });
+    context.drafts.push({
+      ...createDirectoryDraft('remove_directory', source.path, source.modifiedAt),
+      movedToPath: targetPath,
+    });
   }
   return (context.childrenByParent.get(source.path) ?? []).map((child) => ({
     source: child,

@@ -241,3 +241,14 @@ test('a document of unknown size is imported from a drive that has no path', asy
 
   expect(readFiles(DOWNLOAD)).toEqual({ '.._scan.pdf': 'scan' });
 });
+
+test.each(['copy', 'move'] as const)('a %s to another volume keeps the mtime of a directory', async (kind) => {
+  const modifiedAt = Date.parse('2019-05-04T10:00:00Z');
+  const { phone, runRequest } = await createEngineFixture({ [`${DOWNLOAD}/Trip/a.jpg`]: 'a' });
+  const { fileWriter } = phone.services;
+  await fileWriter.setModificationTimes([{ path: `${DOWNLOAD}/Trip`, modifiedAt }]);
+
+  await runRequest(createTransferRequest(kind, [`${DOWNLOAD}/Trip`], SD_ROOT));
+
+  expect(await fileWriter.statPaths([`${SD_ROOT}/Trip`])).toMatchObject([{ modifiedAt }]);
+});

@@ -4,7 +4,7 @@ import { splitIntoChunks } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, isSameOrDescendant, joinPath } from '@/lib/files/paths';
-import type { BatchErrors, FileWriter } from '@/lib/services/operations/file-writer';
+import type { BatchErrors, FileWriter, ModificationTime } from '@/lib/services/operations/file-writer';
 
 const PATHS_PER_STAT_CALL = 2000;
 
@@ -95,6 +95,13 @@ export async function findAvailablePaths(
     openIndexes = openIndexes.filter((_, statIndex) => stats[statIndex]);
   }
   return paths;
+}
+
+/** Sets and flushes the mtimes of finished directories. A few file systems refuse, which is not an error. */
+export async function setDirectoryTimes(fileWriter: FileWriter, directories: ModificationTime[]): Promise<void> {
+  if (directories.length === 0) return;
+  const errors = await fileWriter.setModificationTimes(directories);
+  await fileWriter.syncPaths(directories.filter((_, index) => !errors[index]).map(({ path }) => path));
 }
 
 /** Throws the first error of a batch whose code is not in `toleratedCodes`. */

@@ -1,4 +1,4 @@
-import { findExistingFiles, findRootPath, getParentPaths, statFiles, throwFirstError } from './disk';
+import { findExistingFiles, findRootPath, getParentPaths, setDirectoryTimes, statFiles, throwFirstError } from './disk';
 import { getStepTotals, listPathChanges, type Execution } from './execution';
 import { findCapacityError } from './operation-plan';
 import { PathSet } from './path-set';
@@ -13,6 +13,7 @@ import { TaskGroup } from './task-group';
 import { MIB } from '@/constants/limits';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import { getPathKey } from '@/lib/files/paths';
+import type { ModificationTime } from '@/lib/services/operations/file-writer';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 // A batch shares its journal commits and directory fsyncs. Its length doubles from 1, so the first file arrives at once.
@@ -200,7 +201,7 @@ async function executeBatches(execution: Execution, steps: Step[], signal?: Abor
     for (const step of batch) if (!isStepFinished(step)) occupiedKeys.add(getPathKey(step.source.path));
   }
 
-  for (let stepIndex = 0, maxLength = 1; stepIndex < steps.length; ) {
+  for (let stepIndex = 0, maxLength = 1; stepIndex < steps.length;) {
     const batch = takeBatch(execution, steps, stepIndex, maxLength);
     await taskGroup.waitUntilAtMost(canOverlap(batch) ? MAX_OVERLAPPING_BATCHES - 1 : 0);
     if (signal?.aborted) {
@@ -216,6 +217,12 @@ async function executeBatches(execution: Execution, steps: Step[], signal?: Abor
   await taskGroup.waitUntilAtMost(0);
 }
 
+function listCopiedDirectories(steps: Step[]): ModificationTime[] {
+  return steps
+    .filter(({ action, state, source }) => action === 'create_directory' && state === 'done' && source.modifiedAt > 0)
+    .map(({ source, targetPath }) => ({ path: targetPath, modifiedAt: source.modifiedAt }));
+}
+
 /** Runs every unfinished step. One that fails keeps its error and stays unfinished; a fatal error rejects. */
 export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
   await settleEarlierRun(execution);
@@ -226,6 +233,8 @@ export async function executeSteps(execution: Execution, signal?: AbortSignal): 
   steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));
   await checkVolumes(execution, steps);
   await executeBatches(execution, steps, signal);
+  // Last, because each new entry changes the mtime of its directory.
+  await setDirectoryTimes(execution.fileWriter, listCopiedDirectories(execution.steps));
 }
 
 /** Removes the directories that an unfinished operation created and left empty. A retry creates them again. */

@@ -27,7 +27,11 @@ async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): 
     await sql.executeStatement(
       `INSERT OR REPLACE INTO operation_steps (operation_id, step_index, is_in_doubt, step)
        SELECT ?, key, ?, value FROM json_each(?)`,
-      [operationId, Number(isInDoubt), JSON.stringify(Object.fromEntries(groupSteps.map((step) => [step.index, step])))],
+      [
+        operationId,
+        Number(isInDoubt),
+        JSON.stringify(Object.fromEntries(groupSteps.map((step) => [step.index, step]))),
+      ],
     );
   }
   const trashItems = steps.flatMap((step) => (step.trashItem && !isStepInDoubt(step) ? [step.trashItem] : []));

@@ -30,9 +30,9 @@ export async function buildUndoSteps(
   const originalPaths = new Map(doneSteps.map((step) => [step.movedToPath, step.source.path]));
   const reversedDirectories = doneSteps
     .filter(isDirectoryStep)
-    .map<StepDraft>(({ action, targetPath }) =>
+    .map<StepDraft>(({ action, source, targetPath }) =>
       action === 'remove_directory'
-        ? createDirectoryDraft('create_directory', targetPath)
+        ? createDirectoryDraft('create_directory', targetPath, source.modifiedAt)
         : { ...createDirectoryDraft('remove_directory', targetPath), movedToPath: originalPaths.get(targetPath) },
     );
   const restores = (await listTrashItems(database, operationId)).map<StepDraft>((item) => ({

@@ -1,7 +1,13 @@
 import { requireNativeModule, type NativeModule } from 'expo';
 
 import type { FileInfo } from '@/lib/files/file-info';
-import type { BatchErrors, FileCopy, FileWriter, PathPair } from '@/lib/services/operations/file-writer';
+import type {
+  BatchErrors,
+  FileCopy,
+  FileWriter,
+  ModificationTime,
+  PathPair,
+} from '@/lib/services/operations/file-writer';
 import { runNativeTask, unwrapNativeResult, type NativeResult } from '@/platform/native-call';
 
 declare class FileWriterModule extends NativeModule {
@@ -14,6 +20,7 @@ declare class FileWriterModule extends NativeModule {
   renamePaths(renames: PathPair[]): NativeResult<BatchErrors>;
   deletePaths(paths: string[]): NativeResult<BatchErrors>;
   deleteTrees(taskId: string, paths: string[]): NativeResult<BatchErrors>;
+  setModificationTimes(files: ModificationTime[]): NativeResult<BatchErrors>;
   syncPaths(paths: string[]): NativeResult<void>;
 }
 
@@ -29,5 +36,6 @@ export const fileWriter: FileWriter = {
   renamePaths: (renames) => unwrapNativeResult(writerModule.renamePaths(renames)),
   deletePaths: (paths) => unwrapNativeResult(writerModule.deletePaths(paths)),
   deleteTrees: (paths, options) => runNativeTask(options, (taskId) => writerModule.deleteTrees(taskId, paths)),
+  setModificationTimes: (files) => unwrapNativeResult(writerModule.setModificationTimes(files)),
   syncPaths: (paths) => unwrapNativeResult(writerModule.syncPaths(paths)),
 };

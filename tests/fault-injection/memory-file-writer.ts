@@ -90,6 +90,8 @@ export function createMemoryFileWriter(volumes: MemoryVolume[], reachFaultPoint:
         for (const [descendantPath] of enterVolume(path).listTree(path).reverse()) deletePath(descendantPath);
         deletePath(path);
       }),
+    setModificationTimes: (files) =>
+      runEach(files, ({ path, modifiedAt }) => Object.assign(enterVolume(path).getInode(path), { modifiedAt })),
     async syncPaths(paths) {
       for (const path of paths) {
         const volume = enterVolume(path);

@@ -27,6 +27,14 @@ test('keeps modification times and empty directories', async () => {
   ]);
 });
 
+test('keeps the modification time of a directory that has files', async () => {
+  const modifiedAt = Date.parse('2019-05-04T10:00:00Z');
+  const { runTransfer, sender, receiver } = await createPhonePair({ 'Trip/a.jpg': 'a' });
+  await sender.services.fileWriter.setModificationTimes([{ path: `${INTERNAL_ROOT}/Trip`, modifiedAt }]);
+  await runTransfer();
+  expect(await receiver.services.fileWriter.statPaths([`${RECEIVED}/Trip`])).toMatchObject([{ modifiedAt }]);
+});
+
 test('adds received files to the index', async () => {
   const { runTransfer, receiver } = await createPhonePair(FILES);
   await runTransfer();

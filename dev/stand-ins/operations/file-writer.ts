@@ -135,6 +135,13 @@ export function createFileWriter(storage: SimulatedStorage): FileWriterStandIn {
         for (const file of descendants.reverse()) deletePath(file.path);
         deletePath(path);
       }),
+    setModificationTimes: (files) =>
+      runEach(
+        files,
+        (file) => file.path,
+        ({ path, modifiedAt }) =>
+          fs.utimesSync(storage.resolveWritableHostPath(path), new Date(), new Date(modifiedAt)),
+      ),
     async syncPaths(paths) {
       for (const path of paths) await mapNodeErrors(path, () => syncPath(path));
     },

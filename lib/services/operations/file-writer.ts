@@ -15,6 +15,8 @@ export interface FileCopy extends PathPair {
   isResumed: boolean;
 }
 
+export type ModificationTime = Pick<FileInfo, 'path' | 'modifiedAt'>;
+
 /** The batched file system calls of the operation engine. No call overwrites an existing path. */
 export interface FileWriter {
   /** An absent path gives `null`; any other failure rejects. */
@@ -38,6 +40,8 @@ export interface FileWriter {
   deletePaths(paths: string[]): Promise<BatchErrors>;
   /** Deletes files, and directories with their content. An absent path is an error. */
   deleteTrees(paths: string[], options: TaskOptions): Promise<BatchErrors>;
+  /** Sets the mtime of files or directories, without an fsync. */
+  setModificationTimes(files: ModificationTime[]): Promise<BatchErrors>;
   /** Fsyncs files or directories. */
   syncPaths(paths: string[]): Promise<void>;
 }
