@@ -13,10 +13,12 @@ function changesOnlyCase(step: Step): boolean {
   return step.action === 'rename' && getPathKey(step.source.path) === getPathKey(step.targetPath);
 }
 
+function removesTree({ action, source }: Step): boolean {
+  return (action === 'trash' || action === 'delete') && source.isDirectory;
+}
+
 /** Trash and delete must not take files that were added to a directory after it was confirmed. */
 async function findDirectoryGrowth({ fileWriter }: Execution, step: Step): Promise<ErrorDetails | undefined> {
-  const isRemoval = step.action === 'trash' || step.action === 'delete';
-  if (!isRemoval || !step.source.isDirectory) return undefined;
   const files = (await fileWriter.listTree(step.source.path)).filter((file) => !file.isDirectory);
   const hasGrown = files.length > step.fileCount || sumBy(files, (file) => file.sizeBytes) > step.source.sizeBytes;
   return hasGrown ? { code: 'source_changed', parameters: { path: step.source.path } } : undefined;
@@ -36,7 +38,7 @@ async function skipChangedSources(execution: Execution, steps: Step[]): Promise<
       continue;
     }
     step.error = findSourceChange(step.source, currentStat);
-    step.error ??= await findDirectoryGrowth(execution, step);
+    if (removesTree(step)) step.error ??= await findDirectoryGrowth(execution, step);
     if (step.error) step.state = 'skipped';
   }
 }
