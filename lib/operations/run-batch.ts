@@ -130,6 +130,10 @@ function getSourcePaths(steps: Step[]): string[] {
 /** Finishes `copied` steps. A source that changed since it was copied stays. */
 export async function deleteCopiedSources(execution: Execution, steps: Step[]): Promise<void> {
   const sources = await findExistingFiles(execution, getSourcePaths(steps));
+  // An earlier run may have deleted these and stopped before its fsync.
+  const absentPaths = getSourcePaths(steps).filter((path) => !sources.has(path));
+  const directories = await findExistingFiles(execution, getParentPaths(absentPaths));
+  await execution.fileWriter.syncPaths([...directories.keys()]);
   for (const step of steps) {
     const currentSource = sources.get(step.source.path);
     step.error = currentSource && findSourceChange(step.source, currentSource);
