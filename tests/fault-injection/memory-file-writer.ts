@@ -31,7 +31,7 @@ export function createMemoryFileWriter(volumes: MemoryVolume[], reachFaultPoint:
     Object.assign(inode, { content: inode.content + text, isContentFlushed: false });
   }
 
-  function copyFile({ sourcePath, targetPath, isResumed }: FileCopy): void {
+  function writeCopy({ sourcePath, targetPath, isResumed }: FileCopy): Inode {
     const source = enterVolume(sourcePath).getInode(sourcePath);
     const targetVolume = enterVolume(targetPath, true);
     const target = isResumed ? targetVolume.getInode(targetPath) : targetVolume.createEntry(targetPath, false);
@@ -41,7 +41,17 @@ export function createMemoryFileWriter(volumes: MemoryVolume[], reachFaultPoint:
     enterOpenFile(sourcePath);
     appendContent(targetPath, target, remainder.slice(middle));
     target.modifiedAt = source.modifiedAt;
-    enterOpenFile(targetPath).syncInode(target);
+    return target;
+  }
+
+  async function copyFiles(copies: FileCopy[]): Promise<BatchErrors> {
+    const targets = new Map<FileCopy, Inode>();
+    const writeErrors = await runEach(copies, (copy) => targets.set(copy, writeCopy(copy)));
+    const syncErrors = await runEach(copies, (copy) => {
+      const target = targets.get(copy);
+      if (target) enterOpenFile(copy.targetPath).syncInode(target);
+    });
+    return writeErrors.map((error, copyIndex) => error ?? syncErrors[copyIndex]);
   }
 
   function createTextFile({ path, text }: { path: string; text: string }): void {
@@ -78,7 +88,7 @@ export function createMemoryFileWriter(volumes: MemoryVolume[], reachFaultPoint:
         .listTree(path)
         .map((entry) => describeInode(...entry)),
     createDirectories: (paths) => runEach(paths, (path) => enterVolume(path, true).createEntry(path, true)),
-    copyFiles: (copies) => runEach(copies, copyFile),
+    copyFiles,
     createTextFiles: (files) => runEach(files, createTextFile),
     // The journal is not on these volumes, so it needs no reserve.
     allocateFile: async () => undefined,
