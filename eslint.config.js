@@ -53,7 +53,14 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      'import/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
       'no-console': 'error',
       'no-nested-ternary': 'error',
       // These rules parse every dependency to repeat checks that tsc makes.

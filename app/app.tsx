@@ -4,13 +4,13 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { RootNavigator } from './navigation/root-navigator';
-import { Providers } from './providers';
-import { StartupFailure } from './startup-failure';
-
 import { FONT_ASSETS } from '@/constants/typography';
 import type { NativeViews } from '@/contexts/native-views';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { RootNavigator } from './navigation/root-navigator';
+import { Providers } from './providers';
+import { StartupFailure } from './startup-failure';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -4,12 +4,12 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ThemeProvider } from './theme-provider';
-
 import { SnackbarHost } from '@/components/ui/snackbar-host';
 import { NativeViewsContext, type NativeViews } from '@/contexts/native-views';
 import { RuntimeContext } from '@/contexts/runtime';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { ThemeProvider } from './theme-provider';
 
 function createQueryClient(): QueryClient {
   // Every query is local, so none waits for a network and a retry would only repeat its failure.

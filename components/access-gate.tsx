@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './ui/empty-state';
-
 import { useHasAllFilesAccess, useRequestAllFilesAccess } from '@/hooks/use-storage';
+
+import { EmptyState } from './ui/empty-state';
 
 /** Renders `children` with all-files access, and otherwise explains and offers it. */
 export function AccessGate({ children }: { children: ReactNode }): ReactElement {

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
+import { useRuntime } from '@/contexts/runtime';
+
 import { FILE_APPEARANCES } from './files/file-appearance';
 import { IconTile, TILE_SIZE } from './ui/icon-tile';
-
-import { useRuntime } from '@/contexts/runtime';
 
 /** The launcher icon of an installed app, or the app tile until there is one. */
 export function AppIcon({ packageName, size = TILE_SIZE }: { packageName: string; size?: number }): ReactElement {

@@ -3,16 +3,16 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HEADER_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+import { usePlayHaptic } from '@/hooks/use-haptics';
+import type { TabRoutes } from '@/hooks/use-navigation';
+
 import { TopBar } from './ui/header';
 import { Icon, type IconName } from './ui/icon';
 import { Row } from './ui/stack';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
-
-import { HEADER_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
-import { usePlayHaptic } from '@/hooks/use-haptics';
-import type { TabRoutes } from '@/hooks/use-navigation';
 
 const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Ask', icon: 'chat-bubble' },

@@ -1,5 +1,5 @@
-import { createRequiredContext } from './create-required-context';
-
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { createRequiredContext } from './create-required-context';
 
 export const [RuntimeContext, useRuntime] = createRequiredContext<Runtime>('RuntimeContext');

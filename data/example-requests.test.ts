@@ -1,7 +1,7 @@
-import { EXAMPLE_REQUESTS } from './example-requests';
-
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { parseRequest } from '@/lib/intent/parse-request';
+
+import { EXAMPLE_REQUESTS } from './example-requests';
 
 const EXPECTED_INTENTS = {
   idCard: { kind: 'search', filters: { docKind: 'id_card' } },

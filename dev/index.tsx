@@ -2,12 +2,12 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { App } from '@/app/app';
+import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
+
 import { connectToPhone } from './browser/connect-to-phone';
 import { showSystemDialog } from './browser/show-system-dialog';
 import { browserViews } from './browser/views';
-
-import { App } from '@/app/app';
-import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 
 async function createPreviewRuntime(): Promise<Runtime> {
   const { services, callPhone, hasPendingCalls } = await connectToPhone();

@@ -3,8 +3,6 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAppsBySize, useUnusedApps } from './use-phone-status';
-
 import { useRuntime } from '@/contexts/runtime';
 import type { ChatDirection } from '@/lib/cleaner/chat-media';
 import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-space-plan';
@@ -22,6 +20,8 @@ import { getPaths } from '@/lib/files/file-info';
 import { isSameOrDescendant } from '@/lib/files/paths';
 import type { TrashItem } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { useAppsBySize, useUnusedApps } from './use-phone-status';
 
 /** Reads again when the suggestions change, but only while the screen is focused: the tabs stay mounted. */
 function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => Promise<Data>): UseQueryResult<Data> {

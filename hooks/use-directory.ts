@@ -1,13 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { useSettings } from './use-settings';
-
 import { useRuntime } from '@/contexts/runtime';
 import { listIndexedEntries, mergeListings } from '@/lib/browse/directory-listing';
 import { prepareForSorting } from '@/lib/browse/sort-files';
 import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
+
+import { useSettings } from './use-settings';
 
 export interface DirectoryListing {
   /** Unsorted, hidden entries included. `undefined` until the first rows are known. */

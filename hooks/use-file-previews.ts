@@ -1,13 +1,13 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useVolumes } from './use-storage';
-
 import { useRuntime } from '@/contexts/runtime';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
 import { readTextPreview, type TextPreview } from '@/lib/preview/text-preview';
 import { THUMBNAIL_KINDS, type AppPackageInfo } from '@/lib/services/preview/file-previews';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import { useVolumes } from './use-storage';
 
 /** Changes when the content of `file` does. */
 function getContentKey({ path, sizeBytes, modifiedAt }: FileInfo): unknown[] {

@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { useIndexQuery, useRefetchOnRevision } from './use-file-index';
-
 import { useRuntime } from '@/contexts/runtime';
 import {
   RELEVANCE_SORT,
@@ -12,6 +10,8 @@ import {
   type SearchSort,
 } from '@/lib/file-index/file-search';
 import type { ListedFile } from '@/lib/files/file-info';
+
+import { useIndexQuery, useRefetchOnRevision } from './use-file-index';
 
 export interface FileSearchResult {
   /** The pages loaded so far. They stay on show while a changed search loads. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from './use-locale';
-
 import type { LabelContext } from '@/lib/filters/describe-filters';
+
+import { useFormatters } from './use-locale';
 
 export function useLabelContext(): LabelContext {
   const { t } = useTranslation(['filters', 'common']);

@@ -1,7 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabaseWrite } from './use-database-write';
-
 import { useRuntime } from '@/contexts/runtime';
 import {
   clearHistory,
@@ -12,6 +10,8 @@ import {
   type HistoryEntry,
 } from '@/lib/history/history';
 import type { Query } from '@/lib/history/query';
+
+import { useDatabaseWrite } from './use-database-write';
 
 const HISTORY_KEY = ['history'];
 

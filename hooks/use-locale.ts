@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { useSettings } from './use-settings';
-
 import type { RequestLanguage, UiLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
 import type { Formatters } from '@/lib/i18n/formatters';
+
+import { useSettings } from './use-settings';
 
 export function useFormatters(): Formatters {
   return useStore(useRuntime().localization.store, (state) => state.formatters);

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useFormatters } from './use-locale';
-
 import { useRuntime } from '@/contexts/runtime';
 import { createOperationDescriber, type OperationDescriber } from '@/lib/operations/describe-operation';
 import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
 import type { OperationsState } from '@/lib/operations/operation-store';
+
+import { useFormatters } from './use-locale';
 
 /** Returns the active and recent operations, newest first, and the state of reading them from the journal. */
 export function useOperations(): OperationsState & { loadError: Error | null; retryLoad(): void } {

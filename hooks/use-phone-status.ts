@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { useRunAction } from './use-run-action';
-
 import { useRuntime } from '@/contexts/runtime';
 import type { InstalledApp, WeeklyUsage } from '@/lib/device/phone-status';
 import type { BatteryStatus, DisplaySettings, MemoryInfo } from '@/lib/services/device/device-sensors';
 import type { SystemSettingName } from '@/lib/services/device/system-settings';
+
+import { useRunAction } from './use-run-action';
 
 // These queries also refetch when the app returns to the foreground, which is how a changed setting is noticed.
 

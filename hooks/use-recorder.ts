@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useIndexQuery } from './use-file-index';
-
 import { useRuntime } from '@/contexts/runtime';
 import { listRecordings, type Recording } from '@/lib/recorder/recordings';
+
+import { useIndexQuery } from './use-file-index';
 
 export function useRecordings(): UseQueryResult<Recording[]> {
   const { database, recorder } = useRuntime();

@@ -1,7 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabaseWrite } from './use-database-write';
-
 import { useRuntime } from '@/contexts/runtime';
 import {
   deleteReport,
@@ -10,6 +8,8 @@ import {
   type NewReport,
   type ReportedReply,
 } from '@/lib/history/reported-replies';
+
+import { useDatabaseWrite } from './use-database-write';
 
 const REPORTS_KEY = ['reportedReplies'];
 

@@ -1,7 +1,7 @@
-import { useFormatters } from './use-locale';
-
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { hasErrorCode } from '@/lib/errors';
+
+import { useFormatters } from './use-locale';
 
 /** Returns a function that starts an async event handler and shows its failure in the snackbar. */
 export function useRunAction(): (action: () => Promise<unknown>) => void {

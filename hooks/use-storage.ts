@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { useRunAction } from './use-run-action';
-
 import { useRuntime } from '@/contexts/runtime';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { useRunAction } from './use-run-action';
 
 /** Returns the mounted volumes, internal storage first. */
 export function useVolumes(): Volume[] {

@@ -1,10 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useSaveQuery } from './use-history';
-import { useFormatters, useRequestLanguage } from './use-locale';
-import { useStackNavigation } from './use-navigation';
-import { useRunAction } from './use-run-action';
-
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
 import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
@@ -13,6 +8,11 @@ import { AppError } from '@/lib/errors';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Query } from '@/lib/history/query';
 import { parseFollowUp } from '@/lib/intent/parse-follow-up';
+
+import { useSaveQuery } from './use-history';
+import { useFormatters, useRequestLanguage } from './use-locale';
+import { useStackNavigation } from './use-navigation';
+import { useRunAction } from './use-run-action';
 
 export interface RequestInput {
   text: string;

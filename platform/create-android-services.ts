@@ -1,3 +1,5 @@
+import type { Services } from '@/lib/services';
+
 import { createArchivesAdapters } from './archives';
 import { createAssistantAdapters } from './assistant';
 import { createBrowseAdapters } from './browse';
@@ -11,8 +13,6 @@ import { createOperationsAdapters } from './operations';
 import { createPreviewAdapters } from './preview';
 import { createSpeechAdapters } from './speech';
 import { createSystemEntryAdapters } from './system-entry';
-
-import type { Services } from '@/lib/services';
 
 export function createAndroidServices(): Services {
   return {

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
+import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
+
 import { applySourcePatches } from './patch-source';
 import { LOGGING_PATCHES } from './with-private-llama';
-
-import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
 
 test('removes each logging call from the installed version of llama.rn', () => {
   const { modulesDirectory, readSources } = copyLibrarySources(LOGGING_PATCHES);

@@ -1,7 +1,7 @@
+import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
+
 import { applySourcePatches } from './patch-source';
 import { PDF_CLOSE_PATCH } from './with-safe-pdf-close';
-
-import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
 
 test('the PDF view overrides recycle once, however often prebuild runs', () => {
   const { modulesDirectory, readSources } = copyLibrarySources([PDF_CLOSE_PATCH]);

@@ -1,7 +1,7 @@
+import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
+
 import { applySourcePatches } from './patch-source';
 import { SPEECH_LOG_PATCH } from './with-silent-speech-log';
-
-import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
 
 test('leaves the speech service no log call that could hold recognised text', () => {
   const { modulesDirectory, readSources } = copyLibrarySources([SPEECH_LOG_PATCH]);

@@ -1,7 +1,7 @@
+import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
+
 import { applySourcePatches } from './patch-source';
 import { SPEECH_CACHE_PATCH } from './with-speech-cache-cleanup';
-
-import { copyLibrarySources } from '@/tests/plugins/copy-library-sources';
 
 test('the patch fits the installed version of expo-speech-recognition', () => {
   const { modulesDirectory, readSources } = copyLibrarySources([SPEECH_CACHE_PATCH]);

@@ -1,7 +1,7 @@
-import type { ExpectedIntent, RequestCase } from './request-cases';
-
 import type { DeviceTopic } from '@/lib/intent/intent';
 import { expandAlternatives } from '@/lib/intent/tagging/lexicon-entries';
+
+import type { ExpectedIntent, RequestCase } from './request-cases';
 
 // Model-written requests for the classes that the public data lacks, worded beyond the lexicons. Requests are
 // separated by semicolons, `(a|b)` lists alternatives, and `[…]` marks the free text.

@@ -1,10 +1,10 @@
-import { CASE_TIME, type ExpectedIntent, type RequestCase } from './request-cases';
-
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { Intent } from '@/lib/intent/intent';
 import type { ParseOptions } from '@/lib/intent/parse-request';
 import { isDestructive } from '@/lib/intent/rules/destructive-guards';
+
+import { CASE_TIME, type ExpectedIntent, type RequestCase } from './request-cases';
 
 export interface Score {
   passRate: number;

@@ -1,7 +1,3 @@
-import { CASE_TIME, readProjectCases, type ExpectedIntent, type RequestCase } from './request-cases';
-import { createTemplateCases } from './request-templates';
-import { trainClassifier, type Example } from './train-classifier';
-
 import { getSentenceFeatures, getTermFeatures } from '@/lib/ai/sentence-model/features';
 import {
   SENTENCE_CLASSES,
@@ -14,6 +10,10 @@ import type { DeviceTopic } from '@/lib/intent/intent';
 import { isDestructive } from '@/lib/intent/rules/destructive-guards';
 import type { Sentence, Term } from '@/lib/intent/sentence';
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { CASE_TIME, readProjectCases, type ExpectedIntent, type RequestCase } from './request-cases';
+import { createTemplateCases } from './request-templates';
+import { trainClassifier, type Example } from './train-classifier';
 
 // Primes, so that every bit of the hash affects the bucket.
 const SENTENCE_BUCKET_COUNT = 65_521;

@@ -2,8 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TierCard } from './tier-card';
-
 import { AccessGate } from '@/components/access-gate';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -12,6 +10,8 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
 import { useAiModels } from '@/hooks/use-ai-models';
+
+import { TierCard } from './tier-card';
 
 function TierList(): ReactElement {
   const { t } = useTranslation('models');

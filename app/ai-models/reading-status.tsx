@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressRow } from './progress-row';
-
 import { FailureRow } from '@/components/ai/failure-row';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -11,6 +9,8 @@ import { useRecognitionState } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { MAX_INDEXED_PAGE_COUNT } from '@/lib/ai/recognition/run-job';
+
+import { ProgressRow } from './progress-row';
 
 /** How far the Basic tier has read. */
 export function ReadingStatus(): ReactElement | null {

@@ -2,10 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TierFacts } from './tier-facts';
-import { TierStatus } from './tier-status';
-import { useTierActions } from './use-tier-actions';
-
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -14,6 +10,10 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import type { AiModel } from '@/lib/ai/models/ai-model';
+
+import { TierFacts } from './tier-facts';
+import { TierStatus } from './tier-status';
+import { useTierActions } from './use-tier-actions';
 
 interface TierCardProps {
   model: AiModel;

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressRow } from './progress-row';
-import { ReadingStatus } from './reading-status';
-import type { TierActions } from './use-tier-actions';
-
 import { FailureRow } from '@/components/ai/failure-row';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -12,6 +8,10 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import type { AiModel } from '@/lib/ai/models/ai-model';
 import type { ErrorCode, ErrorDetails } from '@/lib/errors';
+
+import { ProgressRow } from './progress-row';
+import { ReadingStatus } from './reading-status';
+import type { TierActions } from './use-tier-actions';
 
 const ERROR_ICONS: Partial<Record<ErrorCode, IconName>> = {
   offline: 'wifi-off',

@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchiveSummary } from './archive-summary';
-import { ExtractionFooter } from './extraction-footer';
-
 import { SelectionHeader } from '@/components/files/selection-header';
 import { TreeNodeRow } from '@/components/files/tree-node-row';
 import { useFileSelection, type FileSelection } from '@/components/files/use-file-selection';
@@ -19,6 +16,9 @@ import type { Archive } from '@/lib/archives/archive';
 import { sortFiles } from '@/lib/browse/sort-files';
 import type { ErrorDetails } from '@/lib/errors';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
+
+import { ArchiveSummary } from './archive-summary';
+import { ExtractionFooter } from './extraction-footer';
 
 interface EntryRowProps {
   node: TreeNode;

@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchiveBrowser } from './archive-browser';
-import { ArchiveFailure } from './archive-failure';
-
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -14,6 +11,9 @@ import { useArchive } from '@/hooks/use-archive';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
 import { getBaseName } from '@/lib/files/paths';
+
+import { ArchiveBrowser } from './archive-browser';
+import { ArchiveFailure } from './archive-failure';
 
 export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElement {
   return <ArchiveContent key={route.params.path} path={route.params.path} />;

@@ -4,9 +4,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileReviewScreen } from './file-review-screen';
-import { VolumeGate } from './volume-gate';
-
 import { Chip } from '@/components/ui/chip';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -26,6 +23,9 @@ import type { FileSearch, FileTotals } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { FileType } from '@/lib/files/file-types';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { FileReviewScreen } from './file-review-screen';
+import { VolumeGate } from './volume-gate';
 
 const CHAT_TYPES = ['image', 'video', 'audio', 'document'] as const satisfies FileType[];
 

@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CopyRow, KeptFileRow, useDescribeCopy } from './duplicate-rows';
-import { TrashFooter } from './trash-footer';
-
 import { AccessGate } from '@/components/access-gate';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { SUGGESTION_TILES } from '@/components/clean/suggestion-card';
@@ -27,6 +24,9 @@ import { sumBy } from '@/lib/collections';
 import { getRedundantBytes, KEEP_RULES, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { describeFilters } from '@/lib/filters/describe-filters';
+
+import { CopyRow, KeptFileRow, useDescribeCopy } from './duplicate-rows';
+import { TrashFooter } from './trash-footer';
 
 /** The sheet is not virtualised, and a sticker can have thousands of copies. */
 const MAX_KEPT_FILE_OPTIONS = 50;

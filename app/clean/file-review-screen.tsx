@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrashFooter } from './trash-footer';
-
 import { FileList } from '@/components/files/file-list';
 import { SelectionHeader } from '@/components/files/selection-header';
 import { useFileSelection } from '@/components/files/use-file-selection';
@@ -18,6 +16,8 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import type { FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
 import type { Settings } from '@/lib/settings/settings';
+
+import { TrashFooter } from './trash-footer';
 
 interface FileReviewScreenProps {
   title: string;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileReviewScreen } from './file-review-screen';
-import { VolumeGate } from './volume-gate';
-
 import { useFileSearch } from '@/hooks/use-file-search';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { LARGEST_FIRST } from '@/lib/cleaner/cleaner';
 import type { SegmentType } from '@/lib/cleaner/storage-breakdown';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { FileReviewScreen } from './file-review-screen';
+import { VolumeGate } from './volume-gate';
 
 function FilesOfType({ volume, type, title }: { volume: Volume; type: SegmentType; title: string }): ReactElement {
   const { t } = useTranslation('clean');

@@ -1,3 +1,5 @@
+import { Stack } from '@/app/navigation/stack';
+
 import { ChatMediaScreen } from './chat-media';
 import { CleanResultScreen } from './clean-result';
 import { DuplicatesScreen } from './duplicates';
@@ -5,8 +7,6 @@ import { ExcludedDirectoriesScreen } from './excluded-directories';
 import { FilesOfTypeScreen } from './files-of-type';
 import { SuggestedFilesScreen } from './suggested-files';
 import { UnusedAppsScreen } from './unused-apps';
-
-import { Stack } from '@/app/navigation/stack';
 
 export const cleanScreens = (
   <>

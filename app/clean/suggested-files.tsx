@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileReviewScreen } from './file-review-screen';
-import { VolumeGate } from './volume-gate';
-
 import { useSuggestions } from '@/hooks/use-cleaner';
 import type { StackRoutes, StackScreenProps } from '@/hooks/use-navigation';
 import { sumBy } from '@/lib/collections';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { FileReviewScreen } from './file-review-screen';
+import { VolumeGate } from './volume-gate';
 
 function SuggestedFiles({
   volume,

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeepLinks } from './use-deep-links';
-
 import { useNearbyEvents } from '@/app/nearby/use-nearby-events';
 import { useWakePhraseEvents } from '@/app/recorder/use-wake-phrase-events';
 import { useNotificationPresses } from '@/app/transfers/use-notification-presses';
 import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { useFormatters } from '@/hooks/use-locale';
+
+import { useDeepLinks } from './use-deep-links';
 
 function useBackgroundErrors(): void {
   const { store } = useRuntime().lifecycle;

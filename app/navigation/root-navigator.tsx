@@ -1,10 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppEvents } from './app-events';
-import { Stack } from './stack';
-import { TabNavigator } from './tab-navigator';
-
 import { AiModelsScreen } from '@/app/ai-models';
 import { ArchiveScreen } from '@/app/archive';
 import { cleanScreens } from '@/app/clean/screens';
@@ -22,6 +18,10 @@ import { SheetHost } from '@/components/ui/sheet-host';
 import { useRuntime } from '@/contexts/runtime';
 import { useTheme } from '@/contexts/theme';
 import { useSettings } from '@/hooks/use-settings';
+
+import { AppEvents } from './app-events';
+import { Stack } from './stack';
+import { TabNavigator } from './tab-navigator';
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { lifecycle } = useRuntime();

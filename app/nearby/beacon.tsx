@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Headline } from './headline';
-
 import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
 import { Pulse } from '@/components/ui/motion';
 import { Column } from '@/components/ui/stack';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { Headline } from './headline';
 
 interface BeaconProps extends Pick<IconTileProps, 'icon' | 'accent'> {
   title: string;

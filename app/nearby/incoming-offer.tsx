@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatTotals } from './files-summary';
-import { PairingCode } from './pairing-code';
-
 import { TreeNodeRow } from '@/components/files/tree-node-row';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -14,6 +11,9 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
 import type { Session } from '@/lib/nearby/session';
+
+import { useFormatTotals } from './files-summary';
+import { PairingCode } from './pairing-code';
 
 export function IncomingOffer({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation('nearby');

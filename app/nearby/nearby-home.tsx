@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Headline } from './headline';
-
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -11,6 +9,8 @@ import { ScrollContent } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useStackNavigation } from '@/hooks/use-navigation';
+
+import { Headline } from './headline';
 
 interface ModeCardProps extends Pick<IconTileProps, 'icon' | 'accent'> {
   title: string;

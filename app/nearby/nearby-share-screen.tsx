@@ -1,12 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvailabilityGate } from './availability-gate';
-import { NearbyHome } from './nearby-home';
-import { PeerList } from './peer-list';
-import { ReceiveIdle } from './receive-idle';
-import { SessionView } from './session-view';
-
 import { AccessGate } from '@/components/access-gate';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -14,6 +8,12 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { useNearbySession, useOpenSharing } from '@/hooks/use-nearby';
 import type { SendSources } from '@/lib/nearby/send-files';
+
+import { AvailabilityGate } from './availability-gate';
+import { NearbyHome } from './nearby-home';
+import { PeerList } from './peer-list';
+import { ReceiveIdle } from './receive-idle';
+import { SessionView } from './session-view';
 
 function OpenSharing({ sources }: { sources: SendSources | undefined }): ReactElement {
   const status = useOpenSharing();

@@ -2,9 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Beacon } from './beacon';
-import { FilesSummary } from './files-summary';
-
 import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -19,6 +16,9 @@ import { useRuntime } from '@/contexts/runtime';
 import { useOfferPreview } from '@/hooks/use-nearby';
 import type { SendSources } from '@/lib/nearby/send-files';
 import type { Peer } from '@/lib/services/nearby/wifi-direct';
+
+import { Beacon } from './beacon';
+import { FilesSummary } from './files-summary';
 
 export function PeerList({ sources, peers }: { sources: SendSources; peers: Peer[] }): ReactElement {
   const { t } = useTranslation('nearby');

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Beacon } from './beacon';
-
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ScrollContent } from '@/components/ui/screen';
@@ -11,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { getReceivingDirectory } from '@/lib/nearby/inbox';
+
+import { Beacon } from './beacon';
 
 export function ReceiveIdle({ deviceName }: { deviceName: string }): ReactElement {
   const { t } = useTranslation('nearby');

@@ -1,8 +1,8 @@
+import { Stack } from '@/app/navigation/stack';
+
 import { NearbyFilePickerScreen } from './file-picker-screen';
 import { NearbyShareScreen } from './nearby-share-screen';
 import { SharedFilesScreen } from './shared-files-screen';
-
-import { Stack } from '@/app/navigation/stack';
 
 export const nearbyScreens = (
   <>

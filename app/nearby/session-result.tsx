@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatTotals } from './files-summary';
-import { Headline } from './headline';
-import { TransferRows } from './transfer-rows';
-
 import type { ButtonProps } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Illustration } from '@/components/ui/empty-state';
@@ -18,6 +14,10 @@ import { useVolumes } from '@/hooks/use-storage';
 import type { ErrorCode } from '@/lib/errors';
 import { getReceivingDirectory } from '@/lib/nearby/inbox';
 import type { Session } from '@/lib/nearby/session';
+
+import { useFormatTotals } from './files-summary';
+import { Headline } from './headline';
+import { TransferRows } from './transfer-rows';
 
 const OUTCOME_ICONS = {
   send: 'check',

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Beacon } from './beacon';
-import { FilesSummary } from './files-summary';
-import { IncomingOffer } from './incoming-offer';
-import { PairingCode } from './pairing-code';
-import { SessionResult } from './session-result';
-import { TransferRows } from './transfer-rows';
-
 import { ActiveOperationCard } from '@/components/operations/active-operation-card';
 import { Button } from '@/components/ui/button';
 import { Padded, ScrollContent } from '@/components/ui/screen';
 import { useRuntime } from '@/contexts/runtime';
 import { useOperation } from '@/hooks/use-operations';
 import { isSessionActive, type Session } from '@/lib/nearby/session';
+
+import { Beacon } from './beacon';
+import { FilesSummary } from './files-summary';
+import { IncomingOffer } from './incoming-offer';
+import { PairingCode } from './pairing-code';
+import { SessionResult } from './session-result';
+import { TransferRows } from './transfer-rows';
 
 function SessionWaiting({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);

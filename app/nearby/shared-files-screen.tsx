@@ -2,8 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatTotals } from './files-summary';
-
 import { AccessGate } from '@/components/access-gate';
 import { usePickDirectory } from '@/components/files/directory-picker';
 import { TreeNodeRow } from '@/components/files/tree-node-row';
@@ -15,6 +13,8 @@ import { Padded, Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { useRunAction } from '@/hooks/use-run-action';
+
+import { useFormatTotals } from './files-summary';
 
 /** Opens when another app shares files with Almari. */
 export function SharedFilesScreen({ route, navigation }: StackScreenProps<'SharedFiles'>): ReactElement {

@@ -2,8 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CupboardIllustration } from './cupboard-illustration';
-
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
@@ -14,6 +12,8 @@ import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { useRequestAllFilesAccess } from '@/hooks/use-storage';
+
+import { CupboardIllustration } from './cupboard-illustration';
 
 const PROMISES = [
   { key: 'access', icon: 'folder-open', accent: 'yellow' },

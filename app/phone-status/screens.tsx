@@ -1,5 +1,5 @@
-import { PhoneStatusScreen } from './index';
-
 import { Stack } from '@/app/navigation/stack';
+
+import { PhoneStatusScreen } from './index';
 
 export const phoneStatusScreens = <Stack.Screen name="PhoneStatus" component={PhoneStatusScreen} />;

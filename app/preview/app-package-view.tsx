@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FailedPreview } from './preview-states';
-
 import { FileThumbnail } from '@/components/files/file-thumbnail';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -16,6 +14,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useAppPackageInfo } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { FailedPreview } from './preview-states';
 
 const FIRST_NAMED_API_LEVEL = 21;
 const ANDROID_VERSIONS = [

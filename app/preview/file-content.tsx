@@ -2,11 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppPackageView } from './app-package-view';
-import { PdfView } from './pdf-view';
-import { NoPreview } from './preview-states';
-import { TextView } from './text-view';
-
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { AudioPlayer } from '@/components/preview/audio-player';
@@ -19,6 +14,11 @@ import { SPACING } from '@/constants/theme';
 import { useFileInfo } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPreviewKind } from '@/lib/preview/preview-kind';
+
+import { AppPackageView } from './app-package-view';
+import { PdfView } from './pdf-view';
+import { NoPreview } from './preview-states';
+import { TextView } from './text-view';
 
 function AudioView({ file }: { file: FileInfo }): ReactElement {
   return (

@@ -1,10 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileContent } from './file-content';
-import { MediaGallery } from './media-gallery';
-import { PreviewFooter } from './preview-footer';
-
 import { AccessGate } from '@/components/access-gate';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { Button } from '@/components/ui/button';
@@ -19,6 +15,10 @@ import { getBaseName } from '@/lib/files/paths';
 import { getPreviewKind } from '@/lib/preview/preview-kind';
 import { applyPathChanges, type PreviewSequence } from '@/lib/preview/preview-sequence';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import { FileContent } from './file-content';
+import { MediaGallery } from './media-gallery';
+import { PreviewFooter } from './preview-footer';
 
 interface PreviewProps {
   sequence: PreviewSequence;

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { MediaPage, type Size } from './media-page';
-
 import { PlaybackControls } from '@/components/preview/playback-controls';
 import { usePlayback } from '@/components/preview/use-playback';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,6 +13,8 @@ import { createThemedStyles } from '@/contexts/theme';
 import { useFileInfo } from '@/hooks/use-file-previews';
 import { getPreviewKind } from '@/lib/preview/preview-kind';
 import type { PreviewSequence } from '@/lib/preview/preview-sequence';
+
+import { MediaPage, type Size } from './media-page';
 
 /** The page on screen and one on each side. */
 const MOUNTED_PAGE_COUNT = 3;

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
-import { FailedPreview, NoPreview } from './preview-states';
-
 import { Spinner } from '@/components/ui/spinner';
 import { useNativeViews, type PlayerProps } from '@/contexts/native-views';
 import { useFileInfo, useFileUri, useThumbnailUri } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPreviewKind } from '@/lib/preview/preview-kind';
+
+import { FailedPreview, NoPreview } from './preview-states';
 
 /** Photos are decoded at this multiple of their size on screen: sharp when zoomed, yet bounded for 200 MP. */
 const DECODE_SCALE = 2;

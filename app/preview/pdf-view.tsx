@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FailedPreview } from './preview-states';
-
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,6 +12,8 @@ import { PasswordField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useNativeViews } from '@/contexts/native-views';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { FailedPreview } from './preview-states';
 
 function PasswordForm({
   wasRejected,

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FailedPreview } from './preview-states';
-
 import { Notice } from '@/components/ui/notice';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -13,6 +11,8 @@ import { useTextPreview } from '@/hooks/use-file-previews';
 import { useFormatters } from '@/hooks/use-locale';
 import type { FileInfo } from '@/lib/files/file-info';
 import { MAX_TEXT_PREVIEW_BYTES } from '@/lib/preview/text-preview';
+
+import { FailedPreview } from './preview-states';
 
 export function TextView({ file }: { file: FileInfo }): ReactElement {
   const { t } = useTranslation('preview');

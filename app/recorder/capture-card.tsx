@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStartRecording } from './use-start-recording';
-
 import { ReplyCard } from '@/components/assistant/reply-card';
 import { Badge } from '@/components/ui/badge';
 import type { ButtonProps } from '@/components/ui/button';
@@ -17,6 +15,8 @@ import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { formatClock } from '@/lib/preview/format-clock';
+
+import { useStartRecording } from './use-start-recording';
 
 const PHASE_ACCENTS = { idle: 'grey', recording: 'red', paused: 'yellow', saving: 'cyan' } as const;
 

@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaptureCard } from './capture-card';
-import { RecordingRow } from './recording-row';
-
 import { AccessGate } from '@/components/access-gate';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -13,6 +10,9 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useRuntime } from '@/contexts/runtime';
 import { useIsRecording, useRecordings } from '@/hooks/use-recorder';
+
+import { CaptureCard } from './capture-card';
+import { RecordingRow } from './recording-row';
 
 function EmptyList(): ReactElement | null {
   const { t } = useTranslation('recorder');

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TranscriptSection } from './transcript-section';
-
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { AudioPlayer } from '@/components/preview/audio-player';
@@ -16,6 +14,8 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useIsRecording } from '@/hooks/use-recorder';
 import { formatClock } from '@/lib/preview/format-clock';
 import type { Recording } from '@/lib/recorder/recordings';
+
+import { TranscriptSection } from './transcript-section';
 
 interface RecordingRowProps {
   recording: Recording;

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useTranscribe } from './use-transcribe';
-
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -20,6 +18,8 @@ import { useIsRecording } from '@/hooks/use-recorder';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { Recording } from '@/lib/recorder/recordings';
 import type { TranscriptionProgress } from '@/lib/recorder/transcriber';
+
+import { useTranscribe } from './use-transcribe';
 
 const EXCERPT_LENGTH = 400;
 

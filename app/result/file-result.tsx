@@ -2,14 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionCard, useRequestedAction } from './action-card';
-import { NextStep } from './next-step';
-import { NoMatch } from './no-match';
-import { ReportButton } from './report-button';
-import { RequestBox } from './request-box';
-import { ResultNotices } from './result-notices';
-import { ResultTotals } from './result-totals';
-
 import { AccessGate } from '@/components/access-gate';
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
@@ -38,6 +30,14 @@ import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/filters/default-p
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
 import { getRequestedFilters } from '@/lib/requests/file-actions';
+
+import { ActionCard, useRequestedAction } from './action-card';
+import { NextStep } from './next-step';
+import { NoMatch } from './no-match';
+import { ReportButton } from './report-button';
+import { RequestBox } from './request-box';
+import { ResultNotices } from './result-notices';
+import { ResultTotals } from './result-totals';
 
 /** Keeps the history entry of `query` up to date with the number of files that it finds. */
 function useRecordFileCount(query: Query, fileCount: number | undefined): void {

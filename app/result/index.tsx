@@ -1,8 +1,5 @@
 import { createElement, type ComponentType, type ReactElement } from 'react';
 
-import { FileResult } from './file-result';
-import { ReplyResult } from './reply-result';
-
 import { AnswerReply } from '@/components/replies/answer-reply';
 import { ContactReply } from '@/components/replies/contact-reply';
 import { DeviceReply } from '@/components/replies/device-reply';
@@ -15,6 +12,9 @@ import { findMissingModel } from '@/lib/ai/models/ai-model';
 import type { Query } from '@/lib/history/query';
 import type { Intent } from '@/lib/intent/intent';
 import { isFilteredCleanUp } from '@/lib/requests/file-actions';
+
+import { FileResult } from './file-result';
+import { ReplyResult } from './reply-result';
 
 /** Returns `null` for a request that is answered with a list of files. */
 function getReplyComponent(intent: Intent, canPlan: boolean): ComponentType<{ query: Query }> | null {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RefineCard } from './refine-card';
-
 import { TierGate } from '@/components/ai/tier-gate';
 import { Notice } from '@/components/ui/notice';
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Intent } from '@/lib/intent/intent';
 import { getOfferedAction } from '@/lib/requests/file-actions';
+
+import { RefineCard } from './refine-card';
 
 interface NextStepProps {
   intent: Intent;

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportButton } from './report-button';
-import { RequestBox } from './request-box';
-
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
 import { Header } from '@/components/ui/header';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import type { Query } from '@/lib/history/query';
+
+import { ReportButton } from './report-button';
+import { RequestBox } from './request-box';
 
 interface ReplyResultProps {
   query: Query;

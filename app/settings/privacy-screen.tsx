@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from './explanation';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
@@ -10,6 +8,8 @@ import { Screen, ScrollContent } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
 import { useRunAction } from '@/hooks/use-run-action';
+
+import { Explanation } from './explanation';
 
 const TOPICS = [
   { topic: 'files', icon: 'folder', accent: 'yellow' },

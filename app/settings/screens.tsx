@@ -1,10 +1,10 @@
+import { Stack } from '@/app/navigation/stack';
+
 import { LicencesScreen } from './licences-screen';
 import { PrivacyScreen } from './privacy-screen';
 import { ReportedRepliesScreen } from './reported-replies-screen';
 import { SettingsScreen } from './settings-screen';
 import { WidgetHelpScreen } from './widget-help-screen';
-
-import { Stack } from '@/app/navigation/stack';
 
 export const settingsScreens = (
   <>

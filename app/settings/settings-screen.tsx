@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChoiceRow, SettingRow } from './setting-rows';
-
 import { usePickRequestLanguage } from '@/components/ask/use-pick-request-language';
 import { HiddenFilesRow } from '@/components/files/hidden-files-row';
 import { Header } from '@/components/ui/header';
@@ -25,6 +23,8 @@ import { useReports } from '@/hooks/use-reports';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import type { Settings } from '@/lib/settings/settings';
+
+import { ChoiceRow, SettingRow } from './setting-rows';
 
 function QuickAccessSection(): ReactElement {
   const { t } = useTranslation('settings');

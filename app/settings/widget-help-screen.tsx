@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from './explanation';
-import { WidgetPreview } from './widget-preview';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
@@ -15,6 +12,9 @@ import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { useRunAction } from '@/hooks/use-run-action';
 import { WIDGET_NAMES, type WidgetName } from '@/lib/services/system-entry/system-shortcuts';
+
+import { Explanation } from './explanation';
+import { WidgetPreview } from './widget-preview';
 
 export function WidgetHelpScreen(): ReactElement {
   const { t } = useTranslation('settings');

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailedOperationCard, FinishedOperationRow } from './finished-operations';
-import { OperationDetailsSheet, type OperationCommand } from './operation-details-sheet';
-
 import { ActiveOperationCard } from '@/components/operations/active-operation-card';
 import { NotificationNotice } from '@/components/operations/notification-notice';
 import { useOperationFeedback } from '@/components/operations/use-operation-feedback';
@@ -18,6 +15,9 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import { useOperations } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
 import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
+
+import { FailedOperationCard, FinishedOperationRow } from './finished-operations';
+import { OperationDetailsSheet, type OperationCommand } from './operation-details-sheet';
 
 function useShowDetails(): (operation: FileOperation) => void {
   const { operationEngine } = useRuntime();

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrashList } from './trash-list';
-import { useTrashActions } from './use-trash-actions';
-
 import { AccessGate } from '@/components/access-gate';
 import { SelectionHeader } from '@/components/files/selection-header';
 import { useFileSelection } from '@/components/files/use-file-selection';
@@ -17,6 +14,9 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useTrashItems } from '@/hooks/use-trash';
 import { getTrashedFile } from '@/lib/trash/trash-item';
+
+import { TrashList } from './trash-list';
+import { useTrashActions } from './use-trash-actions';
 
 export function TrashScreen(): ReactElement {
   const { t } = useTranslation(['trash', 'transfers']);

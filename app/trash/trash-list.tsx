@@ -2,8 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TrashActions } from './use-trash-actions';
-
 import { FileRow } from '@/components/files/file-row';
 import type { FileSelection } from '@/components/files/use-file-selection';
 import { NotificationNotice } from '@/components/operations/notification-notice';
@@ -20,6 +18,8 @@ import { groupBy, sumBy } from '@/lib/collections';
 import { getParentPath } from '@/lib/files/paths';
 import { REMINDER_LEAD_DAYS } from '@/lib/trash/expiry-reminder';
 import { getDaysLeft, getTrashedFile, type TrashItem } from '@/lib/trash/trash-item';
+
+import type { TrashActions } from './use-trash-actions';
 
 interface TrashListProps {
   items: TrashItem[];

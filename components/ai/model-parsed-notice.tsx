@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CopyReplyButton } from './copy-reply-button';
-
 import { useReportReply } from '@/components/reports/use-report-reply';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -13,6 +11,8 @@ import { SPACING } from '@/constants/theme';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
+
+import { CopyReplyButton } from './copy-reply-button';
 
 /** Marks a result whose Intent came from a model, or renders nothing. */
 export function ModelParsedNotice({ query }: { query: Query }): ReactElement | null {

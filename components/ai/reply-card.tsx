@@ -2,9 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CopyReplyButton } from './copy-reply-button';
-import { FailureRow } from './failure-row';
-
 import { useReportReply } from '@/components/reports/use-report-reply';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -19,6 +16,9 @@ import { useAiStatus } from '@/hooks/use-ai-models';
 import type { GeneratedReply } from '@/hooks/use-generated-reply';
 import { useFormatters } from '@/hooks/use-locale';
 import type { NewReport } from '@/lib/history/reported-replies';
+
+import { CopyReplyButton } from './copy-reply-button';
+import { FailureRow } from './failure-row';
 
 interface ReplyCardProps {
   query: NewReport['query'];

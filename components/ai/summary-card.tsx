@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReplyCard } from './reply-card';
-
 import { Text } from '@/components/ui/text';
 import type { RequestLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
@@ -10,6 +8,8 @@ import { useGeneratedReply } from '@/hooks/use-generated-reply';
 import { MAX_SUMMARY_PAGE_COUNT } from '@/lib/ai/language-model/language-assistant';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { NewReport } from '@/lib/history/reported-replies';
+
+import { ReplyCard } from './reply-card';
 
 interface SummaryCardProps {
   query: NewReport['query'];

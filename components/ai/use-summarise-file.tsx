@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard } from './summary-card';
-import { TierGate } from './tier-gate';
-
 import { Sheet } from '@/components/ui/sheet';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useRequestLanguage } from '@/hooks/use-locale';
 import { createId } from '@/lib/create-id';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { SummaryCard } from './summary-card';
+import { TierGate } from './tier-gate';
 
 /** Returns a function that shows the summary of a file in a sheet, and resolves when the sheet closes. */
 export function useSummariseFile(): (file: FileInfo) => Promise<void> {

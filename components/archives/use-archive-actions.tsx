@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CreateZipSheet } from './create-zip-sheet';
-import { PasswordSheet } from './password-sheet';
-
 import { useRunOperation, type RunOptions } from '@/components/operations/use-run-operation';
 import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
@@ -15,6 +12,9 @@ import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
 import type { ZipOptions } from '@/lib/archives/zip-creation';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { FileOperation } from '@/lib/operations/operation';
+
+import { CreateZipSheet } from './create-zip-sheet';
+import { PasswordSheet } from './password-sheet';
 
 interface ActionOptions extends Pick<RunOptions, 'onStart' | 'isSilent'> {
   /** Defaults to the directory of the source. */

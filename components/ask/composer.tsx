@@ -2,8 +2,6 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { usePickRequestLanguage } from './use-pick-request-language';
-
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Row } from '@/components/ui/stack';
@@ -14,6 +12,8 @@ import { LANGUAGE_NAMES } from '@/constants/languages';
 import { BORDER_WIDTH, getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useRequestLanguage } from '@/hooks/use-locale';
+
+import { usePickRequestLanguage } from './use-pick-request-language';
 
 export interface ComposerProps {
   text: string;

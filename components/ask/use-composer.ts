@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import type { ComposerProps } from './composer';
-
 import { useVoiceInput } from '@/components/voice/use-voice-input';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useSubmitRequest, type RequestInput } from '@/hooks/use-submit-request';
 import type { FileFilters } from '@/lib/files/file-filters';
+
+import type { ComposerProps } from './composer';
 
 export interface ComposerController {
   composerProps: Omit<ComposerProps, 'placeholder'>;

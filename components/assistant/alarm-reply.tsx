@@ -2,13 +2,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { ReminderCard } from './reminder-reply';
-import { ReplyCard } from './reply-card';
-import { TimePrompt } from './time-prompt';
-import { useFormatDay } from './use-format-day';
-import { useHandOff, type HandOffTrigger } from './use-hand-off';
-
 import type { ButtonProps } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useRuntime } from '@/contexts/runtime';
@@ -16,6 +9,13 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { hasErrorCode } from '@/lib/errors';
 import type { Query } from '@/lib/history/query';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { ReminderCard } from './reminder-reply';
+import { ReplyCard } from './reply-card';
+import { TimePrompt } from './time-prompt';
+import { useFormatDay } from './use-format-day';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
 
 const APPEARANCE = { icon: 'alarm', accent: 'orange' } as const;
 const SUGGESTED_HOURS = [5, 6, 7, 8];

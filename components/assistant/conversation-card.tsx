@@ -2,11 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { Avatar, useFormatRecipientNumber } from './recipient-rows';
-import { useHandOff, type HandOffTrigger } from './use-hand-off';
-import { useOpenButton } from './use-open-button';
-
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -14,6 +9,11 @@ import { useRuntime } from '@/contexts/runtime';
 import { createThemedStyles } from '@/contexts/theme';
 import { CHAT_APPS } from '@/lib/assistant/chat-apps';
 import type { MessageChannel, Recipient } from '@/lib/assistant/contacts';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { Avatar, useFormatRecipientNumber } from './recipient-rows';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 export function getChannelIcon(channel: MessageChannel): IconName {
   return channel === 'call' || channel === 'sms' ? channel : 'forum';

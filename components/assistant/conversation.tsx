@@ -1,10 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConversationCard, getChannelIcon, useFormatChannel } from './conversation-card';
-import { RecipientRows } from './recipient-rows';
-import type { HandOffTrigger } from './use-hand-off';
-
 import { Chip } from '@/components/ui/chip';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Row } from '@/components/ui/stack';
@@ -12,6 +8,10 @@ import { Text } from '@/components/ui/text';
 import type { InstalledChatApp } from '@/lib/assistant/chat-apps';
 import { selectChannel, type MessageChannel, type Recipient } from '@/lib/assistant/contacts';
 import type { Intent } from '@/lib/intent/intent';
+
+import { ConversationCard, getChannelIcon, useFormatChannel } from './conversation-card';
+import { RecipientRows } from './recipient-rows';
+import type { HandOffTrigger } from './use-hand-off';
 
 interface ConversationProps {
   trigger: HandOffTrigger;

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/ui/icon-tile';
+import { useRuntime } from '@/contexts/runtime';
+import type { Query } from '@/lib/history/query';
+
 import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
 import { ReplyCard } from './reply-card';
 import { TextPrompt } from './text-prompt';
 import { useHandOff, type HandOffTrigger } from './use-hand-off';
 import { useOpenButton } from './use-open-button';
-
-import { IconTile } from '@/components/ui/icon-tile';
-import { useRuntime } from '@/contexts/runtime';
-import type { Query } from '@/lib/history/query';
 
 const APPEARANCE = { icon: 'directions', accent: 'green' } as const;
 

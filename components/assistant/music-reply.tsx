@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { PendingReply } from './pending-reply';
-import { useHandOff } from './use-hand-off';
-import { useOpenButton } from './use-open-button';
-
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { FileRow } from '@/components/files/file-row';
 import { useFileActions } from '@/components/files/use-file-actions';
@@ -17,6 +12,11 @@ import { useTracks } from '@/hooks/use-assistant';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { PendingReply } from './pending-reply';
+import { useHandOff } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 const musicTile = <IconTile {...FILE_APPEARANCES.audio} size={HAND_OFF_TILE_SIZE} />;
 

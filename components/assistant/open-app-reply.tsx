@@ -1,13 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { PendingReply } from './pending-reply';
-import { ReplyCard } from './reply-card';
-import { TextPrompt } from './text-prompt';
-import { useHandOff, type HandOffTrigger } from './use-hand-off';
-import { useOpenButton } from './use-open-button';
-
 import { AppIcon } from '@/components/app-icon';
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { Icon } from '@/components/ui/icon';
@@ -19,6 +12,13 @@ import { useLaunchableApps } from '@/hooks/use-assistant';
 import { findBestApps } from '@/lib/assistant/rank-apps';
 import type { Query } from '@/lib/history/query';
 import type { LaunchableApp } from '@/lib/services/assistant/installed-apps';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { PendingReply } from './pending-reply';
+import { ReplyCard } from './reply-card';
+import { TextPrompt } from './text-prompt';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
+import { useOpenButton } from './use-open-button';
 
 function AppCard({ trigger, app }: { trigger: HandOffTrigger; app: LaunchableApp }): ReactElement {
   const { t } = useTranslation('assistant');

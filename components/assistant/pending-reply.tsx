@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReplyCard } from './reply-card';
-
 import { FullBleed } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useFormatters } from '@/hooks/use-locale';
+
+import { ReplyCard } from './reply-card';
 
 /** The loading or error state of a reply whose `query` has no data. */
 export function PendingReply({ query }: { query: UseQueryResult }): ReactElement {

@@ -2,13 +2,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { ReminderPermissionNotice } from './reminder-permission-notice';
-import { ReplyCard } from './reply-card';
-import { TimePrompt } from './time-prompt';
-import { useFormatDay } from './use-format-day';
-import { useHandOff, type HandOffTrigger } from './use-hand-off';
-
 import type { ButtonProps } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useRuntime } from '@/contexts/runtime';
@@ -17,6 +10,13 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import { useReminders } from '@/hooks/use-reminders';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { Query } from '@/lib/history/query';
+
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { ReminderPermissionNotice } from './reminder-permission-notice';
+import { ReplyCard } from './reply-card';
+import { TimePrompt } from './time-prompt';
+import { useFormatDay } from './use-format-day';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
 
 const APPEARANCE = { icon: 'notifications', accent: 'yellow' } as const;
 const SUGGESTED_HOURS = [9, 13, 18, 21];

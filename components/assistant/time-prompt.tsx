@@ -3,14 +3,14 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGrid } from './choice-grid';
-import { useFormatDay } from './use-format-day';
-
 import { Button } from '@/components/ui/button';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { getNextOccurrence } from '@/lib/assistant/phone-tasks';
+
+import { ChoiceGrid } from './choice-grid';
+import { useFormatDay } from './use-format-day';
 
 interface TimePromptProps {
   suggestedHours: number[];

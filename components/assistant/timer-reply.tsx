@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGrid } from './choice-grid';
-import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
-import { ReplyCard } from './reply-card';
-import { useHandOff, type HandOffTrigger } from './use-hand-off';
-
 import type { ButtonProps } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { Query } from '@/lib/history/query';
+
+import { ChoiceGrid } from './choice-grid';
+import { HAND_OFF_TILE_SIZE, HandOffCard } from './hand-off-card';
+import { ReplyCard } from './reply-card';
+import { useHandOff, type HandOffTrigger } from './use-hand-off';
 
 const APPEARANCE = { icon: 'timer', accent: 'cyan' } as const;
 const SUGGESTED_SECONDS = [1, 2, 3, 5, 10, 15, 20, 30, 60].map((minutes) => minutes * 60);

@@ -1,14 +1,14 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { useShareWithContact } from './use-share-with-contact';
-
 import { Providers } from '@/app/providers';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { createIntent, type Intent } from '@/lib/intent/intent';
 import { pressControl } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
 import { testViews } from '@/tests/utilities/test-views';
+
+import { useShareWithContact } from './use-share-with-contact';
 
 const PATH = `${INTERNAL_ROOT}/Documents/Passport.pdf`;
 const WHATSAPP = { channel: 'chat', chatApp: 'whatsapp' } as const;

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecipientRows } from './recipient-rows';
-
 import { useFileHandOff } from '@/components/preview/use-file-hand-off';
 import { Button } from '@/components/ui/button';
 import { usePrompts, type MenuOption } from '@/components/ui/prompts';
@@ -12,6 +10,8 @@ import { CHAT_APPS, findChatApps, type InstalledChatApp } from '@/lib/assistant/
 import type { Recipient } from '@/lib/assistant/contacts';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Intent } from '@/lib/intent/intent';
+
+import { RecipientRows } from './recipient-rows';
 
 /** Resolves to `false` when the user backs out. Rejects with an AppError: call it through useRunAction. */
 type ShareWithContact = (files: readonly FileInfo[], intent: Intent) => Promise<boolean>;

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SUGGESTION_TILES } from './suggestion-card';
-import { useTrashRemovals } from './use-trash-removals';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -17,6 +14,9 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import type { FreeSpacePlan, PlanStep } from '@/lib/cleaner/free-space-plan';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { SUGGESTION_TILES } from './suggestion-card';
+import { useTrashRemovals } from './use-trash-removals';
 
 const STEP_TILE_SIZE = 36;
 

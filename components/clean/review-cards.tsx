@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SuggestionCard } from './suggestion-card';
-
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { hasOnlyProtectedCopies, type Suggestions } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
+
+import { SuggestionCard } from './suggestion-card';
 
 interface CardProps {
   volumeId: string;

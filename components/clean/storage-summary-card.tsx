@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StorageBar } from './storage-bar';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { MIB } from '@/constants/limits';
 import { useFreeSpacePlan, useStorageSegments } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import { getUsedBytes } from '@/lib/cleaner/storage-breakdown';
+
+import { StorageBar } from './storage-bar';
+
+const MIN_ADVERTISED_BYTES = MIB;
 
 /** Internal storage at a glance, with the way to Clean. */
 export function StorageSummaryCard(): ReactElement {
@@ -26,7 +29,7 @@ export function StorageSummaryCard(): ReactElement {
       <Row gap="ms">
         <Column isFlexible>
           <Text role="heading" variant="subheading">
-            {safeBytes > 0
+            {safeBytes >= MIN_ADVERTISED_BYTES
               ? t('freeUp', { size: formatBytes(safeBytes) })
               : t('freeSpace', { size: formatBytes(volume.freeBytes) })}
           </Text>

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PendingTopicCard } from './topic-card';
-
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -18,6 +16,8 @@ import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { useBatteryStatus, useDisplaySettings, useSystemScreens } from '@/hooks/use-phone-status';
 import { listBatteryTips, LOW_BATTERY_LEVEL, type BatteryTip } from '@/lib/device/battery-tips';
+
+import { PendingTopicCard } from './topic-card';
 
 const TIP_TILES: Record<BatteryTip['name'], IconTileProps> = {
   turnOnSaver: { icon: 'battery-saver', accent: 'red' },

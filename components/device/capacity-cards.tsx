@@ -2,8 +2,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 
-import { PendingTopicCard } from './topic-card';
-
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
@@ -13,6 +11,8 @@ import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useMemoryInfo } from '@/hooks/use-phone-status';
 import { useVolumes } from '@/hooks/use-storage';
+
+import { PendingTopicCard } from './topic-card';
 
 interface CapacityCardProps {
   title: string;

@@ -2,8 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { USAGE_TOPIC_TILES, UsageAccessCard, type UsageTopic } from './usage-access-card';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -15,6 +13,8 @@ import { useFormatters } from '@/hooks/use-locale';
 import { UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
 import { hasErrorCode } from '@/lib/errors';
 import type { DeviceTopic } from '@/lib/intent/intent';
+
+import { USAGE_TOPIC_TILES, UsageAccessCard, type UsageTopic } from './usage-access-card';
 
 function TopicHeading({ topic, summary }: { topic: DeviceTopic; summary?: string }): ReactElement {
   const { t } = useTranslation('phoneStatus');

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppRanking, CollapsibleRows, UnusedAppRow } from './app-rows';
-import { UsageCard } from './topic-card';
-import { WeekChart } from './week-chart';
-
 import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { AccentName } from '@/constants/theme';
@@ -12,6 +8,10 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useAppsBySize, useMobileData, useScreenTime, useUnusedApps } from '@/hooks/use-phone-status';
 import { sumBy } from '@/lib/collections';
 import type { InstalledApp, WeeklyUsage } from '@/lib/device/phone-status';
+
+import { AppRanking, CollapsibleRows, UnusedAppRow } from './app-rows';
+import { UsageCard } from './topic-card';
+import { WeekChart } from './week-chart';
 
 const SECONDS_PER_MINUTE = 60;
 

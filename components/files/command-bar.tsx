@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { COMMAND_ICONS } from './command-icons';
-
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { HEADER_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import type { CommandOption, FileCommand } from '@/lib/browse/file-commands';
+
+import { COMMAND_ICONS } from './command-icons';
 
 export const PRIMARY_COMMANDS: readonly FileCommand[] = ['copy', 'move', 'share', 'trash'];
 

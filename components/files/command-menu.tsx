@@ -2,10 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CommandBar, PRIMARY_COMMANDS } from './command-bar';
-import { COMMAND_ICONS } from './command-icons';
-import { useFileDescription } from './use-file-description';
-
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -16,6 +12,10 @@ import type { CloseSheet } from '@/contexts/sheets';
 import { createThemedStyles } from '@/contexts/theme';
 import type { CommandOption, FileCommand } from '@/lib/browse/file-commands';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { CommandBar, PRIMARY_COMMANDS } from './command-bar';
+import { COMMAND_ICONS } from './command-icons';
+import { useFileDescription } from './use-file-description';
 
 interface CommandMenuProps {
   files: readonly FileInfo[];

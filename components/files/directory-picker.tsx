@@ -3,12 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Breadcrumb } from './breadcrumb';
-import { FileRow } from './file-row';
-import { useCreateDirectory } from './name-prompt';
-import { ReadOnlyNotice } from './read-only-notice';
-import { VolumePicker } from './volume-picker';
-
 import { ButtonRow } from '@/components/ui/button-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
@@ -23,6 +17,12 @@ import { useVolumes } from '@/hooks/use-storage';
 import { listVisibleEntries } from '@/lib/browse/sort-files';
 import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import { Breadcrumb } from './breadcrumb';
+import { FileRow } from './file-row';
+import { useCreateDirectory } from './name-prompt';
+import { ReadOnlyNotice } from './read-only-notice';
+import { VolumePicker } from './volume-picker';
 
 interface PickerOptions {
   title: string;

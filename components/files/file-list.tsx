@@ -3,17 +3,17 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FileRow } from './file-row';
-import { FileTile, TILE_PADDING } from './file-tile';
-import { useFileActions } from './use-file-actions';
-import type { FileSelection } from './use-file-selection';
-
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
 import { useRunAction } from '@/hooks/use-run-action';
 import { insertDateSections, type DateSection } from '@/lib/browse/date-sections';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Settings } from '@/lib/settings/settings';
+
+import { FileRow } from './file-row';
+import { FileTile, TILE_PADDING } from './file-tile';
+import { useFileActions } from './use-file-actions';
+import type { FileSelection } from './use-file-selection';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 160;

@@ -3,11 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { FileThumbnail } from './file-thumbnail';
-import { FileTouchable, type FileItemProps } from './file-touchable';
-import { HighlightedText } from './highlighted-text';
-import { useFileDescription } from './use-file-description';
-
 import { Badge } from '@/components/ui/badge';
 import { CheckMark } from '@/components/ui/check-mark';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,6 +10,11 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, ROW_HEIGHT, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { FileThumbnail } from './file-thumbnail';
+import { FileTouchable, type FileItemProps } from './file-touchable';
+import { HighlightedText } from './highlighted-text';
+import { useFileDescription } from './use-file-description';
 
 export interface FileRowProps extends FileItemProps {
   /** Starts the second line with the name of the parent directory. True by default. */

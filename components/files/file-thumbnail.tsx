@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getFileAppearance } from './file-appearance';
-
 import { Icon } from '@/components/ui/icon';
 import { TILE_SIZE } from '@/components/ui/icon-tile';
 import { ACCENT_COLORS, BORDER_WIDTH, DURATION_MS, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
@@ -12,6 +10,8 @@ import { useThumbnailUri } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
 import { isHiddenName } from '@/lib/files/paths';
+
+import { getFileAppearance } from './file-appearance';
 
 /** The side length that icons are scaled for when the parent sets the size. */
 const NOMINAL_FILL_SIZE = 68;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FileThumbnail } from './file-thumbnail';
-import { FileTouchable, type FileItemProps } from './file-touchable';
-import { useSizeLabel } from './use-file-description';
-
 import { CheckMark } from '@/components/ui/check-mark';
 import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { FileThumbnail } from './file-thumbnail';
+import { FileTouchable, type FileItemProps } from './file-touchable';
+import { useSizeLabel } from './use-file-description';
 
 /** The space around a tile's thumbnail. */
 export const TILE_PADDING = SPACING.xs;

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileThumbnail } from './file-thumbnail';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -17,6 +15,8 @@ import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getMimeType } from '@/lib/files/file-types';
 import { getParentPath } from '@/lib/files/paths';
+
+import { FileThumbnail } from './file-thumbnail';
 
 const THUMBNAIL_SIZE = 88;
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { TabBar } from '@/components/tab-bar';
+import { Screen } from '@/components/ui/screen';
+
 import { SelectionHeader } from './selection-header';
 import { SelectionToolbar } from './selection-toolbar';
 import type { FileSelection } from './use-file-selection';
-
-import { TabBar } from '@/components/tab-bar';
-import { Screen } from '@/components/ui/screen';
 
 interface SelectableTabScreenProps {
   selection: FileSelection;

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { FileSelection } from './use-file-selection';
-
 import { TopBar } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
@@ -11,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { sumBy } from '@/lib/collections';
+
+import type { FileSelection } from './use-file-selection';
 
 /** The `header` of a Screen while `selection` is active. */
 export function SelectionHeader({ selection }: { selection: FileSelection }): ReactElement {

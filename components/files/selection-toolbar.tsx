@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BORDER_WIDTH } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
 import { CommandBar } from './command-bar';
 import { useFileActions } from './use-file-actions';
 import type { FileSelection } from './use-file-selection';
-
-import { BORDER_WIDTH } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
 
 interface SelectionToolbarProps {
   selection: FileSelection;

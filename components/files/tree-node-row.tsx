@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFileAppearance } from './file-appearance';
-
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/use-locale';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
+
+import { getFileAppearance } from './file-appearance';
 
 interface TreeNodeRowProps extends Omit<ListRowProps, 'title'> {
   node: Omit<TreeNode, 'itemIndex' | 'children'>;

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePickDirectory } from './directory-picker';
-import { useRequestNewName } from './name-prompt';
-import { PropertiesSheet } from './properties-sheet';
-
 import { useSummariseFile } from '@/components/ai/use-summarise-file';
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { useRunOperation } from '@/components/operations/use-run-operation';
@@ -15,17 +11,17 @@ import { useShowSnackbar } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import type { FileCommand } from '@/lib/browse/file-commands';
-import type { ListedFile } from '@/lib/files/file-info';
+import { getPaths, type ListedFile } from '@/lib/files/file-info';
 import { DOC_KINDS, type DocKind } from '@/lib/files/file-types';
 import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
+import { usePickDirectory } from './directory-picker';
+import { useRequestNewName } from './name-prompt';
+import { PropertiesSheet } from './properties-sheet';
+
 /** Calls `onStart` when the command goes ahead, which for a long one is before the promise resolves. */
 type CommandHandler = (files: readonly ListedFile[], onStart: () => void) => Promise<unknown>;
-
-function listPaths(files: readonly ListedFile[]): string[] {
-  return files.map((file) => file.path);
-}
 
 /** Returns the handler of a command that the user cannot back out of. */
 function createDirectHandler(runCommand: (files: readonly ListedFile[]) => Promise<unknown> | void): CommandHandler {
@@ -45,7 +41,7 @@ function useOperationHandlers() {
 
   function createTransferHandler(kind: 'copy' | 'move'): CommandHandler {
     return async (files, onStart) => {
-      const sourcePaths = listPaths(files);
+      const sourcePaths = getPaths(files);
       const parentPath = getParentPath(sourcePaths[0]);
       const destinationDirectory = await pickDirectory({
         title: t(`${kind}To`),
@@ -62,7 +58,7 @@ function useOperationHandlers() {
   return {
     copy: createTransferHandler('copy'),
     move: createTransferHandler('move'),
-    trash: (files, onStart) => runOperation({ kind: 'trash', sourcePaths: listPaths(files) }, { onStart }),
+    trash: (files, onStart) => runOperation({ kind: 'trash', sourcePaths: getPaths(files) }, { onStart }),
     async rename([file], onStart) {
       const newName = await requestNewName(file);
       if (newName) await runOperation({ kind: 'rename', sourcePath: file.path, newName }, { onStart });
@@ -85,7 +81,7 @@ function useHandOffHandlers() {
   return {
     share: createDirectHandler((files) => shareFiles(files)),
     openWith: createDirectHandler(([file]) => openWith(file)),
-    sendNearby: createDirectHandler((files) => navigation.navigate('NearbyShare', { paths: listPaths(files) })),
+    sendNearby: createDirectHandler((files) => navigation.navigate('NearbyShare', { paths: getPaths(files) })),
     play: createCompanionHandler('play'),
     convert: createCompanionHandler('convert'),
     compress: createCompanionHandler('compress'),
@@ -131,14 +127,14 @@ export function useCommandHandlers(): Record<FileCommand, CommandHandler> {
       showSnackbar({ text: t('favouriteAdded') });
     }),
     removeFavourite: createDirectHandler(async (files) => {
-      await favourites.removeFavourites(listPaths(files));
+      await favourites.removeFavourites(getPaths(files));
       showSnackbar({ text: t('favouriteRemoved') });
     }),
     showInDirectory: createDirectHandler(([file]) =>
       navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: getParentPath(file.path) } }),
     ),
     copyPath: createDirectHandler(async (files) => {
-      await services.clipboard.copyText(listPaths(files).join('\n'));
+      await services.clipboard.copyText(getPaths(files).join('\n'));
       showSnackbar({ text: t('pathCopied', { count: files.length }) });
     }),
     properties: (files) => openSheet((closeSheet) => <PropertiesSheet files={files} onDismiss={closeSheet} />),

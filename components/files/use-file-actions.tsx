@@ -1,6 +1,3 @@
-import { CommandMenu } from './command-menu';
-import { useCommandHandlers } from './use-command-handlers';
-
 import { useOpenSheet } from '@/contexts/sheets';
 import { useFavourites } from '@/hooks/use-favourites';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -11,6 +8,9 @@ import type { ListedFile } from '@/lib/files/file-info';
 import { getEntryCategory, getFileCategory, type EntryCategory } from '@/lib/files/file-types';
 import { getPathKey } from '@/lib/files/paths';
 import { collectInSlices } from '@/lib/time-slices';
+
+import { CommandMenu } from './command-menu';
+import { useCommandHandlers } from './use-command-handlers';
 
 export interface FileActions {
   /** Opens Browse, Archive or Preview. Preview can swipe to the `siblings` of the same kind. */

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OperationTile } from './operation-tile';
-
 import type { ButtonProps } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -14,6 +12,8 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useOperationDescriber } from '@/hooks/use-operations';
 import { useVolumes } from '@/hooks/use-storage';
 import { canPauseOperation, getProgressRatio, type FileOperation } from '@/lib/operations/operation';
+
+import { OperationTile } from './operation-tile';
 
 function useButtons(operation: FileOperation): ButtonProps[] {
   const { t } = useTranslation();

@@ -1,12 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { collectChosenFiles, type ChosenFiles, type SelectionFacts } from './chosen-files';
-import { ConfirmSummary } from './confirm-summary';
-import { FileChecklist } from './file-checklist';
-import type { FileGroup, GroupAssignment, GroupedFiles } from './file-groups';
-import { SingleFile, ThumbnailStrip } from './thumbnail-strip';
-
 import { ButtonRow } from '@/components/ui/button-row';
 import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
@@ -17,6 +11,12 @@ import type { CloseSheet } from '@/contexts/sheets';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { collectChosenFiles, type ChosenFiles, type SelectionFacts } from './chosen-files';
+import { ConfirmSummary } from './confirm-summary';
+import { FileChecklist } from './file-checklist';
+import type { FileGroup, GroupAssignment, GroupedFiles } from './file-groups';
+import { SingleFile, ThumbnailStrip } from './thumbnail-strip';
 
 export interface Confirmation {
   files: readonly FileInfo[];

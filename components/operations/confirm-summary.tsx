@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ChosenFiles, SelectionFacts } from './chosen-files';
-
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -14,6 +12,8 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { getBaseName, getParentPath, isSameOrDescendant } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import type { ChosenFiles, SelectionFacts } from './chosen-files';
 
 const ARROW_SIZE = 24;
 

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { collectChosenFiles } from './chosen-files';
-import { ConfirmSheet, type Confirmation } from './confirm-sheet';
-import { groupFiles, type GroupAssignment } from './file-groups';
-
 import { useOpenSheet } from '@/contexts/sheets';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
+
+import { collectChosenFiles } from './chosen-files';
+import { ConfirmSheet, type Confirmation } from './confirm-sheet';
+import { groupFiles, type GroupAssignment } from './file-groups';
 
 /** Returns a function that opens the Confirm sheet and resolves to the chosen files, or `undefined` on Cancel. */
 export function useConfirmFiles(): (confirmation: Confirmation) => Promise<FileInfo[] | undefined> {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { getBaseName } from '@/lib/files/paths';
+import { makeNameValid } from '@/lib/operations/names';
+import { selectPlanItems, type OperationPlan } from '@/lib/operations/operation-plan';
+
 import { getPlanFacts, listInvalidNames } from './chosen-files';
 import type { Confirmation } from './confirm-sheet';
 import { useConfirmFiles } from './use-confirm-files';
 import { useFormatItemCount } from './use-format-item-count';
-
-import { getBaseName } from '@/lib/files/paths';
-import { makeNameValid } from '@/lib/operations/names';
-import { selectPlanItems, type OperationPlan } from '@/lib/operations/operation-plan';
 
 const CONFIRMED_KINDS = ['copy', 'move', 'trash', 'delete'] as const;
 

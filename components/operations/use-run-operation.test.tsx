@@ -1,8 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { useRunOperation, type RunOptions } from './use-run-operation';
-
 import { Providers } from '@/app/providers';
 import { Button } from '@/components/ui/button';
 import { SheetHost } from '@/components/ui/sheet-host';
@@ -11,6 +9,8 @@ import { createEngineFixture, createTransferRequest, DOWNLOAD } from '@/tests/ut
 import { pressControl } from '@/tests/utilities/render-app';
 import { SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 import { testViews } from '@/tests/utilities/test-views';
+
+import { useRunOperation, type RunOptions } from './use-run-operation';
 
 const [A, B] = [`${DOWNLOAD}/a.txt`, `${DOWNLOAD}/Chat/b.txt`];
 const TARGET = `${SD_ROOT}/To`;

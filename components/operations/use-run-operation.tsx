@@ -1,7 +1,3 @@
-import { ConflictSheet } from './conflict-sheet';
-import { useConfirmPlan, type PlanPresentation } from './use-confirm-plan';
-import { useOperationFeedback } from './use-operation-feedback';
-
 import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useShowSnackbar } from '@/contexts/snackbar';
@@ -9,6 +5,10 @@ import { useFormatters } from '@/hooks/use-locale';
 import type { ConflictResolution, FileOperation } from '@/lib/operations/operation';
 import { resolveConflicts, type OperationPlan } from '@/lib/operations/operation-plan';
 import type { OperationRequest } from '@/lib/operations/operation-request';
+
+import { ConflictSheet } from './conflict-sheet';
+import { useConfirmPlan, type PlanPresentation } from './use-confirm-plan';
+import { useOperationFeedback } from './use-operation-feedback';
 
 export interface RunOptions extends PlanPresentation {
   /** The caller shows the progress and result instead of the snackbar. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { PlaybackControls } from './playback-controls';
-import { usePlayback } from './use-playback';
-
 import { Notice } from '@/components/ui/notice';
 import { useNativeViews } from '@/contexts/native-views';
 import { useFormatters } from '@/hooks/use-locale';
+
+import { PlaybackControls } from './playback-controls';
+import { usePlayback } from './use-playback';
 
 /** A seek bar and transport buttons, as wide as their parent. */
 export function AudioPlayer({ path, startsPlaying = false }: { path: string; startsPlaying?: boolean }): ReactElement {

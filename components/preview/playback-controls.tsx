@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SeekBar, SKIP_SECONDS } from './seek-bar';
-import type { Playback } from './use-playback';
-
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
@@ -12,6 +9,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, getHardShadow, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { formatClock } from '@/lib/preview/format-clock';
+
+import { SeekBar, SKIP_SECONDS } from './seek-bar';
+import type { Playback } from './use-playback';
 
 export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
   const { t } = useTranslation(['preview', 'common']);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrompts, type MenuOption } from '@/components/ui/prompts';
 import { useRuntime } from '@/contexts/runtime';
-import type { FileInfo } from '@/lib/files/file-info';
+import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import { findCompanions, openWithOtherApp, shareFiles, type CompanionRole } from '@/lib/preview/file-hand-off';
 import type { ShareRecipient } from '@/lib/services/preview/file-intents';
 
@@ -14,10 +14,6 @@ interface FileHandOff {
   openWith(file: FileInfo): Promise<void>;
   /** Asks which app to use, or explains that there is none. Resolves to `false` when the user backs out. */
   sendToCompanion(role: CompanionRole, files: readonly FileInfo[]): Promise<boolean>;
-}
-
-function getPaths(files: readonly FileInfo[]): string[] {
-  return files.map((file) => file.path);
 }
 
 export function useFileHandOff(): FileHandOff {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useChooseDestination } from './use-choose-destination';
-
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { useShareWithContact } from '@/components/assistant/use-share-with-contact';
 import type { GroupAssignment } from '@/components/operations/file-groups';
@@ -27,6 +25,8 @@ import {
   type ListAction,
 } from '@/lib/requests/file-actions';
 import { filterInSlices } from '@/lib/time-slices';
+
+import { useChooseDestination } from './use-choose-destination';
 
 /** The files that were acted on and those that resulted. `null` when the user backed out or the operation stopped. */
 type FileActionResult = { sourcePaths: string[]; outputPaths: string[] } | null;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
-
 import { ACCENT_COLORS, SPACING, type AccentName } from '@/constants/theme';
+
+import { Text } from './text';
 
 export function Badge({ label, accent = 'yellow' }: { label: string; accent?: AccentName }): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Spinner } from './spinner';
-import { Text } from './text';
-
 import { BORDER_WIDTH, getHardShadow, RADIUS, SHADOW_OFFSET, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { usePlayHaptic } from '@/hooks/use-haptics';
+
+import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
 
 const CONTENT_COLORS = { primary: 'onPrimary', danger: 'onPrimary', outlined: 'onSurface', text: 'primary' } as const;
 

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Surface } from 'react-native-paper';
 
-import { Touchable } from './touchable';
-
 import { BORDER_WIDTH, getHardShadow, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { Touchable } from './touchable';
 
 interface CardProps {
   /** `primary` and `ai` have a shadow: use one or two a screen. `dashed` marks something not yet available. */

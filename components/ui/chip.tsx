@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
 
 const CHIP_HEIGHT = 36;
 const VERTICAL_SLOP = (TOUCH_TARGET_SIZE - CHIP_HEIGHT) / 2;

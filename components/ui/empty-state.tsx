@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { BORDER_WIDTH, getHardShadow, ON_ACCENT_COLOR, RADIUS, SPACING, type AccentName } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+import { useFormatters } from '@/hooks/use-locale';
+
 import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
-
-import { BORDER_WIDTH, getHardShadow, ON_ACCENT_COLOR, RADIUS, SPACING, type AccentName } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
-import { useFormatters } from '@/hooks/use-locale';
 
 interface IllustrationProps {
   icon: IconName;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BORDER_WIDTH, HEADER_HEIGHT, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
 import { IconButton } from './icon-button';
 import { Row } from './stack';
 import { Text } from './text';
-
-import { BORDER_WIDTH, HEADER_HEIGHT, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
 
 /** The band under the status bar, closed by the blue rule. Headers and the tab bar share it. */
 export function TopBar({ isHighlighted, children }: { isHighlighted?: boolean; children: ReactNode }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
+
 import { Icon, type IconName } from './icon';
 import type { ContentColor } from './text';
 import { Touchable } from './touchable';
-
-import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-
 import { ACCENT_COLORS, BORDER_WIDTH, ON_ACCENT_COLOR, RADIUS, type AccentName } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
 
 export const TILE_SIZE = 46;
 

@@ -1,9 +1,9 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
 
-import { resolveColor, type ContentColor } from './text';
-
 import { useTheme } from '@/contexts/theme';
+
+import { resolveColor, type ContentColor } from './text';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 

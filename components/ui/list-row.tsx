@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BORDER_WIDTH, ROW_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
 import { Column } from './stack';
 import { Text, type ContentColor } from './text';
 import { Touchable, type TouchableProps } from './touchable';
-
-import { BORDER_WIDTH, ROW_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: ReactNode;

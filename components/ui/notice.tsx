@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ACCENT_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, type AccentName } from '@/constants/theme';
+
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { ACCENT_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, type AccentName } from '@/constants/theme';
 
 interface NoticeProps {
   icon: IconName;

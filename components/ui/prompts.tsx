@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOpenSheet } from '@/contexts/sheets';
+
 import { ButtonRow } from './button-row';
 import { CheckMark } from './check-mark';
 import { Icon, type IconName } from './icon';
 import { ListRow } from './list-row';
 import { FullBleed } from './screen';
 import { Sheet } from './sheet';
-
-import { useOpenSheet } from '@/contexts/sheets';
 
 export interface MenuOption<Value> {
   value: Value;

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { SPACING } from '@/constants/theme';
 
 interface SectionHeaderProps {
   title: string;

@@ -4,14 +4,14 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+
 import { SlideIn } from './motion';
 import { ScrollContent } from './screen';
 import { Column } from './stack';
 import { Text } from './text';
-
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 interface SheetProps {
   title: string;

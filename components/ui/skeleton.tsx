@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RADIUS, ROW_HEIGHT, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
+
 import { TILE_SIZE } from './icon-tile';
 import { Pulse } from './motion';
 import { Column, Row } from './stack';
-
-import { RADIUS, ROW_HEIGHT, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme';
 
 const TITLE_WIDTHS = ['72%', '54%', '84%', '62%'] as const;
 

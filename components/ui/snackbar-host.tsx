@@ -2,16 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from './icon-button';
-import { SlideIn } from './motion';
-import { Text } from './text';
-import { Touchable } from './touchable';
-
 import { getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
 import { FooterHeightContext, SnackbarContext, type SnackbarMessage } from '@/contexts/snackbar';
 import { createThemedStyles } from '@/contexts/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+
+import { IconButton } from './icon-button';
+import { SlideIn } from './motion';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 const SNACKBAR_DURATION_MS = 5000;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, type ListRowProps } from './list-row';
-
 import { BORDER_WIDTH, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+
+import { ListRow, type ListRowProps } from './list-row';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   isOn: boolean;

@@ -2,13 +2,13 @@ import { useEffect, useRef, useState, type ComponentPropsWithRef, type ReactElem
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { IconButton } from './icon-button';
-import { Column, Row } from './stack';
-import { Text } from './text';
-
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { getFontStyle } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/contexts/theme';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
 
 /** Android ignores a request for the keyboard until the window of a new sheet has the input focus. */
 const AUTO_FOCUS_DELAY_MS = 200;

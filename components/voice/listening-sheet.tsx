@@ -2,10 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LevelMeter } from './level-meter';
-import { SpeechNoticeSheet } from './speech-notice-sheet';
-import { useListening } from './use-listening';
-
 import { Badge } from '@/components/ui/badge';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -17,6 +13,10 @@ import { LANGUAGE_NAMES, type RequestLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
 import type { CloseSheet } from '@/contexts/sheets';
 import { useFormatters } from '@/hooks/use-locale';
+
+import { LevelMeter } from './level-meter';
+import { SpeechNoticeSheet } from './speech-notice-sheet';
+import { useListening } from './use-listening';
 
 export type ListeningOutcome = { text: string } | 'retry';
 

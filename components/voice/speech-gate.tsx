@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SpeechNoticeSheet } from './speech-notice-sheet';
-
 import { Notice } from '@/components/ui/notice';
 import { LANGUAGE_NAMES, type RequestLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useSpeechReadiness } from '@/hooks/use-speech-readiness';
+
+import { SpeechNoticeSheet } from './speech-notice-sheet';
 
 export type DismissLabelKey = 'typeInstead' | 'common:notNow';
 

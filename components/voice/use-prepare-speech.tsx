@@ -1,7 +1,7 @@
-import { SpeechGate, type DismissLabelKey } from './speech-gate';
-
 import type { RequestLanguage } from '@/constants/languages';
 import { useOpenSheet } from '@/contexts/sheets';
+
+import { SpeechGate, type DismissLabelKey } from './speech-gate';
 
 /**
  * Returns a function that resolves to the locale in which `language` is recognised on the device. It first helps the

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
-import { ListeningSheet, type ListeningOutcome } from './listening-sheet';
-import { usePrepareSpeech } from './use-prepare-speech';
-
 import { useOpenSheet } from '@/contexts/sheets';
 import { useRequestLanguage } from '@/hooks/use-locale';
+
+import { ListeningSheet, type ListeningOutcome } from './listening-sheet';
+import { usePrepareSpeech } from './use-prepare-speech';
 
 /** Returns a function that listens for one request and resolves to its text, or to `undefined` when the user leaves. */
 export function useVoiceInput(): () => Promise<string | undefined> {

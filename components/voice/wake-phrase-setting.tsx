@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { usePrepareSpeech } from './use-prepare-speech';
-
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Padded } from '@/components/ui/screen';
@@ -14,6 +12,8 @@ import { useRequestLanguage } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { getWakeLanguage } from '@/lib/speech/wake-phrase';
+
+import { usePrepareSpeech } from './use-prepare-speech';
 
 /** A full-width row that switches the wake phrase, and asks for what it needs first. */
 export function WakePhraseSetting(): ReactElement {

@@ -1,3 +1,5 @@
+import type { RequestLanguage } from '@/constants/languages';
+
 import { BENGALI } from './bengali';
 import { DUTCH } from './dutch';
 import { ENGLISH } from './english';
@@ -20,8 +22,6 @@ import { SPANISH } from './spanish';
 import { TAMIL } from './tamil';
 import { TELUGU } from './telugu';
 import { URDU } from './urdu';
-
-import type { RequestLanguage } from '@/constants/languages';
 
 export const LEXICONS: Record<RequestLanguage, Lexicon> = {
   bn: BENGALI,

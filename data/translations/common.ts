@@ -6,7 +6,6 @@ export const COMMON_MESSAGES = {
   cancel: { en: 'Cancel', hi: 'रद्द करें', de: 'Abbrechen', fr: 'Annuler' },
   close: { en: 'Close', hi: 'बंद करें', de: 'Schließen', fr: 'Fermer' },
   done: { en: 'Done', hi: 'हो गया', de: 'Fertig', fr: 'Terminé' },
-  save: { en: 'Save', hi: 'सेव करें', de: 'Speichern', fr: 'Enregistrer' },
   delete: { en: 'Delete', hi: 'मिटाएँ', de: 'Löschen', fr: 'Supprimer' },
   retry: { en: 'Retry', hi: 'फिर कोशिश करें', de: 'Wiederholen', fr: 'Réessayer' },
   undo: { en: 'Undo', hi: 'पहले जैसा करें', de: 'Rückgängig', fr: 'Annuler' },

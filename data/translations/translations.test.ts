@@ -1,8 +1,7 @@
-import type { Catalog } from './catalog';
+import { UI_LANGUAGES } from '@/constants/languages';
 
 import { CATALOGS } from '.';
-
-import { UI_LANGUAGES } from '@/constants/languages';
+import type { Catalog } from './catalog';
 
 const messages = Object.entries<Catalog>(CATALOGS).flatMap(([namespace, catalog]) =>
   Object.entries(catalog).map(([key, translations]) => ({ id: `${namespace}:${key}`, translations })),

@@ -3,10 +3,10 @@ import nodePath from 'node:path';
 
 import { WebSocket } from 'ws';
 
-import { startPhoneServer } from './phone-server';
-
 import { RpcPeer } from '@/dev/bridge/rpc-peer';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import { startPhoneServer } from './phone-server';
 
 const PREVIEW_ORIGIN = 'http://localhost:8081';
 

@@ -4,11 +4,11 @@ import type { AddressInfo } from 'node:net';
 
 import { WebSocketServer, type WebSocket } from 'ws';
 
-import { HostFiles } from './host-files';
-import { openScenarioPhone } from './open-phone';
-
 import { RpcPeer } from '@/dev/bridge/rpc-peer';
 import { createSimulatedPhone, type SimulatedPhone, type SimulatedPhoneOptions } from '@/dev/stand-ins/simulated-phone';
+
+import { HostFiles } from './host-files';
+import { openScenarioPhone } from './open-phone';
 
 interface PhoneServerOptions {
   /** The only Origin that may connect. */

@@ -1,7 +1,7 @@
-import { collectLicences } from './collect-licences';
-
 import { loadLicenceSections } from '@/data/licences';
 import generatedLicences from '@/data/licences/licences.generated.json';
+
+import { collectLicences } from './collect-licences';
 
 test('the generated licences match the installed dependencies (update them with `npm run licences`)', () => {
   expect(generatedLicences).toEqual(collectLicences());

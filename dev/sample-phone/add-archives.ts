@@ -5,12 +5,12 @@ import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import sharp from 'sharp';
 import { pack } from 'tar-stream';
 
+import { MIB } from '@/constants/limits';
+
 import { describeStatement } from './document-contents';
 import { drawPdf } from './draw-pdf';
 import { drawPhoto } from './photo-scenes';
 import type { SampleWriter } from './sample-writer';
-
-import { MIB } from '@/constants/limits';
 
 const PROTECTED_ZIP_PASSWORD = 'almari';
 const SEVEN_ZIP_SIGNATURE = Buffer.from('377abcaf271c', 'hex');

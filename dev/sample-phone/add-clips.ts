@@ -3,9 +3,9 @@ import nodePath from 'node:path';
 
 import { format } from 'date-fns/format';
 
-import { WHATSAPP_DIRECTORY, type SampleWriter } from './sample-writer';
-
 import { MIB } from '@/constants/limits';
+
+import { WHATSAPP_DIRECTORY, type SampleWriter } from './sample-writer';
 
 const ID3V1_TAG_BYTES = 128;
 const BOX_HEADER_BYTES = 8;

@@ -7,7 +7,7 @@ import { drawPdf } from './draw-pdf';
 import type { SampleDocument } from './sample-document';
 import { WHATSAPP_DIRECTORY, type SampleWriter } from './sample-writer';
 
-export const LOCKED_PDF_PASSWORD = 'ASHA1992';
+const LOCKED_PDF_PASSWORD = 'ASHA1992';
 
 type PdfEntry = [path: string, modifiedAt: Date, document: SampleDocument];
 

@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 
+import { MIB } from '@/constants/limits';
+
 import { describeStatement, HINDI_BILL, HINDI_ID_CARD, WIFI_DETAILS } from './document-contents';
 import { drawPaperPhoto, drawScreenshot } from './draw-document-images';
 import { drawPhoto, SCENE_NAMES, type SceneName } from './photo-scenes';
 import { Random } from './random';
 import { WHATSAPP_DIRECTORY, type SampleWriter } from './sample-writer';
-
-import { MIB } from '@/constants/limits';
 
 const CAMERA_DIRECTORY = 'internal/DCIM/Camera';
 const CHAT_IMAGES_DIRECTORY = `${WHATSAPP_DIRECTORY}/Media/WhatsApp Images`;
@@ -122,7 +122,7 @@ async function addDuplicatePhotos(writer: SampleWriter): Promise<void> {
   }
 }
 
-async function addTextImages(writer: SampleWriter): Promise<void> {
+function addTextImages(writer: SampleWriter): void {
   for (const [dayCount, document] of [
     [3, HINDI_BILL],
     [16, HINDI_ID_CARD],
@@ -149,8 +149,8 @@ export async function addPhotos(writer: SampleWriter): Promise<void> {
   await Promise.all([
     ...ALBUMS.map((album, albumIndex) => addAlbum(writer, album, albumIndex)),
     addDuplicatePhotos(writer),
-    addTextImages(writer),
   ]);
+  addTextImages(writer);
   const hiddenPaths = ['DCIM/.thumbnails/1000000421.jpg', 'DCIM/Camera/.trashed-1700000000-IMG_0042.jpg'];
   for (const [index, path] of hiddenPaths.entries()) {
     writer.writeFile(`internal/${path}`, await drawPhoto('city', 850 + index, 320, 240), writer.getDate(30));

@@ -1,11 +1,11 @@
+import { MIB } from '@/constants/limits';
+
 import { addArchives } from './add-archives';
 import { addClips } from './add-clips';
 import { addDocuments } from './add-documents';
 import { addPhotos } from './add-photos';
 import { Random } from './random';
 import { SampleWriter, WHATSAPP_DIRECTORY } from './sample-writer';
-
-import { MIB } from '@/constants/limits';
 
 /** What Android and other apps leave on a phone. */
 function addAppData(writer: SampleWriter): void {

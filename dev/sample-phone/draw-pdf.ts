@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 
+import { requireOutsideJest } from '@/dev/require-outside-jest';
+
 import { getFontPath } from './fonts';
 import type { SampleDocument } from './sample-document';
-
-import { requireOutsideJest } from '@/dev/require-outside-jest';
 
 const PdfDocument: typeof import('pdfkit') = requireOutsideJest('pdfkit');
 

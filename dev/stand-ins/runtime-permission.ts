@@ -1,6 +1,6 @@
-import type { SystemUi } from './system-ui';
-
 import type { PermissionStatus } from '@/lib/services/core/app-environment';
+
+import type { SystemUi } from './system-ui';
 
 export interface RuntimePermissionStandIn {
   getPermissionStatus(): Promise<PermissionStatus>;

@@ -2,12 +2,12 @@ import fs from 'node:fs';
 import nodePath from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import type { Volume } from '@/lib/volumes/volume';
+
 import { createStandIns, type StandIns } from './create-stand-ins';
 import type { StandInContext } from './stand-in-context';
 import { SimulatedStorage } from './storage/simulated-storage';
 import { SystemUi } from './system-ui';
-
-import type { Volume } from '@/lib/volumes/volume';
 
 export interface SimulatedPhoneOptions {
   stateDirectory: string;

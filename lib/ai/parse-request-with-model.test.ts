@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import { parseRequestWithModel } from './parse-request-with-model';
-
 import { CONFIDENCE_THRESHOLD, MIB } from '@/constants/limits';
 import { parseRequest } from '@/lib/intent/parse-request';
+
+import { parseRequestWithModel } from './parse-request-with-model';
 
 const OPTIONS = { now: new Date(2027, 0, 13, 10) };
 

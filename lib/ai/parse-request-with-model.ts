@@ -1,10 +1,10 @@
-import { readWithModel } from './sentence-model/read-with-model';
-import type { SentenceModel } from './sentence-model/sentence-model';
-
 import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
 import type { Intent } from '@/lib/intent/intent';
 import { completeReading, parseRequest, type ParseOptions } from '@/lib/intent/parse-request';
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { readWithModel } from './sentence-model/read-with-model';
+import type { SentenceModel } from './sentence-model/sentence-model';
 
 function loadBundledModel(): SentenceModel {
   return require('./sentence-model/weights.generated.json');

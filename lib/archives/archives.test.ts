@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
-import { copyToCache } from './copy-to-cache';
-import type { ExtractOptions } from './extraction';
-
 import { createRawZip, createTarGz } from '@/tests/archives/create-archives';
 import { extractFile } from '@/tests/archives/extract-file';
 import { findStoredText } from '@/tests/utilities/find-stored-text';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { copyToCache } from './copy-to-cache';
+import type { ExtractOptions } from './extraction';
 
 const OUTPUT_DIRECTORY = `${SD_ROOT}/Output`;
 const TWO_FILES = [

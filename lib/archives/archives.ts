@@ -1,7 +1,3 @@
-import { createArchive, MAX_ENTRY_COUNT, type Archive } from './archive';
-import { createExtractionRunner, createExtractRequest, type ExtractOptions } from './extraction';
-import { createZipRequest, createZipRunner, type ZipOptions } from './zip-creation';
-
 import { GIB } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import { hasSameSizeAndMtime, type FileInfo } from '@/lib/files/file-info';
@@ -9,6 +5,10 @@ import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { TaskRequest } from '@/lib/operations/operation-request';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { TaskOptions } from '@/lib/services/task-options';
+
+import { createArchive, MAX_ENTRY_COUNT, type Archive } from './archive';
+import { createExtractionRunner, createExtractRequest, type ExtractOptions } from './extraction';
+import { createZipRequest, createZipRunner, type ZipOptions } from './zip-creation';
 
 export interface Archives {
   /** Progress is the ratio of the file that has been read. */

@@ -1,8 +1,8 @@
-import { createArchive } from './archive';
-import { canUseZipLibrary, planExtraction } from './extraction-plan';
-
 import { GIB } from '@/constants/limits';
 import type { ArchiveEntry } from '@/lib/services/archives/archive-codec';
+
+import { createArchive } from './archive';
+import { canUseZipLibrary, planExtraction } from './extraction-plan';
 
 const FILE = { path: '/a.zip', name: 'a.zip', isDirectory: false, sizeBytes: 1, modifiedAt: 0 };
 const ZIP = { method: 8, compressedBytes: 10, isEncrypted: false, isNameUtf8: true };

@@ -1,10 +1,10 @@
-import { getArchiveStem, type Archive } from './archive';
-
 import { MIB } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
 import { makeNameValid } from '@/lib/operations/names';
 import type { ArchiveEntry, ExtractionTarget } from '@/lib/services/archives/archive-codec';
+
+import { getArchiveStem, type Archive } from './archive';
 
 /** Paths are relative to the destination, followed by `wrapperName` when there is one. */
 export interface ExtractionPlan {

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import type { Archive } from './archive';
-import { canUseZipLibrary, planExtraction } from './extraction-plan';
-
 import { AppError } from '@/lib/errors';
 import { joinPath } from '@/lib/files/paths';
 import type { TaskRequest, TaskRunner } from '@/lib/operations/operation-request';
@@ -10,6 +7,9 @@ import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { ExtractionRequest } from '@/lib/services/archives/archive-codec';
 import type { TaskOptions } from '@/lib/services/task-options';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import type { Archive } from './archive';
+import { canUseZipLibrary, planExtraction } from './extraction-plan';
 
 export interface ExtractOptions {
   destinationDirectory: string;

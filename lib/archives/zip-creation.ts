@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { MAX_ENTRY_COUNT } from './archive';
-
 import { AppError } from '@/lib/errors';
 import { getPaths, truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
@@ -10,6 +8,8 @@ import { getSourceTotals, listSourceTree } from '@/lib/files/source-tree';
 import type { TaskRequest, TaskRunner } from '@/lib/operations/operation-request';
 import type { Services } from '@/lib/services';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { MAX_ENTRY_COUNT } from './archive';
 
 export interface ZipOptions {
   name: string;

@@ -1,12 +1,12 @@
-import { createContacts, type Contacts } from './contacts';
-import { findTracks } from './find-tracks';
-import { createPhoneTasks, type PhoneTasks } from './phone-tasks';
-import { createReminders, type Reminders } from './reminders';
-
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { createContacts, type Contacts } from './contacts';
+import { findTracks } from './find-tracks';
+import { createPhoneTasks, type PhoneTasks } from './phone-tasks';
+import { createReminders, type Reminders } from './reminders';
 
 export interface Assistant {
   contacts: Contacts;

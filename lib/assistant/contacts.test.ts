@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { createContacts, selectChannel } from './contacts';
-
 import { createContact } from '@/dev/stand-ins/assistant/contact-book';
 import { createIntent } from '@/lib/intent/intent';
 import { createTestPhone } from '@/tests/utilities/test-phone';
+
+import { createContacts, selectChannel } from './contacts';
 
 const RAVI = { displayName: 'Ravi', number: '098765 43212', label: 'mobile' };
 const MESSAGE = 'R&D #2 = 100% done? 🎉';

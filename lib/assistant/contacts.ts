@@ -1,13 +1,13 @@
-import { CHAT_APPS, type InstalledChatApp } from './chat-apps';
-import { encodeLinkText } from './encode-link-text';
-import { rankContacts } from './rank-contacts';
-
 import { AppError } from '@/lib/errors';
 import type { ChatApp, Intent } from '@/lib/intent/intent';
 import type { Services } from '@/lib/services';
 import type { Contact, PhoneNumber } from '@/lib/services/assistant/contact-book';
 import { foldText } from '@/lib/text/fold-text';
 import { romanizeText } from '@/lib/text/romanize-text';
+
+import { CHAT_APPS, type InstalledChatApp } from './chat-apps';
+import { encodeLinkText } from './encode-link-text';
+import { rankContacts } from './rank-contacts';
 
 const TYPED_NUMBER = /^\+?\(?(\d[ ().-]*){3,}$/;
 /** Two entries of a contact that end in the same digits are one number, with and without its prefix. */

@@ -1,7 +1,7 @@
-import { createPhoneTasks } from './phone-tasks';
-
 import { createAppStandIns } from '@/dev/stand-ins/assistant/apps';
 import { SystemUi } from '@/dev/stand-ins/system-ui';
+
+import { createPhoneTasks } from './phone-tasks';
 
 function createFixture() {
   const { activityLauncher, installedApps } = createAppStandIns(new SystemUi());

@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-import { encodeLinkText } from './encode-link-text';
-
 import { DAY_MS } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import type { ActivityLauncher } from '@/lib/services/assistant/activity-launcher';
+
+import { encodeLinkText } from './encode-link-text';
 
 const MAX_TIMER_SECONDS = DAY_MS / 1000;
 

@@ -1,6 +1,6 @@
-import { findBestApps } from './rank-apps';
-
 import { SAMPLE_APPS } from '@/dev/stand-ins/assistant/sample-apps';
+
+import { findBestApps } from './rank-apps';
 
 function findLabels(appQuery: string, apps = SAMPLE_APPS): string[] {
   return findBestApps(apps, appQuery).map((app) => app.label);

@@ -1,7 +1,7 @@
-import { compareNameMatches, createNameMatcher } from './name-matching';
-
 import type { LaunchableApp } from '@/lib/services/assistant/installed-apps';
 import { extractWords } from '@/lib/text/phonetic-key';
+
+import { compareNameMatches, createNameMatcher } from './name-matching';
 
 const MAX_APP_COUNT = 8;
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { rankContacts } from './rank-contacts';
-
 import { createContact } from '@/dev/stand-ins/assistant/contact-book';
+
+import { rankContacts } from './rank-contacts';
 
 async function rankNames(displayNames: string[], contactQuery: string) {
   const { contacts, isCertain } = await rankContacts(

@@ -1,9 +1,9 @@
-import { compareNameMatches, createNameMatcher, MATCH_QUALITY, type NameMatch } from './name-matching';
-
 import { AMBIGUOUS_KINSHIP_TERMS, KINSHIP_TERMS, NAME_PREFIXES, NAME_SUFFIXES } from '@/data/assistant/kinship-terms';
 import type { Contact } from '@/lib/services/assistant/contact-book';
 import { extractWords } from '@/lib/text/phonetic-key';
 import { forEachInSlices } from '@/lib/time-slices';
+
+import { compareNameMatches, createNameMatcher, MATCH_QUALITY, type NameMatch } from './name-matching';
 
 const MAX_CONTACT_COUNT = 20;
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { isPathSelected, selectFiles, toggleSelectedFile } from './selected-files';
-
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
+
+import { isPathSelected, selectFiles, toggleSelectedFile } from './selected-files';
 
 const PATHS = ['/a', '/b', '/c', '/d'];
 

@@ -1,7 +1,7 @@
-import { listVisibleEntries, sortFiles, type SortOrder } from './sort-files';
-
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { listVisibleEntries, sortFiles, type SortOrder } from './sort-files';
 
 const BY_NAME: SortOrder = { sortBy: 'name', sortDesc: false };
 

@@ -1,16 +1,16 @@
 import fs from 'node:fs';
 
-import { DEFAULT_CHOICES, reviewGroup, type DuplicateChoices } from './duplicate-review';
-import { chooseFilesToMove, createFreeSpacePlan } from './free-space-plan';
-import { getUsedBytes, listStorageSegments } from './storage-breakdown';
-import type { Suggestions } from './suggestions';
-
 import { GIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import type { FileOperation } from '@/lib/operations/operation';
 import { createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
+
+import { DEFAULT_CHOICES, reviewGroup, type DuplicateChoices } from './duplicate-review';
+import { chooseFilesToMove, createFreeSpacePlan } from './free-space-plan';
+import { getUsedBytes, listStorageSegments } from './storage-breakdown';
+import type { Suggestions } from './suggestions';
 
 const WHATSAPP = 'Android/media/com.whatsapp/WhatsApp';
 const OLD_COPY = { content: 'same', ageDays: 9 };

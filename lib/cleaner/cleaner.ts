@@ -1,12 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createChatSearches, type ChatDirection } from './chat-media';
-import { DEFAULT_CHOICES, reviewGroup, type Removal } from './duplicate-review';
-import { addExclusion, listExclusions, moveExclusions, removeExclusion } from './exclusions';
-import { createInstalledPackageFilter } from './installed-packages';
-import { findFileProtection, type ProtectionContext } from './protection';
-import type { Suggestions } from './suggestions';
-
 import { LARGE_FILE_BYTES } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import { createDuplicateFinder, type DuplicateFinder } from '@/lib/duplicates/duplicate-finder';
@@ -22,6 +15,13 @@ import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { mapInSlices } from '@/lib/time-slices';
 import type { Trash } from '@/lib/trash/trash';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { createChatSearches, type ChatDirection } from './chat-media';
+import { DEFAULT_CHOICES, reviewGroup, type Removal } from './duplicate-review';
+import { addExclusion, listExclusions, moveExclusions, removeExclusion } from './exclusions';
+import { createInstalledPackageFilter } from './installed-packages';
+import { findFileProtection, type ProtectionContext } from './protection';
+import type { Suggestions } from './suggestions';
 
 export const LARGEST_FIRST: SearchSort = { field: 'size', isDescending: true };
 export const CARD_THUMBNAIL_COUNT = 5;

@@ -1,7 +1,7 @@
-import { findFileProtection, findGroupProtection, type Protection, type ProtectionContext } from './protection';
-
 import { chooseKeptFile, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import type { ListedFile } from '@/lib/files/file-info';
+
+import { findFileProtection, findGroupProtection, type Protection, type ProtectionContext } from './protection';
 
 /** What the user has changed. It is kept apart from the groups, which keep arriving during a scan. */
 export interface DuplicateChoices {

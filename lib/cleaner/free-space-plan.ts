@@ -1,11 +1,11 @@
-import type { Removal } from './duplicate-review';
-import type { Suggestions } from './suggestions';
-
 import { sumBy } from '@/lib/collections';
 import type { InstalledApp } from '@/lib/device/phone-status';
 import type { ListedFile } from '@/lib/files/file-info';
 import { isChatMedia, isChatBackup } from '@/lib/files/storage-locations';
 import type { Volume } from '@/lib/volumes/volume';
+
+import type { Removal } from './duplicate-review';
+import type { Suggestions } from './suggestions';
 
 export interface PlanStep {
   kind: 'trash' | 'duplicates' | 'packages' | 'unusedApps';

@@ -1,9 +1,9 @@
-import { createFreeSpacePlan } from './free-space-plan';
-
 import type { FileOperation } from '@/lib/operations/operation';
 import { createIndexedPhone } from '@/tests/utilities/indexed-phone';
 import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import { createFreeSpacePlan } from './free-space-plan';
 
 const DIRECTORY = `${INTERNAL_ROOT}/x`;
 

@@ -1,7 +1,7 @@
-import type { Removal, ReviewedGroup } from './duplicate-review';
-
 import type { FileTotals } from '@/lib/file-index/file-search';
 import type { ListedFile } from '@/lib/files/file-info';
+
+import type { Removal, ReviewedGroup } from './duplicate-review';
 
 /** What could be freed on one volume. Nothing here lies in an excluded directory. */
 export interface Suggestions {

@@ -1,6 +1,6 @@
-import { openDatabase } from './open-database';
-
 import { createTestPhone } from '@/tests/utilities/test-phone';
+
+import { openDatabase } from './open-database';
 
 const VERSION_1 = 'CREATE TABLE notes (text TEXT)';
 

@@ -1,8 +1,8 @@
-import { createDatabase, runInTransaction, type Database } from './database';
-import { MIGRATIONS } from './migrations';
-
 import { AppError } from '@/lib/errors';
 import type { DatabaseDriver } from '@/lib/services/core/database-driver';
+
+import { createDatabase, runInTransaction, type Database } from './database';
+import { MIGRATIONS } from './migrations';
 
 // EXCLUSIVE locking lets WAL work without a shared-memory file, which could not be created at zero free bytes.
 const CONNECTION_PRAGMAS = `

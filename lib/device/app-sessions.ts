@@ -1,6 +1,6 @@
-import type { TimeRange } from './days';
-
 import type { UsageEvent } from '@/lib/services/device/app-usage';
+
+import type { TimeRange } from './days';
 
 export interface AppSession extends TimeRange {
   packageName: string;

@@ -1,11 +1,11 @@
-import { listAppSessions } from './app-sessions';
-import { getOverlapMs, listRecentDays } from './days';
-
 import { DAY_MS } from '@/constants/limits';
 import { groupBy, sumBy } from '@/lib/collections';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { LaunchableApp } from '@/lib/services/assistant/installed-apps';
 import type { AppStatistics } from '@/lib/services/device/app-usage';
+
+import { listAppSessions } from './app-sessions';
+import { getOverlapMs, listRecentDays } from './days';
 
 export const UNUSED_APP_DAY_COUNT = 90;
 

@@ -1,16 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DuplicateGroup } from './duplicate-group';
-import { hashCandidates } from './hash-candidates';
-import { listGroups } from './list-groups';
-import { verifyCopies, type CopyPair } from './verify-copies';
-
 import { sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
 import { matchSubtrees, matchVisibleDirectories } from '@/lib/file-index/directory-rows';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { getReadableVolumes } from '@/lib/file-index/index-context';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import type { DuplicateGroup } from './duplicate-group';
+import { hashCandidates } from './hash-candidates';
+import { listGroups } from './list-groups';
+import { verifyCopies, type CopyPair } from './verify-copies';
 
 /** During a scan, `revision` changes at most this often. */
 const REVISION_INTERVAL_MS = 2000;

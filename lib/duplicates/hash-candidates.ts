@@ -1,3 +1,10 @@
+import { MIB } from '@/constants/limits';
+import { groupBy, sumBy } from '@/lib/collections';
+import type { Database } from '@/lib/database/database';
+import type { SqlFragment } from '@/lib/database/sql-fragment';
+import { throwIfCancelled } from '@/lib/errors';
+import type { Services } from '@/lib/services';
+
 import {
   listCandidates,
   queueSizeGroups,
@@ -8,13 +15,6 @@ import {
   type SizeRange,
 } from './hash-cache';
 import { computeSampleHash } from './sample-hash';
-
-import { MIB } from '@/constants/limits';
-import { groupBy, sumBy } from '@/lib/collections';
-import type { Database } from '@/lib/database/database';
-import type { SqlFragment } from '@/lib/database/sql-fragment';
-import { throwIfCancelled } from '@/lib/errors';
-import type { Services } from '@/lib/services';
 
 /** A sample hashed in JavaScript pays off only from this size. Smaller files get a native checksum of their head. */
 const MIN_SAMPLED_BYTES = 16 * MIB;

@@ -1,9 +1,9 @@
-import { getRedundantBytes, type DuplicateGroup } from './duplicate-group';
-
 import { groupBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import { selectJsonRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { ListedFile } from '@/lib/files/file-info';
+
+import { getRedundantBytes, type DuplicateGroup } from './duplicate-group';
 
 const GROUP_PAGE_SIZE = 1000;
 

@@ -1,8 +1,8 @@
-import { discardHashes } from './hash-cache';
-
 import { splitIntoChunks } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { FileIndexServices } from '@/lib/services/file-index';
+
+import { discardHashes } from './hash-cache';
 
 const PAIRS_PER_BATCH = 200;
 

@@ -1,7 +1,7 @@
-import { resolveFavourites } from './resolve-favourites';
-
 import type { Runtime } from '@/lib/runtime/runtime';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import { resolveFavourites } from './resolve-favourites';
 
 const TAX_PATH = `${INTERNAL_ROOT}/Documents/Tax`;
 const FORM_PATH = `${TAX_PATH}/form.pdf`;

@@ -1,8 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { followChanges } from './follow-changes';
-
 import { createId } from '@/lib/create-id';
 import type { Database } from '@/lib/database/database';
 import { executeSql, selectRows, sql } from '@/lib/database/sql-fragment';
@@ -10,6 +8,8 @@ import type { FileIndex } from '@/lib/file-index/file-index';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPathKey } from '@/lib/files/paths';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { followChanges } from './follow-changes';
 
 export interface Favourite {
   id: string;

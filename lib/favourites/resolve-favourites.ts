@@ -1,11 +1,11 @@
-import type { Favourite } from './favourites';
-
 import { sortFiles } from '@/lib/browse/sort-files';
 import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
 import { getBaseName } from '@/lib/files/paths';
 import { isInTrash } from '@/lib/files/storage-locations';
 import type { DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+import type { Favourite } from './favourites';
 
 export interface UnavailableFavourite extends Favourite {
   name: string;

@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 
-import { readFiles } from './search-files';
-
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { getRelativePath } from '@/lib/files/paths';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import { createFiles, createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import { readFiles } from './search-files';
 
 const PHOTO_PATH = `${INTERNAL_ROOT}/Trip/Day 1/a.jpg`;
 

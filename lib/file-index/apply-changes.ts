@@ -1,3 +1,10 @@
+import { groupBy, splitIntoChunks } from '@/lib/collections';
+import type { SqlExecutor } from '@/lib/database/database';
+import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
+import { getBaseName, getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
+import type { DirectoryEntry } from '@/lib/services/file-index/directory-scanner';
+import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
 import {
   ensureDirectory,
   findDirectory,
@@ -19,13 +26,6 @@ import type { IndexContext } from './index-context';
 import { listMarkedDirectories } from './list-directories';
 import type { PathChanges, PathMove } from './path-changes';
 import { isIndexedDirectory, isIndexedName } from './visibility';
-
-import { groupBy, splitIntoChunks } from '@/lib/collections';
-import type { SqlExecutor } from '@/lib/database/database';
-import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
-import { getBaseName, getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
-import type { DirectoryEntry } from '@/lib/services/file-index/directory-scanner';
-import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 const PATHS_PER_TRANSACTION = 100;
 /** A refresh takes a few statements for each directory, where a move takes them for each path. */

@@ -1,13 +1,13 @@
-import { ensureDirectory, findDirectory, type DirectoryRow } from './directory-rows';
-import { deleteFiles, FILE_ROW_COLUMNS, hasSameStat, insertFiles, updateFileStat, type FileRow } from './file-rows';
-import { isIndexedDirectory, isIndexedName } from './visibility';
-
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import { truncateToSeconds } from '@/lib/files/file-info';
 import { getRelativePath, joinPath } from '@/lib/files/paths';
 import type { DirectoryEntry, DirectoryPage, IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { ensureDirectory, findDirectory, type DirectoryRow } from './directory-rows';
+import { deleteFiles, FILE_ROW_COLUMNS, hasSameStat, insertFiles, updateFileStat, type FileRow } from './file-rows';
+import { isIndexedDirectory, isIndexedName } from './visibility';
 
 /** A change within this time of a directory's last one may leave its mtime as it is (FAT counts in 2 seconds). */
 const MTIME_RESOLUTION_MS = 2000;

@@ -1,12 +1,12 @@
-import { findDirectory, matchVisibleDirectories } from './directory-rows';
-import type { FileTotals } from './file-search';
-import type { IndexContext } from './index-context';
-import { foldName } from './name-keys';
-
 import { selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 import type { FileCategory } from '@/lib/files/file-types';
 import { joinPath } from '@/lib/files/paths';
+
+import { findDirectory, matchVisibleDirectories } from './directory-rows';
+import type { FileTotals } from './file-search';
+import type { IndexContext } from './index-context';
+import { foldName } from './name-keys';
 
 const FILE_PAGE_SIZE = 2000;
 const MAX_FOUND_DIRECTORIES = 20;

@@ -1,6 +1,3 @@
-import { foldName } from './name-keys';
-import { isIndexedDirectory } from './visibility';
-
 import type { SqlExecutor } from '@/lib/database/database';
 import {
   executeSql,
@@ -13,6 +10,9 @@ import {
 } from '@/lib/database/sql-fragment';
 import { getBaseName, getParentPath, getPathKey, getRelativePath, joinPath } from '@/lib/files/paths';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { foldName } from './name-keys';
+import { isIndexedDirectory } from './visibility';
 
 export interface DirectoryRow {
   id: number;

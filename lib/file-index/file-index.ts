@@ -1,5 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { executeSql, sql } from '@/lib/database/sql-fragment';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { AppError } from '@/lib/errors';
+import type { ListedFile } from '@/lib/files/file-info';
+import type { DocKind } from '@/lib/files/file-types';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import type { StorageState } from '@/lib/volumes/storage-monitor';
+import type { Volume } from '@/lib/volumes/volume';
+
 import { applyChanges, refreshPaths } from './apply-changes';
 import {
   findDirectories,
@@ -23,15 +32,6 @@ import {
   readFiles,
   searchFiles,
 } from './search-files';
-
-import { executeSql, sql } from '@/lib/database/sql-fragment';
-import { createEmitter, type Unsubscribe } from '@/lib/emitter';
-import { AppError } from '@/lib/errors';
-import type { ListedFile } from '@/lib/files/file-info';
-import type { DocKind } from '@/lib/files/file-types';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import type { StorageState } from '@/lib/volumes/storage-monitor';
-import type { Volume } from '@/lib/volumes/volume';
 
 /** While content is being recognised, `revision` changes at most this often. */
 const CONTENT_REVISION_INTERVAL_MS = 5000;

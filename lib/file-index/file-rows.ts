@@ -1,11 +1,11 @@
-import { getDirectoryKey } from './directory-rows';
-import { createNameRows, NAME_COLUMNS } from './name-rows';
-
 import type { SqlExecutor } from '@/lib/database/database';
 import { bindValues, executeSql, listValues, selectRow, sql } from '@/lib/database/sql-fragment';
 import { truncateToSeconds } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 import type { DirectoryEntry, PathStat } from '@/lib/services/file-index/directory-scanner';
+
+import { getDirectoryKey } from './directory-rows';
+import { createNameRows, NAME_COLUMNS } from './name-rows';
 
 export interface FileRow {
   id: number;

@@ -1,9 +1,9 @@
-import { splitIntoWords } from './name-keys';
-
 import { DOCUMENT_SYNONYMS } from '@/data/document-synonyms';
 import { DOC_KINDS, type DocKind } from '@/lib/files/file-types';
 import { getDocKindTerms } from '@/lib/intent/vocabulary';
 import { foldText } from '@/lib/text/fold-text';
+
+import { splitIntoWords } from './name-keys';
 
 const MAX_PHRASE_WORD_COUNT = 4;
 /** A shorter term is part of too many other words, as "bill" is of "billion" and "बिल" of "बिल्ली". */

@@ -1,12 +1,12 @@
-import { applyListingPage, type Listing, type ListingPage } from './apply-listing';
-import { matchSubtrees, type DirectoryRow } from './directory-rows';
-import type { IndexContext } from './index-context';
-
 import { sumBy } from '@/lib/collections';
 import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { applyListingPage, type Listing, type ListingPage } from './apply-listing';
+import { matchSubtrees, type DirectoryRow } from './directory-rows';
+import type { IndexContext } from './index-context';
 
 const PAGE_SIZE = 1000;
 const DIRECTORY_BATCH_SIZE = 100;

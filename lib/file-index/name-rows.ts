@@ -1,11 +1,11 @@
-import { extractPeriods } from './extract-periods';
-import { findDocKind } from './find-doc-kind';
-import { foldName, getNamePattern, getSortKey } from './name-keys';
-
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
 import { getFileCategory } from '@/lib/files/file-types';
 import type { SqlValue } from '@/lib/services/core/database-driver';
+
+import { extractPeriods } from './extract-periods';
+import { findDocKind } from './find-doc-kind';
+import { foldName, getNamePattern, getSortKey } from './name-keys';
 
 /** The columns of `files` that follow from the name. */
 export const NAME_COLUMNS = sql`name, folded_name, pattern_id, sort_key, category, name_doc_kind, name_periods`;

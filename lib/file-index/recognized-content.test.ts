@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import type { RecognizedContent } from './recognized-content';
-
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { createFiles, createIndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import type { RecognizedContent } from './recognized-content';
 
 const PHOTO_PATH = `${INTERNAL_ROOT}/Scan_1.jpg`;
 

@@ -1,12 +1,12 @@
+import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
+import type { DocKind } from '@/lib/files/file-types';
+import { foldText } from '@/lib/text/fold-text';
+
 import { extractPeriods } from './extract-periods';
 import { findFile } from './file-rows';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
 import type { SearchTerm } from './text-conditions';
-
-import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
-import type { DocKind } from '@/lib/files/file-types';
-import { foldText } from '@/lib/text/fold-text';
 
 /** The start of a document gives its date; later pages mention many others. */
 const DATED_TEXT_LENGTH = 2000;

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
+
 import type { IndexContext } from './index-context';
 import { scanVolume } from './scan-volume';
-
-import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
 
 /** During a scan, `revision` changes at most this often, since each change makes every open list query again. */
 const REVISION_INTERVAL_MS = 1500;

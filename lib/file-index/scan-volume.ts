@@ -1,15 +1,15 @@
-import { ensureDirectory, getDirectoryKey, markSubtreeForListing, type DirectoryRow } from './directory-rows';
-import { deleteFiles } from './file-rows';
-import type { IndexContext } from './index-context';
-import { listMarkedDirectories, type OnPagesApplied } from './list-directories';
-import { deleteUnusedPatterns } from './name-rows';
-
 import { DAY_MS } from '@/constants/limits';
 import { splitIntoChunks } from '@/lib/collections';
 import { FILE_SORT_INDEXES } from '@/lib/database/schema/file-index';
 import { executeSql, listValues, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
 import { throwIfCancelled } from '@/lib/errors';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { ensureDirectory, getDirectoryKey, markSubtreeForListing, type DirectoryRow } from './directory-rows';
+import { deleteFiles } from './file-rows';
+import type { IndexContext } from './index-context';
+import { listMarkedDirectories, type OnPagesApplied } from './list-directories';
+import { deleteUnusedPatterns } from './name-rows';
 
 const STAT_BATCH_SIZE = 500;
 

@@ -2,13 +2,13 @@ import fs from 'node:fs';
 
 import fc from 'fast-check';
 
-import type { PageCursor } from './file-search';
-import { foldName } from './name-keys';
-
 import { LARGE_FILE_BYTES } from '@/constants/limits';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { createFiles, createIndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import type { PageCursor } from './file-search';
+import { foldName } from './name-keys';
 
 describe('names', () => {
   test.each([

@@ -1,3 +1,8 @@
+import { splitIntoChunks } from '@/lib/collections';
+import { bindValues, joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import { getPaths, type ListedFile } from '@/lib/files/file-info';
+import { mapInSlices } from '@/lib/time-slices';
+
 import { hasSameStat, updateFileStat } from './file-rows';
 import {
   RELEVANCE_SORT,
@@ -12,11 +17,6 @@ import {
 import type { IndexContext } from './index-context';
 import { readSnippets } from './recognized-content';
 import { createSearchQuery, type SearchQuery } from './search-query';
-
-import { splitIntoChunks } from '@/lib/collections';
-import { bindValues, joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
-import { getPaths, type ListedFile } from '@/lib/files/file-info';
-import { mapInSlices } from '@/lib/time-slices';
 
 const DEFAULT_PAGE_SIZE = 100;
 const BULK_PAGE_SIZE = 2000;

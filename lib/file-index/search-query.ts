@@ -2,6 +2,10 @@ import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 
+import { bindValues, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import type { FileFilters } from '@/lib/files/file-filters';
+import { getLocationDirectories } from '@/lib/files/storage-locations';
+
 import { matchSubtrees, matchVisibleDirectories } from './directory-rows';
 import type { FileSearch, SearchSort } from './file-search';
 import type { IndexContext } from './index-context';
@@ -13,10 +17,6 @@ import {
   selectIdCardMatches,
   type SearchTerm,
 } from './text-conditions';
-
-import { bindValues, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
-import type { FileFilters } from '@/lib/files/file-filters';
-import { getLocationDirectories } from '@/lib/files/storage-locations';
 
 export interface SearchQuery {
   /** The FROM and WHERE clauses. The table is named `files`, and has a `text_score` column when there are terms. */

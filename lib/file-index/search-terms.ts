@@ -1,7 +1,7 @@
-import { splitIntoWords } from './name-keys';
-
 import { DOCUMENT_SYNONYMS } from '@/data/document-synonyms';
 import { foldText } from '@/lib/text/fold-text';
+
+import { splitIntoWords } from './name-keys';
 
 const MAX_TERM_COUNT = 12;
 /** A shorter word, shortened again, would match unrelated names: "blue" as "blu", "news" as "new". */

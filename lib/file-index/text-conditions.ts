@@ -1,7 +1,7 @@
-import { getNamePattern } from './name-keys';
-
 import type { SqlExecutor } from '@/lib/database/database';
 import { joinFragments, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+
+import { getNamePattern } from './name-keys';
 
 /** Recognised text matches a longer spelling by prefix and a shorter one as a whole word, so "cat" misses "catalog". */
 const MIN_PREFIX_LENGTH = 5;

@@ -1,10 +1,10 @@
-import type { FileInfo } from './file-info';
-import { getRelativePath, joinPath } from './paths';
-import { buildSafeTree } from './untrusted-tree';
-
 import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
+
+import type { FileInfo } from './file-info';
+import { getRelativePath, joinPath } from './paths';
+import { buildSafeTree } from './untrusted-tree';
 
 export interface SourceFile extends FileInfo {
   /** Starts with the name of the selected file or directory, numbered when two of those have one name. */

@@ -1,8 +1,8 @@
-import type { StorageLocation } from './file-filters';
-import { getPathKey, joinPath } from './paths';
-
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import type { Volume, VolumeKind } from '@/lib/volumes/volume';
+
+import type { StorageLocation } from './file-filters';
+import { getPathKey, joinPath } from './paths';
 
 const VOLUME_KINDS = { internal: 'internal', sd_card: 'sd', usb: 'usb' } as const satisfies Record<string, VolumeKind>;
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { buildSafeTree, flattenTree } from './untrusted-tree';
-
 import { findNameError } from '@/lib/operations/names';
+
+import { buildSafeTree, flattenTree } from './untrusted-tree';
 
 const SEGMENTS = ['a', 'A', 'a (1)', '..', '.', '', ' ', 'a:', 'a_', '\u00e9', 'e\u0301', '\0', 'ब'.repeat(90)];
 

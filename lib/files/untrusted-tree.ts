@@ -1,7 +1,7 @@
-import { getPathKey } from './paths';
-
 import { AppError } from '@/lib/errors';
 import { getNumberedName, makeNameValid } from '@/lib/operations/names';
+
+import { getPathKey } from './paths';
 
 /** A file or directory as an archive or another phone describes it. */
 export interface UntrustedItem {

@@ -1,8 +1,8 @@
-import { describeFilters } from './describe-filters';
-
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { createFormatters } from '@/lib/i18n/formatters';
+
+import { describeFilters } from './describe-filters';
 
 const now = new Date(2027, 0, 13, 10);
 const i18n = createI18n('en-GB');

@@ -3,11 +3,11 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 
-import { describeFilters, type LabelContext } from './describe-filters';
-
 import { GIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { EMPTY_FILTERS, STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
+
+import { describeFilters, type LabelContext } from './describe-filters';
 
 const RECENT_DAY_COUNTS = [0, 7, 30];
 

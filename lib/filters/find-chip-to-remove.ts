@@ -1,6 +1,6 @@
-import type { FilterChip } from './describe-filters';
-
 import type { FileIndex } from '@/lib/file-index/file-index';
+
+import type { FilterChip } from './describe-filters';
 
 /**
  * For filters that match nothing, returns the last chip whose removal finds files: size, date and location are

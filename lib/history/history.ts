@@ -1,6 +1,6 @@
-import type { Query } from './query';
-
 import type { SqlExecutor } from '@/lib/database/database';
+
+import type { Query } from './query';
 
 const MAX_HISTORY_LENGTH = 100;
 

@@ -1,7 +1,7 @@
-import type { Query } from './query';
-
 import { createId } from '@/lib/create-id';
 import type { SqlExecutor } from '@/lib/database/database';
+
+import type { Query } from './query';
 
 export const REPORT_REASONS = ['misunderstood', 'incorrect', 'incomplete', 'offensive', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];

@@ -1,9 +1,9 @@
+import { GIB, KIB, MIB } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
+
 import { createI18n } from './create-i18n';
 import { createFormatters } from './formatters';
 import { resolveLocale } from './localization';
-
-import { GIB, KIB, MIB } from '@/constants/limits';
-import { AppError } from '@/lib/errors';
 
 function getFormatters(locale: string) {
   return createFormatters(createI18n(locale), locale);

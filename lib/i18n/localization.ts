@@ -1,11 +1,11 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createI18n } from './create-i18n';
-import { createFormatters, type Formatters } from './formatters';
-
 import { UI_LANGUAGES, type UiLanguage } from '@/constants/languages';
 import type { Settings } from '@/lib/settings/settings';
+
+import { createI18n } from './create-i18n';
+import { createFormatters, type Formatters } from './formatters';
 
 export interface LocaleState {
   language: UiLanguage;

@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
+import { CONFIDENCE_THRESHOLD, MIB } from '@/constants/limits';
+import { CASE_TIME } from '@/training/request-cases';
+
 import type { Intent } from './intent';
 import { parseFollowUp } from './parse-follow-up';
 import { parseRequest } from './parse-request';
-
-import { CONFIDENCE_THRESHOLD, MIB } from '@/constants/limits';
-import { CASE_TIME } from '@/training/request-cases';
 
 const OPTIONS = { now: CASE_TIME };
 const DOCUMENT = fs.readFileSync(nodePath.join(__dirname, '..', '..', 'docs', 'requests.md'), 'utf8');

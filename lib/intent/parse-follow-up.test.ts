@@ -1,8 +1,8 @@
-import type { Intent } from './intent';
-import { parseFollowUp } from './parse-follow-up';
-
 import { LARGE_FILE_BYTES } from '@/constants/limits';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
+
+import type { Intent } from './intent';
+import { parseFollowUp } from './parse-follow-up';
 
 const PREVIOUS_FILTERS: FileFilters = {
   ...EMPTY_FILTERS,

@@ -1,3 +1,6 @@
+import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
+import type { FileFilters } from '@/lib/files/file-filters';
+
 import { intersectFilters, mergeFilters } from './combine-filters';
 import type { Intent } from './intent';
 import { completeReading, parseRequest, type ParseOptions } from './parse-request';
@@ -10,9 +13,6 @@ import { hasConcept, includesConcept, mentionsConcept, type Sentence } from './s
 import { parseFileCommand, type FileCommand } from './slots/file-command';
 import { countConditions, type FileDescription } from './slots/file-description';
 import { tagSentence } from './tagging/tag-sentence';
-
-import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
-import type { FileFilters } from '@/lib/files/file-filters';
 
 const FOLLOW_UP_KINDS = ['search', 'file_action', 'summarise'];
 const MAX_UNEXPLAINED_TERMS = 2;

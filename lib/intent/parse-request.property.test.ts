@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 
-import { parseFollowUp } from './parse-follow-up';
-import { parseRequest } from './parse-request';
-import { isDestructive } from './rules/destructive-guards';
-import { createEntries } from './tagging/lexicon-entries';
-
 import { REQUEST_LANGUAGES, type RequestLanguage } from '@/constants/languages';
 import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
 import { parseRequestWithModel } from '@/lib/ai/parse-request-with-model';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { CASE_TIME, readProjectCases } from '@/training/request-cases';
+
+import { parseFollowUp } from './parse-follow-up';
+import { parseRequest } from './parse-request';
+import { isDestructive } from './rules/destructive-guards';
+import { createEntries } from './tagging/lexicon-entries';
 
 const OPTIONS = { now: CASE_TIME };
 const SEED = 20270113;

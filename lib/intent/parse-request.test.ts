@@ -1,12 +1,12 @@
-import type { Intent } from './intent';
-import { parseRequest } from './parse-request';
-
 import { CONFIDENCE_THRESHOLD, GIB, MAX_REQUEST_LENGTH } from '@/constants/limits';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { CASE_TIME, readProjectCases } from '@/training/request-cases';
 import { scoreCases } from '@/training/score-cases';
 
-function parse(text: string): Intent {
+import type { Intent } from './intent';
+import { parseRequest } from './parse-request';
+
+function parseText(text: string): Intent {
   return parseRequest(text, { now: CASE_TIME });
 }
 
@@ -15,17 +15,17 @@ test('reads every labelled request of the project', () => {
 });
 
 test('refuses text over the length limit', () => {
-  expect(parse('photos '.repeat(MAX_REQUEST_LENGTH)).confidence).toBe(0);
+  expect(parseText('photos '.repeat(MAX_REQUEST_LENGTH)).confidence).toBe(0);
 });
 
 test('keeps an unknown bare name as an unconfirmed name search', () => {
-  const intent = parse('goa sketches');
+  const intent = parseText('goa sketches');
   expect(intent).toMatchObject({ kind: 'search', filters: { text: 'goa sketches' } });
   expect(intent.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
 test('keeps the name of a specific ID card beside its kind', () => {
-  expect(parse('my PAN card').filters).toMatchObject({ docKind: 'id_card', text: 'PAN' });
+  expect(parseText('my PAN card').filters).toMatchObject({ docKind: 'id_card', text: 'PAN' });
 });
 
 test.each([
@@ -33,21 +33,21 @@ test.each([
   ['set an alarm', { kind: 'alarm', time: null }],
   ['move photos', { action: 'move', destination: null }],
 ])('accepts "%s" with the missing field empty', (text, expectedFields) => {
-  const intent = parse(text);
+  const intent = parseText(text);
   expect(intent).toMatchObject(expectedFields);
   expect(intent.confidence).toBeGreaterThanOrEqual(CONFIDENCE_THRESHOLD);
 });
 
 test('reads the amount to free as a target, not as a filter', () => {
-  expect(parse('free 2 GB')).toMatchObject({ action: 'free_space', targetBytes: 2 * GIB, filters: EMPTY_FILTERS });
+  expect(parseText('free 2 GB')).toMatchObject({ action: 'free_space', targetBytes: 2 * GIB, filters: EMPTY_FILTERS });
 });
 
 test('keeps a message body as typed', () => {
-  expect(parse("message mom that I'm late & tired #sorry 😀").messageBody).toBe("I'm late & tired #sorry 😀");
+  expect(parseText("message mom that I'm late & tired #sorry 😀").messageBody).toBe("I'm late & tired #sorry 😀");
 });
 
 test('keeps the plus sign of a phone number', () => {
-  expect(parse('call +91 98765 43210').contactQuery).toBe('+91 98765 43210');
+  expect(parseText('call +91 98765 43210').contactQuery).toBe('+91 98765 43210');
 });
 
 test.each([
@@ -55,32 +55,32 @@ test.each([
   ['remind me to delete the videos', { kind: 'reminder', reminderText: 'delete the videos' }],
   ['Lisa ko message karna yaad dilana', { kind: 'reminder', reminderText: 'Lisa ko message karna' }],
 ])('reads the verb inside "%s" as content', (text, expectedFields) => {
-  expect(parse(text)).toMatchObject({ ...expectedFields, action: null });
+  expect(parseText(text)).toMatchObject({ ...expectedFields, action: null });
 });
 
 test.each([
   ['delete Goa photos', { unconfirmedAction: 'trash', filters: { text: 'Goa' } }],
   ['move Goa photos to the SD card', { unconfirmedAction: 'move', destination: 'sd_card' }],
 ])('leaves the action of "%s" for the user to start', (text, expectedFields) => {
-  expect(parse(text)).toMatchObject({ ...expectedFields, action: null });
+  expect(parseText(text)).toMatchObject({ ...expectedFields, action: null });
 });
 
 test.each(['delete the blurry Goa photos', "don't delete Goa photos", 'delete the oldest Goa photos', 'delete Goa'])(
   'offers no action for "%s"',
   (text) => {
-    expect(parse(text)).toMatchObject({ action: null, unconfirmedAction: null });
+    expect(parseText(text)).toMatchObject({ action: null, unconfirmedAction: null });
   },
 );
 
 test.each(['open the trash', 'trash kholo', 'recover deleted files', 'डिलीट की हुई फोटो वापस लाओ', 'vide la corbeille'])(
   'reads "%s" as being about the trash',
   (text) => {
-    expect(parse(text).isAboutTrash).toBe(true);
+    expect(parseText(text).isAboutTrash).toBe(true);
   },
 );
 
 test('flags a request with several steps', () => {
-  const intent = parse("zip last month's bills and send them to Ravi");
+  const intent = parseText("zip last month's bills and send them to Ravi");
   expect(intent).toMatchObject({ hasSeveralSteps: true, isDestructiveRejection: false });
   expect(intent.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
@@ -93,9 +93,9 @@ test.each([
   'Fotos außer denen vom Dezember',
   'supprime les photos sauf celles de Noël',
 ])('leaves the excepted words of "%s" out of the filters', (text) => {
-  expect(parse(text).filters).toEqual({ ...EMPTY_FILTERS, types: ['image'] });
+  expect(parseText(text).filters).toEqual({ ...EMPTY_FILTERS, types: ['image'] });
 });
 
 test('sends a request to delete duplicates to the duplicate finder', () => {
-  expect(parse('delete duplicate photos')).toMatchObject({ kind: 'search', action: 'duplicates' });
+  expect(parseText('delete duplicate photos')).toMatchObject({ kind: 'search', action: 'duplicates' });
 });

@@ -1,3 +1,6 @@
+import type { RequestLanguage } from '@/constants/languages';
+import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
+
 import { createIntent, type Intent } from './intent';
 import { readContact } from './rules/contact';
 import { readDeviceInfo } from './rules/device-info';
@@ -13,9 +16,6 @@ import { readTrashRequest } from './rules/trash-request';
 import { hasConcept, mentionsConcept, type Sentence, type Term } from './sentence';
 import { countConditions } from './slots/file-description';
 import { tagSentence } from './tagging/tag-sentence';
-
-import type { RequestLanguage } from '@/constants/languages';
-import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
 
 export interface ParseOptions {
   now: Date;

@@ -1,8 +1,8 @@
-import { expandPhrases } from './tagging/lexicon-entries';
-
 import { LEXICONS } from '@/data/lexicons';
 import type { Lexicon, PhraseList } from '@/data/lexicons/lexicon';
 import type { DocKind } from '@/lib/files/file-types';
+
+import { expandPhrases } from './tagging/lexicon-entries';
 
 function collectPhrases(selectPhrases: (lexicon: Lexicon) => PhraseList | undefined): string[] {
   const phrases = Object.values(LEXICONS).flatMap((lexicon) => expandPhrases(selectPhrases(lexicon) ?? ''));

@@ -1,3 +1,6 @@
+import { AppError, hasErrorCode } from '@/lib/errors';
+import type { PeerSockets } from '@/lib/services/nearby/peer-sockets';
+
 import {
   CODE_MODULUS,
   createAbortMessage,
@@ -9,9 +12,6 @@ import {
   type MessageOf,
 } from './messages';
 import { raceWithSignal, raceWithTimeout } from './race';
-
-import { AppError, hasErrorCode } from '@/lib/errors';
-import type { PeerSockets } from '@/lib/services/nearby/peer-sockets';
 
 export const SILENCE_TIMEOUT_MS = 30_000;
 /** The time that the receiving user has to answer an offer. */

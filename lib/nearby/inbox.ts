@@ -1,3 +1,10 @@
+import type { FileIndex } from '@/lib/file-index/file-index';
+import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
+import { setDirectoryTimes, throwFirstError } from '@/lib/operations/disk';
+import { getNumberedName } from '@/lib/operations/names';
+import type { Services } from '@/lib/services';
+
 import type { AcceptedFile } from './messages';
 import {
   getFileKey,
@@ -8,13 +15,6 @@ import {
   type ReceiveRecord,
 } from './receive-record';
 import { listFiles, type PlannedRange } from './transfer-plan';
-
-import type { FileIndex } from '@/lib/file-index/file-index';
-import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
-import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
-import { setDirectoryTimes, throwFirstError } from '@/lib/operations/disk';
-import { getNumberedName } from '@/lib/operations/names';
-import type { Services } from '@/lib/services';
 
 interface InboxDependencies {
   services: Services;

@@ -1,8 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isSessionActive, type Session, type UpdateSession } from './session';
-
 import type { Unsubscribe } from '@/lib/emitter';
 import { getErrorDetails } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
@@ -10,6 +8,8 @@ import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { TaskContext } from '@/lib/operations/operation-request';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { WifiDirectStatus } from '@/lib/services/nearby/wifi-direct';
+
+import { isSessionActive, type Session, type UpdateSession } from './session';
 
 export type NearbyDependencies = CoreRuntime & { fileIndex: FileIndex; operationEngine: OperationEngine };
 

@@ -1,10 +1,10 @@
+import type { Unsubscribe } from '@/lib/emitter';
+
 import { createNearbyContext, type NearbyContext, type NearbyDependencies } from './nearby-context';
 import { removeExpiredStaging } from './receive-record';
 import { createReceiver, type Receiver } from './receiver';
 import { createSender, type Sender } from './sender';
 import { isSessionActive } from './session';
-
-import type { Unsubscribe } from '@/lib/emitter';
 
 export interface NearbyShare extends Sender, Receiver, Pick<NearbyContext, 'store'> {
   /** Finds peers and takes offers until the returned function is called. A running transfer outlives that call. */

@@ -1,11 +1,11 @@
+import { sumBy } from '@/lib/collections';
+import { AppError } from '@/lib/errors';
+import type { TreeNode } from '@/lib/files/untrusted-tree';
+
 import { CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
 import type { Inbox } from './inbox';
 import type { TransferProgress, UpdateSession } from './session';
 import { listFiles, planTransfer, type PlannedRange } from './transfer-plan';
-
-import { sumBy } from '@/lib/collections';
-import { AppError } from '@/lib/errors';
-import type { TreeNode } from '@/lib/files/untrusted-tree';
 
 export interface AcceptedOffer {
   channel: Channel;

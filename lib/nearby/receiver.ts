@@ -1,3 +1,8 @@
+import { AppError, hasErrorCode } from '@/lib/errors';
+import type { TreeNode } from '@/lib/files/untrusted-tree';
+import type { TaskContext } from '@/lib/operations/operation-request';
+import type { Group } from '@/lib/services/nearby/wifi-direct';
+
 import { ANSWER_TIMEOUT_MS, Channel, SILENCE_TIMEOUT_MS } from './channel';
 import { Inbox } from './inbox';
 import type { NearbyContext } from './nearby-context';
@@ -5,11 +10,6 @@ import { raceWithTimeout } from './race';
 import { checkFreeSpace, receiveFiles, type AcceptedOffer } from './receive-files';
 import { createSession, isSessionActive } from './session';
 import { buildOfferTree, describeNodes } from './transfer-plan';
-
-import { AppError, hasErrorCode } from '@/lib/errors';
-import type { TreeNode } from '@/lib/files/untrusted-tree';
-import type { TaskContext } from '@/lib/operations/operation-request';
-import type { Group } from '@/lib/services/nearby/wifi-direct';
 
 export interface Receiver {
   /** `acceptedPaths` are paths of the session's `offeredNodes`. An empty list declines. */

@@ -1,13 +1,13 @@
-import { ANSWER_TIMEOUT_MS, CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
-import { isOfferWithinLimits, MAX_OFFER_FILE_COUNT, MAX_TIMESTAMP, type MessageOf } from './messages';
-import type { UpdateSession } from './session';
-import { buildOfferTree, planTransfer, type TransferPlan } from './transfer-plan';
-
 import { AppError, hasErrorCode } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { listSourceTree, type SourceFile } from '@/lib/files/source-tree';
 import { makeNameValid } from '@/lib/operations/names';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
+
+import { ANSWER_TIMEOUT_MS, CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
+import { isOfferWithinLimits, MAX_OFFER_FILE_COUNT, MAX_TIMESTAMP, type MessageOf } from './messages';
+import type { UpdateSession } from './session';
+import { buildOfferTree, planTransfer, type TransferPlan } from './transfer-plan';
 
 /** Paths on this phone, or documents that another app shared. */
 export type SendSources = { paths: string[] } | { documents: FileInfo[] };

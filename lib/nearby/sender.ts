@@ -1,15 +1,15 @@
+import { createId } from '@/lib/create-id';
+import { AppError } from '@/lib/errors';
+import type { TreeNode } from '@/lib/files/untrusted-tree';
+import type { TaskContext } from '@/lib/operations/operation-request';
+import type { Group, Peer } from '@/lib/services/nearby/wifi-direct';
+
 import { Channel, SILENCE_TIMEOUT_MS } from './channel';
 import type { NearbyContext } from './nearby-context';
 import { waitForState } from './race';
 import { createOffer, sendFiles, type SendSources } from './send-files';
 import { createSession, isSessionActive } from './session';
 import { buildOfferTree, describeNodes } from './transfer-plan';
-
-import { createId } from '@/lib/create-id';
-import { AppError } from '@/lib/errors';
-import type { TreeNode } from '@/lib/files/untrusted-tree';
-import type { TaskContext } from '@/lib/operations/operation-request';
-import type { Group, Peer } from '@/lib/services/nearby/wifi-direct';
 
 /** Android shows its own invitation on the other phone first. */
 const INVITATION_TIMEOUT_MS = 60_000;

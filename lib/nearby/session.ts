@@ -1,7 +1,7 @@
-import type { TransferRow } from './transfer-plan';
-
 import type { ErrorDetails } from '@/lib/errors';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
+
+import type { TransferRow } from './transfer-plan';
 
 export interface TransferProgress {
   doneBytes: number;

@@ -1,10 +1,10 @@
-import { MAX_OFFER_FILE_COUNT, type AcceptedFile } from './messages';
-
 import { MIB } from '@/constants/limits';
 import { groupBy, sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import { buildSafeTree, flattenTree, type TreeNode, type UntrustedItem } from '@/lib/files/untrusted-tree';
 import type { TaskRequest } from '@/lib/operations/operation-request';
+
+import { MAX_OFFER_FILE_COUNT, type AcceptedFile } from './messages';
 
 /** The unit of verification: an interrupted file resumes from its last whole range. */
 export const RANGE_BYTES = 16 * MIB;

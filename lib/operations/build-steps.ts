@@ -1,13 +1,13 @@
+import { groupBy, sumBy } from '@/lib/collections';
+import type { FileInfo } from '@/lib/files/file-info';
+import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { collectInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
+
 import { findAvailablePaths, findExistingFiles, findMissingAncestors, type Disk } from './disk';
 import { makeNameValid } from './names';
 import type { OperationPlan, PlanItem } from './operation-plan';
 import { listPrefixKeys } from './path-set';
 import { isDirectoryStep, numberSteps, type Step, type StepAction, type StepDraft } from './step';
-
-import { groupBy, sumBy } from '@/lib/collections';
-import type { FileInfo } from '@/lib/files/file-info';
-import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
-import { collectInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
 
 type FileAction = 'copy' | 'transfer' | 'rename';
 

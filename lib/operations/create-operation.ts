@@ -1,10 +1,10 @@
+import { createId } from '@/lib/create-id';
+import { getParentPath } from '@/lib/files/paths';
+
 import { getStepTotals } from './execution';
 import type { FileOperation } from './operation';
 import type { OperationPlan } from './operation-plan';
 import { isCopyStep, isDirectoryStep, type Step } from './step';
-
-import { createId } from '@/lib/create-id';
-import { getParentPath } from '@/lib/files/paths';
 
 type Description = Pick<FileOperation, 'kind' | 'subject' | 'itemCount' | 'destinationDirectory' | 'rootPaths'>;
 

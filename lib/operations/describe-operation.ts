@@ -1,10 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 
-import { isOperationActive, type FileOperation } from './operation';
-
 import type { Formatters } from '@/lib/i18n/formatters';
 import { parseEntryName } from '@/lib/trash/trash-item';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+import { isOperationActive, type FileOperation } from './operation';
 
 const PART_SEPARATOR = ' · ';
 

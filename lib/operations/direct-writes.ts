@@ -1,13 +1,13 @@
-import { throwFirstError } from './disk';
-import { findNameError } from './names';
-import type { TaskRequest, TaskRunner } from './operation-request';
-import { requireVolumes } from './plan-operation';
-
 import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { joinPath } from '@/lib/files/paths';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
+
+import { throwFirstError } from './disk';
+import { findNameError } from './names';
+import type { TaskRequest, TaskRunner } from './operation-request';
+import { requireVolumes } from './plan-operation';
 
 function requireValidName(name: string): void {
   const error = findNameError(name);

@@ -1,10 +1,10 @@
-import { getNumberedName } from './names';
-
 import { splitIntoChunks } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, isSameOrDescendant, joinPath } from '@/lib/files/paths';
 import type { BatchErrors, FileWriter, ModificationTime } from '@/lib/services/operations/file-writer';
+
+import { getNumberedName } from './names';
 
 const PATHS_PER_STAT_CALL = 2000;
 

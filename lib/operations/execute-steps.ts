@@ -1,3 +1,9 @@
+import { MIB } from '@/constants/limits';
+import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
+import { getPathKey } from '@/lib/files/paths';
+import type { ModificationTime } from '@/lib/services/operations/file-writer';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
+
 import { findExistingFiles, findRootPath, getParentPaths, setDirectoryTimes, statFiles, throwFirstError } from './disk';
 import { getStepTotals, listPathChanges, type Execution } from './execution';
 import { findCapacityError } from './operation-plan';
@@ -9,12 +15,6 @@ import { settleSteps } from './settle-steps';
 import { findSourceChange, isCopyOf, isCopyStep, isDirectoryStep, isDocumentUri } from './step';
 import { isStepFinished, isStepInDoubt, type Step } from './step';
 import { TaskGroup } from './task-group';
-
-import { MIB } from '@/constants/limits';
-import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
-import { getPathKey } from '@/lib/files/paths';
-import type { ModificationTime } from '@/lib/services/operations/file-writer';
-import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 // A batch shares its journal commits and directory fsyncs. Its length doubles from 1, so the first file arrives at once.
 const MAX_BATCH_LENGTH = 512;

@@ -1,7 +1,7 @@
-import type { TaskContext, TaskRequest } from './operation-request';
-
 import { AppError } from '@/lib/errors';
 import { createEngineFixture, DOWNLOAD } from '@/tests/utilities/operations';
+
+import type { TaskContext, TaskRequest } from './operation-request';
 
 const OUTPUT = { name: 'Trip', isDirectory: true, sizeBytes: 0, modifiedAt: 0 };
 const REQUEST: TaskRequest = {

@@ -1,3 +1,7 @@
+import { AppError, throwIfCancelled } from '@/lib/errors';
+import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
+
 import { buildSteps } from './build-steps';
 import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
 import { getStagingDirectory, type Execution } from './execution';
@@ -5,10 +9,6 @@ import type { TaskRecord } from './operation';
 import { createConflict, findCapacityError } from './operation-plan';
 import type { TaskRunner } from './operation-request';
 import { createPlanItems, requireVolumes } from './plan-operation';
-
-import { AppError, throwIfCancelled } from '@/lib/errors';
-import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
-import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 async function saveStagingDirectory(execution: Execution, task: TaskRecord, path: string | null): Promise<void> {
   execution.updateOperation({ task: { ...task, stagingDirectory: path } });

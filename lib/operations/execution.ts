@@ -1,10 +1,5 @@
 import type { Mutex } from 'async-mutex';
 
-import type { Disk } from './disk';
-import type { FileOperation } from './operation';
-import type { TaskRunner, VerifySources } from './operation-request';
-import { isDirectoryStep, isStepFinished, isStepInDoubt, type Step } from './step';
-
 import { sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { PathChanges } from '@/lib/file-index/path-changes';
@@ -12,6 +7,11 @@ import type { FileInfo } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
+
+import type { Disk } from './disk';
+import type { FileOperation } from './operation';
+import type { TaskRunner, VerifySources } from './operation-request';
+import { isDirectoryStep, isStepFinished, isStepInDoubt, type Step } from './step';
 
 /** What an operation keeps only in memory, and so loses with the process. */
 export interface Session {

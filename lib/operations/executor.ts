@@ -1,5 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+import { AppError, getErrorDetails, hasErrorCode } from '@/lib/errors';
+import type { FileIndex } from '@/lib/file-index/file-index';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
 import { concludeSteps } from './execute-steps';
 import { listLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
@@ -12,10 +16,6 @@ import { cleanUpOperation, runUntilStopped, type Outcome } from './run-operation
 import type { Scheduler } from './scheduler';
 import { createSpeedMeter } from './speed-meter';
 import { isStepInDoubt } from './step';
-
-import { AppError, getErrorDetails, hasErrorCode } from '@/lib/errors';
-import type { FileIndex } from '@/lib/file-index/file-index';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 interface ExecutorDependencies extends CoreRuntime {
   fileIndex: FileIndex;

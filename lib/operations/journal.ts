@@ -1,9 +1,9 @@
-import type { FileOperation } from './operation';
-import { isStepInDoubt, type Step } from './step';
-
 import { groupBy, splitIntoChunks } from '@/lib/collections';
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import { saveTrashItems } from '@/lib/trash/trash-records';
+
+import type { FileOperation } from './operation';
+import { isStepInDoubt, type Step } from './step';
 
 const STEPS_PER_STATEMENT = 2000;
 

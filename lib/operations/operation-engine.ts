@@ -1,5 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { AppError } from '@/lib/errors';
+import type { FileIndex } from '@/lib/file-index/file-index';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import type { PathPair } from '@/lib/services/operations/file-writer';
+import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
+
 import { buildSteps } from './build-steps';
 import { createPlannedOperation, createUndoOperation } from './create-operation';
 import { createDirectory, createTextFileRequest, createTextFileRunner } from './direct-writes';
@@ -16,12 +22,6 @@ import { createScheduler, type Scheduler } from './scheduler';
 import type { Step } from './step';
 import { getFinishedFiles, getOutputPaths } from './step-results';
 import { connectTransferNotifications } from './transfer-notifications';
-
-import { AppError } from '@/lib/errors';
-import type { FileIndex } from '@/lib/file-index/file-index';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import type { PathPair } from '@/lib/services/operations/file-writer';
-import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 
 /** The number of finished operations that the journal keeps. */
 const HISTORY_LENGTH = 50;

@@ -1,12 +1,12 @@
-import type { ConflictResolution, OperationKind } from './operation';
-import type { TaskRequest, VerifySources } from './operation-request';
-
 import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPathKey, isSameOrDescendant } from '@/lib/files/paths';
 import { collectInSlices, filterInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+import type { ConflictResolution, OperationKind } from './operation';
+import type { TaskRequest, VerifySources } from './operation-request';
 
 /** One selected file or directory. */
 export interface PlanItem {

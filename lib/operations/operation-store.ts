@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isOperationActive, type FileOperation } from './operation';
-
 import { AppError } from '@/lib/errors';
+
+import { isOperationActive, type FileOperation } from './operation';
 
 export interface OperationsState {
   /** False until the journal has been read. */

@@ -1,7 +1,7 @@
-import type { TaskKind, TaskRequest } from './operation-request';
-
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import type { TaskKind, TaskRequest } from './operation-request';
 
 export type OperationKind = 'copy' | 'move' | 'rename' | 'trash' | 'restore' | 'delete' | TaskKind;
 export type OperationState = 'queued' | 'running' | 'paused' | 'done' | 'failed' | 'cancelled';

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 
-import type { OperationRequest } from './operation-request';
-
 import { createEngineFixture, createTransferRequest, DOWNLOAD } from '@/tests/utilities/operations';
 import { INTERNAL_ROOT, SD_ROOT, USB_ROOT } from '@/tests/utilities/test-phone';
+
+import type { OperationRequest } from './operation-request';
 
 const FILES = { [`${DOWNLOAD}/A`]: 'a', [`${DOWNLOAD}/B/C/c`]: 'c', [`${DOWNLOAD}/B2/`]: '', [`${SD_ROOT}/s`]: 's' };
 const [A, B] = [`${DOWNLOAD}/A`, `${DOWNLOAD}/B`];

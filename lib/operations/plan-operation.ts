@@ -1,18 +1,3 @@
-import { findRootPath, statFiles, type Disk } from './disk';
-import { findNameError, makeNameValid } from './names';
-import { createConflict, type Conflict, type OperationPlan, type PlanItem } from './operation-plan';
-import type {
-  ImportRequest,
-  OperationRequest,
-  RemovalRequest,
-  RenameRequest,
-  RestoreRequest,
-  TaskRequest,
-  TransferRequest,
-} from './operation-request';
-import { listPrefixKeys, PathSet } from './path-set';
-import { isDocumentUri } from './step';
-
 import { memoize, sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -28,6 +13,21 @@ import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { filterInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { findRootPath, statFiles, type Disk } from './disk';
+import { findNameError, makeNameValid } from './names';
+import { createConflict, type Conflict, type OperationPlan, type PlanItem } from './operation-plan';
+import type {
+  ImportRequest,
+  OperationRequest,
+  RemovalRequest,
+  RenameRequest,
+  RestoreRequest,
+  TaskRequest,
+  TransferRequest,
+} from './operation-request';
+import { listPrefixKeys, PathSet } from './path-set';
+import { isDocumentUri } from './step';
 
 type PlanContent = Pick<OperationPlan, 'items'> & Partial<OperationPlan>;
 

@@ -1,11 +1,11 @@
-import { completeSteps, createDirectoryDraft } from './build-steps';
-import { findExistingFiles, type Disk } from './disk';
-import { isCopyOf, isDirectoryStep, type Step, type StepDraft } from './step';
-
 import type { Database } from '@/lib/database/database';
 import { getBaseName } from '@/lib/files/paths';
 import { getTrashedFile } from '@/lib/trash/trash-item';
 import { listTrashItems } from '@/lib/trash/trash-records';
+
+import { completeSteps, createDirectoryDraft } from './build-steps';
+import { findExistingFiles, type Disk } from './disk';
+import { isCopyOf, isDirectoryStep, type Step, type StepDraft } from './step';
 
 /** Returns the steps that reverse the done `steps` of an operation, then restore what it moved to the trash. */
 export async function buildUndoSteps(

@@ -1,13 +1,13 @@
-import { findAvailablePaths, findExistingFiles, findRootPath } from './disk';
-import type { Execution } from './execution';
-import { getPartialName } from './names';
-import { findSourceChange, isCopyStep, isDocumentUri, type Step } from './step';
-
 import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { createTrashItem } from '@/lib/trash/trash-item';
+
+import { findAvailablePaths, findExistingFiles, findRootPath } from './disk';
+import type { Execution } from './execution';
+import { getPartialName } from './names';
+import { findSourceChange, isCopyStep, isDocumentUri, type Step } from './step';
 
 function changesOnlyCase(step: Step): boolean {
   return step.action === 'rename' && getPathKey(step.source.path) === getPathKey(step.targetPath);

@@ -1,13 +1,13 @@
-import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
-import { getStepTotals, type Execution } from './execution';
-import { findSourceChange, isDocumentUri, isStepFinished, type Step, type StepAction, type StepState } from './step';
-
 import { sumBy } from '@/lib/collections';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import type { BatchErrors, PathPair } from '@/lib/services/operations/file-writer';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import { writeMetadata } from '@/lib/trash/trash-metadata';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
+import { getStepTotals, type Execution } from './execution';
+import { findSourceChange, isDocumentUri, isStepFinished, type Step, type StepAction, type StepState } from './step';
 
 /** Records each error on its step and returns the steps that have none. */
 function keepSuccessful(steps: Step[], errors: BatchErrors): Step[] {

@@ -1,12 +1,12 @@
+import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
+import { updateTrashRecords } from '@/lib/trash/update-trash-records';
+
 import { concludeSteps, executeSteps, removeEmptyDirectories } from './execute-steps';
 import { removeStagingDirectory, stageTask } from './execute-task';
 import type { Execution } from './execution';
 import type { FileOperation, OperationKind } from './operation';
 import type { TaskRunner } from './operation-request';
 import { isDirectoryStep, isStepFinished, isStepInDoubt } from './step';
-
-import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
-import { updateTrashRecords } from '@/lib/trash/update-trash-records';
 
 const UNDOABLE_KINDS: OperationKind[] = ['move', 'rename', 'trash'];
 

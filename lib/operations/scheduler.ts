@@ -1,6 +1,6 @@
-import { PathSet } from './path-set';
-
 import { AppError } from '@/lib/errors';
+
+import { PathSet } from './path-set';
 
 export interface LockRequest {
   paths: readonly string[];

@@ -1,10 +1,10 @@
-import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
-import type { Execution } from './execution';
-import { isCopyOf, isCopyStep, type Step, type StepState } from './step';
-
 import type { FileInfo } from '@/lib/files/file-info';
 import type { PathPair } from '@/lib/services/operations/file-writer';
 import { getMetadataPath } from '@/lib/trash/trash-item';
+
+import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
+import type { Execution } from './execution';
+import { isCopyOf, isCopyStep, type Step, type StepState } from './step';
 
 type ExistingFiles = Map<string | undefined, FileInfo>;
 

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 
-import { resolveConflicts } from './operation-plan';
-import type { TaskRequest } from './operation-request';
-
 import { createEngineFixture, createTransferRequest, DOWNLOAD } from '@/tests/utilities/operations';
 import { INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import { resolveConflicts } from './operation-plan';
+import type { TaskRequest } from './operation-request';
 
 const TRIP = `${INTERNAL_ROOT}/Trip`;
 const OUTPUT = { name: 'a.txt', isDirectory: false, sizeBytes: 3, modifiedAt: 0 };

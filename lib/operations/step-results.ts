@@ -1,7 +1,7 @@
-import { isDirectoryStep, type Step } from './step';
-
 import { getRelativePath, joinPath } from '@/lib/files/paths';
 import type { PathPair } from '@/lib/services/operations/file-writer';
+
+import { isDirectoryStep, type Step } from './step';
 
 export function getFinishedFiles(steps: readonly Step[]): PathPair[] {
   return steps

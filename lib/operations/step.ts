@@ -1,5 +1,5 @@
 import type { ErrorDetails } from '@/lib/errors';
-import type { FileInfo } from '@/lib/files/file-info';
+import { hasSameSizeAndMtime, type FileInfo } from '@/lib/files/file-info';
 import { mapInSlices } from '@/lib/time-slices';
 import type { TrashItem } from '@/lib/trash/trash-item';
 
@@ -80,8 +80,6 @@ export function findSourceChange(source: FileInfo, currentStat: FileInfo | undef
   const parameters = { path: source.path };
   if (!currentStat) return { code: 'not_found', parameters };
   const isUnchanged =
-    currentStat.isDirectory === source.isDirectory &&
-    (source.isDirectory ||
-      (currentStat.sizeBytes === source.sizeBytes && currentStat.modifiedAt === source.modifiedAt));
+    currentStat.isDirectory === source.isDirectory && (source.isDirectory || hasSameSizeAndMtime(currentStat, source));
   return isUnchanged ? undefined : { code: 'source_changed', parameters };
 }

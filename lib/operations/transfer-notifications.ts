@@ -1,10 +1,10 @@
-import { createOperationDescriber, type OperationDescriber } from './describe-operation';
-import { getProgressRatio, isOperationActive, type FileOperation } from './operation';
-import type { OperationEngine } from './operation-engine';
-
 import { MIB } from '@/constants/limits';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { NotificationContent } from '@/lib/services/operations/notifications';
+
+import { createOperationDescriber, type OperationDescriber } from './describe-operation';
+import { getProgressRatio, isOperationActive, type FileOperation } from './operation';
+import type { OperationEngine } from './operation-engine';
 
 const LARGE_OPERATION_BYTES = 20 * MIB;
 const LARGE_OPERATION_FILE_COUNT = 100;

@@ -1,6 +1,6 @@
-import { findCompanions, MAX_SHARED_FILE_COUNT, openWithOtherApp, shareFiles } from './file-hand-off';
-
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import { findCompanions, MAX_SHARED_FILE_COUNT, openWithOtherApp, shareFiles } from './file-hand-off';
 
 const JPEG = `${INTERNAL_ROOT}/a.jpg`;
 const PNG = `${SD_ROOT}/b.png`;

@@ -1,6 +1,6 @@
-import { MAX_TEXT_PREVIEW_BYTES, readTextPreview } from './text-preview';
-
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import { MAX_TEXT_PREVIEW_BYTES, readTextPreview } from './text-preview';
 
 const PATH = `${INTERNAL_ROOT}/notes.txt`;
 

@@ -1,5 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { waitForAbort } from '@/lib/abort-signals';
+import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
+import type { RecordingStatus } from '@/lib/services/speech/audio-recorder';
+import { appendLevel } from '@/lib/speech/level-history';
+import type { Speech } from '@/lib/speech/speech';
+
 import {
   createRecordingFile,
   finishRecordingFile,
@@ -7,12 +13,6 @@ import {
   type RecordingFileDependencies,
 } from './recording-files';
 import { BYTES_PER_SECOND } from './wav-format';
-
-import { waitForAbort } from '@/lib/abort-signals';
-import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
-import type { RecordingStatus } from '@/lib/services/speech/audio-recorder';
-import { appendLevel } from '@/lib/speech/level-history';
-import type { Speech } from '@/lib/speech/speech';
 
 type Phase = 'idle' | 'recording' | 'paused' | 'saving';
 

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 
-import { WAV_HEADER_BYTES } from './wav-format';
-
 import { hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { findFile } from '@/lib/file-index/file-rows';
 import { joinPath } from '@/lib/files/paths';
 import { getNumberedName } from '@/lib/operations/names';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { WAV_HEADER_BYTES } from './wav-format';
 
 const RECORDINGS_DIRECTORY = 'Recordings/Almari';
 

@@ -1,8 +1,8 @@
-import { BYTES_PER_SECOND, WAV_HEADER_BYTES } from './wav-format';
-
 import type { RequestLanguage } from '@/constants/languages';
 import type { SqlExecutor } from '@/lib/database/database';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { BYTES_PER_SECOND, WAV_HEADER_BYTES } from './wav-format';
 
 export const TRANSCRIPT_LANGUAGES = ['en', 'hi', 'fr', 'de', 'it', 'nl', 'pl'] as const satisfies RequestLanguage[];
 export type TranscriptLanguage = (typeof TRANSCRIPT_LANGUAGES)[number];

@@ -1,7 +1,7 @@
-import { BYTES_PER_SAMPLE, BYTES_PER_SECOND, WAV_HEADER_BYTES } from './wav-format';
-
 import type { FileInfo } from '@/lib/files/file-info';
 import type { FileSystem } from '@/lib/services/core/file-system';
+
+import { BYTES_PER_SAMPLE, BYTES_PER_SECOND, WAV_HEADER_BYTES } from './wav-format';
 
 // The recogniser reports no position, and a long silence ends its session. Segments give progress and contain that.
 const MAX_SEGMENT_BYTES = 30 * BYTES_PER_SECOND;

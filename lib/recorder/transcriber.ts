@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { listRecordings, type Recording, type TranscriptLanguage } from './recordings';
-import { findSegmentEnd } from './segments';
-import { WAV_HEADER_BYTES } from './wav-format';
-
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -12,6 +8,10 @@ import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { joinSegments, recognizeText } from '@/lib/speech/recognize-text';
 import type { Speech } from '@/lib/speech/speech';
+
+import { listRecordings, type Recording, type TranscriptLanguage } from './recordings';
+import { findSegmentEnd } from './segments';
+import { WAV_HEADER_BYTES } from './wav-format';
 
 const SEGMENT_FILE_NAME = 'transcription-segment.wav';
 

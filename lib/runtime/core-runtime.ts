@@ -1,11 +1,11 @@
-import { createLifecycle, type Lifecycle } from './lifecycle';
-
 import type { Database } from '@/lib/database/database';
 import { openDatabase } from '@/lib/database/open-database';
 import { createLocalization, type Localization } from '@/lib/i18n/localization';
 import type { Services } from '@/lib/services';
 import { loadSettings, type SettingsStore } from '@/lib/settings/settings';
 import { createStorageMonitor, type StorageMonitor } from '@/lib/volumes/storage-monitor';
+
+import { createLifecycle, type Lifecycle } from './lifecycle';
 
 /** The objects on which every feature depends. */
 export interface CoreRuntime {

@@ -1,6 +1,6 @@
-import { createLifecycle } from './lifecycle';
-
 import { AppError } from '@/lib/errors';
+
+import { createLifecycle } from './lifecycle';
 
 test('a start-up task runs once, however often the UI mounts', async () => {
   const lifecycle = createLifecycle();

@@ -1,5 +1,3 @@
-import { createCoreRuntime, type CoreRuntime } from './core-runtime';
-
 import { createLanguageAssistant, type LanguageAssistant } from '@/lib/ai/language-model/language-assistant';
 import { createModelManager, type ModelManager } from '@/lib/ai/models/model-manager';
 import { createRecognition, type Recognition } from '@/lib/ai/recognition/recognition';
@@ -15,6 +13,8 @@ import { createRecorder, type Recorder } from '@/lib/recorder/recorder';
 import type { Services } from '@/lib/services';
 import { createSpeech, type Speech } from '@/lib/speech/speech';
 import { createTrash, type Trash } from '@/lib/trash/trash';
+
+import { createCoreRuntime, type CoreRuntime } from './core-runtime';
 
 /** The app's long-lived objects. They exist once per process, outside React, so headless tasks share them. */
 export interface Runtime extends CoreRuntime {

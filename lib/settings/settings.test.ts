@@ -1,6 +1,6 @@
-import { loadSettings } from './settings';
-
 import { createTestPhone } from '@/tests/utilities/test-phone';
+
+import { loadSettings } from './settings';
 
 test('a changed setting survives a restart', async () => {
   const { keyValueStore } = (await createTestPhone()).services;

@@ -1,6 +1,6 @@
-import { getSpeechReadiness } from './speech-readiness';
-
 import { createTestPhone } from '@/tests/utilities/test-phone';
+
+import { getSpeechReadiness } from './speech-readiness';
 
 async function createServices(languageTags = ['en-IN']) {
   const { services } = await createTestPhone();

@@ -1,9 +1,9 @@
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
 import { createBackgroundAccess, type BackgroundAccess } from './background-access';
 import { createMicrophoneArbiter, type MicrophoneArbiter } from './microphone-arbiter';
 import { recognizeText, type TextRequest } from './recognize-text';
 import { createWakePhrase, type WakePhrase } from './wake-phrase';
-
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 export interface Speech {
   arbiter: MicrophoneArbiter;

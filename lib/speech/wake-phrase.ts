@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { SENTENCE_LANGUAGES, type RequestLanguage, type SentenceLanguage } from '@/constants/languages';
+import { hasErrorCode } from '@/lib/errors';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
 import type { BackgroundAccess } from './background-access';
 import { hasWakePhrase } from './detect-wake-phrase';
 import type { MicrophoneArbiter } from './microphone-arbiter';
 import { getSpeechReadiness } from './speech-readiness';
-
-import { SENTENCE_LANGUAGES, type RequestLanguage, type SentenceLanguage } from '@/constants/languages';
-import { hasErrorCode } from '@/lib/errors';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 const NOTIFICATION_ID = 'wake-phrase-heard';
 const BIASING_PHRASES = ['Hey Almari', 'Almari'];

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
-import { parseDeepLink } from './deep-links';
-
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
+
+import { parseDeepLink } from './deep-links';
 
 test('the text of an Ask link is percent-decoded', () => {
   expect(parseDeepLink(`almari://ask?text=${encodeURIComponent('बिजली bill & more')}`)).toEqual({

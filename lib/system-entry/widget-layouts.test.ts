@@ -1,12 +1,12 @@
-import { parseDeepLink } from './deep-links';
-import { createWidgetLayout } from './widget-layouts';
-import type { WidgetNode } from './widget-node';
-
 import { LIGHT_THEME } from '@/constants/theme';
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { createFormatters } from '@/lib/i18n/formatters';
 import type { WidgetName } from '@/lib/services/system-entry/system-shortcuts';
 import { createTestPhone } from '@/tests/utilities/test-phone';
+
+import { parseDeepLink } from './deep-links';
+import { createWidgetLayout } from './widget-layouts';
+import type { WidgetNode } from './widget-node';
 
 function flattenNodes(node: WidgetNode): WidgetNode[] {
   return [node, ...(node.kind === 'box' ? node.children.flatMap(flattenNodes) : [])];

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { ASK_LINK, BROWSE_LINK, CLEAN_LINK, LISTEN_LINK } from './deep-links';
-import type { BoxStyle, WidgetLink, WidgetNode } from './widget-node';
-
 import { BORDER_WIDTH, RADIUS, SHADOW_OFFSET, SPACING, TOUCH_TARGET_SIZE, type ThemeColors } from '@/constants/theme';
 import type { Formatters } from '@/lib/i18n/formatters';
 import type { WidgetName } from '@/lib/services/system-entry/system-shortcuts';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { ASK_LINK, BROWSE_LINK, CLEAN_LINK, LISTEN_LINK } from './deep-links';
+import type { BoxStyle, WidgetLink, WidgetNode } from './widget-node';
 
 export interface WidgetContext {
   t: TFunction<'widgets'>;

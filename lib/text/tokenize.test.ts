@@ -1,7 +1,7 @@
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 function getFoldedTokens(text: string): string[] {
-  return tokenize(text).map((token) => token.folded);
+  return tokenizeText(text).map((token) => token.folded);
 }
 
 test.each([
@@ -20,20 +20,20 @@ test('converts native digits', () => {
 });
 
 test('gives offsets in the original text', () => {
-  expect(tokenize(' Große  Datei')).toMatchObject([
+  expect(tokenizeText(' Große  Datei')).toMatchObject([
     { start: 1, end: 6 },
     { start: 8, end: 13 },
   ]);
 });
 
 test('keeps a file name as one literal token', () => {
-  expect(tokenize('my-notes_2.tar.gz')).toMatchObject([{ folded: 'my-notes_2.tar.gz', isLiteral: true }]);
+  expect(tokenizeText('my-notes_2.tar.gz')).toMatchObject([{ folded: 'my-notes_2.tar.gz', isLiteral: true }]);
 });
 
 test('marks quoted words as literal', () => {
-  expect(tokenize('find "old photos" now').map((token) => token.isLiteral)).toEqual([false, true, true, false]);
+  expect(tokenizeText('find "old photos" now').map((token) => token.isLiteral)).toEqual([false, true, true, false]);
 });
 
 test('marks the token after a comma as the start of a clause', () => {
-  expect(tokenize('Sue, come home').map((token) => token.startsClause)).toEqual([false, true, false]);
+  expect(tokenizeText('Sue, come home').map((token) => token.startsClause)).toEqual([false, true, false]);
 });

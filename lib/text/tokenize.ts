@@ -30,7 +30,7 @@ function convertDigitsToAscii(text: string): string {
 }
 
 /** Splits at spaces, apostrophes and hyphens, and between a numeral and its unit. Offsets refer to `text`. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const textWithoutQuotations = text.replace(QUOTATION, (quotation) => ' '.repeat(quotation.length));
   const tokens: Token[] = [];
   let previousEnd = 0;

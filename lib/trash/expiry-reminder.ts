@@ -1,7 +1,7 @@
-import type { TrashItem } from './trash-item';
-
 import { DAY_MS } from '@/constants/limits';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import type { TrashItem } from './trash-item';
 
 export const REMINDER_LEAD_DAYS = 3;
 const NOTIFICATION_ID = 'trash-expiry';

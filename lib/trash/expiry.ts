@@ -1,12 +1,12 @@
-import type { TrashItem } from './trash-item';
-import { updateTrashItem } from './trash-records';
-
 import { DAY_MS, TRASH_RETENTION_MS } from '@/constants/limits';
 import type { Database } from '@/lib/database/database';
 import { getPathKey } from '@/lib/files/paths';
 import { isOperationActive } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import { listPrefixKeys } from '@/lib/operations/path-set';
+
+import type { TrashItem } from './trash-item';
+import { updateTrashItem } from './trash-records';
 
 /** An `expiresAt` farther than this from the present suggests a wrong clock, now or when the item was trashed. */
 const MAX_EXPIRY_OFFSET_MS = 180 * DAY_MS;

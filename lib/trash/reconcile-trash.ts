@@ -1,7 +1,3 @@
-import { getMetadataPath, getTrashDirectory, parseEntryName, parseMetadataName, type TrashItem } from './trash-item';
-import { parseMetadata, writeMetadata } from './trash-metadata';
-import { deleteTrashRecords, listTrashItems, saveTrashItems } from './trash-records';
-
 import { TRASH_RETENTION_MS } from '@/constants/limits';
 import type { FileInfo } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
@@ -9,6 +5,10 @@ import { statFiles, type Disk } from '@/lib/operations/disk';
 import { createPlanItems } from '@/lib/operations/plan-operation';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { getMetadataPath, getTrashDirectory, parseEntryName, parseMetadataName, type TrashItem } from './trash-item';
+import { parseMetadata, writeMetadata } from './trash-metadata';
+import { deleteTrashRecords, listTrashItems, saveTrashItems } from './trash-records';
 
 interface Entry {
   id: string;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { getMetadataPath, type TrashItem } from './trash-item';
-
 import { KIB } from '@/constants/limits';
 import { getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
 import { RESERVE_BYTES } from '@/lib/operations/journal-reserve';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { getMetadataPath, type TrashItem } from './trash-item';
 
 /** The largest cluster that a small file commonly occupies, on exFAT. */
 const CLUSTER_BYTES = 128 * KIB;

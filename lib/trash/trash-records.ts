@@ -1,6 +1,6 @@
-import type { TrashItem } from './trash-item';
-
 import type { SqlExecutor } from '@/lib/database/database';
+
+import type { TrashItem } from './trash-item';
 
 /**
  * Items rebuilt from the disk have no `operationId`. One replaces a record only when its `trashPath` differs, as it does

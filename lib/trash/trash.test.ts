@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 
-import { getMetadataPath, getTrashDirectory } from './trash-item';
-
 import { DAY_MS } from '@/constants/limits';
 import { createIntent } from '@/lib/intent/intent';
 import type { BatchErrors } from '@/lib/services/operations/file-writer';
 import { createEngineFixture, DOWNLOAD } from '@/tests/utilities/operations';
 import { INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
+
+import { getMetadataPath, getTrashDirectory } from './trash-item';
 
 const CAMERA = `${INTERNAL_ROOT}/DCIM/Camera`;
 const [A, B] = [`${DOWNLOAD}/a.jpg`, `${DOWNLOAD}/b.jpg`];

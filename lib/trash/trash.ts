@@ -1,12 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { findExpiredItems, resetImplausibleExpiry } from './expiry';
-import { remindOfExpiry } from './expiry-reminder';
-import { reconcileTrash } from './reconcile-trash';
-import { getTrashDirectory, type TrashItem } from './trash-item';
-import { listTrashItems } from './trash-records';
-
 import { DAY_MS } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 import type { FileOperation } from '@/lib/operations/operation';
@@ -14,6 +8,12 @@ import type { OperationEngine } from '@/lib/operations/operation-engine';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 import { findVolumeOfPath, isVolumeReadable, type Volume } from '@/lib/volumes/volume';
+
+import { findExpiredItems, resetImplausibleExpiry } from './expiry';
+import { remindOfExpiry } from './expiry-reminder';
+import { reconcileTrash } from './reconcile-trash';
+import { getTrashDirectory, type TrashItem } from './trash-item';
+import { listTrashItems } from './trash-records';
 
 /** A process can live for days, and some phones never run background jobs. */
 const RESUME_PURGE_INTERVAL_MS = DAY_MS / 4;

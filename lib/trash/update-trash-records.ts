@@ -1,10 +1,10 @@
-import { getMetadataPath, getTrashDirectory, getTrashedFile, parseEntryName } from './trash-item';
-import { deleteTrashRecords, findTrashItems, updateTrashItem } from './trash-records';
-
 import type { Database } from '@/lib/database/database';
 import { getRelativePath } from '@/lib/files/paths';
 import { findExistingFiles, type Disk } from '@/lib/operations/disk';
 import { createPlanItems } from '@/lib/operations/plan-operation';
+
+import { getMetadataPath, getTrashDirectory, getTrashedFile, parseEntryName } from './trash-item';
+import { deleteTrashRecords, findTrashItems, updateTrashItem } from './trash-records';
 
 /**
  * Updates the items out of which `takenPaths` were restored or deleted. An item keeps its record for as long as any of

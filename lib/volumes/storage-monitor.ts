@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Volume } from './volume';
-
 import type { CoreServices } from '@/lib/services/core';
+
+import type { Volume } from './volume';
 
 export interface StorageState {
   hasAllFilesAccess: boolean;

@@ -1,8 +1,8 @@
 import { cancel, unzip } from 'react-native-zip-archive';
 
-import { zipExtractor } from './zip-extractor';
-
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { zipExtractor } from './zip-extractor';
 
 jest.mock('react-native-zip-archive', () => ({
   ErrorCodes: {

@@ -1,10 +1,10 @@
 import { openURL } from 'expo-linking';
 
-import { assistantModule } from './assistant-module';
-
 import { AppError } from '@/lib/errors';
 import type { ActivityLauncher } from '@/lib/services/assistant/activity-launcher';
 import { unwrapNativeResult } from '@/platform/native-call';
+
+import { assistantModule } from './assistant-module';
 
 export const activityLauncher: ActivityLauncher = {
   startActivity: ({ action, data, extras }) =>

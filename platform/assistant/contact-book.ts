@@ -1,9 +1,9 @@
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
-import { assistantModule } from './assistant-module';
-
 import type { ContactBook } from '@/lib/services/assistant/contact-book';
 import { convertPermissionResponse } from '@/platform/permission-status';
+
+import { assistantModule } from './assistant-module';
 
 // On Android nicknames are EXTRA_NAMES; NICKNAME is an iOS field.
 const FIELDS = [

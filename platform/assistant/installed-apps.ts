@@ -1,10 +1,10 @@
 import { getApplicationIconAsync, openApplication } from 'expo-intent-launcher';
 
-import { assistantModule } from './assistant-module';
-
 import { AppError } from '@/lib/errors';
 import type { InstalledApps } from '@/lib/services/assistant/installed-apps';
 import { unwrapNativeResult } from '@/platform/native-call';
+
+import { assistantModule } from './assistant-module';
 
 export const installedApps: InstalledApps = {
   listLaunchableApps: () => unwrapNativeResult(assistantModule.listLaunchableApps()),

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { CoreServices } from '@/lib/services/core';
+
 import { appEnvironment } from './app-environment';
 import { clipboard } from './clipboard';
 import { createDatabaseDriver } from './database-driver';
@@ -7,8 +9,6 @@ import { fileSystem } from './file-system';
 import { haptics } from './haptics';
 import { mediaPicker } from './media-picker';
 import { storageAccess, volumeSource } from './volumes';
-
-import type { CoreServices } from '@/lib/services/core';
 
 export function createCoreAdapters(): CoreServices {
   return {

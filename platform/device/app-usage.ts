@@ -1,7 +1,7 @@
-import { deviceModule } from './device-module';
-
 import type { AppUsage } from '@/lib/services/device/app-usage';
 import { unwrapNativeResult } from '@/platform/native-call';
+
+import { deviceModule } from './device-module';
 
 export const appUsage: AppUsage = {
   listAppStatistics: (packageNames) => unwrapNativeResult(deviceModule.listAppStatistics(packageNames)),

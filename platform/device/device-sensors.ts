@@ -1,9 +1,9 @@
 import { BatteryState, getPowerStateAsync } from 'expo-battery';
 import { totalMemory } from 'expo-device';
 
-import { deviceModule } from './device-module';
-
 import type { DeviceSensors } from '@/lib/services/device/device-sensors';
+
+import { deviceModule } from './device-module';
 
 export const deviceSensors: DeviceSensors = {
   async getBatteryStatus() {

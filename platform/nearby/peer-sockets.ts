@@ -1,7 +1,7 @@
-import { nearbyModule } from './nearby-module';
-
 import type { PeerSockets } from '@/lib/services/nearby/peer-sockets';
 import { runNativeTask, unwrapNativeResult } from '@/platform/native-call';
+
+import { nearbyModule } from './nearby-module';
 
 export const peerSockets: PeerSockets = {
   openConnection: ({ ownerAddress, isOwner }, timeoutMs, signal) =>

@@ -1,8 +1,8 @@
 import * as wifiP2p from 'react-native-wifi-p2p';
 
-import { wifiDirect } from './wifi-direct';
-
 import type { WifiDirectStatus } from '@/lib/services/nearby/wifi-direct';
+
+import { wifiDirect } from './wifi-direct';
 
 jest.mock('react-native', () => ({}));
 jest.mock('./nearby-module', () => ({

@@ -1,10 +1,10 @@
 import { Linking, PermissionsAndroid } from 'react-native';
 import * as wifiP2p from 'react-native-wifi-p2p';
 
-import { nearbyModule } from './nearby-module';
-
 import { AppError } from '@/lib/errors';
 import type { WifiDirect, WifiDirectStatus } from '@/lib/services/nearby/wifi-direct';
+
+import { nearbyModule } from './nearby-module';
 
 const POLL_INTERVAL_MS = 700;
 /** Android ends discovery after two minutes, and whenever a group forms or fails to form. */

@@ -2,10 +2,10 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 
+import type { ForegroundService, NotificationContent } from '@/lib/services/operations/notifications';
+
 import { backgroundWorkModule } from './background-work';
 import { prepareNotification } from './notifications';
-
-import type { ForegroundService, NotificationContent } from '@/lib/services/operations/notifications';
 
 /** Notifee's service keeps the id with which it started, so the first holder is always shown under this one. */
 const SERVICE_NOTIFICATION_ID = 'foreground-service';

@@ -1,9 +1,9 @@
+import type { OperationsServices } from '@/lib/services/operations';
+
 import { backgroundWorkModule } from './background-work';
 import { fileWriter } from './file-writer';
 import { createForegroundService } from './foreground-service';
 import { notifications } from './notifications';
-
-import type { OperationsServices } from '@/lib/services/operations';
 
 export function createOperationsAdapters(): OperationsServices {
   return {

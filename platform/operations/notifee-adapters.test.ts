@@ -1,11 +1,11 @@
 import notifee, { AlarmType, AndroidNotificationSetting, EventType, type Notification } from '@notifee/react-native';
 import { AppState } from 'react-native';
 
+import type { NotificationContent } from '@/lib/services/operations/notifications';
+
 import { backgroundWorkModule } from './background-work';
 import { createForegroundService, runServiceTask } from './foreground-service';
 import { dispatchNotifeeEvent, notifications } from './notifications';
-
-import type { NotificationContent } from '@/lib/services/operations/notifications';
 
 jest.mock('react-native', () => ({ AppState: { currentState: 'active' } }));
 jest.mock('./background-work', () => ({

@@ -1,10 +1,10 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
 
+import type { Runtime } from '@/lib/runtime/runtime';
+
 import { runServiceTask } from './foreground-service';
 import { dispatchNotifeeEvent } from './notifications';
-
-import type { Runtime } from '@/lib/runtime/runtime';
 
 /** Started by PurgeWorker.kt. */
 const PURGE_TASK_NAME = 'AlmariPurgeTrash';

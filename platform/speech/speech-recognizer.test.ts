@@ -1,8 +1,8 @@
 import { EventEmitter } from 'node:events';
 
-import { speechRecognizer } from './speech-recognizer';
-
 import type { RecognitionRequest } from '@/lib/services/speech/speech-recognizer';
+
+import { speechRecognizer } from './speech-recognizer';
 
 const mockEvents = new EventEmitter();
 const mockPhone = { apiLevel: 34, start: jest.fn(), getSupportedLocales: jest.fn() };

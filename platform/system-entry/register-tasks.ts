@@ -1,11 +1,11 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate, type WidgetRepresentation } from 'react-native-android-widget';
 
-import { renderWidgetNode } from './render-widget-node';
-
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { WIDGET_NAMES, type WidgetName } from '@/lib/services/system-entry/system-shortcuts';
 import { createWidgetLayout } from '@/lib/system-entry/widget-layouts';
+
+import { renderWidgetNode } from './render-widget-node';
 
 /** Android chooses between the two pictures, so a widget follows the system theme while the app is closed. */
 function renderWidget(widgetName: WidgetName, { localization, storageMonitor }: Runtime): WidgetRepresentation {

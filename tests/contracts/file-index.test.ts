@@ -1,6 +1,6 @@
-import CONTRACT from './file-index.json';
-
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import CONTRACT from './file-index.json';
 
 test('scanDirectory pages are in UTF-8 byte order', async () => {
   const { services } = await createTestPhone(

@@ -1,10 +1,10 @@
-import contractCases from './file-writer.json';
-
 import type { FileInfo } from '@/lib/files/file-info';
 import type { BatchErrors, FileWriter } from '@/lib/services/operations/file-writer';
 import { createMemoryFileWriter } from '@/tests/fault-injection/memory-file-writer';
 import { MemoryVolume } from '@/tests/fault-injection/memory-volume';
 import { createTestPhone, SD_ROOT } from '@/tests/utilities/test-phone';
+
+import contractCases from './file-writer.json';
 
 /** FileWriterContractTest.kt runs the same cases on the Kotlin core. */
 interface ContractCase {

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
-import { listProjectFiles, readKotlinModules, readTypeScriptModules } from './native-declarations';
-
 import { isErrorCode } from '@/lib/errors';
+
+import { listProjectFiles, readKotlinModules, readTypeScriptModules } from './native-declarations';
 
 function readFiles(directoryName: string, namePattern: RegExp): string[] {
   return listProjectFiles(directoryName, namePattern).map((path) => fs.readFileSync(path, 'utf8'));

@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import { listProjectFiles } from './native-declarations';
-
 import { MODEL_CATALOG } from '@/data/model-catalog';
 import { createPhoneWithTiers } from '@/tests/utilities/document-files';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import { listProjectFiles } from './native-declarations';
 
 const SHIPPED_DIRECTORIES = [
   'app',

@@ -1,8 +1,8 @@
-import { createLoudSamples, createRecorderFixture, RECORDINGS_DIRECTORY, restartAfterCrash } from './recorder-fixture';
-
 import { createRecordingFile } from '@/lib/recorder/recording-files';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { createLoudSamples, createRecorderFixture, RECORDINGS_DIRECTORY, restartAfterCrash } from './recorder-fixture';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,10 +1,10 @@
-import { createLoudSamples, RECORDINGS_DIRECTORY, restartAfterCrash } from './recorder-fixture';
-
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { listRecordings } from '@/lib/recorder/recordings';
 import { BYTES_PER_SECOND } from '@/lib/recorder/wav-format';
 import { APP_ROOT } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { createLoudSamples, RECORDINGS_DIRECTORY, restartAfterCrash } from './recorder-fixture';
 
 afterEach(() => jest.restoreAllMocks());
 

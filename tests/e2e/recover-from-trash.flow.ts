@@ -1,7 +1,7 @@
+import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+
 import { chooseFileCommand, openDirectory } from './file-lists';
 import { callPhone, expect, openApp, pressControl, test } from './preview-page';
-
-import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 
 const CHAPTER_PATH = `${INTERNAL_ROOT}/Documents/Novel/Chapter 1.txt`;
 

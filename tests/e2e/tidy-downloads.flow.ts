@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { chooseFileCommand, longPressFile, openDirectory } from './file-lists';
-import { callPhone, expect, openApp, pressControl, test } from './preview-page';
-
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { chooseFileCommand, longPressFile, openDirectory } from './file-lists';
+import { callPhone, expect, openApp, pressControl, test } from './preview-page';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 

@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import { inspect } from 'node:util';
 
-import type { FaultPoint } from './memory-file-writer';
-import { MemoryPhone, openJournalDatabase, type AppProcess, type Tree } from './memory-phone';
-import { SCENARIOS, type Scenario } from './scenarios';
-
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import { AppError } from '@/lib/errors';
 import { isSameOrDescendant } from '@/lib/files/paths';
+
+import type { FaultPoint } from './memory-file-writer';
+import { MemoryPhone, openJournalDatabase, type AppProcess, type Tree } from './memory-phone';
+import { SCENARIOS, type Scenario } from './scenarios';
 
 const FAULTS = ['crash', 'power loss', 'disk full', 'I/O error', 'ejection'] as const;
 const SEED_COUNT = Number(process.env.FAULT_SEED_COUNT ?? 1);

@@ -1,9 +1,9 @@
-import type { Inode, MemoryVolume } from './memory-volume';
-
 import { AppError, getErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, isSameOrDescendant } from '@/lib/files/paths';
 import type { BatchErrors, FileCopy, FileWriter } from '@/lib/services/operations/file-writer';
+
+import type { Inode, MemoryVolume } from './memory-volume';
 
 /** Called before each system call. It throws to fail the call. `allocates` marks one that needs free space. */
 export type FaultPoint = (path: string, allocates?: boolean) => void;

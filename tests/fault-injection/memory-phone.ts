@@ -1,8 +1,5 @@
 import { Database } from 'node-sqlite3-wasm';
 
-import { createMemoryFileWriter, type FaultPoint } from './memory-file-writer';
-import { MemoryVolume } from './memory-volume';
-
 import { GIB } from '@/constants/limits';
 import { createForegroundService, createNotifications } from '@/dev/stand-ins/operations/notifications';
 import { APP_ROOT, INTERNAL_ROOT, SD_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
@@ -15,6 +12,9 @@ import { createLifecycle, type Lifecycle } from '@/lib/runtime/lifecycle';
 import type { DatabaseDriver } from '@/lib/services/core/database-driver';
 import { createTrash, type Trash } from '@/lib/trash/trash';
 import { createStorageMonitor, type StorageMonitor } from '@/lib/volumes/storage-monitor';
+
+import { createMemoryFileWriter, type FaultPoint } from './memory-file-writer';
+import { MemoryVolume } from './memory-volume';
 
 const JOURNAL_PATH = `${APP_ROOT}/almari.db`;
 

@@ -23,7 +23,7 @@ function createInode(name: string, isDirectory: boolean): Inode {
   return { name, entries: isDirectory ? new Map() : null, content: '', isContentFlushed: true, modifiedAt: 0 };
 }
 
-function link(directory: Inode, name: string, inode: Inode): void {
+function linkInode(directory: Inode, name: string, inode: Inode): void {
   inode.name = name;
   directory.entries!.set(getPathKey(name), inode);
 }
@@ -69,7 +69,7 @@ export class MemoryVolume {
     const parent = this.getFreeParent(path);
     const inode = createInode(getBaseName(path), isDirectory);
     const key = getPathKey(inode.name);
-    link(parent, inode.name, inode);
+    linkInode(parent, inode.name, inode);
     this.recordChange([parent], () => parent.entries!.get(key) === inode && parent.entries!.delete(key));
     return inode;
   }
@@ -80,7 +80,7 @@ export class MemoryVolume {
     const parent = this.getInode(getParentPath(path));
     const { name } = inode;
     parent.entries!.delete(getPathKey(name));
-    this.recordChange([parent], () => parent.entries!.has(getPathKey(name)) || link(parent, name, inode));
+    this.recordChange([parent], () => parent.entries!.has(getPathKey(name)) || linkInode(parent, name, inode));
   }
 
   renameEntry(sourcePath: string, targetPath: string): void {
@@ -89,12 +89,12 @@ export class MemoryVolume {
     const targetParent = this.getFreeParent(targetPath);
     const [sourceName, targetName] = [inode.name, getBaseName(targetPath)];
     sourceParent.entries!.delete(getPathKey(sourceName));
-    link(targetParent, targetName, inode);
+    linkInode(targetParent, targetName, inode);
     this.recordChange([sourceParent, targetParent], () => {
       if (targetParent.entries!.get(getPathKey(targetName)) !== inode) return;
       targetParent.entries!.delete(getPathKey(targetName));
       // The directory on disk still has the old entry, so a later rename onto that name has lost its file.
-      link(sourceParent, sourceName, inode);
+      linkInode(sourceParent, sourceName, inode);
     });
   }
 

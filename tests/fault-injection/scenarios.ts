@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import type { AppProcess, Tree } from './memory-phone';
-
 import { INTERNAL_ROOT, SD_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { resolveConflicts } from '@/lib/operations/operation-plan';
 import type { OperationRequest } from '@/lib/operations/operation-request';
+
+import type { AppProcess, Tree } from './memory-phone';
 
 export interface Scenario {
   tree: Tree;

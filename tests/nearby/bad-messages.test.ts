@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { createPhonePair, RECEIVED, type PhonePair, type Side } from './phone-pair';
-
 import { encodeFrame, HEADER_BYTES, MESSAGE_FRAME } from '@/dev/stand-ins/nearby/frame-connection';
 import { createPeerSockets } from '@/dev/stand-ins/nearby/peer-sockets';
 import { createSocketPair } from '@/dev/stand-ins/nearby/wifi-direct';
 import { MAX_MESSAGE_BYTES } from '@/lib/nearby/messages';
 import FRAME_CASES from '@/tests/contracts/nearby-frames.json';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+
+import { createPhonePair, RECEIVED, type PhonePair, type Side } from './phone-pair';
 
 const FILES = { 'a.txt': 'first' };
 const ITEM = { path: 'a.txt', isDirectory: false, sizeBytes: 5, modifiedAt: 0 };

@@ -1,6 +1,12 @@
 import { once } from 'node:events';
 import fs from 'node:fs';
 
+import { DAY_MS, MIB } from '@/constants/limits';
+import { DATA_FRAME, MESSAGE_FRAME } from '@/dev/stand-ins/nearby/frame-connection';
+import { RANGE_BYTES } from '@/lib/nearby/transfer-plan';
+import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
+import { waitUntil } from '@/tests/utilities/wait-until';
+
 import {
   countDataBytes,
   createPhonePair,
@@ -10,12 +16,6 @@ import {
   type PhonePair,
   type Side,
 } from './phone-pair';
-
-import { DAY_MS, MIB } from '@/constants/limits';
-import { DATA_FRAME, MESSAGE_FRAME } from '@/dev/stand-ins/nearby/frame-connection';
-import { RANGE_BYTES } from '@/lib/nearby/transfer-plan';
-import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
-import { waitUntil } from '@/tests/utilities/wait-until';
 
 const TWO_FILES = { 'a.txt': 'first', 'Trip/b.txt': 'second' };
 const FIVE_FILES = Object.fromEntries([1, 2, 3, 4, 5].map((number) => [`${number}.txt`, `content ${number}`]));

@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 
-import { createPhonePair, getOutcomes, RECEIVED, STAGING } from './phone-pair';
-
 import { GIB } from '@/constants/limits';
 import { MESSAGE_FRAME } from '@/dev/stand-ins/nearby/frame-connection';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { createPhonePair, getOutcomes, RECEIVED, STAGING } from './phone-pair';
 
 const FILES = { 'a.txt': 'first', 'Trip/बिल.pdf': 'second', 'Trip/empty.txt': '' };
 

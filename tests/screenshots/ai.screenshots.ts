@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
-
 import { chooseFileCommand, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 const QUESTION = 'how much is the amount due on my electricity bill?';
 const SUMMARY_REQUEST = 'summarise the rent agreement pdf';

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
-
 import { openArchive } from '@/tests/e2e/open-archive';
 import { expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 async function captureText(page: Page, stateName: string, expectedText: string | RegExp): Promise<void> {
   await expect(page.getByText(expectedText).last()).toBeVisible();

@@ -1,6 +1,6 @@
-import { captureState } from './capture-state';
-
 import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 test('onboarding and limited mode', async ({ page }) => {
   await openApp(page, 'first-run');

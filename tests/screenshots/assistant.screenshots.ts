@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureWhenShown } from './capture-when-shown';
-
 import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+import { captureWhenShown } from './capture-when-shown';
 
 /** Closes the simulated app that a hand-off opened. */
 function returnToAlmari(page: Page): Promise<void> {

@@ -1,8 +1,8 @@
-import { captureWhenShown } from './capture-when-shown';
-
 import { SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+import { captureWhenShown } from './capture-when-shown';
 
 test('browse', async ({ page }) => {
   await openApp(page);

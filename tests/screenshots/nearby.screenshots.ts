@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
-
 import { MIB } from '@/constants/limits';
 import { openNearbyShare, SECOND_PHONE_NAME, sendFromSecondPhone, shareFromOtherApp } from '@/tests/e2e/nearby-steps';
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 async function captureText(page: Page, stateName: string, expectedText: string | RegExp): Promise<void> {
   await expect(page.getByText(expectedText).last()).toBeVisible();

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
-
 import { INTERNAL_ROOT, SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import type { OperationRequest } from '@/lib/operations/operation-request';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 const FILM = `${DOWNLOAD}/Himalaya documentary.mp4`;

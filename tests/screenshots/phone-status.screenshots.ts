@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
 import { captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
-
-import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 async function openPhoneStatus(page: Page, ...scenarioNames: string[]) {
   await openApp(page, ...scenarioNames);

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from './capture-state';
-import { captureWhenShown } from './capture-when-shown';
-
 import { openFileByName } from '@/tests/e2e/open-file';
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 async function captureFile(page: Page, stateName: string, fileName: string, expectedText: string | RegExp) {
   await openFileByName(page, fileName);

@@ -1,6 +1,6 @@
-import { captureState } from './capture-state';
-
 import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
+import { captureState } from './capture-state';
 
 const SEARCH_STATES = [
   ['result-grid', 'camera photos', /^\d+ files$/],

@@ -1,7 +1,7 @@
+import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+
 import { captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
-
-import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 const SETTINGS_LINK = 'almari://settings';
 const WIDGET_FILE_NAMES = { 'Ask bar': 'ask-widget', Storage: 'storage-widget' };

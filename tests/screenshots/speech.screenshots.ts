@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureWhenShown } from './capture-when-shown';
-
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+
+import { captureWhenShown } from './capture-when-shown';
 
 /** Retries until the recogniser's session has started. */
 function emitSpeech(page: Page, text: string, isFinal: boolean): Promise<void> {

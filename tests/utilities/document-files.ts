@@ -1,7 +1,5 @@
 import sharp from 'sharp';
 
-import { createTestPhone, type FileSpec, type TestPhone } from './test-phone';
-
 import type { ModelTier } from '@/data/model-catalog';
 import { createZip } from '@/dev/sample-phone/add-archives';
 import { drawPaperPhoto } from '@/dev/sample-phone/draw-document-images';
@@ -10,6 +8,8 @@ import type { SampleDocument } from '@/dev/sample-phone/sample-document';
 import { installTiers } from '@/dev/stand-ins/models/install-tiers';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { createTestPhone, type FileSpec, type TestPhone } from './test-phone';
 
 const CREATED_AT = new Date(2026, 0, 1);
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import type { Runtime } from '@/lib/runtime/runtime';
+
 import { renderApp } from './render-app';
 import type { TestPhone } from './test-phone';
-
-import type { Runtime } from '@/lib/runtime/runtime';
 
 export function renderBrowse(phone: TestPhone, directoryPath: string, runtime?: Runtime): Promise<Runtime> {
   return renderApp(phone, { name: 'Tabs', params: { screen: 'Browse', params: { directoryPath } } }, runtime);

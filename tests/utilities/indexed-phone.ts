@@ -1,8 +1,8 @@
-import { createTestPhone, INTERNAL_ROOT, type FileSpec, type TestPhone } from './test-phone';
-
 import type { FileSearch, SearchSort } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { createTestPhone, INTERNAL_ROOT, type FileSpec, type TestPhone } from './test-phone';
 
 export interface IndexedPhone extends Runtime {
   phone: TestPhone;

@@ -1,11 +1,11 @@
-import { createHash } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
-
-import { createTestPhone, INTERNAL_ROOT } from './test-phone';
 
 import type { ModelFile } from '@/data/model-catalog';
 import { startLoopbackServer } from '@/dev/stand-ins/models/model-server';
+import { computeSha256 } from '@/dev/stand-ins/sha256';
 import { SharedModelDirectory } from '@/lib/ai/models/shared-model-directory';
+
+import { createTestPhone, INTERNAL_ROOT } from './test-phone';
 
 export const MODEL_BYTES = Buffer.from(Array.from({ length: 100_000 }, (_item, index) => index % 251));
 export const HALF_BYTE_COUNT = MODEL_BYTES.length / 2;
@@ -30,7 +30,7 @@ export async function createDownloadPhone() {
   });
   phone.addDisposer(closeServer);
 
-  const sha256 = createHash('sha256').update(MODEL_BYTES).digest('hex');
+  const sha256 = computeSha256(MODEL_BYTES);
   const file: ModelFile = {
     role: 'ocr',
     name: 'model.bin',

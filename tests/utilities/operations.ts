@@ -1,10 +1,10 @@
-import { createTestPhone, INTERNAL_ROOT, type FileSpec, type TestPhone } from './test-phone';
-
 import type { ConflictResolution, FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import { resolveConflicts } from '@/lib/operations/operation-plan';
 import type { OperationRequest } from '@/lib/operations/operation-request';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import { createTestPhone, INTERNAL_ROOT, type FileSpec, type TestPhone } from './test-phone';
 
 export const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 
@@ -47,13 +47,13 @@ export async function createEngineFixture(files: Record<string, FileSpec> = {}):
 
 /** Holds every copy after its first chunk. `held` resolves once one is waiting. */
 export function holdCopies({ services }: TestPhone): { held: Promise<void>; releaseCopies(): void } {
-  let release: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
+  let resolveRelease: () => void;
+  const released = new Promise<void>((resolve) => (resolveRelease = resolve));
   const held = new Promise<void>((resolve) => {
     services.fileWriter.onCopyChunk = () => {
       resolve();
       return released;
     };
   });
-  return { held, releaseCopies: () => release() };
+  return { held, releaseCopies: () => resolveRelease() };
 }

@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import type { TestPhone } from './test-phone';
-import { testViews } from './test-views';
-
 import { App } from '@/app/app';
 import type { StackRoutes } from '@/hooks/use-navigation';
 import type { Runtime } from '@/lib/runtime/runtime';
+
+import type { TestPhone } from './test-phone';
+import { testViews } from './test-views';
 
 type Route = { [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] } }[keyof StackRoutes];
 

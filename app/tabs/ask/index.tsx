@@ -3,12 +3,6 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import { ExampleList, SuggestionChips } from './examples';
-import { HistoryList } from './history-list';
-import { IndexStatus } from './index-status';
-import { LimitedMode } from './limited-mode';
-import { NewToday } from './new-today';
-
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
 import { TabBar } from '@/components/tab-bar';
@@ -17,6 +11,12 @@ import { Text } from '@/components/ui/text';
 import { usePullToRescan } from '@/hooks/use-file-index';
 import type { TabRoutes } from '@/hooks/use-navigation';
 import { useHasAllFilesAccess } from '@/hooks/use-storage';
+
+import { ExampleList, SuggestionChips } from './examples';
+import { HistoryList } from './history-list';
+import { IndexStatus } from './index-status';
+import { LimitedMode } from './limited-mode';
+import { NewToday } from './new-today';
 
 export function AskScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Ask'>): ReactElement {
   const { t } = useTranslation('ask');

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ThumbnailGrid } from './thumbnail-grid';
-
 import { useFileActions } from '@/components/files/use-file-actions';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,6 +11,8 @@ import { useRuntime } from '@/contexts/runtime';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useRequestAllFilesAccess } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { ThumbnailGrid } from './thumbnail-grid';
 
 /** What Ask offers without all-files access: a retry, and the system's photo picker. */
 export function LimitedMode(): ReactElement {

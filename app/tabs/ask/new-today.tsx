@@ -2,8 +2,6 @@ import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { THUMBNAIL_COLUMN_COUNT, ThumbnailGrid } from './thumbnail-grid';
-
 import { useFileActions } from '@/components/files/use-file-actions';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
@@ -11,6 +9,8 @@ import { useRuntime } from '@/contexts/runtime';
 import { useIndexQuery } from '@/hooks/use-file-index';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { FILE_TYPES } from '@/lib/files/file-types';
+
+import { THUMBNAIL_COLUMN_COUNT, ThumbnailGrid } from './thumbnail-grid';
 
 export function NewToday(): ReactElement | null {
   const { t } = useTranslation('ask');

@@ -3,10 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DirectoryPlaceholder } from './directory-placeholder';
-import { UnexposedDrive } from './unexposed-drive';
-import { useBrowseLocation } from './use-browse-location';
-
 import { AccessGate } from '@/components/access-gate';
 import { Breadcrumb } from '@/components/files/breadcrumb';
 import { FileList } from '@/components/files/file-list';
@@ -29,6 +25,10 @@ import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useHasAllFilesAccess } from '@/hooks/use-storage';
 import { listVisibleEntries } from '@/lib/browse/sort-files';
 import { getParentPath } from '@/lib/files/paths';
+
+import { DirectoryPlaceholder } from './directory-placeholder';
+import { UnexposedDrive } from './unexposed-drive';
+import { useBrowseLocation } from './use-browse-location';
 
 function DirectoryControls({ onCreateDirectory }: { onCreateDirectory: (() => void) | undefined }): ReactElement {
   const { t } = useTranslation('fileActions');

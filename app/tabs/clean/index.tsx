@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { StorageCard } from './storage-card';
-import { SuggestionList } from './suggestion-list';
-
 import { AccessGate } from '@/components/access-gate';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { ReadOnlyNotice } from '@/components/files/read-only-notice';
@@ -15,6 +12,9 @@ import { usePullToRescan } from '@/hooks/use-file-index';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { isVolumeReadable } from '@/lib/volumes/volume';
+
+import { StorageCard } from './storage-card';
+import { SuggestionList } from './suggestion-list';
 
 function CleanOverview(): ReactElement {
   const { formatVolumeName } = useFormatters();

@@ -1,16 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useAiModelsSummary,
-  useNearbySummary,
-  usePhoneStatusSummary,
-  useRecorderSummary,
-  useRemindersSummary,
-  useTransfersSummary,
-  useTrashSummaryText,
-} from './use-summaries';
-
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { TabBar } from '@/components/tab-bar';
 import { Card } from '@/components/ui/card';
@@ -23,6 +13,16 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useRunAction } from '@/hooks/use-run-action';
+
+import {
+  useAiModelsSummary,
+  useNearbySummary,
+  usePhoneStatusSummary,
+  useRecorderSummary,
+  useRemindersSummary,
+  useTransfersSummary,
+  useTrashSummaryText,
+} from './use-summaries';
 
 interface Entry extends Pick<IconTileProps, 'icon' | 'accent'> {
   title: string;

@@ -1,12 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
-import { FavouritesPane } from './favourites-pane';
-import { RecentPane } from './recent-pane';
-import { ResultsPane } from './results-pane';
-import { SearchField, TypeChips } from './search-controls';
-import { SearchTabs, type SearchTabName } from './search-tabs';
-
 import { AccessGate } from '@/components/access-gate';
 import { SelectableTabScreen } from '@/components/files/selectable-tab-screen';
 import { useFileSelection } from '@/components/files/use-file-selection';
@@ -18,6 +12,12 @@ import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { FileType } from '@/lib/files/file-types';
+
+import { FavouritesPane } from './favourites-pane';
+import { RecentPane } from './recent-pane';
+import { ResultsPane } from './results-pane';
+import { SearchField, TypeChips } from './search-controls';
+import { SearchTabs, type SearchTabName } from './search-tabs';
 
 const NEWEST_FIRST: SortOrder = { sortBy: 'date', sortDesc: true };
 /** A new start is a new query, which drops the loaded pages, so a short absence keeps the old one. */

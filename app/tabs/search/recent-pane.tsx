@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MatchList } from './match-list';
-
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import type { FileSelection } from '@/components/files/use-file-selection';
 import { Card } from '@/components/ui/card';
@@ -17,6 +15,8 @@ import { useFileTotals, type FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+
+import { MatchList } from './match-list';
 
 function PdfFinderCard({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation(['search', 'common']);

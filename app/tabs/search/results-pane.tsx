@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MatchList } from './match-list';
-
 import { ResultTotals } from '@/app/result/result-totals';
 import { SortButton, ViewModeButton } from '@/components/files/sort-menu';
 import type { FileSelection } from '@/components/files/use-file-selection';
@@ -15,6 +13,8 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Settings } from '@/lib/settings/settings';
+
+import { MatchList } from './match-list';
 
 interface ResultsPaneProps {
   filters: FileFilters;

@@ -1,8 +1,8 @@
+import { LATIN_SCRIPT, type Lexicon } from '@/data/lexicons/lexicon';
+
 import { FILE_WORDS } from './file-words';
 import { GRAMMAR_WORDS } from './grammar-words';
 import { PHONE_WORDS } from './phone-words';
-
-import { LATIN_SCRIPT, type Lexicon } from '@/data/lexicons/lexicon';
 
 export const HINGLISH: Lexicon = {
   script: LATIN_SCRIPT,

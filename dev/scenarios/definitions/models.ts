@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 
-import { SCENARIOS as CORE_SCENARIOS } from './core';
-
 import { GIB } from '@/constants/limits';
 import { HINDI_BILL, HINDI_ID_CARD } from '@/dev/sample-phone/document-contents';
 import { drawPaperPhoto } from '@/dev/sample-phone/draw-document-images';
@@ -9,6 +7,8 @@ import type { Scenario } from '@/dev/scenarios/scenario';
 import { installTiers } from '@/dev/stand-ins/models/install-tiers';
 import type { SimulatedPhone } from '@/dev/stand-ins/simulated-phone';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+
+import { SCENARIOS as CORE_SCENARIOS } from './core';
 
 const MARKERS_PATH = `${INTERNAL_ROOT}/.shared-ai-models/apps`;
 

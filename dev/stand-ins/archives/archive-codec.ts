@@ -1,10 +1,6 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
-import { openStream, readHeader } from './stream-formats';
-import { findZipErrorCode, openZip, writeZip } from './zip-format';
-
 import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import { groupBy } from '@/lib/collections';
@@ -12,6 +8,10 @@ import { AppError, throwIfCancelled } from '@/lib/errors';
 import { joinPath } from '@/lib/files/paths';
 import type { ArchiveCodec, ArchiveEntry } from '@/lib/services/archives/archive-codec';
 import type { TaskOptions } from '@/lib/services/task-options';
+
+import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
+import { openStream, readHeader } from './stream-formats';
+import { findZipErrorCode, openZip, writeZip } from './zip-format';
 
 const UNSUPPORTED_SIGNATURES = ['7z\xbc\xaf', 'Rar!', '(\xb5/\xfd', '\x04"M\x18', 'LZIP', '\x1f\x9d'];
 

@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 
-import { createArchiveCodec } from './archive-codec';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { waitForAbort } from '@/lib/abort-signals';
@@ -11,6 +9,8 @@ import { getFileCategory } from '@/lib/files/file-types';
 import type { ArchivesServices } from '@/lib/services/archives';
 import type { ArchiveCodec } from '@/lib/services/archives/archive-codec';
 import type { ArchivePicker } from '@/lib/services/archives/archive-picker';
+
+import { createArchiveCodec } from './archive-codec';
 
 export interface ArchivesStandIns extends ArchivesServices {
   archiveCodec: ArchiveCodec & {

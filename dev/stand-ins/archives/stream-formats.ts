@@ -4,10 +4,10 @@ import { createGunzip } from 'node:zlib';
 
 import type { Header } from 'tar-stream';
 
-import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
-
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import type { ArchiveEntry } from '@/lib/services/archives/archive-codec';
+
+import { UNKNOWN_SIZE, type Content, type EntryReader } from './entry-reader';
 
 const TAR_MAGIC_OFFSET = 257;
 const TAR_RECORD_BYTES = 512;

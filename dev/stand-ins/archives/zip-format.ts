@@ -5,11 +5,11 @@ import { TransformStream, WritableStream } from 'node:stream/web';
 
 import type { Entry } from '@zip.js/zip.js';
 
-import type { Content, EntryReader } from './entry-reader';
-import { loadZipLibrary } from './zip-library';
-
 import { AppError, type ErrorCode } from '@/lib/errors';
 import type { ArchiveEntry, ZipSource } from '@/lib/services/archives/archive-codec';
+
+import type { Content, EntryReader } from './entry-reader';
+import { loadZipLibrary } from './zip-library';
 
 export function findZipErrorCode(message: string): ErrorCode | undefined {
   const zip = loadZipLibrary();

@@ -1,10 +1,10 @@
-import { SAMPLE_APPS, type SampleApp } from './sample-apps';
-
 import { createDataUri } from '@/dev/stand-ins/data-uri';
 import type { SystemUi } from '@/dev/stand-ins/system-ui';
 import { AppError } from '@/lib/errors';
 import type { ActivityLauncher, ActivityRequest } from '@/lib/services/assistant/activity-launcher';
 import type { InstalledApps } from '@/lib/services/assistant/installed-apps';
+
+import { SAMPLE_APPS, type SampleApp } from './sample-apps';
 
 export interface AppStandIns {
   installedApps: InstalledApps & { apps: SampleApp[]; removeApp(packageName: string): void };

@@ -1,9 +1,9 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import type { DateTimePicker } from '@/lib/services/assistant/date-time-picker';
+
 import { createAppStandIns, type AppStandIns } from './apps';
 import { createContactBook, type ContactBookStandIn } from './contact-book';
 import { createDateTimePicker } from './date-time-picker';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { DateTimePicker } from '@/lib/services/assistant/date-time-picker';
 
 export interface AssistantStandIns extends AppStandIns {
   contactBook: ContactBookStandIn;

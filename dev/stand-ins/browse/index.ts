@@ -1,8 +1,8 @@
-import { createDirectoryObserver } from './directory-observer';
-import { createDocumentPicker } from './document-picker';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { BrowseServices } from '@/lib/services/browse';
+
+import { createDirectoryObserver } from './directory-observer';
+import { createDocumentPicker } from './document-picker';
 
 export type BrowseStandIns = BrowseServices;
 

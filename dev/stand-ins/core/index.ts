@@ -1,16 +1,16 @@
 import nodePath from 'node:path';
 
-import { createDatabaseDriver } from './database-driver';
-import { createFileSystem } from './file-system';
-import { createKeyValueStore } from './key-value-store';
-import { createMediaPicker } from './media-picker';
-import { createStorageAccess, type StorageAccessStandIn } from './storage-access';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { CoreServices } from '@/lib/services/core';
 import type { AppEnvironment } from '@/lib/services/core/app-environment';
 import type { Clipboard } from '@/lib/services/core/clipboard';
 import type { HapticEffect, Haptics } from '@/lib/services/core/haptics';
+
+import { createDatabaseDriver } from './database-driver';
+import { createFileSystem } from './file-system';
+import { createKeyValueStore } from './key-value-store';
+import { createMediaPicker } from './media-picker';
+import { createStorageAccess, type StorageAccessStandIn } from './storage-access';
 
 export interface CoreStandIns extends CoreServices {
   appEnvironment: AppEnvironment & { languageTags: string[]; hasScreenReader: boolean };

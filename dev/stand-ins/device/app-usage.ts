@@ -1,7 +1,7 @@
-import { createSampleUsage, type UsageRecords } from './sample-usage';
-
 import { AppError } from '@/lib/errors';
 import type { AppUsage } from '@/lib/services/device/app-usage';
+
+import { createSampleUsage, type UsageRecords } from './sample-usage';
 
 export interface AppUsageStandIn extends AppUsage {
   records: UsageRecords;

@@ -1,9 +1,9 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import type { DeviceServices } from '@/lib/services/device';
+
 import { createAppUsage, type AppUsageStandIn } from './app-usage';
 import { createDeviceSensors, type DeviceSensorsStandIn } from './device-sensors';
 import { createSystemSettings } from './system-settings';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { DeviceServices } from '@/lib/services/device';
 
 export interface DeviceStandIns extends DeviceServices {
   appUsage: AppUsageStandIn;

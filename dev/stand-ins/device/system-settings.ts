@@ -1,8 +1,8 @@
-import type { AppUsageStandIn } from './app-usage';
-import type { DeviceSensorsStandIn } from './device-sensors';
-
 import type { SystemUi } from '@/dev/stand-ins/system-ui';
 import type { SystemSettingName, SystemSettings } from '@/lib/services/device/system-settings';
+
+import type { AppUsageStandIn } from './app-usage';
+import type { DeviceSensorsStandIn } from './device-sensors';
 
 /** What each choice of a system screen does. */
 type ChoiceEffects = Record<string, () => unknown>;

@@ -1,9 +1,9 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import type { FileIndexServices } from '@/lib/services/file-index';
+
 import { createDirectoryScanner } from './directory-scanner';
 import { createFileHasher, type FileHasherStandIn } from './file-hasher';
 import { createMediaStore, type MediaStoreStandIn } from './media-store';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { FileIndexServices } from '@/lib/services/file-index';
 
 export interface FileIndexStandIns extends FileIndexServices {
   fileHasher: FileHasherStandIn;

@@ -1,14 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { createExtractiveReply } from './extractive-reply';
-import { createLlamaNodeModel } from './llama-node';
-
 import { createFileSystem } from '@/dev/stand-ins/core/file-system';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import { throwIfCancelled } from '@/lib/errors';
 import type { LanguageModelServices } from '@/lib/services/language-model';
 import type { ChatOptions, ChatRequest, LanguageModel } from '@/lib/services/language-model/language-model';
+
+import { createExtractiveReply } from './extractive-reply';
+import { createLlamaNodeModel } from './llama-node';
 
 const GGUF_MAGIC = 'GGUF';
 

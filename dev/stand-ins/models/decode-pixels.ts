@@ -1,9 +1,9 @@
 import type { Sharp } from 'sharp';
 
-import type { GrayImage } from './gray-image';
-
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { AppError } from '@/lib/errors';
+
+import type { GrayImage } from './gray-image';
 
 /** Runs a decoder on the file at the Android `path`, and reports any failure as the Kotlin module does. */
 export async function mapDecodeErrors<Value>(path: string, decodeFile: () => Promise<Value>): Promise<Value> {

@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 
-import { mapDecodeErrors } from './decode-pixels';
-
 import { readZipEntry } from '@/dev/stand-ins/archives/zip-library';
 import { withPdfDocument } from '@/dev/stand-ins/preview/pdf';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import type { DocumentReader, PdfText } from '@/lib/services/models/document-reader';
+
+import { mapDecodeErrors } from './decode-pixels';
 
 function readPdfText(hostPath: string, maxPageCount: number): Promise<PdfText> {
   return withPdfDocument(hostPath, undefined, async (document) => {

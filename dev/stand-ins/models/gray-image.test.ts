@@ -2,9 +2,9 @@
 import fs from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { estimateSkewDegrees, measureTextCoverage, prepareForOcr } from './gray-image';
-
 import cases from '@/tests/contracts/gray-image/cases.json';
+
+import { estimateSkewDegrees, measureTextCoverage, prepareForOcr } from './gray-image';
 
 describe.each(cases)('$name', ({ name, width, height, ...expected }) => {
   const pixels = new Uint8Array(gunzipSync(fs.readFileSync(`tests/contracts/gray-image/${name}.gray.gz`)));
@@ -18,7 +18,10 @@ describe.each(cases)('$name', ({ name, width, height, ...expected }) => {
     const preparedImage = prepareForOcr(image);
     const darkShare = preparedImage.pixels.filter((level) => level < 128).length / preparedImage.pixels.length;
 
-    expect([preparedImage.width, estimateSkewDegrees(preparedImage)]).toEqual([expected.preparedWidth, expected.preparedSkewDegrees]);
+    expect([preparedImage.width, estimateSkewDegrees(preparedImage)]).toEqual([
+      expected.preparedWidth,
+      expected.preparedSkewDegrees,
+    ]);
     expect(darkShare).toBeCloseTo(expected.preparedDarkShare, 3);
   });
 });

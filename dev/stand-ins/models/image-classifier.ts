@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 
-import { mapDecodeErrors, openImage } from './decode-pixels';
-import { loadLiteRt } from './load-lite-rt';
-
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
 import { createTfliteClassifier, type TfliteModel } from '@/lib/ai/recognition/tflite-classifier';
 import type { ImageClassifier } from '@/lib/services/models/image-classifier';
+
+import { mapDecodeErrors, openImage } from './decode-pixels';
+import { loadLiteRt } from './load-lite-rt';
 
 async function loadModel(hostPath: string): Promise<TfliteModel> {
   const { loadAndCompile, Tensor } = await loadLiteRt();

@@ -1,12 +1,12 @@
-import { createDocumentReader } from './document-reader';
-import { createImageClassifier } from './image-classifier';
-import { ModelSourceStandIn } from './model-source';
-import { TextRecognizerStandIn } from './text-recognizer';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { createEmitter } from '@/lib/emitter';
 import type { ModelsServices } from '@/lib/services/models';
 import type { ConnectionMonitor, ConnectionType } from '@/lib/services/models/connection-monitor';
+
+import { createDocumentReader } from './document-reader';
+import { createImageClassifier } from './image-classifier';
+import { ModelSourceStandIn } from './model-source';
+import { TextRecognizerStandIn } from './text-recognizer';
 
 export interface ModelsStandIns extends ModelsServices {
   connectionMonitor: ConnectionMonitor & { setConnectionType(connectionType: ConnectionType): void };

@@ -1,10 +1,6 @@
 import fs from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 
-import { downloadOverHttp } from './download-over-http';
-import { createFileHandler, startLoopbackServer, type ModelServer } from './model-server';
-import { createPreviewCatalog, type PreviewCatalog } from './preview-catalog';
-
 import { MIB } from '@/constants/limits';
 import type { ModelCatalog } from '@/data/model-catalog';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
@@ -13,6 +9,10 @@ import { throwIfCancelled } from '@/lib/errors';
 import { getBaseName } from '@/lib/files/paths';
 import type { DownloadRequest, ModelSource } from '@/lib/services/models/model-source';
 import type { TaskOptions } from '@/lib/services/task-options';
+
+import { downloadOverHttp } from './download-over-http';
+import { createFileHandler, startLoopbackServer, type ModelServer } from './model-server';
+import { createPreviewCatalog, type PreviewCatalog } from './preview-catalog';
 
 const LOCAL_BASE_URL = 'local:';
 const PLACEHOLDER_STEP_MS = 100;

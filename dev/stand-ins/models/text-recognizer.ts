@@ -3,13 +3,13 @@ import nodePath from 'node:path';
 
 import type { Worker } from 'tesseract.js';
 
-import { decodeGrayImage, mapDecodeErrors } from './decode-pixels';
-import { measureTextCoverage, prepareForOcr, type GrayImage } from './gray-image';
-
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { renderPdfPage, withPdfDocument } from '@/dev/stand-ins/preview/pdf';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { PageSource, TextRecognizer } from '@/lib/services/models/text-recognizer';
+
+import { decodeGrayImage, mapDecodeErrors } from './decode-pixels';
+import { measureTextCoverage, prepareForOcr, type GrayImage } from './gray-image';
 
 const OCR_PIXEL_COUNT = 4_000_000;
 const THUMBNAIL_PIXEL_COUNT = 400_000;

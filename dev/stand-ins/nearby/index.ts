@@ -1,13 +1,13 @@
-import { createPeerSockets, type PeerSocketsStandIn } from './peer-sockets';
-import { startSecondPhone, type SecondPhone } from './second-phone';
-import { WifiDirectStandIn } from './wifi-direct';
-
 import { readFileInfo } from '@/dev/stand-ins/core/file-system';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { createEmitter } from '@/lib/emitter';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { NearbyServices } from '@/lib/services/nearby';
 import type { ShareTarget } from '@/lib/services/nearby/share-target';
+
+import { createPeerSockets, type PeerSocketsStandIn } from './peer-sockets';
+import { startSecondPhone, type SecondPhone } from './second-phone';
+import { WifiDirectStandIn } from './wifi-direct';
 
 /** The second phone starts when this one first searches, unless a test has placed another phone next to it. */
 interface SecondPhoneControls {

@@ -2,6 +2,13 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import type { Socket } from 'node:net';
 
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
+import { createId } from '@/lib/create-id';
+import { AppError, getErrorDetails } from '@/lib/errors';
+import { truncateToSeconds } from '@/lib/files/file-info';
+import type { FileRange, PeerSockets } from '@/lib/services/nearby/peer-sockets';
+
 import {
   DATA_FRAME,
   DIGEST_FRAME,
@@ -10,13 +17,6 @@ import {
   MESSAGE_FRAME,
   type FrameFilter,
 } from './frame-connection';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
-import { createId } from '@/lib/create-id';
-import { AppError, getErrorDetails } from '@/lib/errors';
-import { truncateToSeconds } from '@/lib/files/file-info';
-import type { FileRange, PeerSockets } from '@/lib/services/nearby/peer-sockets';
 
 export interface PeerSocketsStandIn extends PeerSockets {
   /** Sees every frame that this phone writes. */

@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import type { WifiDirectStandIn } from './wifi-direct';
-
 import { MIB } from '@/constants/limits';
 import { createSimulatedPhone } from '@/dev/stand-ins/simulated-phone';
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { waitForState } from '@/lib/nearby/race';
 import { createRuntime } from '@/lib/runtime/runtime';
+
+import type { WifiDirectStandIn } from './wifi-direct';
 
 const SIZES_BY_PATH = {
   'Train tickets.pdf': 0.25 * MIB,

@@ -2,8 +2,6 @@ import fs from 'node:fs';
 import nodePath from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { copyFile } from './copy-file';
-
 import { readFileInfo } from '@/dev/stand-ins/core/file-system';
 import { convertNodeError, mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import type { SimulatedStorage } from '@/dev/stand-ins/storage/simulated-storage';
@@ -11,6 +9,8 @@ import { AppError, getErrorDetails, hasErrorCode, throwIfCancelled } from '@/lib
 import type { FileInfo } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
 import type { BatchErrors, FileCopy, FileWriter, PathPair } from '@/lib/services/operations/file-writer';
+
+import { copyFile } from './copy-file';
 
 const PROGRESS_INTERVAL_MS = 100;
 

@@ -1,3 +1,7 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+import type { OperationsServices } from '@/lib/services/operations';
+import type { PurgeScheduler } from '@/lib/services/operations/purge-scheduler';
+
 import { createFileWriter, type FileWriterStandIn } from './file-writer';
 import {
   createForegroundService,
@@ -5,10 +9,6 @@ import {
   type ForegroundServiceStandIn,
   type NotificationsStandIn,
 } from './notifications';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
-import type { OperationsServices } from '@/lib/services/operations';
-import type { PurgeScheduler } from '@/lib/services/operations/purge-scheduler';
 
 export interface OperationsStandIns extends OperationsServices {
   fileWriter: FileWriterStandIn;

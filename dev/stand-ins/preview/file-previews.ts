@@ -3,9 +3,6 @@ import { buffer } from 'node:stream/consumers';
 
 import { Semaphore } from 'async-mutex';
 
-import { readAppIcon, readAppPackageInfo } from './app-package';
-import { renderPdfPage, withPdfDocument } from './pdf';
-
 import { MIB } from '@/constants/limits';
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { createDataUri } from '@/dev/stand-ins/data-uri';
@@ -13,6 +10,9 @@ import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import { throwIfCancelled } from '@/lib/errors';
 import { THUMBNAIL_SIZE_PIXELS, type FilePreviews, type ThumbnailKind } from '@/lib/services/preview/file-previews';
+
+import { readAppIcon, readAppPackageInfo } from './app-package';
+import { renderPdfPage, withPdfDocument } from './pdf';
 
 const PAGE_WIDTH_PIXELS = 900;
 const CONCURRENT_THUMBNAIL_COUNT = 3;

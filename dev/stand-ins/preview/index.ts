@@ -1,7 +1,7 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+
 import { createFileIntents, type FileIntentsStandIn } from './file-intents';
 import { createFilePreviews, type FilePreviewsStandIn } from './file-previews';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 
 export interface PreviewStandIns {
   fileIntents: FileIntentsStandIn;

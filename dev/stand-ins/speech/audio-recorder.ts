@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 
-import { waitForDelay, type MicrophoneStandIn } from './microphone';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { mapNodeErrors } from '@/dev/stand-ins/storage/node-errors';
 import { BYTES_PER_SAMPLE, BYTES_PER_SECOND, SAMPLE_RATE_HZ, WAV_HEADER_BYTES } from '@/lib/recorder/wav-format';
 import type { AudioRecorder } from '@/lib/services/speech/audio-recorder';
+
+import { waitForDelay, type MicrophoneStandIn } from './microphone';
 
 const BUFFER_MS = 100;
 const BUFFER_BYTES = (BYTES_PER_SECOND * BUFFER_MS) / 1000;

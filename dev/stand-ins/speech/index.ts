@@ -1,8 +1,8 @@
+import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
+
 import { createAudioRecorder, type AudioRecorderStandIn } from './audio-recorder';
 import { createMicrophone, type MicrophoneStandIn } from './microphone';
 import { createSpeechRecognizer, type SpeechRecognizerStandIn } from './speech-recognizer';
-
-import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 
 export interface SpeechStandIns {
   audioRecorder: AudioRecorderStandIn;

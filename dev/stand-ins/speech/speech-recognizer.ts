@@ -1,9 +1,9 @@
-import { waitForDelay, type MicrophoneStandIn } from './microphone';
-import { SAMPLE_TRANSCRIPTS, SAMPLE_UTTERANCES } from './sample-speech';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import type { RecognitionLocales, RecognitionRequest, SpeechRecognizer } from '@/lib/services/speech/speech-recognizer';
+
+import { waitForDelay, type MicrophoneStandIn } from './microphone';
+import { SAMPLE_TRANSCRIPTS, SAMPLE_UTTERANCES } from './sample-speech';
 
 const POLL_INTERVAL_MS = 20;
 const WORD_INTERVAL_MS = 300;

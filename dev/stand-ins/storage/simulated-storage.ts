@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 
-import { CaseInsensitivePaths } from './case-insensitive-paths';
-
 import { GIB } from '@/constants/limits';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { AppError } from '@/lib/errors';
 import { getRelativePath, isSameOrDescendant } from '@/lib/files/paths';
 import type { Volume, VolumeKind } from '@/lib/volumes/volume';
+
+import { CaseInsensitivePaths } from './case-insensitive-paths';
 
 export const INTERNAL_ROOT = '/storage/emulated/0';
 export const SD_ROOT = '/storage/1A2B-3C4D';

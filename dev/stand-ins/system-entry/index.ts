@@ -1,8 +1,8 @@
-import { createLinkSource, type LinkSourceStandIn } from './link-source';
-import { createSystemShortcuts, type SystemShortcutsStandIn } from './system-shortcuts';
-
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { SystemEntryServices } from '@/lib/services/system-entry';
+
+import { createLinkSource, type LinkSourceStandIn } from './link-source';
+import { createSystemShortcuts, type SystemShortcutsStandIn } from './system-shortcuts';
 
 export interface SystemEntryStandIns extends SystemEntryServices {
   linkSource: LinkSourceStandIn;

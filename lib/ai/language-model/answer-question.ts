@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import type { RequestLanguage } from '@/constants/languages';
+import { AppError } from '@/lib/errors';
+
 import type { CompleteChat } from './chat-session';
 import { DATA_INSTRUCTION, describeReplyLanguage, escapePromptText, parseReply, wrapDocument } from './prompt-text';
 import { scoreTexts, type Passage } from './retrieve-passages';
-
-import type { RequestLanguage } from '@/constants/languages';
-import { AppError } from '@/lib/errors';
 
 const MAX_ANSWER_LENGTH = 400;
 const MAX_SOURCE_COUNT = 3;

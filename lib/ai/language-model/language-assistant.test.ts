@@ -1,6 +1,3 @@
-import { IDLE_TIMEOUT_MS } from './chat-session';
-import { estimateTokenCount } from './prompt-text';
-
 import type { ModelTier } from '@/data/model-catalog';
 import { RENT_AGREEMENT } from '@/dev/sample-phone/document-contents';
 import { AppError } from '@/lib/errors';
@@ -9,6 +6,9 @@ import { parseRequest } from '@/lib/intent/parse-request';
 import { createPdfFile, createPhoneWithTiers } from '@/tests/utilities/document-files';
 import { INTERNAL_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import { IDLE_TIMEOUT_MS } from './chat-session';
+import { estimateTokenCount } from './prompt-text';
 
 const NOW = new Date(2026, 5, 15, 10);
 const UNCLEAR_REQUEST = 'zxqv blorp wug';

@@ -1,10 +1,3 @@
-import { answerFromPassages, type Answer, type AnswerOptions } from './answer-question';
-import { ChatSession } from './chat-session';
-import { planSteps, type PlanStep } from './plan-steps';
-import { reparseRequest } from './reparse-request';
-import { retrievePassages } from './retrieve-passages';
-import { summariseText, type SummaryOptions } from './summarise-text';
-
 import type { RequestLanguage } from '@/constants/languages';
 import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { linkAbortController } from '@/lib/abort-signals';
@@ -20,6 +13,13 @@ import type { Intent } from '@/lib/intent/intent';
 import { parseRequest as parseWithRules } from '@/lib/intent/parse-request';
 import { prepareLexiconIndexes } from '@/lib/intent/tagging/lexicon-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { answerFromPassages, type Answer, type AnswerOptions } from './answer-question';
+import { ChatSession } from './chat-session';
+import { planSteps, type PlanStep } from './plan-steps';
+import { reparseRequest } from './reparse-request';
+import { retrievePassages } from './retrieve-passages';
+import { summariseText, type SummaryOptions } from './summarise-text';
 
 /** Bounds the memory that the text takes. The user is told when a document is longer. */
 export const MAX_SUMMARY_PAGE_COUNT = 1000;

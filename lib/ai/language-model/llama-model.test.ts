@@ -3,15 +3,15 @@ import fs from 'node:fs';
 import os from 'node:os';
 import nodePath from 'node:path';
 
+import { createLlamaNodeModel } from '@/dev/stand-ins/language-model/llama-node';
+import { hasErrorCode } from '@/lib/errors';
+import { createTinyGguf } from '@/tests/utilities/tiny-gguf';
+
 import { answerFromPassages } from './answer-question';
 import type { CompleteChat } from './chat-session';
 import { createLlamaModel } from './llama-model';
 import { planSteps } from './plan-steps';
 import { reparseRequest } from './reparse-request';
-
-import { createLlamaNodeModel } from '@/dev/stand-ins/language-model/llama-node';
-import { hasErrorCode } from '@/lib/errors';
-import { createTinyGguf } from '@/tests/utilities/tiny-gguf';
 
 const SEEDS = [1, 2, 3, 4, 5];
 const CONTEXT = { now: new Date(2026, 5, 15), language: 'en', signal: new AbortController().signal } as const;

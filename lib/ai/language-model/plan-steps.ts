@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { AppError } from '@/lib/errors';
+import { createIntent, type Intent } from '@/lib/intent/intent';
+import { matchesEveryFile } from '@/lib/requests/file-actions';
+
 import type { CompleteChat } from './chat-session';
 import { escapePromptText, parseReply } from './prompt-text';
 import type { RequestContext } from './reparse-request';
 import { areNamesGrounded, convertToFilters, describeFileFields, filesSchema, phraseSchema } from './request-schema';
-
-import { AppError } from '@/lib/errors';
-import { createIntent, type Intent } from '@/lib/intent/intent';
-import { matchesEveryFile } from '@/lib/requests/file-actions';
 
 const STEP_ACTIONS = ['zip', 'extract', 'move', 'copy', 'trash', 'share'] as const;
 const MAX_STEP_COUNT = 4;

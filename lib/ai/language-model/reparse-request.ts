@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+import type { RequestLanguage } from '@/constants/languages';
+import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
+import { CONTACT_CHANNELS, createIntent, DEVICE_TOPICS, FILE_ACTIONS, type Intent } from '@/lib/intent/intent';
+import { matchesEveryFile } from '@/lib/requests/file-actions';
+
 import type { CompleteChat } from './chat-session';
 import { escapePromptText, parseReply } from './prompt-text';
 import {
@@ -10,11 +15,6 @@ import {
   filesSchema,
   phraseSchema,
 } from './request-schema';
-
-import type { RequestLanguage } from '@/constants/languages';
-import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
-import { CONTACT_CHANNELS, createIntent, DEVICE_TOPICS, FILE_ACTIONS, type Intent } from '@/lib/intent/intent';
-import { matchesEveryFile } from '@/lib/requests/file-actions';
 
 const REPLY_TOKEN_COUNT = 400;
 const messageSchema = z.string().min(1).max(200);

@@ -1,5 +1,3 @@
-import { splitText } from './prompt-text';
-
 import { getContentFormat } from '@/lib/ai/recognition/content-format';
 import { PAGE_SEPARATOR } from '@/lib/ai/recognition/read-text';
 import type { Recognition } from '@/lib/ai/recognition/recognition';
@@ -13,6 +11,8 @@ import { parseSearchTerms } from '@/lib/file-index/search-terms';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { ListedFile } from '@/lib/files/file-info';
 import { matchesEveryFile } from '@/lib/requests/file-actions';
+
+import { splitText } from './prompt-text';
 
 const READABLE_TYPES: FileFilters['types'] = ['document', 'image'];
 const SEARCH_LIMIT = 20;

@@ -1,8 +1,8 @@
-import type { CompleteChat } from './chat-session';
-import { DATA_INSTRUCTION, describeReplyLanguage, splitText, wrapDocument } from './prompt-text';
-
 import type { RequestLanguage } from '@/constants/languages';
 import { AppError, hasErrorCode } from '@/lib/errors';
+
+import type { CompleteChat } from './chat-session';
+import { DATA_INSTRUCTION, describeReplyLanguage, splitText, wrapDocument } from './prompt-text';
 
 // With the instructions and the reply, a part fits the context of 4,096 tokens.
 const PART_TOKEN_COUNT = 2800;

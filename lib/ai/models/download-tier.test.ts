@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 
-import type { AiModel } from './ai-model';
-
 import type { Runtime } from '@/lib/runtime/runtime';
 import {
   createDownloadPhone,
@@ -12,6 +10,8 @@ import {
 } from '@/tests/utilities/model-download';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
+
+import type { AiModel } from './ai-model';
 
 function getBasic({ modelManager }: Runtime): AiModel {
   return modelManager.store.getState().models[0];

@@ -1,13 +1,13 @@
-import type { AiModelState } from './ai-model';
-import { installModelFile } from './install-model-file';
-import type { ModelInventory } from './model-inventory';
-
 import type { ModelTier } from '@/data/model-catalog';
 import { linkAbortController } from '@/lib/abort-signals';
 import { ProgressNotification } from '@/lib/ai/progress-notification';
 import { AppError, hasErrorCode } from '@/lib/errors';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { ConnectionType } from '@/lib/services/models/connection-monitor';
+
+import type { AiModelState } from './ai-model';
+import { installModelFile } from './install-model-file';
+import type { ModelInventory } from './model-inventory';
 
 export interface TierDownload {
   tier: ModelTier;

@@ -1,11 +1,11 @@
-import type { ModelVerifier } from './model-verifier';
-import type { SharedModelDirectory } from './shared-model-directory';
-
 import type { ModelFile } from '@/data/model-catalog';
 import { linkAbortController } from '@/lib/abort-signals';
 import { AppError } from '@/lib/errors';
 import { getParentPath } from '@/lib/files/paths';
 import type { Services } from '@/lib/services';
+
+import type { ModelVerifier } from './model-verifier';
+import type { SharedModelDirectory } from './shared-model-directory';
 
 export interface Installation {
   services: Services;

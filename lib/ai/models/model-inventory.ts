@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MODEL_TIERS, type ModelTier } from '@/data/model-catalog';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
 import { createAbsentModel, recommendTier, type AiModel } from './ai-model';
 import { adoptExistingFile } from './install-model-file';
 import { ModelVerifier } from './model-verifier';
 import { isClaimedBy, SharedModelDirectory } from './shared-model-directory';
-
-import { MODEL_TIERS, type ModelTier } from '@/data/model-catalog';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 export interface ModelsState {
   /** In the order of MODEL_TIERS. Empty until the first read. */

@@ -1,15 +1,15 @@
 import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { isInProgress, type AiModel } from './ai-model';
-import { downloadTier, type TierDownload } from './download-tier';
-import { ModelInventory, type ModelsState } from './model-inventory';
-
 import { MODEL_TIERS, type ModelFileRole, type ModelTier } from '@/data/model-catalog';
 import { linkAbortController } from '@/lib/abort-signals';
 import { sumBy } from '@/lib/collections';
 import { getErrorDetails, hasErrorCode } from '@/lib/errors';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { isInProgress, type AiModel } from './ai-model';
+import { downloadTier, type TierDownload } from './download-tier';
+import { ModelInventory, type ModelsState } from './model-inventory';
 
 export interface ModelManager {
   store: StoreApi<ModelsState>;

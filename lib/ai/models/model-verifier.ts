@@ -1,7 +1,7 @@
-import type { SharedModelDirectory } from './shared-model-directory';
-
 import type { ModelFile } from '@/data/model-catalog';
 import type { Services } from '@/lib/services';
+
+import type { SharedModelDirectory } from './shared-model-directory';
 
 /** Checks model files against the catalog. Other apps can write to the directory, so a changed stat voids a check. */
 export class ModelVerifier {

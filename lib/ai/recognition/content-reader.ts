@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 
-import { getLabelWords } from './photo-labels';
-import { readText, type DocumentText, type ReadOptions } from './read-text';
-
 import type { ModelManager } from '@/lib/ai/models/model-manager';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Services } from '@/lib/services';
 import type { PageSource } from '@/lib/services/models/text-recognizer';
+
+import { getLabelWords } from './photo-labels';
+import { readText, type DocumentText, type ReadOptions } from './read-text';
 
 /** Runs the Basic tier's engines for the queue and for summaries, one call at a time. */
 export class ContentReader {

@@ -1,9 +1,9 @@
-import { EXTENSIONS_BY_FORMAT } from './content-format';
-
 import { sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import { executeSql, listValues, matchAny, selectRow, selectRows, sql } from '@/lib/database/sql-fragment';
 import type { FileInfo } from '@/lib/files/file-info';
+
+import { EXTENSIONS_BY_FORMAT } from './content-format';
 
 /** Jobs run in ascending stage, newest file first. The stages from `read` on are final. */
 export const JOB_STAGES = { likelyText: 0, unscreened: 1, unlikelyText: 2, read: 3, truncated: 4, failed: 5 } as const;

@@ -1,8 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { JOB_STAGES, type JobCounts } from './job-queue';
-import { runJob, type JobContext } from './run-job';
-
 import { linkAbortController } from '@/lib/abort-signals';
 import { isTierReady } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
@@ -11,6 +8,9 @@ import { getErrorDetails, hasErrorCode, type ErrorDetails } from '@/lib/errors';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { BatteryStatus } from '@/lib/services/device/device-sensors';
 import { isVolumeReadable } from '@/lib/volumes/volume';
+
+import { JOB_STAGES, type JobCounts } from './job-queue';
+import { runJob, type JobContext } from './run-job';
 
 const PAUSED_STORAGE_KEY = 'recognition-paused';
 const MIN_BATTERY_LEVEL = 0.2;

@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 
-import { PAGE_SEPARATOR } from './read-text';
-
 import { requireOutsideJest } from '@/dev/require-outside-jest';
 import { RENT_AGREEMENT, WIFI_DETAILS } from '@/dev/sample-phone/document-contents';
 import { createPdfFile, createPhoneWithTiers, createPhotoFile, createZipFile } from '@/tests/utilities/document-files';
 import { INTERNAL_ROOT, type FileSpec, type TestPhone } from '@/tests/utilities/test-phone';
+
+import { PAGE_SEPARATOR } from './read-text';
 
 let phone: TestPhone;
 

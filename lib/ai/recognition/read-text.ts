@@ -1,12 +1,12 @@
-import { getContentFormat } from './content-format';
-import { extractOfficeText, OFFICE_BODY_ENTRIES } from './office-text';
-
 import { KIB } from '@/constants/limits';
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Services } from '@/lib/services';
 import type { PageSource } from '@/lib/services/models/text-recognizer';
 import { decodeText } from '@/lib/text/decode-text';
+
+import { getContentFormat } from './content-format';
+import { extractOfficeText, OFFICE_BODY_ENTRIES } from './office-text';
 
 /** Separates the pages of a PDF in its text. */
 export const PAGE_SEPARATOR = '\f';

@@ -1,15 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { ContentReader } from './content-reader';
-import { JobQueue } from './job-queue';
-import { QueueRunner, type RecognitionState } from './queue-runner';
-import type { DocumentText, ReadOptions } from './read-text';
-
 import { isTierReady } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+
+import { ContentReader } from './content-reader';
+import { JobQueue } from './job-queue';
+import { QueueRunner, type RecognitionState } from './queue-runner';
+import type { DocumentText, ReadOptions } from './read-text';
 
 /** Reads the text and the labels of indexed files in the background, once Basic is ready. */
 export interface Recognition {

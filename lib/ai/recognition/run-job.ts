@@ -1,14 +1,14 @@
-import { classifyDocument } from './classify-document';
-import { getContentFormat } from './content-format';
-import type { ContentReader } from './content-reader';
-import { JOB_STAGES, type JobQueue, type JobStage, type RecognitionJob } from './job-queue';
-
 import { hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { RecognizedContent } from '@/lib/file-index/recognized-content';
 import { hasSameSizeAndMtime } from '@/lib/files/file-info';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
+
+import { classifyDocument } from './classify-document';
+import { getContentFormat } from './content-format';
+import type { ContentReader } from './content-reader';
+import { JOB_STAGES, type JobQueue, type JobStage, type RecognitionJob } from './job-queue';
 
 export const MAX_INDEXED_PAGE_COUNT = 100;
 export const MIN_TEXT_COVERAGE = 0.015;

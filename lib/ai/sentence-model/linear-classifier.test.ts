@@ -1,6 +1,6 @@
-import { predictLabel } from './linear-classifier';
-
 import { trainClassifier } from '@/training/train-classifier';
+
+import { predictLabel } from './linear-classifier';
 
 describe('trainClassifier', () => {
   const labels = ['colour', 'animal'];

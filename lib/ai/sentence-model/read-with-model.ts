@@ -1,7 +1,3 @@
-import { getSentenceFeatures, getTermFeatures } from './features';
-import { predictLabel } from './linear-classifier';
-import type { SentenceClass, SentenceModel, TermTag } from './sentence-model';
-
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { DeviceTopic } from '@/lib/intent/intent';
 import { isDestructive } from '@/lib/intent/rules/destructive-guards';
@@ -17,6 +13,10 @@ import { parseFileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions, type FileDescription } from '@/lib/intent/slots/file-description';
 import { parseScheduledTime } from '@/lib/intent/slots/scheduled-time';
 import { findAmounts } from '@/lib/intent/slots/sizes';
+
+import { getSentenceFeatures, getTermFeatures } from './features';
+import { predictLabel } from './linear-classifier';
+import type { SentenceClass, SentenceModel, TermTag } from './sentence-model';
 
 const MIN_PROBABILITY = 0.6;
 /** Classes in which a negation can belong to the free text or to the question itself. */

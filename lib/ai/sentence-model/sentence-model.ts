@@ -1,6 +1,6 @@
-import type { LinearClassifier } from './linear-classifier';
-
 import { DEVICE_TOPICS } from '@/lib/intent/intent';
+
+import type { LinearClassifier } from './linear-classifier';
 
 /** `rejected` also covers every trash and move request, so that the model cannot produce one. */
 // prettier-ignore

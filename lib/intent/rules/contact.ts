@@ -1,6 +1,3 @@
-import { createMessageReading, LINKING_WORDS, MESSAGE_TRIGGERS, readMessage } from './message';
-import { REJECTED, UNSURE, type Reading, type Rule } from './rule';
-
 import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
 import { FILE_TYPES } from '@/lib/files/file-types';
 import {
@@ -15,6 +12,9 @@ import {
   type Sentence,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { createMessageReading, LINKING_WORDS, MESSAGE_TRIGGERS, readMessage } from './message';
+import { REJECTED, UNSURE, type Reading, type Rule } from './rule';
 
 const TRIGGERS: TermConcept[] = ['call', ...MESSAGE_TRIGGERS];
 const COMMAND_WORDS: TermConcept[] = [...TRIGGERS, ...LINKING_WORDS, 'filler', 'share', 'open', 'now'];

@@ -1,9 +1,9 @@
-import { UNSURE, type Rule } from './rule';
-
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { DeviceTopic } from '@/lib/intent/intent';
 import { isUnknown, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { findMakeSpaceIndex } from '@/lib/intent/slots/file-verbs';
+
+import { UNSURE, type Rule } from './rule';
 
 const MAX_UNKNOWN_TERMS = 5;
 

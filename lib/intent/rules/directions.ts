@@ -1,5 +1,3 @@
-import { UNSURE, type Rule } from './rule';
-
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import {
   findConceptIndex,
@@ -12,6 +10,8 @@ import {
   type Sentence,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { UNSURE, type Rule } from './rule';
 
 // prettier-ignore
 const EDGE_CONCEPTS: TermConcept[] = [

@@ -1,5 +1,3 @@
-import { REJECTED, type Rule } from './rule';
-
 import { DOC_KINDS } from '@/lib/files/file-types';
 import {
   consumeSpans,
@@ -10,6 +8,8 @@ import {
   type Sentence,
 } from '@/lib/intent/sentence';
 import { parseFileDescription, type FileDescription } from '@/lib/intent/slots/file-description';
+
+import { REJECTED, type Rule } from './rule';
 
 /** Describes the files that a summary or a question is about. */
 export function describeDocuments(sentence: Sentence): FileDescription {

@@ -1,11 +1,11 @@
-import { isDestructive, isUnambiguous } from './destructive-guards';
-import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
-import { rateDescription } from './search';
-
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import { includesConcept, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
+
+import { isDestructive, isUnambiguous } from './destructive-guards';
+import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
+import { rateDescription } from './search';
 
 export function createCommandReading({ action, targets, description }: FileCommand): Reading {
   // The other words of "free up some space, it is full" are not names.

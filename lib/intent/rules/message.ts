@@ -1,5 +1,3 @@
-import type { Reading } from './rule';
-
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
   canEndWithVerb,
@@ -20,6 +18,8 @@ import {
   type TermConcept,
 } from '@/lib/intent/sentence';
 import { CHAT_APPS } from '@/lib/intent/slots/recipients';
+
+import type { Reading } from './rule';
 
 /** A request divided at the name: "send a text to | Sue | and tell her | I am late". */
 interface MessageParts {

@@ -1,5 +1,3 @@
-import { REJECTED, UNSURE, type Rule } from './rule';
-
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
 import {
@@ -17,6 +15,8 @@ import {
   type Term,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { REJECTED, UNSURE, type Rule } from './rule';
 
 const VERBS: TermConcept[] = ['play', 'start'];
 const LEADING_CONCEPTS: TermConcept[] = [

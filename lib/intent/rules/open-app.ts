@@ -1,5 +1,3 @@
-import { REJECTED, UNSURE, type Rule } from './rule';
-
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
@@ -11,6 +9,8 @@ import {
   trimTerms,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { REJECTED, UNSURE, type Rule } from './rule';
 
 const EDGE_CONCEPTS: TermConcept[] = [...FUNCTION_CONCEPTS, 'installedApp', 'polite', 'now', 'device'];
 // prettier-ignore

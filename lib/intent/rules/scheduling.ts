@@ -1,5 +1,3 @@
-import { REJECTED, UNSURE, type Reading, type Rule } from './rule';
-
 import {
   consumeSpans,
   createSpan,
@@ -21,6 +19,8 @@ import {
 } from '@/lib/intent/sentence';
 import { findDurations } from '@/lib/intent/slots/durations';
 import { parseScheduledTime } from '@/lib/intent/slots/scheduled-time';
+
+import { REJECTED, UNSURE, type Reading, type Rule } from './rule';
 
 const CREATION_VERBS: TermConcept[] = ['create', 'add', 'start', 'put', 'open', 'share', 'play'];
 const MANAGEMENT_CONCEPTS: TermConcept[] = [
@@ -129,9 +129,10 @@ function parseReminderText(sentence: Sentence, triggerIndex: number, timeSpans: 
   );
   const commandSpan = findCommandSpan(sentence, timelessTerms, triggerIndex);
   const isUnconsumed = (term: Term): boolean => !hasConcept(term, 'consumed');
-  const trim = (terms: Term[]): Term[] => trimTerms(terms.filter(isUnconsumed), LEADING_CONCEPTS, TRAILING_CONCEPTS);
-  const precedingTerms = trim(timelessTerms.slice(0, commandSpan.start));
-  const followingTerms = trim(timelessTerms.slice(commandSpan.end));
+  const trimFillers = (terms: Term[]): Term[] =>
+    trimTerms(terms.filter(isUnconsumed), LEADING_CONCEPTS, TRAILING_CONCEPTS);
+  const precedingTerms = trimFillers(timelessTerms.slice(0, commandSpan.start));
+  const followingTerms = trimFillers(timelessTerms.slice(commandSpan.end));
   return getTypedText(sentence, precedingTerms.length > followingTerms.length ? precedingTerms : followingTerms);
 }
 

@@ -1,5 +1,3 @@
-import { CONFIDENCE, type Reading } from './rule';
-
 import {
   consumeSpans,
   createSpan,
@@ -10,6 +8,8 @@ import {
   type Sentence,
 } from '@/lib/intent/sentence';
 import { countConditions, parseFileDescription, type FileDescription } from '@/lib/intent/slots/file-description';
+
+import { CONFIDENCE, type Reading } from './rule';
 
 const UNEXPLAINED_WORD_PENALTY = 0.08;
 

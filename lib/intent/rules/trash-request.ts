@@ -1,8 +1,8 @@
-import { REJECTED, type Rule } from './rule';
-
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { hasConcept, isFileName, isUnknown, mentionsConcept } from '@/lib/intent/sentence';
 import { parseFileVerbs } from '@/lib/intent/slots/file-verbs';
+
+import { REJECTED, type Rule } from './rule';
 
 /** Reads "restore my photos", "deleted files" and "open the trash". No filter selects files in the trash. */
 export const readTrashRequest: Rule = (sentence) => {

@@ -1,8 +1,8 @@
 import { isExists } from 'date-fns/isExists';
 
-import { getNumberValue, readNumber } from './numbers';
-
 import { hasConcept, isNumeral, type Span, type Term } from '@/lib/intent/sentence';
+
+import { getNumberValue, readNumber } from './numbers';
 
 /** A date as it was stated. */
 export interface CalendarDate extends Span {

@@ -1,6 +1,6 @@
-import { readFraction, readNumber } from './numbers';
-
 import { hasAdposition, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
+
+import { readFraction, readNumber } from './numbers';
 
 /** A time as it was stated, before the part of the day is applied. */
 export interface ClockTime extends Span {

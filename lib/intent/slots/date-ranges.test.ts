@@ -1,6 +1,6 @@
-import { parseDateRange, type DateRangeSlot } from './date-ranges';
-
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { parseDateRange, type DateRangeSlot } from './date-ranges';
 
 const WEDNESDAY_13_JANUARY = new Date(2027, 0, 13, 10);
 

@@ -2,9 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { readDayOfMonth } from './calendar-dates';
-import { readPeriod, type Period } from './periods';
-
 import {
   extendSpan,
   findAdpositionIndex,
@@ -16,6 +13,9 @@ import {
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
+
+import { readDayOfMonth } from './calendar-dates';
+import { readPeriod, type Period } from './periods';
 
 export interface DateRangeSlot {
   after: string | null;

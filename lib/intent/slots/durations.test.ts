@@ -1,6 +1,6 @@
-import { findDurations } from './durations';
-
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { findDurations } from './durations';
 
 test.each([
   ['90 seconds', 90],

@@ -1,6 +1,6 @@
-import { getUnitMultiple, readFraction, readNumber } from './numbers';
-
 import { findSlots, getConcept, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
+
+import { getUnitMultiple, readFraction, readNumber } from './numbers';
 
 export interface DurationSlot extends Span {
   seconds: number;

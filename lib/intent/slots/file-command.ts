@@ -1,9 +1,3 @@
-import { isFromDevice, parseDestination, VOLUME_LOCATIONS } from './destinations';
-import { parseFileDescription, type FileDescription } from './file-description';
-import { parseFileVerbs } from './file-verbs';
-import { parseRecipient } from './recipients';
-import { findAmounts } from './sizes';
-
 import { NEARBY_DESTINATION, type FileAction, type Intent } from '@/lib/intent/intent';
 import {
   consumeSpans,
@@ -14,6 +8,12 @@ import {
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
+
+import { isFromDevice, parseDestination, VOLUME_LOCATIONS } from './destinations';
+import { parseFileDescription, type FileDescription } from './file-description';
+import { parseFileVerbs } from './file-verbs';
+import { parseRecipient } from './recipients';
+import { findAmounts } from './sizes';
 
 interface Targets {
   /** Destination, recipient and amount. */

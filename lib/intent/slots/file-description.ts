@@ -1,6 +1,3 @@
-import { parseDateRange } from './date-ranges';
-import { parseSizes } from './sizes';
-
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import { STORAGE_LOCATIONS, type FileFilters, type StorageLocation } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES, type FileType } from '@/lib/files/file-types';
@@ -22,6 +19,9 @@ import {
   type Term,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { parseDateRange } from './date-ranges';
+import { parseSizes } from './sizes';
 
 /** The files that a request describes, and how completely the filters express that description. */
 export interface FileDescription {

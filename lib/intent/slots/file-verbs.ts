@@ -1,5 +1,3 @@
-import { findAmounts } from './sizes';
-
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { FileAction } from '@/lib/intent/intent';
 import {
@@ -14,6 +12,8 @@ import {
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
+
+import { findAmounts } from './sizes';
 
 export interface FileVerbSlot {
   /** Distinct actions, in the order of the request. */

@@ -7,10 +7,10 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 
+import { extendSpan, findNearbyIndex, getConcept, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
+
 import { getYearValue, readCalendarDate } from './calendar-dates';
 import { getUnitMultiple, readNumber } from './numbers';
-
-import { extendSpan, findNearbyIndex, getConcept, hasConcept, type Span, type Term } from '@/lib/intent/sentence';
 
 /** Whole days in the past. */
 export interface Period extends Span {

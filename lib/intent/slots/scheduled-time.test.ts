@@ -1,6 +1,6 @@
-import { parseScheduledTime } from './scheduled-time';
-
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { parseScheduledTime } from './scheduled-time';
 
 const WEDNESDAY_AT_TEN = new Date(2027, 0, 13, 10);
 

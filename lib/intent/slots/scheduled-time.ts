@@ -5,17 +5,6 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { nextDay } from 'date-fns/nextDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { readCalendarDate, readDayOfMonth } from './calendar-dates';
-import {
-  DAY_PARTS,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  NOON_MINUTE,
-  readClockTime,
-  type ClockTime,
-} from './clock-times';
-import { findDurations, type DurationSlot } from './durations';
-
 import { LEXICONS } from '@/data/lexicons';
 import {
   consumeSpans,
@@ -33,6 +22,17 @@ import {
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
+
+import { readCalendarDate, readDayOfMonth } from './calendar-dates';
+import {
+  DAY_PARTS,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  NOON_MINUTE,
+  readClockTime,
+  type ClockTime,
+} from './clock-times';
+import { findDurations, type DurationSlot } from './durations';
 
 export interface ScheduledTimeSlot {
   /** YYYY-MM-DDTHH:mm, or `null` when the request states no time of day. */

@@ -1,7 +1,7 @@
-import { parseSizes, type SizeSlot } from './sizes';
-
 import { GIB, KIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
+
+import { parseSizes, type SizeSlot } from './sizes';
 
 function parseSizesOf(text: string): SizeSlot {
   return parseSizes(tagSentence(text, new Date(2027, 0, 13)).terms);

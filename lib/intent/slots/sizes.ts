@@ -1,5 +1,3 @@
-import { readNumberBefore } from './numbers';
-
 import { GIB, KIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import {
   createSpan,
@@ -11,6 +9,8 @@ import {
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
+
+import { readNumberBefore } from './numbers';
 
 export interface SizeSlot {
   minBytes: number | null;

@@ -1,8 +1,8 @@
-import type { LexiconEntry } from './lexicon-entries';
-
 import { REQUEST_LANGUAGES, type RequestLanguage } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
 import { FUNCTION_CONCEPTS, LATIN_SCRIPT } from '@/data/lexicons/lexicon';
+
+import type { LexiconEntry } from './lexicon-entries';
 
 // The command is at the start. A message or a title after it may be in another language.
 const LEADING_TOKEN_COUNT = 7;

@@ -1,8 +1,8 @@
-import { createEntries, expandPhrases } from './lexicon-entries';
-
 import { REQUEST_LANGUAGES } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
-import { tokenize } from '@/lib/text/tokenize';
+import { tokenizeText } from '@/lib/text/tokenize';
+
+import { createEntries, expandPhrases } from './lexicon-entries';
 
 test('expands every combination of alternatives', () => {
   expect(expandPhrases("(Voice|audio) note(s|), l'écran")).toEqual([
@@ -25,7 +25,7 @@ describe.each(REQUEST_LANGUAGES)('the %s lexicon', (language) => {
     const phrases = entries.map(({ words }) => words.join(' ').replaceAll('*', ''));
     const unreachablePhrases = phrases.filter(
       (phrase) =>
-        tokenize(phrase)
+        tokenizeText(phrase)
           .map((token) => token.folded)
           .join(' ') !== phrase,
     );

@@ -1,5 +1,3 @@
-import { createEntries, type LexiconEntry } from './lexicon-entries';
-
 import { REQUEST_LANGUAGES, type RequestLanguage } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
 import { LATIN_SCRIPT } from '@/data/lexicons/lexicon';
@@ -8,6 +6,8 @@ import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { isTypoOf } from '@/lib/text/is-typo-of';
 import type { Token } from '@/lib/text/tokenize';
 import { forEachInSlices } from '@/lib/time-slices';
+
+import { createEntries, type LexiconEntry } from './lexicon-entries';
 
 export interface LexiconIndex {
   entriesByFirstWord: Map<string, LexiconEntry[]>;

@@ -1,13 +1,13 @@
-import { detectLanguage } from './detect-language';
-import { expandPhrases, type LexiconEntry } from './lexicon-entries';
-import { findEntries, findTypoEntries, getLexiconIndexes, type LexiconIndex } from './lexicon-index';
-
 import type { RequestLanguage } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
 import type { Concept } from '@/data/lexicons/lexicon';
 import { DOC_KINDS } from '@/lib/files/file-types';
 import type { Sentence, Term } from '@/lib/intent/sentence';
-import { tokenize, type Token } from '@/lib/text/tokenize';
+import { tokenizeText, type Token } from '@/lib/text/tokenize';
+
+import { detectLanguage } from './detect-language';
+import { expandPhrases, type LexiconEntry } from './lexicon-entries';
+import { findEntries, findTypoEntries, getLexiconIndexes, type LexiconIndex } from './lexicon-index';
 
 /** Concepts that are recognised in any language of the script, whatever the language of the request. */
 const BORROWED_CONCEPTS = new Set<string>([...DOC_KINDS, 'image', 'document', 'negation']);
@@ -95,7 +95,7 @@ function createPhraseTerms(phraseTokens: Token[], entry: LexiconEntry, indexes: 
 
 /** Detects the language of `text` and labels its longest phrases with their concepts. */
 export function tagSentence(text: string, now: Date, preferredLanguage: RequestLanguage = 'en'): Sentence {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const indexes = getLexiconIndexes(text);
   const entriesByToken = tokens.map((_, tokenIndex) => findEntries(indexes, tokens, tokenIndex));
   const language = detectLanguage(text, entriesByToken, preferredLanguage);

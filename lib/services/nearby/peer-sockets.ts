@@ -1,6 +1,6 @@
-import type { Group } from './wifi-direct';
-
 import type { ErrorDetails } from '@/lib/errors';
+
+import type { Group } from './wifi-direct';
 
 export interface FileRange {
   /** A sender may also give the content:// URI of a shared document. */
