@@ -5,15 +5,12 @@ import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import sharp from 'sharp';
 import { pack } from 'tar-stream';
 
-import { MIB } from '@/constants/limits';
-
 import { describeStatement } from './document-contents';
 import { drawPdf } from './draw-pdf';
 import { drawPhoto } from './photo-scenes';
 import type { SampleWriter } from './sample-writer';
 
 const PROTECTED_ZIP_PASSWORD = 'almari';
-const SEVEN_ZIP_SIGNATURE = Buffer.from('377abcaf271c', 'hex');
 
 type ArchiveEntries = Record<string, string | Uint8Array>;
 
@@ -77,9 +74,6 @@ export async function addArchives(writer: SampleWriter): Promise<void> {
     await createZip({ 'Notes.txt': 'Call the plumber.\n' }, siteDate),
     siteDate,
   );
-
-  // Only the signature is real: the app does not open 7z.
-  writer.writeFile('internal/Pictures/Ladakh RAW.7z', SEVEN_ZIP_SIGNATURE, writer.getDate(815), 1160 * MIB);
 
   const apkDate = writer.getDate(38);
   writer.writeFile('internal/Download/CityMetro-4.2.0.apk', await createApk(apkDate), apkDate);

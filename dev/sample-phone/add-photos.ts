@@ -90,7 +90,7 @@ const ALBUMS: Album[] = [
     getName: (_, index) => `DSC_${7100 + index}.jpg`,
     longEdgePx: 640,
     sceneNames: ['mountains'],
-    getSizeBytes: (index) => Math.round((36 + index / 4) * MIB),
+    getSizeBytes: (index) => Math.round((4 + index / 4) * MIB),
   },
 ];
 

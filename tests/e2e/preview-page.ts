@@ -43,3 +43,8 @@ export async function submitRequest(page: Page, text: string): Promise<void> {
   await composer.fill(text);
   await composer.press('Enter');
 }
+
+export async function openFromMore(page: Page, screenName: string | RegExp): Promise<void> {
+  await pressControl(page, 'More', 'tab');
+  await pressControl(page, screenName);
+}

@@ -4,6 +4,7 @@ import { chooseFileCommand, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 import { captureState } from './capture-state';
+import { captureWhenShown } from './capture-when-shown';
 
 const QUESTION = 'how much is the amount due on my electricity bill?';
 const SUMMARY_REQUEST = 'summarise the rent agreement pdf';
@@ -14,20 +15,15 @@ async function openModels(page: Page, ...scenarioNames: string[]): Promise<void>
   await pressControl(page, /^AI models/);
 }
 
-async function captureWhenShown(page: Page, text: string | RegExp, stateName: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
-  await captureState(page, stateName);
-}
-
 test('model downloads', async ({ page }) => {
   await openModels(page, 'little-memory', 'battery-low', 'mobile-data');
-  await captureWhenShown(page, 'Get Standard', 'models-absent');
+  await captureWhenShown(page, 'models-absent', 'Get Standard');
   await pressControl(page, 'Get Standard');
-  await captureWhenShown(page, 'Use mobile data?', 'models-mobile-data');
+  await captureWhenShown(page, 'models-mobile-data', 'Use mobile data?');
   await pressControl(page, 'Download');
   await expect(page.getByText(/^[23]\d\d MB of/)).toBeVisible();
   await page.evaluate(() => globalThis.almari.runtime.modelManager.pauseDownload('standard'));
-  await captureWhenShown(page, 'Resume', 'models-paused');
+  await captureWhenShown(page, 'models-paused', 'Resume');
 
   await callPhone(page, 'services.connectionMonitor.setConnectionType', 'none');
   await pressControl(page, 'Get Pro');
@@ -48,9 +44,9 @@ test('model downloads', async ({ page }) => {
 
 test('shared models and a full phone', async ({ page }) => {
   await openModels(page, 'sibling-model', 'storage-full');
-  await captureWhenShown(page, /No download needed/, 'models-sibling');
+  await captureWhenShown(page, 'models-sibling', /No download needed/);
   await pressControl(page, 'Get Standard');
-  await captureWhenShown(page, 'Free up space', 'models-storage-full');
+  await captureWhenShown(page, 'models-storage-full', 'Free up space');
 });
 
 test('replies', async ({ page }) => {
@@ -65,22 +61,22 @@ test('replies', async ({ page }) => {
     ['zip the electricity bills and send them to Ravi', 'Start step 1', 'ai-plan'],
   ] as const) {
     await submitRequest(page, request);
-    await captureWhenShown(page, text, stateName);
+    await captureWhenShown(page, stateName, text);
     await pressControl(page, 'Back');
   }
   await pressControl(page, 'More', 'tab');
   await pressControl(page, /^AI models/);
-  await captureWhenShown(page, /files read/, 'models-ready');
+  await captureWhenShown(page, 'models-ready', /files read/);
   await pressControl(page, 'Delete Basic');
-  await captureWhenShown(page, 'Delete Basic?', 'models-delete');
+  await captureWhenShown(page, 'models-delete', 'Delete Basic?');
 });
 
 test('a streaming summary', async ({ page }) => {
   await openApp(page, 'standard-ready', 'stalled-reply', 'battery-low');
   await submitRequest(page, SUMMARY_REQUEST);
-  await captureWhenShown(page, /Landlord/, 'ai-summary-streaming');
+  await captureWhenShown(page, 'ai-summary-streaming', /Landlord/);
   await pressControl(page, 'Stop');
-  await captureWhenShown(page, 'Stopped before the end.', 'ai-summary-stopped');
+  await captureWhenShown(page, 'ai-summary-stopped', 'Stopped before the end.');
 });
 
 test('the summary sheet of the file menu', async ({ page }) => {
@@ -95,14 +91,14 @@ test('the summary sheet of the file menu', async ({ page }) => {
 test('notices', async ({ page }) => {
   await openApp(page, 'basic-ready', 'battery-low');
   await submitRequest(page, 'electricity bill');
-  await captureWhenShown(page, /so far\. More may turn up/, 'ai-partly-read');
+  await captureWhenShown(page, 'ai-partly-read', /so far\. More may turn up/);
   await pressControl(page, 'Back');
   await submitRequest(page, 'how much juice does this have');
-  await captureWhenShown(page, /AI worked out what you meant/, 'ai-model-parsed');
+  await captureWhenShown(page, 'ai-model-parsed', /AI worked out what you meant/);
 });
 
 test('without a model', async ({ page }) => {
   await openApp(page);
   await submitRequest(page, QUESTION);
-  await captureWhenShown(page, 'Files that may help', 'ai-model-needed');
+  await captureWhenShown(page, 'ai-model-needed', 'Files that may help');
 });

@@ -1,33 +1,26 @@
-import type { Page } from '@playwright/test';
-
 import { openArchive } from '@/tests/e2e/open-archive';
-import { expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+import { openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
-
-async function captureText(page: Page, stateName: string, expectedText: string | RegExp): Promise<void> {
-  await expect(page.getByText(expectedText).last()).toBeVisible();
-  await captureState(page, `archive-${stateName}`);
-}
+import { captureWhenShown } from './capture-when-shown';
 
 test('entries, password and extraction', async ({ page }) => {
   await openApp(page, 'extraction-stalled');
   await openArchive(page, 'Tax papers.zip');
   await pressControl(page, 'Extract here');
-  await captureText(page, 'password', 'Password needed');
+  await captureWhenShown(page, 'archive-password', 'Password needed');
   await page.getByLabel('Password', { exact: true }).fill('cupboard');
   await pressControl(page, 'Unlock');
-  await captureText(page, 'wrong-password', 'That password is wrong');
+  await captureWhenShown(page, 'archive-wrong-password', 'That password is wrong');
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Back');
 
   await openArchive(page, 'Goa trip.zip');
-  await captureText(page, 'entries', 'Itinerary.txt');
+  await captureWhenShown(page, 'archive-entries', 'Itinerary.txt');
   await pressControl(page, 'Photos');
   await pressControl(page, 'Beach 2.jpg', 'checkbox');
-  await captureText(page, 'selection', /1 selected/);
+  await captureWhenShown(page, 'archive-selection', /1 selected/);
   await pressControl(page, 'Extract here');
-  await captureText(page, 'extracting', /^(39|40)%$/);
+  await captureWhenShown(page, 'archive-extracting', /^(39|40)%$/);
 });
 
 test('archives that cannot be extracted', async ({ page }) => {
@@ -39,7 +32,7 @@ test('archives that cannot be extracted', async ({ page }) => {
     ['Nothing.zip', 'empty', 'Nothing in here'],
   ]) {
     await openArchive(page, fileName);
-    await captureText(page, stateName, expectedText);
+    await captureWhenShown(page, `archive-${stateName}`, expectedText);
     await pressControl(page, 'Back');
   }
 });
@@ -49,7 +42,7 @@ test('creating a ZIP', async ({ page }) => {
   await pressControl(page, 'Browse', 'tab');
   await pressControl(page, 'More actions for Documents');
   await pressControl(page, /ZIP/);
-  await captureText(page, 'create-zip', /^\d+ files · /);
+  await captureWhenShown(page, 'archive-create-zip', /^\d+ files · /);
   await pressControl(page, /Protect with a password/, 'switch');
-  await captureText(page, 'create-zip-password', /File names stay visible/);
+  await captureWhenShown(page, 'archive-create-zip-password', /File names stay visible/);
 });

@@ -5,6 +5,6 @@ import { captureState } from './capture-state';
 /** Waits until `expected`, a text or a locator, is visible, then captures the state `name`. */
 export async function captureWhenShown(page: Page, name: string, expected: string | RegExp | Locator): Promise<void> {
   const locator = typeof expected === 'string' || expected instanceof RegExp ? page.getByText(expected) : expected;
-  await locator.filter({ visible: true }).last().waitFor();
+  await locator.filter({ visible: true }).last().waitFor({ timeout: 60_000 });
   await captureState(page, name);
 }

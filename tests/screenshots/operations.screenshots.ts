@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { INTERNAL_ROOT, SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import type { OperationRequest } from '@/lib/operations/operation-request';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
-import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+import { callPhone, expect, openApp, openFromMore, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 import { captureState } from './capture-state';
 
@@ -22,11 +22,6 @@ async function runRequest(page: Page, request: OperationRequest): Promise<void> 
     (id) => globalThis.almari.runtime.operationEngine.waitForOperation(id),
     await startRequest(page, request),
   );
-}
-
-async function openFromMore(page: Page, name: string): Promise<void> {
-  await pressControl(page, 'More', 'tab');
-  await pressControl(page, name);
 }
 
 test('transfers', async ({ page }) => {

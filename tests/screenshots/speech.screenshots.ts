@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
+import { callPhone, expect, openApp, openFromMore, pressControl, test } from '@/tests/e2e/preview-page';
 
 import { captureWhenShown } from './capture-when-shown';
 
 /** Retries until the recogniser's session has started. */
 function emitSpeech(page: Page, text: string, isFinal: boolean): Promise<void> {
   return expect(() => callPhone(page, 'services.speechRecognizer.emitResult', text, isFinal)).toPass();
-}
-
-async function openFromMore(page: Page, screenName: RegExp): Promise<void> {
-  await pressControl(page, 'More', 'tab');
-  await pressControl(page, screenName);
 }
 
 test('voice input', async ({ page }) => {
