@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { ChatDirection } from '@/lib/cleaner/chat-media';
+import { reviewGroup, type DuplicateChoices, type ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-space-plan';
-import type { ProtectionContext } from '@/lib/cleaner/protection';
 import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Suggestions } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
@@ -18,6 +18,7 @@ import type { FileSearch } from '@/lib/file-index/file-search';
 import type { FileFilters } from '@/lib/files/file-filters';
 import { getPaths } from '@/lib/files/file-info';
 import { isSameOrDescendant } from '@/lib/files/paths';
+import { filterInSlices, mapInSlices } from '@/lib/time-slices';
 import type { TrashItem } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -31,6 +32,8 @@ function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => 
     queryFn: readData,
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
+    // Comparing thousands of groups with the previous result would block the thread.
+    structuralSharing: false,
     gcTime: 0,
   });
 }
@@ -75,17 +78,21 @@ export function useDuplicateScan(): DuplicateScan {
 }
 
 export function useDuplicateGroups(
+  choices: DuplicateChoices,
   rootPath?: string,
   filters?: FileFilters,
-): UseQueryResult<{ groups: DuplicateGroup[]; context: ProtectionContext }> {
+): UseQueryResult<{ groups: DuplicateGroup[]; reviewedGroups: ReviewedGroup[] }> {
   const { cleaner, fileIndex } = useRuntime();
   useAutomaticDuplicateScan();
-  return useCleanerQuery('duplicateGroups', { rootPath, filters }, async () => {
+  return useCleanerQuery('duplicateGroups', { choices, rootPath, filters }, async () => {
     const matchingPaths = filters && new Set(getPaths(await fileIndex.listMatches({ filters })));
     const isShown = ({ path }: { path: string }): boolean =>
       (!rootPath || isSameOrDescendant(path, rootPath)) && (matchingPaths?.has(path) ?? true);
-    const groups = (await cleaner.duplicateFinder.listGroups()).filter((group) => group.files.some(isShown));
-    return { groups, context: cleaner.getProtectionContext() };
+    const groups = await filterInSlices(await cleaner.duplicateFinder.listGroups(), (group) =>
+      group.files.some(isShown),
+    );
+    const context = cleaner.getProtectionContext();
+    return { groups, reviewedGroups: await mapInSlices(groups, (group) => reviewGroup(group, choices, context)) };
   });
 }
 

@@ -19,7 +19,12 @@ import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useFormatters } from '@/hooks/use-locale';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
-import { DEFAULT_CHOICES, reviewGroup, type ReviewedCopy, type ReviewedGroup } from '@/lib/cleaner/duplicate-review';
+import {
+  applyCheckedStates,
+  DEFAULT_CHOICES,
+  type ReviewedCopy,
+  type ReviewedGroup,
+} from '@/lib/cleaner/duplicate-review';
 import { sumBy } from '@/lib/collections';
 import { getRedundantBytes, KEEP_RULES, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
@@ -78,20 +83,27 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   const scanStatus = useDuplicateScanStatus();
   const filterChips = describeFilters(params?.filters ?? EMPTY_FILTERS, useLabelContext());
   const rootPath = useVolumes().find(({ id }) => id === params?.volumeId)?.rootPath;
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+  const [checkedStates, setCheckedStates] = useState<ReadonlyMap<string, boolean>>(new Map());
   const { data, error, refetch, isFetching } = useDuplicateGroups(
+    choices,
     rootPath,
     filterChips.length > 0 ? params?.filters : undefined,
   );
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
 
-  const reviewedGroups = data?.groups.map((group) => reviewGroup(group, choices, data.context)) ?? [];
+  const reviewedGroups = data?.reviewedGroups.map((group) => applyCheckedStates(group, checkedStates)) ?? [];
   const copies = reviewedGroups.flatMap((group) => group.copies);
   const selectedCopies = copies.filter((copy) => copy.isSelected);
   const isAllSelected = selectedCopies.length === copies.length;
 
   function setChecked(changedCopies: ReviewedCopy[], isChecked: boolean): void {
     const changes = changedCopies.map(({ file }) => [file.path, isChecked] as const);
-    setChoices({ ...choices, checkedStates: new Map([...choices.checkedStates, ...changes]) });
+    setCheckedStates(new Map([...checkedStates, ...changes]));
+  }
+
+  function changeKeepRule(keepRule: KeepRule): void {
+    setChoices({ ...DEFAULT_CHOICES, keepRule });
+    setCheckedStates(new Map());
   }
 
   async function changeKeptFile({ contentHash, keptFile, copies: otherCopies }: ReviewedGroup): Promise<void> {
@@ -102,7 +114,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       isSelected: file === keptFile,
     }));
     const keptPath = await chooseOption({ title: t('chooseKeptFile'), options });
-    if (keptPath) setChoices({ ...choices, keptPaths: new Map(choices.keptPaths).set(contentHash, keptPath) });
+    if (keptPath) setChoices({ ...choices, keptPaths: { ...choices.keptPaths, [contentHash]: keptPath } });
   }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -143,11 +155,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       )}
       <ScanProgress />
       {data && copies.length > 0 && (
-        <Summary
-          groups={data.groups}
-          keepRule={choices.keepRule}
-          onChangeRule={(keepRule) => setChoices({ ...DEFAULT_CHOICES, keepRule })}
-        />
+        <Summary groups={data.groups} keepRule={choices.keepRule} onChangeRule={changeKeepRule} />
       )}
     </Padded>
   );

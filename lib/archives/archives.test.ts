@@ -16,6 +16,14 @@ const TWO_FILES = [
   { name: 'sub/b.txt', content: 'second' },
 ];
 
+/** A TAR that holds a.txt, compressed with bzip2 and with xz, in base64. Node has neither compressor. */
+const COMPRESSED_TARS = {
+  'Trip.tar.bz2':
+    'QlpoOTFBWSZTWYB/fQoAAG/7gMkAAAJAAX+AAAhhIB5ABAggAFQ0mibSZNMaRptQSSnlHqBoADf+Xy6EDwhCKUkl2hAhk092cvCJYDi0Bor7PwgU4WcqcxMYu3t9LtmG2n0REB+LuSKcKEhAP76FAA==',
+  'Trip.tar.xz':
+    '/Td6WFoAAATm1rRGAgAhARYAAAB0L+Wj4Cf/AGJdADCLiofEDvKXpPh1PcWp7dmXqh9vLIrcgbDi6PNt4vUC3am2DqBpLiyAuVEVevJuw92VCiPa2MKEl4hoQ/aPMkgGhfobvw6NZmFELHYiN/Z7r3i9bK1TQAsalf7K0mq4PRkAAAAAHTBD5Ifm6fUAAX6AUAAAAFwHloixxGf7AgAAAAAEWVo=',
+};
+
 async function createOutputFixture(files: Record<string, FileSpec>) {
   const phone = await createTestPhone({ [`${OUTPUT_DIRECTORY}/`]: '', ...files });
   const runtime = await phone.startTestRuntime();
@@ -58,6 +66,10 @@ describe('extraction', () => {
 
   test('recognises the format by content', async () => {
     expect(await extractToMap(await createTarGz([TWO_FILES[0]]), 'Trip.zip')).toEqual({ 'a.txt': 'first' });
+  });
+
+  test.each(Object.entries(COMPRESSED_TARS))('extracts %s', async (name, base64Content) => {
+    expect(await extractToMap(Buffer.from(base64Content, 'base64'), name)).toEqual({ 'a.txt': 'first' });
   });
 
   test('names the content of a GZ after the archive', async () => {

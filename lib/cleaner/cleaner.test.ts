@@ -7,7 +7,7 @@ import { createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed
 import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 
-import { DEFAULT_CHOICES, reviewGroup, type DuplicateChoices } from './duplicate-review';
+import { applyCheckedStates, DEFAULT_CHOICES, reviewGroup, type DuplicateChoices } from './duplicate-review';
 import { chooseFilesToMove, createFreeSpacePlan } from './free-space-plan';
 import { getUsedBytes, listStorageSegments } from './storage-breakdown';
 import type { Suggestions } from './suggestions';
@@ -118,10 +118,8 @@ describe('the kept copy', () => {
 
   test('a file that the user checked and then chose to keep is not selected', async () => {
     const path = `${INTERNAL_ROOT}/old`;
-    const { copies } = await reviewCopies((hash) => ({
-      keptPaths: new Map([[hash, path]]),
-      checkedStates: new Map([[path, true]]),
-    }));
+    const group = await reviewCopies((hash) => ({ keptPaths: { [hash]: path } }));
+    const { copies } = applyCheckedStates(group, new Map([[path, true]]));
     expect(copies.map(({ file }) => file.name)).toEqual(['new', 'camera']);
   });
 });

@@ -3,16 +3,14 @@ import type { ListedFile } from '@/lib/files/file-info';
 
 import { findFileProtection, findGroupProtection, type Protection, type ProtectionContext } from './protection';
 
-/** What the user has changed. It is kept apart from the groups, which keep arriving during a scan. */
+/** Which copy of each group stays. It is kept apart from the groups, which keep arriving during a scan. */
 export interface DuplicateChoices {
   keepRule: KeepRule;
   /** By content hash. */
-  keptPaths: ReadonlyMap<string, string>;
-  /** By path: whether the user checked or unchecked the file. */
-  checkedStates: ReadonlyMap<string, boolean>;
+  keptPaths: Readonly<Record<string, string>>;
 }
 
-export const DEFAULT_CHOICES: DuplicateChoices = { keepRule: 'newest', keptPaths: new Map(), checkedStates: new Map() };
+export const DEFAULT_CHOICES: DuplicateChoices = { keepRule: 'newest', keptPaths: {} };
 
 /** A file that the cleaner may move to the trash. */
 export interface Removal {
@@ -39,15 +37,21 @@ export function reviewGroup(
   choices: DuplicateChoices,
   context: ProtectionContext,
 ): ReviewedGroup {
-  const chosenPath = choices.keptPaths.get(group.contentHash);
+  const chosenPath = choices.keptPaths[group.contentHash];
   const keptFile = group.files.find((file) => file.path === chosenPath) ?? chooseKeptFile(group, choices.keepRule);
   const groupProtection = findGroupProtection(group, keptFile, context);
   const copies = group.files
     .filter((file) => file !== keptFile)
     .map((file) => {
       const protection = groupProtection ?? findFileProtection(file, context);
-      const isSelected = choices.checkedStates.get(file.path) ?? protection === null;
-      return { file, keptPath: keptFile.path, protection, isSelected };
+      return { file, keptPath: keptFile.path, protection, isSelected: protection === null };
     });
   return { contentHash: group.contentHash, keptFile, copies };
+}
+
+/** Applies `checkedStates`, by path: whether the user checked or unchecked the file. Cheap enough for every toggle. */
+export function applyCheckedStates(group: ReviewedGroup, checkedStates: ReadonlyMap<string, boolean>): ReviewedGroup {
+  const isChecked = (copy: ReviewedCopy): boolean => checkedStates.get(copy.file.path) ?? copy.isSelected;
+  if (group.copies.every((copy) => isChecked(copy) === copy.isSelected)) return group;
+  return { ...group, copies: group.copies.map((copy) => ({ ...copy, isSelected: isChecked(copy) })) };
 }
