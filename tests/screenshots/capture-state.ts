@@ -40,7 +40,7 @@ export async function captureState(page: Page, name: string): Promise<void> {
     await applyVariant(page, variant);
     await waitForLayout(page);
     await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-    await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+    await page.screenshot({ path: `screenshots/${name}.${variantName}.png`, animations: 'disabled' });
   }
   await applyVariant(page, VARIANTS.light);
 }
