@@ -33,7 +33,8 @@ function createParameters({ systemPrompt, userPrompt, maxTokenCount, jsonSchema 
       { role: 'user', content: userPrompt },
     ],
     n_predict: maxTokenCount,
-    temperature: 0.2,
+    // The same request must give the same plan or answer.
+    temperature: jsonSchema ? 0 : 0.2,
     // JSON repeats its keys, while small models loop in prose.
     penalty_repeat: jsonSchema ? 1 : 1.1,
     jinja: true,

@@ -11,7 +11,8 @@ import { areNamesGrounded, convertToFilters, describeFileFields, filesSchema, ph
 
 const STEP_ACTIONS = ['zip', 'extract', 'move', 'copy', 'trash', 'share'] as const;
 const MAX_STEP_COUNT = 4;
-const REPLY_TOKEN_COUNT = 600;
+/** A step with every field at its longest has about 450 characters, and an Indic letter is a token of its own. */
+const REPLY_TOKEN_COUNT = MAX_STEP_COUNT * 450;
 
 const stepSchema = z.strictObject({
   action: z.enum(STEP_ACTIONS),
