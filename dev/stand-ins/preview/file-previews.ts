@@ -19,6 +19,7 @@ const CONCURRENT_THUMBNAIL_COUNT = 3;
 
 /** The extra members take the place of react-native-pdf, for dev/browser/views/pdf-pages.tsx. */
 export interface FilePreviewsStandIn extends FilePreviews {
+  getDurationSeconds(path: string): Promise<number | null>;
   /** Returns the ratio of width to height of each page. */
   listPdfPageRatios(path: string, password?: string): Promise<number[]>;
   getPdfPageUri(path: string, pageIndex: number, password?: string): Promise<string>;
@@ -51,6 +52,11 @@ async function createThumbnailUri(hostPath: string, kind: ThumbnailKind): Promis
   return createDataUri('image/webp', await thumbnail.webp({ effort: 0 }).toBuffer());
 }
 
+async function readDurationSeconds(hostPath: string): Promise<number | null> {
+  const { parseFile }: typeof import('music-metadata') = requireOutsideJest('music-metadata');
+  return (await parseFile(hostPath, { skipCovers: true, skipPostHeaders: true })).format.duration ?? null;
+}
+
 export function createFilePreviews({ storage, getHostFileUrl, addDisposer }: StandInContext): FilePreviewsStandIn {
   const decoders = new Semaphore(CONCURRENT_THUMBNAIL_COUNT);
   addDisposer(() => decoders.waitForUnlock(CONCURRENT_THUMBNAIL_COUNT));
@@ -66,6 +72,7 @@ export function createFilePreviews({ storage, getHostFileUrl, addDisposer }: Sta
         throwIfCancelled(options?.signal);
         return readHostFile(path, (hostPath) => createThumbnailUri(hostPath, kind)).catch(() => null);
       }),
+    getDurationSeconds: (path) => readHostFile(path, readDurationSeconds).catch(() => null),
     getAppPackageInfo: (path) => readHostFile(path, readAppPackageInfo),
     listPdfPageRatios: (path, password) =>
       readHostFile(path, (hostPath) =>
