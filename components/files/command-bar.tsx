@@ -56,7 +56,9 @@ export function CommandBar({ options, onChoose, onShowMore }: CommandBarProps): 
           onPress={() => onChoose(command)}
         />
       ))}
-      {onShowMore && <BarButton icon="more-horiz" label={t('moreActions')} onPress={onShowMore} />}
+      {onShowMore && (
+        <BarButton icon="more-horiz" label={t('moreActions')} isDisabled={options.length === 0} onPress={onShowMore} />
+      )}
     </Row>
   );
 }

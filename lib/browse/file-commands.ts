@@ -61,6 +61,7 @@ export interface CommandOption {
 
 /** Returns the commands that apply to every one of `files`. */
 export function listFileCommands(files: readonly FileInfo[], context: CommandContext): CommandOption[] {
+  if (files.length === 0) return [];
   const isOnReadOnlyVolume = context.volumes.some(
     (volume) => volume.readOnly && files.some((file) => isSameOrDescendant(file.path, volume.rootPath)),
   );
