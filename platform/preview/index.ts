@@ -14,6 +14,7 @@ import { runNativeTask, unwrapNativeResult, type NativeResult } from '@/platform
 
 declare class PreviewModule extends NativeModule {
   getThumbnailPath(taskId: string, path: string, kind: ThumbnailKind, sizePixels: number): NativeResult<string | null>;
+  getDurationSeconds(taskId: string, path: string): NativeResult<number | null>;
   getAppPackageInfo(path: string): NativeResult<AppPackageInfo>;
   listReceivingApps(intent: FileIntent): NativeResult<ReceivingApp[]>;
   startIntent(intent: FileIntent): NativeResult<void>;
@@ -29,6 +30,8 @@ const filePreviews: FilePreviews = {
     );
     return thumbnailPath && convertPathToUri(thumbnailPath);
   },
+  getDurationSeconds: (path, options = {}) =>
+    runNativeTask(options, (taskId) => previewModule.getDurationSeconds(taskId, path)),
   getAppPackageInfo: (path) => unwrapNativeResult(previewModule.getAppPackageInfo(path)),
 };
 

@@ -23,6 +23,8 @@ export interface FilePreviews {
   getFileUri(path: string): Promise<string>;
   /** Returns the URI of a cached thumbnail, or `null` for a file that is locked or cannot be decoded. */
   getThumbnailUri(path: string, kind: ThumbnailKind, options?: TaskOptions): Promise<string | null>;
+  /** Returns the length of a video or audio file, or `null` when it cannot be decoded. */
+  getDurationSeconds(path: string, options?: TaskOptions): Promise<number | null>;
   /** Rejects with `file_undecodable` when `path` is not an app package. */
   getAppPackageInfo(path: string): Promise<AppPackageInfo>;
 }
