@@ -304,12 +304,6 @@ export const CLEAN_MESSAGES = {
     de: 'Behalten wird nicht das Original',
     fr: 'La copie gardée n’est pas l’original',
   },
-  includesProtected: {
-    en: 'This includes “{{name}}” ({{reason}}).',
-    hi: 'इसमें “{{name}}” भी है ({{reason}})।',
-    de: 'Dabei ist „{{name}}“ ({{reason}}).',
-    fr: '« {{name}} » en fait partie ({{reason}}).',
-  },
   usageAccessTitle: {
     en: 'Usage access needed',
     hi: 'इस्तेमाल का ऐक्सेस चाहिए',
@@ -507,5 +501,19 @@ export const CLEAN_MESSAGES = {
     hi: '{{count, number}} बड़ी फ़ाइलें, कुछ नहीं मिटेगा',
     de: '{{count, number}} große Dateien, nichts wird gelöscht',
     fr: '{{count, number}} gros fichiers, rien n’est supprimé',
+  },
+  protection_kept_copy: { en: 'Kept copy', hi: 'रखी गई कॉपी', de: 'Behaltene Kopie', fr: 'Copie gardée' },
+  otherFiles: { en: 'Other files', hi: 'बाकी फ़ाइलें', de: 'Übrige Dateien', fr: 'Autres fichiers' },
+  withheldNote: {
+    en: 'Protected files stay unless you tick them above.',
+    hi: 'सुरक्षित फ़ाइलें तभी हटेंगी जब आप उन्हें ऊपर चुनेंगे।',
+    de: 'Geschützte Dateien bleiben, außer du wählst sie oben aus.',
+    fr: 'Les fichiers protégés restent, sauf si vous les cochez ci-dessus.',
+  },
+  keptCopyNote: {
+    en: 'A kept copy may be your last: you removed its duplicates earlier.',
+    hi: 'रखी गई कॉपी आख़िरी हो सकती है: इसके डुप्लिकेट आप पहले हटा चुके हैं।',
+    de: 'Eine behaltene Kopie kann die letzte sein: Ihre Duplikate hast du schon entfernt.',
+    fr: 'Une copie gardée est peut-être la dernière\u00a0: vous avez déjà retiré ses doublons.',
   },
 } as const satisfies Catalog;

@@ -12,7 +12,7 @@ import { isSameOrDescendant } from '@/lib/files/paths';
 import type { RemovalRequest } from '@/lib/operations/operation-request';
 import { PathSet } from '@/lib/operations/path-set';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import { mapInSlices } from '@/lib/time-slices';
+import { forEachInSlices, mapInSlices } from '@/lib/time-slices';
 import type { Trash } from '@/lib/trash/trash';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -20,8 +20,10 @@ import { createChatSearches, type ChatDirection } from './chat-media';
 import { DEFAULT_CHOICES, reviewGroup, type Removal } from './duplicate-review';
 import { addExclusion, listExclusions, moveExclusions, removeExclusion } from './exclusions';
 import { createInstalledPackageFilter } from './installed-packages';
-import { findFileProtection, type ProtectionContext } from './protection';
+import { listKeptCopies } from './kept-copies';
+import { findFileProtection, type Protection, type ProtectionContext } from './protection';
 import type { Suggestions } from './suggestions';
+import { createTrashRequest } from './trash-request';
 
 export const LARGEST_FIRST: SearchSort = { field: 'size', isDescending: true };
 export const CARD_THUMBNAIL_COUNT = 5;
@@ -34,6 +36,8 @@ export interface Cleaner {
   getSuggestions(volume: Volume): Promise<Suggestions>;
   getChatSearches(volume: Volume): Promise<Record<ChatDirection, FileSearch>>;
   getProtectionContext(): ProtectionContext;
+  /** Returns, by path, the protection of each of `removals` that has one. */
+  findProtections(removals: readonly Removal[]): Promise<Map<string, Protection>>;
   /** At execution, a duplicate is skipped unless its kept copy stays and still has the same hash. */
   createTrashRequest(removals: readonly Removal[]): RemovalRequest;
   listExcludedDirectories(): Promise<string[]>;
@@ -61,6 +65,19 @@ export function createCleaner(
     return { volumes: storageMonitor.store.getState().volumes, favouritePaths };
   }
 
+  async function findProtections(removals: readonly Removal[]): Promise<Map<string, Protection>> {
+    const protections = new Map<string, Protection>();
+    if (removals.length === 0) return protections;
+    const context = getProtectionContext();
+    const keptCopyPaths = new Set(await listKeptCopies(database));
+    await forEachInSlices(removals, ({ file, keptPath }) => {
+      // A kept copy that has a duplicate again may go, because that one stays in its place.
+      const protection = !keptPath && keptCopyPaths.has(file.path) ? 'kept_copy' : findFileProtection(file, context);
+      if (protection) protections.set(file.path, protection);
+    });
+    return protections;
+  }
+
   async function getChatSearches(volume: Volume): Promise<Record<ChatDirection, FileSearch>> {
     return createChatSearches(database, volume, await listExcludedDirectories());
   }
@@ -86,7 +103,8 @@ export function createCleaner(
       return { ...reviewedGroup, copies: reviewedGroup.copies.filter(({ file }) => isOnVolume(file.path)) };
     });
     const duplicateGroups = reviewedGroups.filter((group) => group.copies.length > 0);
-    const safePackages = installedPackages.filter((file) => findFileProtection(file, context) === null);
+    const packageProtections = await findProtections(installedPackages.map((file) => ({ file })));
+    const safePackages = installedPackages.filter((file) => !packageProtections.has(file.path));
     const packagePaths = new Set(getPaths(safePackages));
     const duplicates = duplicateGroups
       .flatMap((group) => group.copies)
@@ -103,33 +121,14 @@ export function createCleaner(
     };
   }
 
-  function createTrashRequest(removals: readonly Removal[]): RemovalRequest {
-    const keptPaths = new Map(removals.map(({ file, keptPath }) => [file.path, keptPath]));
-    return {
-      kind: 'trash',
-      sourcePaths: [...keptPaths.keys()],
-      keptPaths: removals.flatMap(({ keptPath }) => keptPath ?? []),
-      async verifySources(sourcePaths, signal) {
-        const removedPaths = new Set(sourcePaths);
-        const pairs = sourcePaths.flatMap((path) => {
-          const keptPath = keptPaths.get(path);
-          return keptPath && !removedPaths.has(keptPath) ? { path, keptPath } : [];
-        });
-        return [
-          ...sourcePaths.filter((path) => !keptPaths.get(path)),
-          ...(await duplicateFinder.verifyCopies(pairs, signal)),
-        ];
-      },
-    };
-  }
-
   return {
     store,
     duplicateFinder,
     getSuggestions,
     getChatSearches,
     getProtectionContext,
-    createTrashRequest,
+    findProtections,
+    createTrashRequest: (removals) => createTrashRequest(database, duplicateFinder, removals),
     listExcludedDirectories,
     async setDirectoryExcluded(path, isExcluded) {
       await (isExcluded ? addExclusion : removeExclusion)(database, path);

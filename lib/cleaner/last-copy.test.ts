@@ -37,6 +37,38 @@ test('an installed package that is the kept copy of a duplicate is not counted a
   expect(createFreeSpacePlan(suggestions, [], null).removals.map(({ file }) => file.name)).toEqual(['metro.bak']);
 });
 
+describe('after a duplicate cleanup', () => {
+  async function removeOlderCopy(oldName: string, newName: string) {
+    const pair = await createPair(oldName, newName);
+    const removal = { file: pair.oldFile, keptPath: pair.newFile.path };
+    await pair.operationEngine.runOperation(pair.cleaner.createTrashRequest([removal]));
+    return pair;
+  }
+
+  test('the kept copy is protected under a new name too', async () => {
+    const { cleaner, operationEngine, newFile } = await removeOlderCopy('a', 'b');
+    await operationEngine.runOperation({ kind: 'rename', sourcePath: newFile.path, newName: 'c' });
+    const file = { ...newFile, path: `${DIRECTORY}/c` };
+
+    expect([...(await cleaner.findProtections([{ file }])).values()]).toEqual(['kept_copy']);
+  });
+
+  test('the kept copy is not protected as the duplicate of another file', async () => {
+    const { cleaner, newFile } = await removeOlderCopy('a', 'b');
+
+    expect((await cleaner.findProtections([{ file: newFile, keptPath: `${DIRECTORY}/c` }])).size).toBe(0);
+  });
+
+  test('a kept installed package is not counted as safe', async () => {
+    const { cleaner, phone, storageMonitor } = await removeOlderCopy('metro.bak', 'metro.apk');
+    setInstalledVersion(phone, '4.2');
+
+    const { safeRemovals } = await cleaner.getSuggestions(storageMonitor.store.getState().volumes[0]);
+
+    expect(safeRemovals.packages).toEqual([]);
+  });
+});
+
 test('a request for the kept copy waits while the other copy is verified', async () => {
   const { cleaner, operationEngine, phone, oldFile, newFile } = await createPair('a', 'b');
   const { directoryScanner } = phone.services;

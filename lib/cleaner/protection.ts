@@ -9,7 +9,11 @@ import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 const IDENTITY_KINDS: readonly ListedFile['docKind'][] = ['id_card', 'passport', 'licence'] satisfies DocKind[];
 
 /** Why a file is never preselected and never counted as safe to free. The user can still select it. */
-export type Protection = 'identity' | 'favourite' | 'chat_backup' | 'read_only' | 'spans_volumes' | 'camera' | 'large';
+export type Protection =
+  'kept_copy' | 'identity' | 'favourite' | 'chat_backup' | 'read_only' | 'spans_volumes' | 'camera' | 'large';
+
+/** The protections whose files the Confirm sheet leaves out until the user selects them there. */
+export const WITHHELD_PROTECTIONS: readonly Protection[] = ['kept_copy', 'identity', 'favourite', 'chat_backup'];
 
 export interface ProtectionContext {
   volumes: readonly Volume[];
