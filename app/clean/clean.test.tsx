@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MIB } from '@/constants/limits';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import type { ListedFile } from '@/lib/files/file-info';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
@@ -91,7 +92,7 @@ describe('Select all in Large files', () => {
       [`${DOWNLOAD}/other.mp4`]: { sizeBytes: 61 * MIB },
     });
     const runtime = await phone.startTestRuntime();
-    const [file] = await runtime.fileIndex.listChildFiles(DOWNLOAD);
+    const file = (await runtime.fileIndex.getFile(`${DOWNLOAD}/copy.mp4`)) as ListedFile;
     await runtime.operationEngine.runOperation(
       runtime.cleaner.createTrashRequest([{ file, keptPath: `${DOWNLOAD}/kept.mp4` }]),
     );

@@ -1,19 +1,30 @@
-import { selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import { selectJsonRows, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
-import type { FileCategory } from '@/lib/files/file-types';
+import type { DocKind, FileCategory } from '@/lib/files/file-types';
 import { joinPath } from '@/lib/files/paths';
 
-import { findDirectory, matchVisibleDirectories } from './directory-rows';
+import { findDirectory, matchVisibleDirectories, selectDirectoryId } from './directory-rows';
 import type { FileTotals } from './file-search';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
 
 const FILE_PAGE_SIZE = 2000;
 const MAX_FOUND_DIRECTORIES = 20;
+const CHILD_SORT_COLUMNS = { name: sql`sort_key`, date: sql`modified_at`, size: sql`size_bytes` };
 
 export interface IndexedDirectory extends FileInfo {
   /** The number of indexed files and directories directly inside. */
   childCount: number;
+}
+
+export interface ChildSort {
+  field: keyof typeof CHILD_SORT_COLUMNS;
+  isDescending: boolean;
+}
+
+export interface ChildDocKind {
+  name: string;
+  docKind: DocKind;
 }
 
 export interface CategoryTotals extends FileTotals {
@@ -49,6 +60,29 @@ export async function listChildFiles({ database }: IndexContext, path: string): 
     files.push(...rows.map((row) => ({ ...row, path: joinPath(path, row.name), isDirectory: false })));
     if (rows.length < FILE_PAGE_SIZE) return files;
   }
+}
+
+export async function listFirstChildFiles(
+  { database }: IndexContext,
+  path: string,
+  { field, isDescending }: ChildSort,
+  limit: number,
+): Promise<ListedFile[]> {
+  const rows = await selectRows<Omit<ListedFile, 'path' | 'isDirectory'>>(
+    database,
+    sql`SELECT name, size_bytes AS sizeBytes, modified_at AS modifiedAt, doc_kind AS docKind
+      FROM files INDEXED BY files_by_directory WHERE directory_id = ${selectDirectoryId(path)}
+      ORDER BY ${CHILD_SORT_COLUMNS[field]} ${isDescending ? sql`DESC` : sql`ASC`}, sort_key LIMIT ${limit}`,
+  );
+  return rows.map((row) => ({ ...row, path: joinPath(path, row.name), isDirectory: false }));
+}
+
+export function listChildDocKinds({ database }: IndexContext, path: string): Promise<ChildDocKind[]> {
+  return selectJsonRows(
+    database,
+    sql`SELECT json_object('name', name, 'docKind', doc_kind) AS row FROM files INDEXED BY files_by_doc_kind
+      WHERE doc_kind IS NOT NULL AND directory_id = ${selectDirectoryId(path)}`,
+  );
 }
 
 export function findDirectories(context: IndexContext, name: string): Promise<IndexedDirectory[]> {

@@ -38,6 +38,10 @@ export function matchVisibleDirectories(volumes: readonly Volume[]): SqlFragment
   return sql`(volume_id IN (${bindValues(volumes.map((volume) => volume.id))}) AND NOT is_hidden)`;
 }
 
+export function selectDirectoryId(path: string): SqlFragment {
+  return sql`(SELECT id FROM directories WHERE path_key = ${getDirectoryKey(path)})`;
+}
+
 export function findDirectory(executor: SqlExecutor, path: string): Promise<DirectoryRow | undefined> {
   return selectRow(executor, sql`SELECT id, path FROM directories WHERE path_key = ${getDirectoryKey(path)}`);
 }

@@ -13,9 +13,13 @@ import { applyChanges, refreshPaths } from './apply-changes';
 import {
   findDirectories,
   getCategoryTotals,
+  listChildDocKinds,
   listChildFiles,
+  listFirstChildFiles,
   listSubdirectories,
   type CategoryTotals,
+  type ChildDocKind,
+  type ChildSort,
   type IndexedDirectory,
 } from './directory-queries';
 import { findFile } from './file-rows';
@@ -53,6 +57,10 @@ export interface FileIndex {
   listVerifiedMatches(search: FileSearch, sort?: SearchSort): Promise<ListedFile[]>;
   getFile(path: string): Promise<ListedFile | null>;
   listChildFiles(directoryPath: string): Promise<ListedFile[]>;
+  /** Returns the first `limit` files directly in the directory. The name breaks ties. */
+  listFirstChildFiles(directoryPath: string, sort: ChildSort, limit: number): Promise<ListedFile[]>;
+  /** Returns the files directly in the directory that are a kind of document. */
+  listChildDocKinds(directoryPath: string): Promise<ChildDocKind[]>;
   listSubdirectories(directoryPath: string): Promise<IndexedDirectory[]>;
   /** Finds the directories whose name holds the words of `name`: equal names first, then the shallowest. */
   findDirectories(name: string): Promise<IndexedDirectory[]>;
@@ -116,6 +124,8 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
       return row ? ((await readFiles(context, [row.id]))[0] ?? null) : null;
     },
     listChildFiles: (directoryPath) => listChildFiles(context, directoryPath),
+    listFirstChildFiles: (directoryPath, sort, limit) => listFirstChildFiles(context, directoryPath, sort, limit),
+    listChildDocKinds: (directoryPath) => listChildDocKinds(context, directoryPath),
     listSubdirectories: (directoryPath) => listSubdirectories(context, directoryPath),
     findDirectories: (name) => findDirectories(context, name),
     getCategoryTotals: (volumeId) => getCategoryTotals(context, volumeId),

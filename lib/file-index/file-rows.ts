@@ -4,7 +4,7 @@ import { truncateToSeconds } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 import type { DirectoryEntry, PathStat } from '@/lib/services/file-index/directory-scanner';
 
-import { getDirectoryKey } from './directory-rows';
+import { selectDirectoryId } from './directory-rows';
 import { createNameRows, NAME_COLUMNS } from './name-rows';
 
 export interface FileRow {
@@ -20,7 +20,7 @@ export function findFile(executor: SqlExecutor, path: string): Promise<FileRow |
   return selectRow(
     executor,
     sql`SELECT ${FILE_ROW_COLUMNS} FROM files WHERE name = ${getBaseName(path)}
-      AND directory_id = (SELECT id FROM directories WHERE path_key = ${getDirectoryKey(getParentPath(path))})`,
+      AND directory_id = ${selectDirectoryId(getParentPath(path))}`,
   );
 }
 

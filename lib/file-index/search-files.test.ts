@@ -202,6 +202,17 @@ describe('directories', () => {
     expect((await fileIndex.findDirectories('trips')).map(({ name }) => name)).toEqual(['Trips', 'Old trips']);
   });
 
+  test('listFirstChildFiles returns the start of the order, without the files of subdirectories', async () => {
+    const { fileIndex } = await createIndexedPhone({ a: '1', b: '123', c: '12', 'sub/d': '1234' });
+    const files = await fileIndex.listFirstChildFiles(INTERNAL_ROOT, { field: 'size', isDescending: true }, 2);
+    expect(files.map(({ name }) => name)).toEqual(['b', 'c']);
+  });
+
+  test('listChildDocKinds returns the documents of one directory', async () => {
+    const { fileIndex } = await createIndexedPhone(createFiles('Passport.pdf', 'Menu.pdf', 'sub/Invoice.pdf'));
+    expect(await fileIndex.listChildDocKinds(INTERNAL_ROOT)).toEqual([{ name: 'Passport.pdf', docKind: 'passport' }]);
+  });
+
   test('a subdirectory has the count of its visible children', async () => {
     const { fileIndex } = await createIndexedPhone(createFiles('Trips/a', 'Trips/.b', 'Trips/Goa/c'));
     expect(await fileIndex.listSubdirectories(INTERNAL_ROOT)).toMatchObject([{ name: 'Trips', childCount: 2 }]);
