@@ -10,12 +10,12 @@ function getFormatters(locale: string) {
 }
 
 test.each([
-  ['en', 0, '0 B'],
-  ['en', 412.4 * KIB, '412 KB'],
-  ['en', MIB - 1, '1 MB'],
-  ['en', 18.2 * MIB, '18.2 MB'],
-  ['de', 1.5 * GIB, '1,5 GB'],
-  ['fr', 1.5 * GIB, '1,5 Go'],
+  ['en', 0, '0\u00a0B'],
+  ['en', 412.4 * KIB, '412\u00a0KB'],
+  ['en', MIB - 1, '1\u00a0MB'],
+  ['en', 18.2 * MIB, '18.2\u00a0MB'],
+  ['de', 1.5 * GIB, '1,5\u00a0GB'],
+  ['fr', 1.5 * GIB, '1,5\u00a0Go'],
 ])('%s formats %d bytes as "%s"', (locale, sizeBytes, expectedText) => {
   expect(getFormatters(locale).formatBytes(sizeBytes)).toBe(expectedText);
 });
