@@ -26,7 +26,7 @@ export interface SimulatedVolume extends Volume {
 const VOLUME_DEFAULTS = {
   internal: { id: 'internal', label: 'Internal shared storage', rootPath: INTERNAL_ROOT, totalGib: 128, freeGib: 32 },
   sd: { id: '1A2B-3C4D', label: 'SD card', rootPath: SD_ROOT, totalGib: 64, freeGib: 42.8 },
-  usb: { id: '5E6F-7A8B', label: 'USB drive', rootPath: USB_ROOT, totalGib: 32, freeGib: 11 },
+  usb: { id: '5E6F-7A8B', label: '', rootPath: USB_ROOT, totalGib: 32, freeGib: 11 },
 };
 
 /** Maps Android paths onto host directories, with Android's case-insensitive names and volume states. */
