@@ -41,7 +41,12 @@ function Snackbar({ message, footerHeight, onDismiss }: SnackbarProps): ReactEle
   }, [message, isPersistent]);
 
   return (
-    <SlideIn role="alert" aria-live="polite" style={[styles.snackbar, { bottom: bottom + footerHeight + SPACING.md }]}>
+    <SlideIn
+      testID="snackbar"
+      role="alert"
+      aria-live="polite"
+      style={[styles.snackbar, { bottom: bottom + footerHeight + SPACING.md }]}
+    >
       <Text variant="label" color="background" style={styles.text}>
         {text}
       </Text>

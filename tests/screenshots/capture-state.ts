@@ -1,23 +1,28 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { translateMessage } from './messages';
+import { findTextFaults } from './text-faults';
+import { applyVariant, VARIANTS, type Variant } from './variants';
 
 const THUMBNAIL_TIMEOUT_MS = 1000;
-const WIDE = { width: 390, height: 844 };
-const NARROW = { width: 360, height: 720 };
 
-const VARIANTS = {
-  light: { viewport: WIDE, settings: { theme: 'light', uiLanguage: 'en' } },
-  dark: { viewport: WIDE, settings: { theme: 'dark', uiLanguage: 'en' } },
-  'de-360': { viewport: NARROW, settings: { theme: 'light', uiLanguage: 'de' } },
-  'hi-360': { viewport: NARROW, settings: { theme: 'dark', uiLanguage: 'hi' } },
-} as const;
-
-async function applyVariant(page: Page, { viewport, settings }: (typeof VARIANTS)[keyof typeof VARIANTS]) {
-  await page.setViewportSize(viewport);
-  await page.evaluate((changes) => globalThis.almari.runtime.settings.store.setState(changes), settings);
+export interface CaptureOptions {
+  /** Names and requests on screen that read like an interface message, and may stay English or be cut off. */
+  userTexts?: string[];
 }
 
-/** FlashList measures in one frame and places its rows in the next. */
-async function waitForLayout(page: Page) {
+/** Returns a pattern for the interface message `englishText` in the current language. */
+export type Translate = (englishText: string) => RegExp;
+
+interface SheetOptions extends CaptureOptions {
+  /** Opens the sheet or snackbar, and waits until it is shown. */
+  open(translate: Translate): Promise<unknown>;
+  /** Returns to the state from which `open` starts. The default presses Escape, which dismisses a sheet. */
+  close?(translate: Translate): Promise<unknown>;
+}
+
+/** FlashList measures in one frame and positions its rows in the next. */
+async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) await new Promise(requestAnimationFrame);
@@ -25,22 +30,49 @@ async function waitForLayout(page: Page) {
 }
 
 /** A state such as a running copy always has a pending call, so the wait ends after THUMBNAIL_TIMEOUT_MS. */
-async function waitForThumbnails(page: Page) {
+async function waitForThumbnails(page: Page): Promise<void> {
+  await page.mouse.move(0, 0);
   await waitForLayout(page);
   await page
     .waitForFunction(() => !globalThis.almari.hasPendingCalls(), null, { timeout: THUMBNAIL_TIMEOUT_MS })
     .catch(() => undefined);
 }
 
-/** Saves the current screen as screenshots/NAME.VARIANT.png in each variant, then returns to light English. */
-export async function captureState(page: Page, name: string): Promise<void> {
-  await page.mouse.move(0, 0);
+async function captureVariant(page: Page, name: string, variant: Variant, options: CaptureOptions): Promise<void> {
+  const fileName = `${name}.${variant.name}.png`;
+  await waitForLayout(page);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.screenshot({ path: `screenshots/${fileName}`, animations: 'disabled' });
+  const faults = await findTextFaults(page, variant.language, options.userTexts ?? []);
+  expect.soft(faults, fileName).toEqual([]);
+}
+
+/**
+ * Saves the current screen as screenshots/NAME.VARIANT.png in each variant, and fails on its text faults. A snackbar
+ * keeps the language in which it opened, so it is left out: captureSheet shows it.
+ */
+export async function captureState(page: Page, name: string, options: CaptureOptions = {}): Promise<void> {
   await waitForThumbnails(page);
-  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+  const snackbarStyle = await page.addStyleTag({ content: '[data-testid=snackbar] { display: none }' });
+  for (const variant of VARIANTS) {
     await applyVariant(page, variant);
-    await waitForLayout(page);
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-    await page.screenshot({ path: `screenshots/${name}.${variantName}.png`, animations: 'disabled' });
+    await captureVariant(page, name, variant, options);
   }
-  await applyVariant(page, VARIANTS.light);
+  await snackbarStyle.evaluate((element) => element.parentNode?.removeChild(element));
+}
+
+/**
+ * Like captureState, for a sheet or snackbar that receives its text when it opens, and so must open once in each
+ * variant. It stays open in the last one.
+ */
+export async function captureSheet(page: Page, name: string, options: SheetOptions): Promise<void> {
+  const { open, close = () => page.keyboard.press('Escape') } = options;
+  for (const variant of VARIANTS) {
+    const translate: Translate = (englishText) => translateMessage(englishText, variant.language);
+    await applyVariant(page, variant);
+    await open(translate);
+    await waitForThumbnails(page);
+    await captureVariant(page, name, variant, options);
+    if (variant !== VARIANTS.at(-1)) await close(translate);
+  }
 }
