@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COMMAND_ICONS } from '@/components/files/command-icons';
+import { FileFacts } from '@/components/files/file-facts';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { useFormatParentName } from '@/components/files/use-file-description';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
@@ -29,17 +29,14 @@ export function PreviewFooter({ file, volume }: PreviewFooterProps): ReactElemen
   const formatParentName = useFormatParentName();
   const { runCommand } = useFileActions();
   const runOnFile = (command: FileCommand): void => file && runCommand(command, [file]);
-
-  function describeFile({ path, sizeBytes, modifiedAt }: FileInfo): string {
-    if (!volume) return formatBytes(sizeBytes);
-    return [formatParentName(path), formatBytes(sizeBytes), formatDateTime(modifiedAt)].join(' · ');
-  }
+  const facts = file ? [formatBytes(file.sizeBytes), volume && formatDateTime(file.modifiedAt)] : ['\u00a0'];
 
   return (
     <Column gap="sm" style={styles.footer}>
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="head">
-        {file ? describeFile(file) : ' '}
-      </Text>
+      <FileFacts
+        directoryName={file && volume && formatParentName(file.path)}
+        facts={facts.filter(Boolean).join(' · ')}
+      />
       <Row gap="ms">
         <Button label={t('action_share')} onPress={() => runOnFile('share')} style={styles.shareButton} />
         {volume && (

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
@@ -78,7 +79,8 @@ export function FileList({
     runAction(async () => onRefresh?.().finally(() => setIsRefreshing(false)));
   }
 
-  const onOpen = (file: ListedFile): void => openFile(file, files);
+  const onOpen = useLatestCallback((file: ListedFile) => openFile(file, files));
+  const onShowMenu = useLatestCallback(showFileMenu);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (typeof item === 'string') {
@@ -89,7 +91,7 @@ export function FileList({
       );
     }
     const isSelected = selection.isActive ? selection.isSelected(item) : undefined;
-    const itemProps = { file: item, isSelected, onOpen, onShowMenu: showFileMenu, onToggle: selection.toggleFile };
+    const itemProps = { file: item, isSelected, onOpen, onShowMenu, onToggle: selection.toggleFile };
     if (isGrid) return <FileTile {...itemProps} />;
     return <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />;
   }

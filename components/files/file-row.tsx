@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -10,11 +10,13 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, ROW_HEIGHT, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+import { useFormatters } from '@/hooks/use-locale';
 
+import { FileFacts } from './file-facts';
 import { FileThumbnail } from './file-thumbnail';
 import { FileTouchable, type FileItemProps } from './file-touchable';
 import { HighlightedText } from './highlighted-text';
-import { useFileDescription } from './use-file-description';
+import { useFormatParentName, useSizeLabel } from './use-file-description';
 
 export interface FileRowProps extends FileItemProps {
   /** Starts the second line with the name of the parent directory. True by default. */
@@ -25,22 +27,30 @@ export interface FileRowProps extends FileItemProps {
   searchText?: string;
 }
 
-export function FileRow({ showsDirectory = true, subtitle, searchText, ...itemProps }: FileRowProps): ReactElement {
+export const FileRow = memo(function FileRow({
+  showsDirectory = true,
+  subtitle,
+  searchText,
+  ...itemProps
+}: FileRowProps): ReactElement {
   const { file, isSelected, onShowMenu } = itemProps;
   const { t } = useTranslation();
   const styles = useStyles();
-  // The second line has no room for a directory, a date and a badge.
-  const showsDate = !(showsDirectory && file.docKind);
-  const defaultDescription = useFileDescription(file, showsDirectory, showsDate);
-  const description = subtitle ?? defaultDescription;
+  const { formatRecentDate } = useFormatters();
+  const formatParentName = useFormatParentName();
+  const sizeLabel = useSizeLabel(file);
   const kindLabel = file.docKind && t(`docKind_${file.docKind}`);
+  const directoryName = showsDirectory && subtitle === undefined ? formatParentName(file.path) : undefined;
+  const dateLabel = formatRecentDate(file.modifiedAt);
+  // The line has no room for a directory, a size, a date and a badge. The date tells two bills apart.
+  const facts = subtitle ?? (directoryName && kindLabel ? dateLabel : `${sizeLabel} · ${dateLabel}`);
   const hasMenuButton = onShowMenu !== undefined && isSelected === undefined;
   return (
     <View style={isSelected && styles.selected}>
       <Row>
         <FileTouchable
           {...itemProps}
-          description={[kindLabel, description, file.snippet].filter(Boolean).join(', ')}
+          description={[kindLabel, directoryName, facts, file.snippet].filter(Boolean).join(', ')}
           containerStyle={styles.touchable}
           style={[styles.content, hasMenuButton && styles.beforeMenuButton]}
         >
@@ -49,10 +59,8 @@ export function FileRow({ showsDirectory = true, subtitle, searchText, ...itemPr
             <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
               <HighlightedText searchText={searchText}>{file.name}</HighlightedText>
             </Text>
-            <Row gap="sm">
-              <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.description}>
-                {description}
-              </Text>
+            <Row wraps justify="space-between" style={styles.details}>
+              <FileFacts directoryName={directoryName} facts={facts} />
               {kindLabel && <Badge label={kindLabel} />}
             </Row>
             {file.snippet ? (
@@ -75,7 +83,7 @@ export function FileRow({ showsDirectory = true, subtitle, searchText, ...itemPr
       <Divider bold horizontalInset style={styles.divider} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { backgroundColor: colors.primaryContainer },
@@ -89,6 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   beforeMenuButton: { paddingRight: 0 },
-  description: { flex: 1 },
+  details: { columnGap: SPACING.sm },
   divider: { marginTop: -BORDER_WIDTH.divider },
 }));

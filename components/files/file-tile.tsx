@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CheckMark } from '@/components/ui/check-mark';
@@ -14,7 +14,7 @@ import { useSizeLabel } from './use-file-description';
 export const TILE_PADDING = SPACING.xs;
 
 /** A grid cell as wide as its parent. */
-export function FileTile(itemProps: FileItemProps): ReactElement {
+export const FileTile = memo(function FileTile(itemProps: FileItemProps): ReactElement {
   const { file, isSelected } = itemProps;
   const styles = useStyles();
   const sizeLabel = useSizeLabel(file);
@@ -36,7 +36,7 @@ export function FileTile(itemProps: FileItemProps): ReactElement {
       )}
     </FileTouchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: TILE_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.card },

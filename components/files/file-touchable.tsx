@@ -9,7 +9,7 @@ import type { ListedFile } from '@/lib/files/file-info';
 
 const LONG_PRESS_MS = 400;
 
-/** The props that a row and a tile share. */
+/** The props that a row and a tile share. Both are memoised, so a list should pass stable callbacks. */
 export interface FileItemProps {
   file: ListedFile;
   /** Defined while a selection is active: the item is then a checkbox, and a press calls `onToggle`. */

@@ -27,11 +27,11 @@ export function useFormatParentName(): (path: string) => string {
 }
 
 /** Returns "directory · size · date". */
-export function useFileDescription(file: FileInfo, showsDirectory: boolean, showsDate = true): string {
+export function useFileDescription(file: FileInfo, showsDirectory: boolean): string {
   const { formatRecentDate } = useFormatters();
   const formatParentName = useFormatParentName();
   const sizeLabel = useSizeLabel(file);
-  return [showsDirectory && formatParentName(file.path), sizeLabel, showsDate && formatRecentDate(file.modifiedAt)]
+  return [showsDirectory && formatParentName(file.path), sizeLabel, formatRecentDate(file.modifiedAt)]
     .filter(Boolean)
     .join(' · ');
 }

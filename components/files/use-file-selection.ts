@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -12,6 +13,7 @@ export interface FileSelection {
   /** True while at least one file is selected. */
   isActive: boolean;
   isSelected(file: ListedFile): boolean;
+  /** Keeps its identity between renders. */
   toggleFile(file: ListedFile): void;
   selectAll(): void;
   clearSelection(): void;
@@ -40,10 +42,10 @@ export function useFileSelection(
   const selectedFiles = loadAllFiles || selected.files.length === 0 ? selected.files : files.filter(isSelected);
   const isActive = selectedFiles.length > 0;
 
-  function toggleFile(file: ListedFile): void {
+  const toggleFile = useLatestCallback((file: ListedFile) => {
     if (!isActive) AccessibilityInfo.announceForAccessibility(t('selectionStarted'));
     setState({ listKey, selected: toggleSelectedFile(isActive ? selected : NO_SELECTED_FILES, file) });
-  }
+  });
 
   async function selectAllFiles(): Promise<void> {
     setState({ listKey, selected: await selectFiles(loadAllFiles ? await loadAllFiles() : files) });

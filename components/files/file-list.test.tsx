@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
+import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
+
+import { FileThumbnail } from './file-thumbnail';
+
+// Each render of a row or a tile renders its thumbnail once.
+jest.mock('./file-thumbnail', () => ({ FileThumbnail: jest.fn(() => null) }));
+
+const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
+
+async function openDownloads(): Promise<TestPhone> {
+  const names = ['a.txt', 'b.txt', 'c.txt'];
+  const phone = await createTestPhone(
+    Object.fromEntries(names.map((name) => [`${DOWNLOAD}/${name}`, { ageDays: 30 }])),
+  );
+  await renderBrowse(phone, DOWNLOAD);
+  await screen.findByText('c.txt');
+  return phone;
+}
+
+async function listRenderedNames(changeList: () => Promise<unknown>): Promise<string[]> {
+  const { mock } = jest.mocked(FileThumbnail).mockClear();
+  await changeList();
+  return mock.calls.map(([{ file }]) => file.name).sort();
+}
+
+test.each(['list', 'grid'])('a toggle in the %s renders only its own file', async (viewMode) => {
+  await openDownloads();
+  if (viewMode === 'grid') await pressTopControl('Show as grid');
+  await selectFile('a.txt');
+  expect(await listRenderedNames(() => pressTopControl('b.txt', 'checkbox'))).toEqual(['b.txt']);
+});
+
+test('Select all renders only the rows that were not selected', async () => {
+  await openDownloads();
+  await selectFile('a.txt');
+  expect(await listRenderedNames(() => pressTopControl('Select all'))).toEqual(['b.txt', 'c.txt']);
+});
+
+test('a refresh renders only the row whose file changed', async () => {
+  const phone = await openDownloads();
+  const renderedNames = await listRenderedNames(async () => {
+    phone.writeFiles({ [`${DOWNLOAD}/b.txt`]: { sizeBytes: 2048 } });
+    await screen.findByText(/^2 KB/);
+  });
+  expect(renderedNames).toEqual(['b.txt']);
+});
+
+test('a keystroke that changes no search term renders no row', async () => {
+  await openDownloads();
+  await pressTopControl('Search', 'tab');
+  const field = screen.getByLabelText('Search your files');
+  fireEvent.changeText(field, 'txt');
+  await screen.findByRole('heading', { name: '3 files' });
+  expect(await listRenderedNames(() => act(async () => fireEvent.changeText(field, 'txt ')))).toEqual([]);
+});
