@@ -1,9 +1,18 @@
-// Loops for lists that can be too long for one JavaScript task. A loop that ends within one slice sets no timer.
-// Android holds timers back while the app is in the background without a headless task, so scans do not use these.
+// Loops for lists that can be too long for one JavaScript task.
+
+import { unstable_LowPriority as LowPriority, unstable_scheduleCallback as scheduleCallback } from 'scheduler';
 
 const SLICE_MS = 12;
 
-/** Calls `visitItem` for each item, and lets touches and rendering run after every SLICE_MS. */
+/**
+ * Resolves in a later task, after pending touches and rendering. React's scheduler is used because on Android a timer
+ * waits for the next frame, and does not fire while the app is in the background.
+ */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => scheduleCallback(LowPriority, () => resolve()));
+}
+
+/** Calls `visitItem` for each item, and yields after every SLICE_MS. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
@@ -17,7 +26,7 @@ export async function forEachInSlices<Item>(
 
   runSlice();
   while (index < items.length) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     runSlice();
   }
 }
