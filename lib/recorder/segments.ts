@@ -1,4 +1,5 @@
 import type { FileInfo } from '@/lib/files/file-info';
+import { readFileRange } from '@/lib/files/read-file-range';
 import type { FileSystem } from '@/lib/services/core/file-system';
 
 import { BYTES_PER_SAMPLE, BYTES_PER_SECOND, WAV_HEADER_BYTES } from './wav-format';
@@ -27,6 +28,6 @@ export async function findSegmentEnd(fileSystem: FileSystem, file: FileInfo, sta
   const dataBytes = file.sizeBytes - WAV_HEADER_BYTES;
   if (dataBytes - startOffset <= MAX_SEGMENT_BYTES) return dataBytes;
   const windowOffset = startOffset + MAX_SEGMENT_BYTES - SEARCH_WINDOW_BYTES;
-  const windowBytes = await fileSystem.readBytes(file.path, WAV_HEADER_BYTES + windowOffset, SEARCH_WINDOW_BYTES);
+  const windowBytes = await readFileRange(fileSystem, file.path, WAV_HEADER_BYTES + windowOffset, SEARCH_WINDOW_BYTES);
   return windowOffset + findQuietestOffset(windowBytes);
 }

@@ -1,5 +1,5 @@
 // No trained language model is available offline. These replies only let the preview show its screens.
-import { scoreTexts } from '@/lib/ai/language-model/retrieve-passages';
+import { scoreTexts } from '@/lib/ai/language-model/score-texts';
 import type { Intent } from '@/lib/intent/intent';
 import { parseFollowUp } from '@/lib/intent/parse-follow-up';
 import { parseRequest } from '@/lib/intent/parse-request';
@@ -14,15 +14,13 @@ function listDocumentLines(userPrompt: string): string[][] {
 }
 
 /** Quotes the line that shares most with the question, and prefers one with a number. */
-function quoteBestLine(userPrompt: string): object {
+async function quoteBestLine(userPrompt: string): Promise<object> {
   const question = userPrompt.slice(userPrompt.lastIndexOf('Question: ') + 'Question: '.length);
   const lines = listDocumentLines(userPrompt).flatMap((texts, documentIndex) =>
     texts.map((text) => ({ text, documentIndex })),
   );
-  const scores = scoreTexts(
-    lines.map(({ text }) => text),
-    question,
-  ).map((score, lineIndex) => score * (/\d/.test(lines[lineIndex].text) ? 2 : 1));
+  const texts = lines.map(({ text }) => text);
+  const scores = (await scoreTexts(texts, question)).map((score, index) => score * (/\d/.test(texts[index]) ? 2 : 1));
   const bestScore = Math.max(...scores);
   const { text, documentIndex } = lines[scores.indexOf(bestScore)];
   return bestScore > 0 ? { sources: [documentIndex + 1], answer: text.slice(0, 300) } : { sources: [], answer: '' };
@@ -47,9 +45,9 @@ function planClauses(requestText: string): object {
   return { steps: [describeStep(firstIntent, false), ...laterSteps] };
 }
 
-export function createExtractiveReply({ systemPrompt, userPrompt, jsonSchema }: ChatRequest): string {
+export async function createExtractiveReply({ systemPrompt, userPrompt, jsonSchema }: ChatRequest): Promise<string> {
   if (!jsonSchema) return listDocumentLines(userPrompt)[0].slice(0, SUMMARY_LINE_COUNT).join('. ').slice(0, 500);
-  if (systemPrompt.includes('"sources"')) return JSON.stringify(quoteBestLine(userPrompt));
+  if (systemPrompt.includes('"sources"')) return JSON.stringify(await quoteBestLine(userPrompt));
   const reply = systemPrompt.includes('"steps"') ? planClauses(userPrompt) : { kind: 'unknown' };
   return JSON.stringify(reply, (_key, value) => value ?? undefined);
 }

@@ -17,7 +17,7 @@ class LanguageModelStandIn implements LanguageModel {
   is64Bit = true;
   isLoaded = false;
   readonly requests: ChatRequest[] = [];
-  createReply: (request: ChatRequest) => string = createExtractiveReply;
+  createReply: (request: ChatRequest) => string | Promise<string> = createExtractiveReply;
   wordDelayMs = 0;
   /** The script waits to be cancelled after this many words. */
   maxWordCount = Infinity;
@@ -33,7 +33,8 @@ class LanguageModelStandIn implements LanguageModel {
     this.requests.push(request);
     this.isLoaded = true;
     const header = await createFileSystem(this.storage).readBytes(request.modelPath, 0, GGUF_MAGIC.length);
-    if (Buffer.from(header).toString() !== GGUF_MAGIC) return this.streamReply(this.createReply(request), options);
+    if (Buffer.from(header).toString() !== GGUF_MAGIC)
+      return this.streamReply(await this.createReply(request), options);
     return this.llamaModel.completeChat(
       { ...request, modelPath: this.storage.resolveHostPath(request.modelPath) },
       options,

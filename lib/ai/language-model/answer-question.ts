@@ -5,7 +5,8 @@ import { AppError } from '@/lib/errors';
 
 import type { CompleteChat } from './chat-session';
 import { DATA_INSTRUCTION, describeReplyLanguage, escapePromptText, parseReply, wrapDocument } from './prompt-text';
-import { scoreTexts, type Passage } from './retrieve-passages';
+import type { Passage } from './retrieve-passages';
+import { scoreTexts } from './score-texts';
 
 const MAX_ANSWER_LENGTH = 400;
 const MAX_SOURCE_COUNT = 3;
@@ -30,9 +31,9 @@ export interface AnswerOptions {
   onText(text: string): void;
 }
 
-function createCitation({ text, ...source }: Passage, query: string): Citation {
+async function createCitation({ text, ...source }: Passage, query: string): Promise<Citation> {
   const lines = text.split('\n').filter((line) => line.trim() !== '');
-  const scores = scoreTexts(lines, query);
+  const scores = await scoreTexts(lines, query);
   const line = lines[scores.indexOf(Math.max(...scores))].trim();
   return { ...source, excerpt: line.length > MAX_EXCERPT_LENGTH ? `${line.slice(0, MAX_EXCERPT_LENGTH)}…` : line };
 }
@@ -77,5 +78,5 @@ export async function answerFromPassages(
   const text = reply.answer.trim();
   if (reply.sources.length === 0 || text === '') return null;
   const citations = [...new Set(reply.sources)].map((sourceNumber) => createCitation(passages[sourceNumber - 1], text));
-  return { text, citations };
+  return { text, citations: await Promise.all(citations) };
 }

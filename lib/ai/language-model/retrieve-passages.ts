@@ -1,26 +1,23 @@
 import { getContentFormat } from '@/lib/ai/recognition/content-format';
-import { PAGE_SEPARATOR } from '@/lib/ai/recognition/read-text';
+import { isFileFault, PAGE_SEPARATOR } from '@/lib/ai/recognition/read-text';
 import type { Recognition } from '@/lib/ai/recognition/recognition';
 import { MAX_INDEXED_PAGE_COUNT } from '@/lib/ai/recognition/run-job';
-import { sumBy } from '@/lib/collections';
 import { throwIfCancelled } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { RELEVANCE_SORT, type FileSearch } from '@/lib/file-index/file-search';
-import { foldName } from '@/lib/file-index/name-keys';
-import { parseSearchTerms } from '@/lib/file-index/search-terms';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { ListedFile } from '@/lib/files/file-info';
+import { getExtension } from '@/lib/files/paths';
 import { matchesEveryFile } from '@/lib/requests/file-actions';
 
-import { splitText } from './prompt-text';
+import { splitTable, splitText } from './prompt-text';
+import { scoreTexts } from './score-texts';
 
 const READABLE_TYPES: FileFilters['types'] = ['document', 'image'];
 const SEARCH_LIMIT = 20;
 const MAX_FILE_COUNT = 6;
 const PASSAGE_TOKEN_COUNT = 350;
 const MAX_PASSAGE_COUNT = 5;
-/** Shorter words would match inside unrelated ones. */
-const MIN_TERM_LENGTH = 3;
 
 export interface Passage {
   file: ListedFile;
@@ -61,35 +58,28 @@ export async function findDocuments(
   return [...filesByPath.values()].slice(0, MAX_FILE_COUNT);
 }
 
-/** Reads a file that the queue has not reached. An unreadable file has no passages. */
-async function readPassages(sources: RetrievalSources, file: ListedFile, signal: AbortSignal): Promise<Passage[]> {
-  const text =
-    (await sources.fileIndex.getRecognizedText(file.path)) ??
-    (await sources.recognition.readText(file, { maxPageCount: MAX_INDEXED_PAGE_COUNT, signal }).then(
-      (document) => document.text,
-      () => '',
-    ));
-  throwIfCancelled(signal);
+/** Reads a file that the queue has not reached. An unreadable file has no text, while a failure of the engine rejects. */
+async function getFileText(sources: RetrievalSources, file: ListedFile, signal: AbortSignal): Promise<string> {
+  const indexedText = await sources.fileIndex.getRecognizedText(file.path);
+  if (indexedText !== null) return indexedText;
+  try {
+    return (await sources.recognition.readText(file, { maxPageCount: MAX_INDEXED_PAGE_COUNT, signal })).text;
+  } catch (error) {
+    if (!isFileFault(error)) throw error;
+    return '';
+  }
+}
+
+function splitIntoPassages(file: ListedFile, text: string): Passage[] {
   const hasPages = getContentFormat(file.name) === 'pdf';
+  const splitPage = getExtension(file.name) === 'csv' ? splitTable : splitText;
   return text.split(PAGE_SEPARATOR).flatMap((pageText, pageIndex) =>
-    splitText(pageText, PASSAGE_TOKEN_COUNT).map((part) => ({
+    splitPage(pageText, PASSAGE_TOKEN_COUNT).map((part) => ({
       file,
       pageNumber: hasPages ? pageIndex + 1 : null,
       text: part,
     })),
   );
-}
-
-/** Scores each of `texts` by the words of `query` that it holds; a word that few of them hold counts more. */
-export function scoreTexts(texts: string[], query: string): number[] {
-  const foldedTexts = texts.map(foldName);
-  const terms = parseSearchTerms(query, { includesSynonyms: true }).filter(([word]) => word.length >= MIN_TERM_LENGTH);
-  const scoresByTerm = terms.map((spellings) => {
-    const matches = foldedTexts.map((text) => spellings.some((spelling) => text.includes(spelling)));
-    const weight = Math.log(1 + texts.length / matches.filter(Boolean).length);
-    return matches.map((isMatch) => (isMatch ? weight : 0));
-  });
-  return texts.map((_text, textIndex) => sumBy(scoresByTerm, (scores) => scores[textIndex]));
 }
 
 /** Returns the passages most likely to answer `question`. Ties keep the order of the search and of the pages. */
@@ -100,9 +90,10 @@ export async function retrievePassages(
   const passages: Passage[] = [];
   const searchFilters = matchesEveryFile(filters) ? { ...filters, text: question } : filters;
   for (const file of await findDocuments(sources.fileIndex, searchFilters, MAX_FILE_COUNT)) {
-    passages.push(...(await readPassages(sources, file, signal)));
+    throwIfCancelled(signal);
+    passages.push(...splitIntoPassages(file, await getFileText(sources, file, signal)));
   }
-  const scores = scoreTexts(
+  const scores = await scoreTexts(
     passages.map(({ file, text }) => `${file.name} ${text}`),
     `${filters.text ?? ''} ${question}`,
   );

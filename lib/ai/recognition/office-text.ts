@@ -1,10 +1,28 @@
-/** The ZIP entry that holds the body of each office format. */
-export const OFFICE_BODY_ENTRIES = { docx: 'word/document.xml', odt: 'content.xml' };
+import { forEachInSlices } from '@/lib/time-slices';
 
-// Field codes, deleted revisions and drawing offsets are character data that the document does not show.
-const HIDDEN_ELEMENT_END = /^\/(w:instrText|w:delText|wp:posOffset|wp:align)$/;
-const LINE_BREAK_TAG = /^(\/(w:p|text:p|text:h)$|(w:br|w:cr|text:line-break)[\s/])/;
-const SPACE_TAG = /^(w:tab|text:tab|text:s)[\s/]/;
+/** Character data outside these elements is markup: field codes, deleted revisions, drawing offsets, indentation. */
+const TEXT_ELEMENTS = new Set(['w:t', 'm:t', 'text:p', 'text:h']);
+/** These hold text that the page does not show, or that it shows elsewhere. */
+const HIDDEN_ELEMENTS = new Set([
+  'w:moveFrom',
+  'mc:Fallback',
+  'text:tracked-changes',
+  'text:note-citation',
+  'office:annotation',
+  'office:binary-data',
+  'svg:title',
+  'svg:desc',
+]);
+const CELL_SEPARATOR = '\t';
+/** The character that stands for the start of an element, or with '/' for its end. */
+const CHARACTERS_BY_TAG = new Map([
+  ...['/w:p', '/w:tr', 'w:br', 'w:cr'].map((tag) => [tag, '\n'] as const),
+  ...['/text:p', '/text:h', '/table:table-row', 'text:line-break'].map((tag) => [tag, '\n'] as const),
+  ...['w:tab', 'text:tab', 'text:s', 'text:note'].map((tag) => [tag, ' '] as const),
+  ...['/w:tc', '/table:table-cell'].map((tag) => [tag, CELL_SEPARATOR] as const),
+  ['w:noBreakHyphen', '-'],
+]);
+const TAG_NAME = /^(\/?)([^\s/>]*)/;
 const NAMED_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
 
 function decodeEntities(text: string): string {
@@ -13,15 +31,35 @@ function decodeEntities(text: string): string {
   );
 }
 
-function convertTag(tag: string): string {
-  if (LINE_BREAK_TAG.test(tag)) return '\n';
-  return SPACE_TAG.test(tag) ? ' ' : '';
+/** Returns the visible text of a DOCX or ODT body: a paragraph or a table row a line. `xml` may be truncated. */
+export async function extractOfficeText(xml: string): Promise<string> {
+  const parts: string[] = [];
+  let textDepth = 0;
+  let hiddenDepth = 0;
+
+  /** `markup` is a tag without its '<', and the character data after it. */
+  function readMarkup(markup: string): void {
+    const tagEnd = markup.indexOf('>');
+    if (tagEnd < 0) return;
+    const [tag, endMark, name] = TAG_NAME.exec(markup)!;
+    const openingChange = markup[tagEnd - 1] === '/' ? 0 : 1;
+    const depthChange = endMark ? -1 : openingChange;
+    if (TEXT_ELEMENTS.has(name)) textDepth += depthChange;
+    if (HIDDEN_ELEMENTS.has(name)) hiddenDepth += depthChange;
+    if (hiddenDepth > 0) return;
+
+    const character = CHARACTERS_BY_TAG.get(tag);
+    if (character === CELL_SEPARATOR && parts.at(-1) === '\n') parts.pop();
+    if (character) parts.push(character);
+    if (textDepth > 0 && tagEnd + 1 < markup.length) parts.push(decodeEntities(markup.slice(tagEnd + 1)));
+  }
+
+  await forEachInSlices(xml.split('<'), readMarkup);
+  return parts.join('').trim();
 }
 
-/** Returns the visible text of a DOCX or ODT body, one paragraph a line. `xml` may be truncated. */
-export function extractOfficeText(xml: string): string {
-  const text = xml.replace(/([^<]*)(?:<([^>]*)>?|$)/g, (_match, characterData: string, tag: string = '') =>
-    HIDDEN_ELEMENT_END.test(tag) ? '' : characterData + convertTag(tag),
-  );
-  return decodeEntities(text).trim();
+/** Returns the entry name of a DOCX body, given the package's `_rels/.rels`. Word for the web uses `document2.xml`. */
+export function findDocxBodyEntry(relationshipsXml: string): string | undefined {
+  const relationship = relationshipsXml.split('<').find((markup) => /\/officeDocument["']/.test(markup));
+  return /\sTarget=["']\/?([^"']+)/.exec(relationship ?? '')?.[1];
 }

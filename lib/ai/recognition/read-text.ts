@@ -1,12 +1,13 @@
 import { KIB } from '@/constants/limits';
-import { AppError, throwIfCancelled } from '@/lib/errors';
+import { AppError, hasErrorCode, throwIfCancelled } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
+import { readFileRange } from '@/lib/files/read-file-range';
 import type { Services } from '@/lib/services';
 import type { PageSource } from '@/lib/services/models/text-recognizer';
 import { decodeText } from '@/lib/text/decode-text';
 
 import { getContentFormat } from './content-format';
-import { extractOfficeText, OFFICE_BODY_ENTRIES } from './office-text';
+import { extractOfficeText, findDocxBodyEntry } from './office-text';
 
 /** Separates the pages of a PDF in its text. */
 export const PAGE_SEPARATOR = '\f';
@@ -14,6 +15,7 @@ export const PAGE_SEPARATOR = '\f';
 // A format without pages is limited to the bytes that as many dense pages would have.
 const TEXT_BYTES_PER_PAGE = 4 * KIB;
 const XML_BYTES_PER_PAGE = 32 * KIB;
+const MAX_RELATIONSHIPS_BYTES = 16 * KIB;
 const MAX_NUL_SHARE = 0.1;
 /** A scanned page often has a short text layer, such as the scanner app's name. */
 const MIN_TEXT_LAYER_LENGTH = 40;
@@ -47,37 +49,49 @@ async function readPdf(sources: TextSources, path: string, options: ReadOptions)
   return { text: texts.join(PAGE_SEPARATOR), isTruncated: pageCount > pageTexts.length };
 }
 
-async function readOffice(
-  sources: TextSources,
+async function readOfficeBody(
+  { documentReader }: TextSources,
   path: string,
   entryName: string,
-  maxBytes: number,
+  { maxPageCount }: ReadOptions,
 ): Promise<DocumentText> {
-  const xml = await sources.documentReader.readZipEntryText(path, entryName, maxBytes);
+  const xml = await documentReader.readZipEntryText(path, entryName, maxPageCount * XML_BYTES_PER_PAGE);
   const isComplete = /<\/(w:document|office:document-content)>\s*$/.test(xml.slice(-100));
-  return { text: extractOfficeText(xml), isTruncated: !isComplete };
+  return { text: await extractOfficeText(xml), isTruncated: !isComplete };
+}
+
+async function readDocx(sources: TextSources, path: string, options: ReadOptions): Promise<DocumentText> {
+  const relationshipsXml = await sources.documentReader.readZipEntryText(path, '_rels/.rels', MAX_RELATIONSHIPS_BYTES);
+  const entryName = findDocxBodyEntry(relationshipsXml);
+  if (!entryName) throw new AppError('content_unreadable', { path });
+  return readOfficeBody(sources, path, entryName, options);
 }
 
 async function readPlainText(sources: TextSources, file: FileInfo, maxBytes: number): Promise<DocumentText> {
-  const text = decodeText(await sources.fileSystem.readBytes(file.path, 0, Math.min(file.sizeBytes, maxBytes)));
+  const text = decodeText(await readFileRange(sources.fileSystem, file.path, 0, Math.min(file.sizeBytes, maxBytes)));
   const segments = text.split('\u0000');
   const isBinary = segments.length - 1 > MAX_NUL_SHARE * text.length;
   if (isBinary) throw new AppError('content_unreadable', { path: file.path });
   return { text: segments.join(' ').trim(), isTruncated: file.sizeBytes > maxBytes };
 }
 
+/** True when `error` concerns one file, so that the engines can still read the others. */
+export function isFileFault(error: unknown): boolean {
+  return hasErrorCode(error, 'content_unreadable', 'content_unsupported', 'not_found', 'permission_denied', 'io_error');
+}
+
 /** Returns the text of an image or a document. OCR runs only where the file holds no usable text. */
 export async function readText(sources: TextSources, file: FileInfo, options: ReadOptions): Promise<DocumentText> {
   const { path } = file;
-  const format = getContentFormat(file.name);
-  switch (format) {
+  switch (getContentFormat(file.name)) {
     case 'image':
       return { text: (await sources.recognizePage({ path, pageIndex: null })).trim(), isTruncated: false };
     case 'pdf':
       return readPdf(sources, path, options);
     case 'docx':
+      return readDocx(sources, path, options);
     case 'odt':
-      return readOffice(sources, path, OFFICE_BODY_ENTRIES[format], options.maxPageCount * XML_BYTES_PER_PAGE);
+      return readOfficeBody(sources, path, 'content.xml', options);
     case 'text':
       return readPlainText(sources, file, options.maxPageCount * TEXT_BYTES_PER_PAGE);
     case undefined:

@@ -1,4 +1,3 @@
-import { hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { RecognizedContent } from '@/lib/file-index/recognized-content';
 import { hasSameSizeAndMtime } from '@/lib/files/file-info';
@@ -9,6 +8,7 @@ import { classifyDocument } from './classify-document';
 import { getContentFormat } from './content-format';
 import type { ContentReader } from './content-reader';
 import { JOB_STAGES, type JobQueue, type JobStage, type RecognitionJob } from './job-queue';
+import { isFileFault } from './read-text';
 
 export const MAX_INDEXED_PAGE_COUNT = 100;
 export const MIN_TEXT_COVERAGE = 0.015;
@@ -61,15 +61,7 @@ async function attemptJob(context: JobContext, job: RecognitionJob): Promise<Job
   try {
     return await (job.stage === JOB_STAGES.unscreened ? screenImage(context, job) : readFile(context, job));
   } catch (error) {
-    const isFileFault = hasErrorCode(
-      error,
-      'content_unreadable',
-      'content_unsupported',
-      'not_found',
-      'permission_denied',
-      'io_error',
-    );
-    if (!isFileFault) throw error;
+    if (!isFileFault(error)) throw error;
     const { hasAllFilesAccess, volumes } = await context.storageMonitor.refreshState();
     const isReachable = hasAllFilesAccess && findVolumeOfPath(volumes, job.file.path);
     const isStillIndexed = isReachable && (await context.fileIndex.getFile(job.file.path));

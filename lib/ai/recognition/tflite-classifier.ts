@@ -6,8 +6,8 @@ const CLASSIFIER_SIDE_PIXELS = 224;
 const SEGMENTER_SIDE_PIXELS = 257;
 const SEGMENTER_CLASS_COUNT = 21;
 const PERSON_CLASS_INDEX = 15;
-// Hermes has no JIT, and every third pixel estimates a share well enough.
-const SAMPLED_PIXEL_STEP = 3;
+// Hermes has no JIT, and every seventh pixel estimates a share well enough.
+const SAMPLED_PIXEL_STEP = 7;
 
 export type InputTensor = Uint8Array<ArrayBuffer> | Float32Array<ArrayBuffer>;
 
