@@ -1,12 +1,29 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { GIB } from '@/constants/limits';
+import { MODEL_CATALOG } from '@/data/model-catalog';
 import { createPhoneWithTiers, findNames } from '@/tests/utilities/document-files';
 import { createDownloadPhone } from '@/tests/utilities/model-download';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 const ROUTE = { name: 'AiModels' } as const;
+
+test('each tier shows its download size, memory, speed and battery rating before it is chosen', async () => {
+  const phone = await createTestPhone();
+  phone.services.modelSource.customCatalog = MODEL_CATALOG;
+  await renderApp(phone, ROUTE);
+
+  await screen.findByRole('button', { name: 'Get Pro Max' });
+
+  const facts = screen.getAllByLabelText(/^(Download|Memory|Speed|Battery life): /);
+  expect(facts.map(({ props }) => props['aria-label'].replace(/\s/g, ' '))).toEqual([
+    ...['Download: 11.1 MB', 'Memory: 256 MB', 'Speed: 5 of 5', 'Battery life: 5 of 5'],
+    ...['Download: 610 MB', 'Memory: 1.6 GB', 'Speed: 4 of 5', 'Battery life: 4 of 5'],
+    ...['Download: 1.7 GB', 'Memory: 2.7 GB', 'Speed: 3 of 5', 'Battery life: 2 of 5'],
+    ...['Download: 2.3 GB', 'Memory: 3.3 GB', 'Speed: 2 of 5', 'Battery life: 1 of 5'],
+  ]);
+});
 
 test('mobile data is used only after the user agrees', async () => {
   const { phone, server } = await createDownloadPhone();

@@ -11,18 +11,17 @@ import type { AiModel } from '@/lib/ai/models/ai-model';
 
 const RATING_STEPS = [1, 2, 3, 4, 5];
 
-function Fact({
-  label,
-  spokenLabel,
-  children,
-}: {
+interface FactProps {
   label: string;
-  spokenLabel?: string;
+  spokenText: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A screen reader gets one phrase for the label and its value. */
+function Fact({ label, spokenText, children }: FactProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column accessible aria-label={spokenLabel} style={styles.fact}>
+    <Column accessible aria-label={spokenText} style={styles.fact}>
       <Text variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
@@ -31,11 +30,20 @@ function Fact({
   );
 }
 
+function SizeFact({ label, sizeBytes }: { label: string; sizeBytes: number }): ReactElement {
+  const size = useFormatters().formatBytes(sizeBytes);
+  return (
+    <Fact label={label} spokenText={`${label}: ${size}`}>
+      <Text variant="labelStrong">{size}</Text>
+    </Fact>
+  );
+}
+
 function RatingFact({ label, rating }: { label: string; rating: number }): ReactElement {
   const { t } = useTranslation('models');
   const styles = useStyles();
   return (
-    <Fact label={label} spokenLabel={t('rating', { label, rating })}>
+    <Fact label={label} spokenText={t('rating', { label, rating })}>
       <Row style={styles.rating}>
         {RATING_STEPS.map((step) => (
           <View key={step} style={[styles.step, step <= rating && styles.filledStep]} />
@@ -47,15 +55,10 @@ function RatingFact({ label, rating }: { label: string; rating: number }): React
 
 export function TierFacts({ model }: { model: AiModel }): ReactElement {
   const { t } = useTranslation('models');
-  const { formatBytes } = useFormatters();
   return (
     <Row gap="sm" align="flex-start" wraps>
-      <Fact label={t('downloadSize')}>
-        <Text variant="labelStrong">{formatBytes(model.sizeBytes)}</Text>
-      </Fact>
-      <Fact label={t('memory')}>
-        <Text variant="labelStrong">{formatBytes(model.ramBytes)}</Text>
-      </Fact>
+      <SizeFact label={t('downloadSize')} sizeBytes={model.sizeBytes} />
+      <SizeFact label={t('memory')} sizeBytes={model.ramBytes} />
       <RatingFact label={t('speed')} rating={model.speedRating} />
       <RatingFact label={t('batteryLife')} rating={model.batteryRating} />
     </Row>

@@ -16,7 +16,7 @@ export interface TierActions {
 export function useTierActions({ tier, state, downloadedBytes, siblingAppNames }: AiModel): TierActions {
   const { t } = useTranslation(['models', 'common']);
   const { formatBytes } = useFormatters();
-  const { services, lifecycle, modelManager, recognition } = useRuntime();
+  const { services, lifecycle, modelManager, recognition, recorder } = useRuntime();
   const { chooseOption, requestConfirmation } = usePrompts();
   const runAction = useRunAction();
 
@@ -58,7 +58,9 @@ export function useTierActions({ tier, state, downloadedBytes, siblingAppNames }
   async function deleteTier(): Promise<void> {
     const deletion = await chooseDeletion();
     if (deletion) await modelManager.deleteTier(tier);
-    if (deletion === 'eraseText') await recognition.eraseContent();
+    if (deletion !== 'eraseText') return;
+    await recognition.eraseContent();
+    await recorder.transcriber.restoreIndexedTranscripts();
   }
 
   return {

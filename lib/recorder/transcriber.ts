@@ -28,6 +28,8 @@ export interface Transcriber {
   /** Saves the text beside the audio, under a free name, and resolves to that path. Rejects with `no_speech`. */
   transcribeRecording(recording: Recording, language: TranscriptLanguage, locale: string): Promise<string>;
   cancelTranscription(): void;
+  /** Makes the transcripts searchable again after all recognised content was erased from the index. */
+  restoreIndexedTranscripts(): Promise<void>;
 }
 
 export type TranscriberDependencies = CoreRuntime & {
@@ -74,7 +76,6 @@ export function createTranscriber(dependencies: TranscriberDependencies): Transc
     await fileIndex.setRecognizedContent(path, { text, labels: [], docKind: null });
   }
 
-  /** Deleting the AI model erases all recognised content from the index, transcripts included. */
   async function restoreIndexedTranscripts(): Promise<void> {
     const rows = await database.queryRows<{ path: string; transcript: string }>(
       `SELECT path, transcript FROM recordings CROSS JOIN file_entries ON id = file_id
@@ -115,11 +116,11 @@ export function createTranscriber(dependencies: TranscriberDependencies): Transc
     }
   }
 
-  lifecycle.addStartupTask(restoreIndexedTranscripts);
   lifecycle.stopSignal.addEventListener('abort', cancelTranscription);
   return {
     store,
     cancelTranscription,
+    restoreIndexedTranscripts,
     async transcribeRecording(recording, language, locale) {
       if (store.getState().progress) throw new AppError('microphone_busy', { owner: 'transcription' });
       controller = new AbortController();

@@ -51,13 +51,13 @@ test('makes the audio and the text searchable by what was said', async () => {
 });
 
 test('makes a recording searchable again after the recognised content was erased', async () => {
-  const { phone, runtime, recording, transcribeSegments } = await createTranscriptionFixture();
+  const { runtime, recording, transcribeSegments } = await createTranscriptionFixture();
   await transcribeSegments('Bonjour.');
-  await runtime.fileIndex.clearRecognizedContent();
+  await runtime.recognition.eraseContent();
 
-  const { fileIndex } = await phone.startTestRuntime();
+  await runtime.recorder.transcriber.restoreIndexedTranscripts();
 
-  expect(await fileIndex.getRecognizedText(recording.file.path)).toBe('Bonjour.');
+  expect(await runtime.fileIndex.getRecognizedText(recording.file.path)).toBe('Bonjour.');
 });
 
 test('joins the segments of a long recording across a silent one', async () => {

@@ -70,6 +70,13 @@ test('deleting removes a file that no sibling uses', async () => {
   expect(phone.listFiles(MODELS_PATH)).toEqual([]);
 });
 
+test('a stray file among the markers does not count as a sibling app', async () => {
+  const { phone } = await createDownloadPhone();
+  phone.writeFiles({ [`${MODELS_PATH}/apps/.nomedia`]: '' });
+
+  expect(getModels(await phone.startTestRuntime())[0].siblingAppNames).toEqual([]);
+});
+
 test('a ready tier is not hashed again at start', async () => {
   const { phone } = await createDownloadPhone();
   await (await phone.startTestRuntime()).modelManager.installTier('basic');

@@ -54,7 +54,7 @@ export class SharedModelDirectory {
     const markerFiles = hasMarkers ? await fileSystem.listDirectory(this.markersPath) : [];
     let ownDigests: string[] = [];
     const siblingMarkers: AppMarker[] = [];
-    for (const { name, path } of markerFiles) {
+    for (const { name, path } of markerFiles.filter((file) => file.name.endsWith('.json'))) {
       const marker = await fileSystem
         .readTextFile(path)
         .then((json): AppMarker => markerSchema.parse(JSON.parse(json)))

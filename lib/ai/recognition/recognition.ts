@@ -30,7 +30,9 @@ export function createRecognition(
   const contentReader = new ContentReader(services, modelManager);
   const runner = new QueueRunner({ ...dependencies, jobQueue, contentReader });
 
-  lifecycle.addStartupTask(() => {
+  lifecycle.addStartupTask(async () => {
+    // The engines would take the processor and the database from the first screen and the scan.
+    await fileIndex.waitForScan();
     fileIndex.store.subscribe((state, previousState) => {
       const hasChanged = state.revision !== previousState.revision || previousState.isScanning;
       if (hasChanged && !state.isScanning) runner.requestRun();
