@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
 import { collectLicences } from './licences/collect-licences';
+import { listShippedPackages } from './licences/shipped-packages';
 
-fs.writeFileSync('data/licences/licences.generated.json', `${JSON.stringify(collectLicences(), null, 2)}\n`);
+const json = JSON.stringify(collectLicences(listShippedPackages()), null, 2);
+fs.writeFileSync('data/licences/licences.generated.json', `${json}\n`);

@@ -7,9 +7,11 @@ export interface Credit {
 
 /** The output of `npm run licences`. */
 export interface GeneratedLicences {
-  packages: Credit[];
-  /** Licence texts by the name or else the licence of a Credit. */
-  texts: Record<string, string>;
+  licencesByPackage: Record<string, string>;
+  /** Licence texts as indexes into `paragraphs`, by the name or else the licence of a Credit. */
+  texts: Record<string, number[]>;
+  /** Most packages have the same licence, so each paragraph is stored once. */
+  paragraphs: string[];
 }
 
 const MODELS: Credit[] = [
@@ -35,21 +37,44 @@ const FONTS: Credit[] = [
   { name: 'Material Icons', licence: 'Apache-2.0', author: 'Google' },
 ];
 
-/** Dependencies of the Kotlin modules, and the engines inside the packages. */
+/** The Gradle and C++ dependencies of the packages and the Kotlin modules. */
 const NATIVE_LIBRARIES: Credit[] = [
+  { name: 'Android Image Cropper', licence: 'Apache-2.0', author: 'Arthur Teplitzki, CanHub' },
+  { name: 'AndroidPdfViewer', licence: 'Apache-2.0', author: 'Bartosz Schiller' },
+  { name: 'AndroidSVG', licence: 'Apache-2.0', author: 'Paul LeBeau' },
   { name: 'AndroidX', licence: 'Apache-2.0', author: 'The Android Open Source Project' },
-  { name: 'Apache Commons Compress', licence: 'Apache-2.0', author: 'The Apache Software Foundation' },
+  {
+    name: 'Apache Commons (Codec, Compress, IO, Lang)',
+    licence: 'Apache-2.0',
+    author: 'The Apache Software Foundation',
+  },
+  { name: 'APNG4Android', licence: 'Apache-2.0', author: 'Zhou Pengfei' },
+  { name: 'Brotli', licence: 'MIT', author: 'The Brotli Authors' },
+  { name: 'double-conversion', licence: 'BSD-3-Clause', author: 'The V8 project authors' },
+  { name: 'EventBus', licence: 'Apache-2.0', author: 'Markus Junginger, greenrobot' },
+  { name: 'fast_float', licence: 'MIT', author: 'The fast_float authors' },
+  { name: 'fbjni, Folly, SoLoader', licence: 'Apache-2.0', author: 'Meta' },
+  { name: 'fmt', licence: 'MIT', author: 'Victor Zverovich' },
+  { name: 'Fresco', licence: 'MIT', author: 'Meta' },
+  { name: 'Glide', licence: 'BSD-2-Clause', author: 'Google, Bump Technologies' },
+  { name: 'Glide Transformations', licence: 'Apache-2.0', author: 'Wasabeef' },
+  { name: 'glog', licence: 'BSD-3-Clause', author: 'Google' },
+  { name: 'Gson, Guava, Material Components', licence: 'Apache-2.0', author: 'Google' },
   { name: 'Hermes', licence: 'MIT', author: 'Meta' },
   { name: 'Kotlin', licence: 'Apache-2.0', author: 'JetBrains' },
   { name: 'Leptonica', licence: 'BSD-2-Clause', author: 'Dan Bloomberg' },
+  { name: 'libjpeg', licence: 'IJG', author: 'The Independent JPEG Group' },
   { name: 'LiteRT', licence: 'Apache-2.0', author: 'Google' },
   { name: 'llama.cpp', licence: 'MIT', author: 'The ggml authors' },
+  { name: 'OkHttp, Okio', licence: 'Apache-2.0', author: 'Square' },
   { name: 'PDFium', licence: 'BSD-3-Clause', author: 'The PDFium Authors' },
   { name: 'SQLite', licence: 'Public domain' },
   { name: 'Tesseract', licence: 'Apache-2.0', author: 'The Tesseract OCR project' },
   { name: 'Tesseract4Android', licence: 'Apache-2.0', author: 'Adaptech' },
   { name: 'XZ for Java', licence: 'Public domain', author: 'The Tukaani Project' },
+  { name: 'Yoga', licence: 'MIT', author: 'Meta' },
   { name: 'Zip4j', licence: 'Apache-2.0', author: 'Srikanth Reddy Lingala' },
+  { name: 'Zstandard', licence: 'BSD-3-Clause', author: 'Meta' },
 ];
 
 interface LicenceSection {
@@ -59,8 +84,14 @@ interface LicenceSection {
 
 /** Evaluates the licence texts on its first call, which keeps them out of start-up. */
 export function loadLicenceSections(): LicenceSection[] {
-  const { packages, texts }: GeneratedLicences = require('./licences.generated.json');
-  const addText = (credit: Credit): Credit => ({ ...credit, text: texts[credit.name] ?? texts[credit.licence] });
+  const { licencesByPackage, texts, paragraphs }: GeneratedLicences = require('./licences.generated.json');
+  const packages = Object.entries(licencesByPackage).map(([name, licence]) => ({ name, licence }));
+
+  function addText(credit: Credit): Credit {
+    const indexes = texts[credit.name] ?? texts[credit.licence];
+    return { ...credit, text: indexes?.map((index) => paragraphs[index]).join('\n\n') };
+  }
+
   return [
     { kind: 'models', data: MODELS.map(addText) },
     { kind: 'data', data: PUBLIC_DATA.map(addText) },
