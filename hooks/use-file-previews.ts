@@ -2,7 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useRuntime } from '@/contexts/runtime';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getFileCategory } from '@/lib/files/file-types';
+import { getEntryCategory } from '@/lib/files/file-types';
 import { readTextPreview, type TextPreview } from '@/lib/preview/text-preview';
 import { THUMBNAIL_KINDS, type AppPackageInfo } from '@/lib/services/preview/file-previews';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
@@ -17,11 +17,21 @@ function getContentKey({ path, sizeBytes, modifiedAt }: FileInfo): unknown[] {
 /** Returns nothing while the thumbnail loads and when the file has none. Unmounting cancels a queued thumbnail. */
 export function useThumbnailUri(file: FileInfo): string | null | undefined {
   const { filePreviews } = useRuntime().services;
-  const category = file.isDirectory ? undefined : getFileCategory(file.name);
-  const kind = THUMBNAIL_KINDS.find((thumbnailKind) => thumbnailKind === category);
+  const kind = THUMBNAIL_KINDS.find((thumbnailKind) => thumbnailKind === getEntryCategory(file));
   return useQuery({
-    queryKey: ['thumbnail', ...getContentKey(file)],
+    queryKey: ['thumbnail', kind && getContentKey(file)],
     queryFn: kind ? ({ signal }) => filePreviews.getThumbnailUri(file.path, kind, { signal }) : skipToken,
+    staleTime: Infinity,
+  }).data;
+}
+
+/** Returns nothing unless `file` is a video or audio file that can be decoded. Unmounting cancels a queued read. */
+export function useDurationSeconds(file: FileInfo): number | null | undefined {
+  const { filePreviews } = useRuntime().services;
+  const hasDuration = ['video', 'audio'].includes(getEntryCategory(file));
+  return useQuery({
+    queryKey: ['duration', hasDuration && getContentKey(file)],
+    queryFn: hasDuration ? ({ signal }) => filePreviews.getDurationSeconds(file.path, { signal }) : skipToken,
     staleTime: Infinity,
   }).data;
 }

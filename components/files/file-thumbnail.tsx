@@ -5,16 +5,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { TILE_SIZE } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
 import { ACCENT_COLORS, BORDER_WIDTH, DURATION_MS, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
-import { useThumbnailUri } from '@/hooks/use-file-previews';
+import { useDurationSeconds, useThumbnailUri } from '@/hooks/use-file-previews';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getFileCategory } from '@/lib/files/file-types';
 import { isHiddenName } from '@/lib/files/paths';
+import { formatClock } from '@/lib/preview/format-clock';
 
 import { getFileAppearance } from './file-appearance';
 
 /** The side length that icons are scaled for when the parent sets the size. */
 const NOMINAL_FILL_SIZE = 68;
+const DURATION_HEIGHT = 12;
 
 interface FileThumbnailProps {
   file: FileInfo;
@@ -22,19 +25,40 @@ interface FileThumbnailProps {
   size?: number | 'fill';
 }
 
-/** The tile of the file's type, covered by a photo, a video frame, a first page or an app icon once that has loaded. */
+/**
+ * The tile of the file's type, covered by a photo, a video frame, a first page or an app icon once that has loaded.
+ * Its corner shows the duration of a video or audio file.
+ */
 export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): ReactElement {
   const uri = useThumbnailUri(file);
+  const durationSeconds = useDurationSeconds(file);
   const fadeDurationMs = useReducedMotion() ? 0 : DURATION_MS.fast;
   const { icon, accent } = getFileAppearance(file);
   const category = getFileCategory(file.name);
   const backgroundColor = ACCENT_COLORS[accent];
   const sideLength = size === 'fill' ? NOMINAL_FILL_SIZE : size;
+
+  function renderCorner(): ReactElement | null {
+    if (durationSeconds) {
+      return (
+        <Text variant="tiny" color="onAccent" allowFontScaling={false} numberOfLines={1} style={styles.duration}>
+          {formatClock(durationSeconds)}
+        </Text>
+      );
+    }
+    if (!uri || (category !== 'video' && category !== 'pdf')) return null;
+    return (
+      <Icon name={category === 'video' ? 'play-arrow' : icon} size={Math.round(sideLength * 0.3)} color="onAccent" />
+    );
+  }
+
+  const corner = renderCorner();
   return (
     <View
       style={[
         styles.tile,
         { width: size === 'fill' ? '100%' : size, backgroundColor },
+        !uri && corner && styles.aboveCorner,
         isHiddenName(file.name) && styles.dimmed,
       ]}
     >
@@ -53,15 +77,7 @@ export function FileThumbnail({ file, size = TILE_SIZE }: FileThumbnailProps): R
       ) : (
         <Icon name={icon} size={Math.round(sideLength * 0.52)} color="onAccent" />
       )}
-      {uri && (category === 'video' || category === 'pdf') && (
-        <View style={[styles.corner, { backgroundColor }]}>
-          <Icon
-            name={category === 'video' ? 'play-arrow' : icon}
-            size={Math.round(sideLength * 0.3)}
-            color="onAccent"
-          />
-        </View>
-      )}
+      {corner && <View style={[styles.corner, { backgroundColor }]}>{corner}</View>}
     </View>
   );
 }
@@ -76,6 +92,8 @@ const styles = StyleSheet.create({
     borderColor: ON_ACCENT_COLOR,
     borderRadius: RADIUS.control,
   },
+  aboveCorner: { paddingBottom: DURATION_HEIGHT },
+  duration: { fontSize: 10, lineHeight: DURATION_HEIGHT, paddingHorizontal: 1 },
   dimmed: { opacity: 0.5 },
   appIcon: { width: '76%', height: '76%' },
   corner: {

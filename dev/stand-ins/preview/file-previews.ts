@@ -19,7 +19,6 @@ const CONCURRENT_THUMBNAIL_COUNT = 3;
 
 /** The extra members take the place of react-native-pdf, for dev/browser/views/pdf-pages.tsx. */
 export interface FilePreviewsStandIn extends FilePreviews {
-  getDurationSeconds(path: string): Promise<number | null>;
   /** Returns the ratio of width to height of each page. */
   listPdfPageRatios(path: string, password?: string): Promise<number[]>;
   getPdfPageUri(path: string, pageIndex: number, password?: string): Promise<string>;
