@@ -1,18 +1,24 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
-import { listIndexedEntries, mergeListings } from '@/lib/browse/directory-listing';
-import { prepareForSorting } from '@/lib/browse/sort-files';
+import { addDocKinds, listFirstEntries, readDirectory } from '@/lib/browse/directory-listing';
+import { listVisibleEntries, type SortOrder } from '@/lib/browse/sort-files';
 import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 
 import { useSettings } from './use-settings';
 
 export interface DirectoryListing {
-  /** Unsorted, hidden entries included. `undefined` until the first rows are known. */
-  entries: ListedFile[] | undefined;
+  /** The visible entries that are known so far, sorted. */
+  files: ListedFile[];
+  /** Unsorted, hidden entries included. `undefined` until the disk has answered. */
+  allEntries: ListedFile[] | undefined;
+  /** True while `files` is only the start of a large directory. */
+  isPartial: boolean;
   error: Error | null;
+  /** Waits for the disk, and returns what `files` then holds. */
+  listAllFiles(): Promise<ListedFile[]>;
   refreshListing(): Promise<unknown>;
 }
 
@@ -37,22 +43,46 @@ function useRefreshOnChange(directoryPath: string, isWatched: boolean): void {
   }, [services, fileIndex, directoryPath, isWatched, queryClient]);
 }
 
-/** Lists `directoryPath` from the index at once, then from the disk, and keeps the listing current while `isWatched`. */
-export function useDirectory(directoryPath: string, isWatched: boolean): DirectoryListing {
+/** Shows the first rows from the index at once, then all from the disk, and keeps them current while `isWatched`. */
+export function useDirectory(directoryPath: string, order: SortOrder, isWatched: boolean): DirectoryListing {
   const { services, fileIndex } = useRuntime();
-  const indexed = useQuery({
-    queryKey: ['directory', directoryPath, 'indexed'],
-    queryFn: () => listIndexedEntries(fileIndex, directoryPath).then(prepareForSorting),
+  const queryClient = useQueryClient();
+  const { showHidden } = useSettings();
+  const { sortBy, sortDesc } = order;
+  const diskOptions = queryOptions({
+    queryKey: ['directory', directoryPath, 'disk'],
+    queryFn: ({ signal }) => readDirectory(services.directoryScanner, directoryPath, signal),
+    // Comparing two large listings takes longer than comparing the files of the rows on screen.
+    structuralSharing: false,
+  });
+  const disk = useQuery({ ...diskOptions, enabled: isWatched });
+  const docKinds = useQuery({
+    queryKey: ['directory', directoryPath, 'docKinds'],
+    queryFn: () => fileIndex.listChildDocKinds(directoryPath),
     enabled: isWatched,
   });
-  const disk = useQuery({
-    queryKey: ['directory', directoryPath, 'disk'],
-    queryFn: () => services.fileSystem.listDirectory(directoryPath).then(prepareForSorting),
-    enabled: isWatched,
+  const first = useQuery({
+    queryKey: ['directory', directoryPath, 'first', sortBy, sortDesc],
+    queryFn: () => listFirstEntries(fileIndex, directoryPath, order),
+    enabled: isWatched && disk.isPending,
+    gcTime: 0,
   });
   useRefreshOnChange(directoryPath, isWatched);
-  const entries = useMemo(() => mergeListings(disk.data, indexed.data), [disk.data, indexed.data]);
-  return { entries: disk.error ? undefined : entries, error: disk.error, refreshListing: disk.refetch };
+
+  const allEntries = useMemo(() => disk.data && addDocKinds(disk.data, docKinds.data), [disk.data, docKinds.data]);
+  const entries = disk.error ? undefined : (allEntries ?? first.data?.entries);
+  const files = useMemo(
+    () => listVisibleEntries(entries ?? [], { showHidden, sortBy, sortDesc }),
+    [entries, showHidden, sortBy, sortDesc],
+  );
+  return {
+    files,
+    allEntries,
+    isPartial: disk.isPending && first.data?.isPartial === true,
+    error: disk.error,
+    listAllFiles: async () => listVisibleEntries(await queryClient.fetchQuery(diskOptions), { showHidden, ...order }),
+    refreshListing: disk.refetch,
+  };
 }
 
 /** Returns the number of visible entries in `file`; `undefined` for a file, an unreadable directory or while loading. */
@@ -60,9 +90,7 @@ export function useEntryCount({ path, isDirectory, modifiedAt }: FileInfo): numb
   const { directoryObserver } = useRuntime().services;
   const { showHidden } = useSettings();
   return useQuery({
-    queryKey: ['entryCount', path, modifiedAt, showHidden],
-    queryFn: () => directoryObserver.countEntries(path, showHidden),
-    enabled: isDirectory,
-    gcTime: isDirectory ? undefined : 0,
+    queryKey: ['entryCount', isDirectory && [path, modifiedAt, showHidden]],
+    queryFn: isDirectory ? () => directoryObserver.countEntries(path, showHidden) : skipToken,
   }).data;
 }

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import type { Archive } from '@/lib/archives/archive';
-import { sortFiles } from '@/lib/browse/sort-files';
+import { NAME_ORDER, sortFiles } from '@/lib/browse/sort-files';
 import type { ErrorDetails } from '@/lib/errors';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
 
@@ -65,7 +65,7 @@ export function ArchiveBrowser({ archive, onArchiveError }: ArchiveBrowserProps)
   const isAtRoot = openDirectories.length === 0;
   const closeDirectory = (): void => setOpenDirectories(openDirectories.slice(0, -1));
   useBackHandler(!isAtRoot, closeDirectory);
-  const nodes = sortFiles(directory.children, { sortBy: 'name', sortDesc: false });
+  const nodes = sortFiles(directory.children, NAME_ORDER);
   const selection = useFileSelection(nodes, { listKey: directory.path });
 
   const directoryTitle = [archive.file.name, ...openDirectories.map((node) => node.name)].slice(-2).join(' › ');

@@ -12,9 +12,8 @@ import { SPACING } from '@/constants/theme';
 import { useOpenSheet, type CloseSheet } from '@/contexts/sheets';
 import { useDirectory } from '@/hooks/use-directory';
 import { useFormatters } from '@/hooks/use-locale';
-import { useSettings } from '@/hooks/use-settings';
 import { useVolumes } from '@/hooks/use-storage';
-import { listVisibleEntries } from '@/lib/browse/sort-files';
+import { NAME_ORDER } from '@/lib/browse/sort-files';
 import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
@@ -42,23 +41,19 @@ function DirectoryPicker({
 }: PickerOptions & { closeSheet: CloseSheet<string> }): ReactElement {
   const { t } = useTranslation(['fileActions', 'common']);
   const { formatError } = useFormatters();
-  const { showHidden } = useSettings();
   const volumes = useVolumes();
   const createDirectory = useCreateDirectory();
   const [requestedPath, setRequestedPath] = useState(initialPath);
   const requestedVolume = findVolumeOfPath(volumes, requestedPath);
   const volume = requestedVolume ?? volumes[0];
   const directoryPath = requestedVolume ? requestedPath : volume.rootPath;
-  const { entries, error } = useDirectory(directoryPath, true);
+  const { files, allEntries, error } = useDirectory(directoryPath, NAME_ORDER, true);
   const excludedPathSet = new Set(excludedPaths);
-  const subdirectories = listVisibleEntries(
-    (entries ?? []).filter((entry) => entry.isDirectory && !excludedPathSet.has(entry.path)),
-    { showHidden, sortBy: 'name', sortDesc: false },
-  );
+  const subdirectories = files.filter((file) => file.isDirectory && !excludedPathSet.has(file.path));
   const canWrite = !volume.readOnly && !error;
 
   function renderEmpty(): ReactElement {
-    if (!entries && !error) return <SkeletonRows rowCount={4} />;
+    if (!allEntries && !error) return <SkeletonRows rowCount={4} />;
     return (
       <Text color="onSurfaceVariant" isCentered style={styles.emptyText}>
         {error ? formatError(error) : t('noSubdirectories')}

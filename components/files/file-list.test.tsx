@@ -43,9 +43,18 @@ test('a refresh renders only the row whose file changed', async () => {
   const phone = await openDownloads();
   const renderedNames = await listRenderedNames(async () => {
     phone.writeFiles({ [`${DOWNLOAD}/b.txt`]: { sizeBytes: 2048 } });
-    await screen.findByText(/^2 KB/);
+    await screen.findByText(/^2\sKB/);
   });
   expect(renderedNames).toEqual(['b.txt']);
+});
+
+test('a new file renders only its own row', async () => {
+  const phone = await openDownloads();
+  const renderedNames = await listRenderedNames(async () => {
+    phone.writeFiles({ [`${DOWNLOAD}/0.txt`]: '' });
+    await screen.findByText('0.txt');
+  });
+  expect(renderedNames).toEqual(['0.txt']);
 });
 
 test('a keystroke that changes no search term renders no row', async () => {

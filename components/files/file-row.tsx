@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/use-locale';
 
 import { FileFacts } from './file-facts';
 import { FileThumbnail } from './file-thumbnail';
-import { FileTouchable, type FileItemProps } from './file-touchable';
+import { areItemPropsEqual, FileTouchable, type FileItemProps } from './file-touchable';
 import { HighlightedText } from './highlighted-text';
 import { useFormatParentName, useSizeLabel } from './use-file-description';
 
@@ -83,7 +83,7 @@ export const FileRow = memo(function FileRow({
       <Divider bold horizontalInset style={styles.divider} />
     </View>
   );
-});
+}, areItemPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { backgroundColor: colors.primaryContainer },

@@ -7,7 +7,7 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 
 import { FileThumbnail } from './file-thumbnail';
-import { FileTouchable, type FileItemProps } from './file-touchable';
+import { areItemPropsEqual, FileTouchable, type FileItemProps } from './file-touchable';
 import { useSizeLabel } from './use-file-description';
 
 /** The space around a tile's thumbnail. */
@@ -36,7 +36,7 @@ export const FileTile = memo(function FileTile(itemProps: FileItemProps): ReactE
       )}
     </FileTouchable>
   );
-});
+}, areItemPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: TILE_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.card },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { shallow } from 'zustand/shallow';
 
 import { Touchable } from '@/components/ui/touchable';
 import { usePlayHaptic } from '@/hooks/use-haptics';
@@ -18,6 +19,11 @@ export interface FileItemProps {
   /** Also called on a long press. */
   onToggle?(file: ListedFile): void;
   onShowMenu?(file: ListedFile): void;
+}
+
+/** The comparison for `memo`. A refresh or a new search returns equal files as new objects. */
+export function areItemPropsEqual(previous: FileItemProps, next: FileItemProps): boolean {
+  return shallow(previous.file, next.file) && shallow({ ...previous, file: null }, { ...next, file: null });
 }
 
 interface FileTouchableProps extends FileItemProps {

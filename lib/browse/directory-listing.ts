@@ -1,23 +1,60 @@
+import type { ChildDocKind } from '@/lib/file-index/directory-queries';
 import type { FileIndex } from '@/lib/file-index/file-index';
-import type { FileInfo, ListedFile } from '@/lib/files/file-info';
+import { convertStatToFileInfo, type FileInfo, type ListedFile } from '@/lib/files/file-info';
+import type { DirectoryPage, DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
 
-export async function listIndexedEntries(fileIndex: FileIndex, directoryPath: string): Promise<ListedFile[]> {
-  const [subdirectories, files] = await Promise.all([
-    fileIndex.listSubdirectories(directoryPath),
-    fileIndex.listChildFiles(directoryPath),
-  ]);
-  return [...subdirectories, ...files];
+import { getNameKey, type SortOrder } from './sort-files';
+
+/** About twenty screens of rows. */
+export const FIRST_FILE_COUNT = 200;
+/** The entries of a page are converted in one JavaScript task. */
+const PAGE_SIZE = 1000;
+
+export interface FirstEntries {
+  entries: ListedFile[];
+  /** True when the directory may hold more files than `entries`. */
+  isPartial: boolean;
 }
 
-/** The disk decides what exists, and the index adds each docKind. Until the disk answers, the index stands in. */
-export function mergeListings(
-  diskEntries: FileInfo[] | undefined,
-  indexedEntries: ListedFile[] = [],
-): ListedFile[] | undefined {
-  if (!diskEntries) return indexedEntries.length > 0 ? indexedEntries : undefined;
-  const docKinds = new Map(indexedEntries.filter((entry) => entry.docKind).map(({ name, docKind }) => [name, docKind]));
-  if (docKinds.size === 0) return diskEntries;
-  return diskEntries.map((entry) =>
-    docKinds.has(entry.name) ? { ...entry, docKind: docKinds.get(entry.name) } : entry,
+/** Returns the subdirectories and the first files in the given order, as the index knows them. */
+export async function listFirstEntries(
+  fileIndex: FileIndex,
+  directoryPath: string,
+  { sortBy, sortDesc }: SortOrder,
+): Promise<FirstEntries> {
+  const sort = { field: sortBy === 'type' ? 'name' : sortBy, isDescending: sortDesc } as const;
+  const [subdirectories, files] = await Promise.all([
+    fileIndex.listSubdirectories(directoryPath),
+    fileIndex.listFirstChildFiles(directoryPath, sort, FIRST_FILE_COUNT),
+  ]);
+  const isPartial = files.length === FIRST_FILE_COUNT;
+  // The index has no order by extension, so it cannot tell which files come first in that order.
+  return { entries: isPartial && sortBy === 'type' ? subdirectories : [...subdirectories, ...files], isPartial };
+}
+
+/** Lists `directoryPath` from the disk. Name keys are computed page by page, which keeps the later sort short. */
+export async function readDirectory(
+  directoryScanner: DirectoryScanner,
+  directoryPath: string,
+  signal?: AbortSignal,
+): Promise<FileInfo[]> {
+  const files: FileInfo[] = [];
+
+  async function addPage({ entries }: DirectoryPage): Promise<void> {
+    for (const entry of entries) {
+      getNameKey(entry);
+      files.push(convertStatToFileInfo(`${directoryPath}/${entry.name}`, entry.name, entry));
+    }
+  }
+
+  await directoryScanner.scanDirectory(directoryPath, PAGE_SIZE, addPage, { signal });
+  return files;
+}
+
+export function addDocKinds(files: FileInfo[], docKinds: readonly ChildDocKind[] = []): ListedFile[] {
+  if (docKinds.length === 0) return files;
+  const docKindsByName = new Map(docKinds.map(({ name, docKind }) => [name, docKind]));
+  return files.map((file) =>
+    docKindsByName.has(file.name) ? { ...file, docKind: docKindsByName.get(file.name) } : file,
   );
 }

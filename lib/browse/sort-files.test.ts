@@ -1,9 +1,7 @@
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
 import type { FileInfo } from '@/lib/files/file-info';
 
-import { listVisibleEntries, sortFiles, type SortOrder } from './sort-files';
-
-const BY_NAME: SortOrder = { sortBy: 'name', sortDesc: false };
+import { listVisibleEntries, NAME_ORDER, sortFiles } from './sort-files';
 
 function createEntry(name: string, overrides: Partial<FileInfo> = {}): FileInfo {
   return { path: `/${name}`, name, isDirectory: false, sizeBytes: 0, modifiedAt: 0, ...overrides };
@@ -15,12 +13,12 @@ function listNames(files: FileInfo[]): string[] {
 
 test('numbers in names sort by value', () => {
   const files = ['Chapter 10', 'Chapter 2', 'Chapter 1'].map((name) => createEntry(name));
-  expect(listNames(sortFiles(files, BY_NAME))).toEqual(['Chapter 1', 'Chapter 2', 'Chapter 10']);
+  expect(listNames(sortFiles(files, NAME_ORDER))).toEqual(['Chapter 1', 'Chapter 2', 'Chapter 10']);
 });
 
 test('case and accents do not affect the order', () => {
   const files = ['Zebra', 'école', 'apple'].map((name) => createEntry(name));
-  expect(listNames(sortFiles(files, BY_NAME))).toEqual(['apple', 'école', 'Zebra']);
+  expect(listNames(sortFiles(files, NAME_ORDER))).toEqual(['apple', 'école', 'Zebra']);
 });
 
 test('directories come first in a descending order too', () => {
@@ -39,5 +37,5 @@ test.each([
 
 test('the trash directory stays unlisted when hidden files are shown', () => {
   const entries = [createEntry('.nomedia'), createEntry(TRASH_DIRECTORY_NAME, { isDirectory: true })];
-  expect(listNames(listVisibleEntries(entries, { ...BY_NAME, showHidden: true }))).toEqual(['.nomedia']);
+  expect(listNames(listVisibleEntries(entries, { ...NAME_ORDER, showHidden: true }))).toEqual(['.nomedia']);
 });

@@ -1,22 +1,22 @@
 import { TRASH_DIRECTORY_NAME } from '@/constants/storage';
-import { groupBy } from '@/lib/collections';
 import { foldName, getSortKey } from '@/lib/file-index/name-keys';
 import type { FileInfo, SortField } from '@/lib/files/file-info';
 import { getExtension, isHiddenName } from '@/lib/files/paths';
-import { forEachInSlices } from '@/lib/time-slices';
 
 export interface SortOrder {
   sortBy: SortField;
   sortDesc: boolean;
 }
 
-const NUMBER_KEY_LENGTH = 16;
+export const NAME_ORDER: SortOrder = { sortBy: 'name', sortDesc: false };
+
 /** Above the largest directory that must work, so that a refresh or a new order computes no name key again. */
 const MAX_CACHED_KEY_COUNT = 100_000;
 
 const nameKeys = new Map<string, string>();
 
-function getNameKey({ name }: FileInfo): string {
+/** Returns a key in the natural order of the index. It is cached, because it costs more than the sort itself. */
+export function getNameKey({ name }: Pick<FileInfo, 'name'>): string {
   const cachedKey = nameKeys.get(name);
   if (cachedKey !== undefined) return cachedKey;
   if (nameKeys.size >= MAX_CACHED_KEY_COUNT) nameKeys.clear();
@@ -25,30 +25,30 @@ function getNameKey({ name }: FileInfo): string {
   return key;
 }
 
-/** Computes the name keys of `files` in slices, so that sorting them while rendering is quick. */
-export async function prepareForSorting<File extends FileInfo>(files: File[]): Promise<File[]> {
-  await forEachInSlices(files, getNameKey);
-  return files;
-}
-
-const KEY_GETTERS: Record<SortField, (file: FileInfo) => string> = {
+const KEY_GETTERS: Record<SortField, (file: FileInfo) => string | number> = {
   name: getNameKey,
-  date: (file) => String(file.modifiedAt).padStart(NUMBER_KEY_LENGTH, '0'),
-  size: (file) => String(file.sizeBytes).padStart(NUMBER_KEY_LENGTH, '0'),
+  date: (file) => file.modifiedAt,
+  size: (file) => file.sizeBytes,
   type: (file) => (file.isDirectory ? '' : getExtension(file.name)),
 };
 
-/** A stable sort. Without a comparator the engine compares the keys natively, which matters where there is no JIT. */
-function sortByField<File extends FileInfo>(files: readonly File[], field: SortField, isDescending: boolean): File[] {
-  const groups = groupBy(files, KEY_GETTERS[field]);
-  const keys = [...groups.keys()].sort();
-  return (isDescending ? keys.reverse() : keys).flatMap((key) => groups.get(key) ?? []);
-}
-
-/** Sorts directories before files. Names are in the natural order of the index, and break ties. */
+/** Sorts directories before files. The name, ascending, breaks ties. */
 export function sortFiles<File extends FileInfo>(files: readonly File[], { sortBy, sortDesc }: SortOrder): File[] {
-  const sortedFiles = sortByField(sortBy === 'name' ? files : sortByField(files, 'name', false), sortBy, sortDesc);
-  return [...sortedFiles.filter((file) => file.isDirectory), ...sortedFiles.filter((file) => !file.isDirectory)];
+  const direction = sortDesc ? -1 : 1;
+  const getKey = KEY_GETTERS[sortBy];
+  const rows = files.map((file) => ({
+    file,
+    isDirectory: file.isDirectory,
+    key: getKey(file),
+    nameKey: getNameKey(file),
+  }));
+  rows.sort((left, right) => {
+    if (left.isDirectory !== right.isDirectory) return left.isDirectory ? -1 : 1;
+    if (left.key !== right.key) return left.key < right.key ? -direction : direction;
+    if (left.nameKey !== right.nameKey) return left.nameKey < right.nameKey ? -1 : 1;
+    return 0;
+  });
+  return rows.map((row) => row.file);
 }
 
 export function listVisibleEntries<File extends FileInfo>(

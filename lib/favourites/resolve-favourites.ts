@@ -1,5 +1,5 @@
-import { sortFiles } from '@/lib/browse/sort-files';
-import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
+import { NAME_ORDER, sortFiles } from '@/lib/browse/sort-files';
+import { convertStatToFileInfo, type FileInfo } from '@/lib/files/file-info';
 import { getBaseName } from '@/lib/files/paths';
 import { isInTrash } from '@/lib/files/storage-locations';
 import type { DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
@@ -31,12 +31,8 @@ export async function resolveFavourites(
     const { path } = favourite;
     const name = getBaseName(path);
     const stat = stats[favouriteIndex];
-    if (stat) {
-      const { isDirectory, sizeBytes, modifiedAtMs } = stat;
-      files.push({ path, name, isDirectory, sizeBytes, modifiedAt: truncateToSeconds(modifiedAtMs) });
-    } else {
-      unavailable.push({ ...favourite, name, isVolumeAbsent: !findVolumeOfPath(volumes, path) });
-    }
+    if (stat) files.push(convertStatToFileInfo(path, name, stat));
+    else unavailable.push({ ...favourite, name, isVolumeAbsent: !findVolumeOfPath(volumes, path) });
   });
-  return { files: sortFiles(files, { sortBy: 'name', sortDesc: false }), unavailable };
+  return { files: sortFiles(files, NAME_ORDER), unavailable };
 }

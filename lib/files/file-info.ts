@@ -1,3 +1,5 @@
+import type { PathStat } from '@/lib/services/file-index/directory-scanner';
+
 import type { DocKind } from './file-types';
 
 /** The stat of a file or directory. */
@@ -23,6 +25,11 @@ export type SortField = (typeof SORT_FIELDS)[number];
 
 export function truncateToSeconds(timestamp: number): number {
   return Math.floor(timestamp / 1000) * 1000;
+}
+
+export function convertStatToFileInfo(path: string, name: string, stat: PathStat): FileInfo {
+  const { isDirectory, sizeBytes, modifiedAtMs } = stat;
+  return { path, name, isDirectory, sizeBytes, modifiedAt: truncateToSeconds(modifiedAtMs) };
 }
 
 export function getPaths(files: readonly FileInfo[]): string[] {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { FIRST_FILE_COUNT } from '@/lib/browse/directory-listing';
 import {
   chooseFileCommand,
   pressTopControl,
@@ -17,6 +18,10 @@ async function openDownloads(): Promise<TestPhone> {
   await renderBrowse(phone, DOWNLOAD);
   await screen.findByText('a.txt');
   return phone;
+}
+
+function createEmptyFiles(fileCount: number, extension: string): Record<string, string> {
+  return Object.fromEntries(Array.from({ length: fileCount }, (_, index) => [`${DOWNLOAD}/${index}.${extension}`, '']));
 }
 
 function attachUsb(phone: TestPhone, isPathAccessible = true): Promise<void> {
@@ -74,15 +79,31 @@ test('a file that another app is writing is refreshed and stays selected', async
 test('indexed rows appear while the disk has not answered', async () => {
   const phone = await createTestPhone(FILES);
   const runtime = await phone.startTestRuntime();
-  jest.spyOn(phone.services.fileSystem, 'listDirectory').mockReturnValue(new Promise(() => undefined));
+  jest.spyOn(phone.services.directoryScanner, 'scanDirectory').mockReturnValue(new Promise(() => undefined));
   await renderBrowse(phone, DOWNLOAD, runtime);
   expect(await screen.findByText('a.txt')).toBeOnTheScreen();
+});
+
+test('Select all waits for the files that the first rows leave out', async () => {
+  const fileCount = FIRST_FILE_COUNT + 1;
+  const phone = await createTestPhone(createEmptyFiles(fileCount, 'txt'));
+  const runtime = await phone.startTestRuntime();
+  const { directoryScanner } = phone.services;
+  const { scanDirectory } = directoryScanner;
+  let resumeScan = (): void => undefined;
+  const resumption = new Promise<void>((resolve) => (resumeScan = resolve));
+  directoryScanner.scanDirectory = (...scanArguments) => resumption.then(() => scanDirectory(...scanArguments));
+  await renderBrowse(phone, DOWNLOAD, runtime);
+  await selectFile('0.txt');
+  await pressTopControl('Select all');
+  resumeScan();
+  expect(await screen.findByText(new RegExp(`^${fileCount} selected`))).toBeOnTheScreen();
 });
 
 test('a directory of 10,000 photos mounts only the rows on screen, before any thumbnail', async () => {
   const phone = await createTestPhone();
   const runtime = await phone.startTestRuntime();
-  phone.writeFiles(Object.fromEntries(Array.from({ length: 10_000 }, (_, index) => [`${DOWNLOAD}/${index}.jpg`, ''])));
+  phone.writeFiles(createEmptyFiles(10_000, 'jpg'));
   jest.spyOn(phone.services.filePreviews, 'getThumbnailUri').mockReturnValue(new Promise(() => undefined));
   await renderBrowse(phone, DOWNLOAD, runtime);
   expect((await screen.findAllByText(/\.jpg$/)).length).toBeLessThan(60);

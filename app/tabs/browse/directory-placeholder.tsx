@@ -21,7 +21,7 @@ interface DirectoryPlaceholderProps {
 export function DirectoryPlaceholder({ listing, onGoUp, onCreateDirectory }: DirectoryPlaceholderProps): ReactElement {
   const { t } = useTranslation(['browse', 'fileActions']);
   const updateSettings = useUpdateSettings();
-  const { entries, error, refreshListing } = listing;
+  const { allEntries, error, refreshListing } = listing;
   const goUp: ButtonProps | undefined = onGoUp && { label: t('goUp'), onPress: onGoUp };
 
   if (hasErrorCode(error, 'permission_denied', 'not_found')) {
@@ -39,9 +39,9 @@ export function DirectoryPlaceholder({ listing, onGoUp, onCreateDirectory }: Dir
     );
   }
   if (error) return <ErrorState error={error} onRetry={() => void refreshListing()} />;
-  if (!entries) return <SkeletonRows />;
+  if (!allEntries) return <SkeletonRows />;
 
-  const hiddenCount = entries.filter(({ name }) => name !== TRASH_DIRECTORY_NAME).length;
+  const hiddenCount = allEntries.filter(({ name }) => name !== TRASH_DIRECTORY_NAME).length;
 
   function describeEmptiness(): { message: string; action: ButtonProps | undefined } {
     if (hiddenCount > 0) {

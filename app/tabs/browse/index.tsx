@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { VolumePicker } from '@/components/files/volume-picker';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { SkeletonRows } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
 import { useBackHandler } from '@/hooks/use-back-handler';
@@ -23,7 +24,6 @@ import { useDirectory } from '@/hooks/use-directory';
 import { useFormatters } from '@/hooks/use-locale';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useHasAllFilesAccess } from '@/hooks/use-storage';
-import { listVisibleEntries } from '@/lib/browse/sort-files';
 import { getParentPath } from '@/lib/files/paths';
 
 import { DirectoryPlaceholder } from './directory-placeholder';
@@ -56,18 +56,18 @@ export function BrowseScreen(): ReactElement {
   const { t } = useTranslation('browse');
   const { storageMonitor } = useRuntime();
   const { formatVolumeName } = useFormatters();
-  const { showHidden, sortBy, sortDesc, viewMode } = useSettings();
+  const { sortBy, sortDesc, viewMode } = useSettings();
   const { volume, directoryPath, removedVolume, openDirectory } = useBrowseLocation();
   const createDirectory = useCreateDirectory();
   const isFocused = useIsFocused();
   const hasAccess = useHasAllFilesAccess();
-  const listing = useDirectory(directoryPath, isFocused && hasAccess && volume.isPathAccessible);
-  const { entries, error, refreshListing } = listing;
-  const files = useMemo(
-    () => listVisibleEntries(hasAccess && entries ? entries : [], { showHidden, sortBy, sortDesc }),
-    [hasAccess, entries, showHidden, sortBy, sortDesc],
-  );
-  const selection = useFileSelection(files, { listKey: directoryPath });
+  const listing = useDirectory(directoryPath, { sortBy, sortDesc }, isFocused && hasAccess && volume.isPathAccessible);
+  const { isPartial, error, listAllFiles, refreshListing } = listing;
+  const files = hasAccess && volume.isPathAccessible ? listing.files : [];
+  const selection = useFileSelection(files, {
+    listKey: directoryPath,
+    loadAllFiles: isPartial ? listAllFiles : undefined,
+  });
 
   const isAtRoot = directoryPath === volume.rootPath;
   const goUp = (): void => openDirectory(getParentPath(directoryPath));
@@ -115,6 +115,7 @@ export function BrowseScreen(): ReactElement {
           listKey={`${directoryPath}\n${sortBy}\n${sortDesc}`}
           showsDirectory={false}
           header={header}
+          footer={isPartial && files.length > 0 ? <SkeletonRows rowCount={3} /> : undefined}
           empty={volume.isPathAccessible ? placeholder : <UnexposedDrive />}
           onRefresh={() => Promise.all([storageMonitor.refreshState(), refreshListing()])}
         />
