@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -25,8 +25,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The first render of a test file includes a cold Babel transform.
 configure({ asyncUtilTimeout: 30_000 });
-
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // Real files and SQLite answer outside act(), so React renders those updates on its own scheduler, as on a phone.
 beforeEach(() => {
