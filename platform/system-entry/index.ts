@@ -8,7 +8,6 @@ import type { LinkSource } from '@/lib/services/system-entry/link-source';
 import type { TileRequestResult } from '@/lib/services/system-entry/system-shortcuts';
 
 declare class SystemEntryModule extends NativeModule {
-  isReplayedFromRecents(url: string): Promise<boolean>;
   isDefaultAssistant(): Promise<boolean>;
   openDefaultAppsSetting(): Promise<void>;
   requestAddTile(): Promise<TileRequestResult>;
@@ -21,7 +20,7 @@ const linkSource: LinkSource = {
   async takeLaunchLink() {
     const url = Linking.getLinkingURL();
     Linking.clearInitialURL();
-    return url === null || (await systemEntryModule.isReplayedFromRecents(url)) ? null : url;
+    return url;
   },
   subscribeToLinks(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => {
