@@ -10,6 +10,8 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
   'android.permission.READ_EXTERNAL_STORAGE',
+  // The manifest merger implies this for LiteRT's GPU library, whose manifest names no target API level.
+  'android.permission.READ_PHONE_STATE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_CONTACTS',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -55,14 +57,12 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-speech-recognition',
+    './plugins/with-accent-color.ts',
     './plugins/with-data-extraction-rules.ts',
+    './plugins/with-gradle-properties.ts',
+    './plugins/with-library-patches.ts',
     './plugins/with-notifee.ts',
-    './plugins/with-private-llama.ts',
-    './plugins/with-safe-pdf-close.ts',
-    './plugins/with-silent-speech-log.ts',
-    './plugins/with-speech-cache-cleanup.ts',
     './plugins/with-system-entry.ts',
-    './plugins/with-wifi-p2p.ts',
   ],
 };
 
