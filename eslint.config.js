@@ -3,6 +3,8 @@ const { builtinModules } = require('node:module');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const hermesRules = require('./eslint.hermes');
+
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'tests/**'];
 const NODE_MODULES = ['node:*', ...builtinModules.map((name) => `/${name}`)];
 const UI_LIBRARIES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', '@tanstack/*', '@shopify/*'];
@@ -81,6 +83,11 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },
+  },
+  {
+    files: ['index.ts', ...[...LAYERS, 'platform'].map((directory) => `${directory}/**`)],
+    ignores: TEST_FILES,
+    rules: hermesRules,
   },
   ...LAYERS.map(createLayerRule),
   createImportRule(['platform/**'], ['dev', 'tests', 'benchmarks', 'app', 'hooks'], NODE_MODULES),
