@@ -9,22 +9,30 @@ import { dispatchNotifeeEvent } from './notifications';
 /** Started by PurgeWorker.kt. */
 const PURGE_TASK_NAME = 'AlmariPurgeTrash';
 
+/** React Native never reports a headless task that rejects as finished, so none of these rejects. */
 export function registerOperationsTasks(runtimePromise: Promise<Runtime>): void {
+  // App shows a failure to create the runtime.
+  const runWithRuntime = (task: (runtime: Runtime) => Promise<void> | void): Promise<void> =>
+    runtimePromise.then(task, () => undefined);
+
   notifee.registerForegroundService(runServiceTask);
 
   // Features subscribe while the runtime is created, so an event waits for it.
-  notifee.onForegroundEvent((event) => void runtimePromise.then(() => dispatchNotifeeEvent(event)));
-  notifee.onBackgroundEvent(async (event) => {
-    const { lifecycle } = await runtimePromise;
-    dispatchNotifeeEvent(event);
-    // Each progress update is delivered too, and would otherwise hold a task for as long as its transfer runs.
-    if (event.type === EventType.ACTION_PRESS) await lifecycle.waitUntilIdle();
-  });
+  notifee.onForegroundEvent((event) => void runWithRuntime(() => dispatchNotifeeEvent(event)));
+  notifee.onBackgroundEvent((event) =>
+    runWithRuntime(async ({ lifecycle }) => {
+      dispatchNotifeeEvent(event);
+      // Each progress update is delivered too, and would otherwise hold a task for as long as its transfer runs.
+      if (event.type === EventType.ACTION_PRESS) await lifecycle.waitUntilIdle();
+    }),
+  );
 
-  // A headless task that rejects is never reported as finished, so the purge runs as a background task.
-  AppRegistry.registerHeadlessTask(PURGE_TASK_NAME, () => async () => {
-    const { lifecycle, trash } = await runtimePromise;
-    lifecycle.runInBackground(trash.purgeExpiredItems);
-    await lifecycle.waitUntilIdle();
-  });
+  AppRegistry.registerHeadlessTask(
+    PURGE_TASK_NAME,
+    () => () =>
+      runWithRuntime(({ lifecycle, trash }) => {
+        lifecycle.runInBackground(trash.purgeExpiredItems);
+        return lifecycle.waitUntilIdle();
+      }),
+  );
 }
