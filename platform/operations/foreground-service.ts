@@ -11,6 +11,11 @@ import { prepareNotification } from './notifications';
 const SERVICE_NOTIFICATION_ID = 'foreground-service';
 /** Android 15 crashes an app whose dataSync service runs for six hours, and Notifee does not handle that timeout. */
 const MAX_SERVICE_DURATION_MS = 5.5 * 60 * 60 * 1000;
+/**
+ * stopForegroundService resolves before the service has stopped itself, and Android crashes an app whose service stops
+ * with a start pending.
+ */
+const RESTART_DELAY_MS = 1000;
 const ONGOING_OPTIONS = { ongoing: true, autoCancel: false, onlyAlertOnce: true };
 
 let serviceTask = Promise.resolve();
@@ -29,6 +34,7 @@ export function createForegroundService(): ForegroundService {
   const mutex = new Mutex();
   /** Set while the service runs. */
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopping = false;
 
   async function stopService(): Promise<void> {
     if (stopTimer === undefined) return;
@@ -36,7 +42,16 @@ export function createForegroundService(): ForegroundService {
     stopTimer = undefined;
     backgroundWorkModule.releaseWakeLock();
     finishServiceTask?.();
+    isStopping = true;
+    // In the background this timer waits for the app's return, which a start needs anyway.
+    setTimeout(() => void mutex.runExclusive(allowRestart), RESTART_DELAY_MS);
     await notifee.stopForegroundService();
+  }
+
+  async function allowRestart(): Promise<void> {
+    isStopping = false;
+    const [firstHolder] = holders.values();
+    if (firstHolder) await showHolder(firstHolder);
   }
 
   async function showInService(content: NotificationContent): Promise<void> {
@@ -56,7 +71,7 @@ export function createForegroundService(): ForegroundService {
   async function showHolder(content: NotificationContent): Promise<void> {
     const [firstHolderId] = holders.keys();
     // Android 12 and later refuse to start a foreground service from the background.
-    const canUseService = stopTimer !== undefined || AppState.currentState === 'active';
+    const canUseService = stopTimer !== undefined || (AppState.currentState === 'active' && !isStopping);
     if (content.id === firstHolderId && canUseService) await showInService(content);
     else await notifee.displayNotification(await prepareNotification(content, ONGOING_OPTIONS));
   }

@@ -7,18 +7,22 @@ import { backgroundWorkModule } from './background-work';
 import { createForegroundService, runServiceTask } from './foreground-service';
 import { dispatchNotifeeEvent, notifications } from './notifications';
 
-jest.mock('react-native', () => ({ AppState: { currentState: 'active' } }));
+jest.mock('react-native', () => ({ AppState: { currentState: 'active' }, Platform: { OS: 'android' } }));
 jest.mock('./background-work', () => ({
   backgroundWorkModule: { acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() },
 }));
+// The library's own validators check each channel and notification.
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
   ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
   default: {
-    createChannel: async ({ id }: { id: string }) => id,
-    displayNotification: jest.fn(),
+    createChannel: async (channel: unknown) =>
+      jest.requireActual('@notifee/react-native/dist/validators/validateAndroidChannel').default(channel).id,
+    displayNotification: jest.fn(
+      jest.requireActual('@notifee/react-native/dist/validators/validateNotification').default,
+    ),
     cancelDisplayedNotification: jest.fn(),
     stopForegroundService: jest.fn(),
     createTriggerNotification: jest.fn(),
@@ -29,7 +33,15 @@ jest.mock('@notifee/react-native', () => ({
 const HOUR_MS = 60 * 60 * 1000;
 
 function createContent(id: string, title = id): NotificationContent {
-  return { id, title, body: '', channel: { id: 'transfers', name: 'Transfers', importance: 'low' } };
+  return {
+    id,
+    title,
+    body: '',
+    channel: { id: 'transfers', name: 'Transfers', importance: 'low' },
+    progressRatio: 0,
+    actions: [{ id: 'cancel', label: 'Cancel' }],
+    screen: 'Transfers',
+  };
 }
 
 function getLastNotification(): Notification {
@@ -78,6 +90,25 @@ test('a headless task that starts after the service has stopped ends at once', a
   await jest.advanceTimersByTimeAsync(0);
 
   expect(onFinish).toHaveBeenCalled();
+});
+
+describe('a holder that arrives while the service is stopping', () => {
+  beforeEach(async () => {
+    const service = createForegroundService();
+    await service.holdService(createContent('copy'));
+    await service.releaseService('copy');
+    await service.holdService(createContent('download'));
+  });
+
+  test('does not start the service at once', () => {
+    expect(getLastNotification().android?.asForegroundService).toBeUndefined();
+  });
+
+  test('gets the service a second later, without an update of its own', async () => {
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getLastNotification()).toMatchObject({ title: 'download', android: { asForegroundService: true } });
+  });
 });
 
 test('the service stops before the six-hour limit of Android 15', async () => {
