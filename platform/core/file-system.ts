@@ -2,7 +2,7 @@ import * as nativeFs from '@dr.pogodin/react-native-fs';
 
 import { AppError } from '@/lib/errors';
 import { truncateToSeconds, type FileInfo } from '@/lib/files/file-info';
-import { getBaseName } from '@/lib/files/paths';
+import { convertPathToUri, getBaseName } from '@/lib/files/paths';
 import type { FileSystem } from '@/lib/services/core/file-system';
 
 type NativeStat = Pick<nativeFs.ReadDirResItemT, 'path' | 'size' | 'mtime' | 'isDirectory'>;
@@ -16,6 +16,11 @@ function createFileInfo(stat: NativeStat): FileInfo {
     sizeBytes: isDirectory ? 0 : stat.size,
     modifiedAt: truncateToSeconds(stat.mtime?.getTime() ?? 0),
   };
+}
+
+/** The library parses a path as a URI, so a colon in it would end a scheme. It strips "file://" without decoding. */
+function convertPathToStreamUri(path: string): string {
+  return convertPathToUri(path).replace('file://', 'file:');
 }
 
 /** The library reports a denied read as ENOENT or as a null pointer, so the code follows from whether `path` exists. */
@@ -44,11 +49,14 @@ export const fileSystem: FileSystem = {
     // read rejects at the end of a file instead of returning no bytes.
     const { size } = await mapReadErrors(path, nativeFs.stat(path));
     if (offsetBytes >= size) return new Uint8Array();
-    const latin1Text = await mapReadErrors(path, nativeFs.read(path, byteCount, offsetBytes, 'ascii'));
+    const latin1Text = await mapReadErrors(
+      path,
+      nativeFs.read(convertPathToStreamUri(path), byteCount, offsetBytes, 'ascii'),
+    );
     return Uint8Array.from(latin1Text, (character) => character.charCodeAt(0));
   },
-  readTextFile: (path) => mapReadErrors(path, nativeFs.readFile(path, 'utf8')),
-  writeTextFile: (path, text) => mapWriteErrors(path, nativeFs.writeFile(path, text, 'utf8')),
+  readTextFile: (path) => mapReadErrors(path, nativeFs.readFile(convertPathToStreamUri(path), 'utf8')),
+  writeTextFile: (path, text) => mapWriteErrors(path, nativeFs.writeFile(convertPathToStreamUri(path), text, 'utf8')),
   getAppDirectories: async () => ({
     dataPath: nativeFs.DocumentDirectoryPath,
     cachePath: nativeFs.CachesDirectoryPath,

@@ -6,11 +6,17 @@ import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilitie
 
 let mockPhone: TestPhone;
 
-// Reproduces the library's Android behaviour: one error code for every failed read, a null mtime for zero, and a
-// rejection for a read at the end of a file.
+// Reproduces the library's Android behaviour: one error code for every failed read, a null mtime for zero, a
+// rejection for a read at the end of a file, and a stream's path parsed as a URI.
 jest.mock('@dr.pogodin/react-native-fs', () => {
   const nodeFs: typeof fs = jest.requireActual('node:fs');
   const resolvePath = (path: string) => mockPhone.storage.resolveHostPath(path);
+  function parseStreamPath(text: string): string {
+    const uri = text.replace(/^file:\/\//, '');
+    if (uri.startsWith('file:')) return decodeURIComponent(uri.slice('file:'.length));
+    if (uri.includes(':')) throw new Error(`ENOENT: No content provider: ${uri}`);
+    return uri;
+  }
   function statPath(path: string) {
     const stat = nodeFs.statSync(resolvePath(path));
     return { path, size: stat.size, mtime: stat.mtimeMs ? stat.mtime : null, isDirectory: () => stat.isDirectory() };
@@ -21,7 +27,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     readDir: async (path: string) =>
       nodeFs.readdirSync(mockPhone.storage.resolveListableHostPath(path)).map((name) => statPath(`${path}/${name}`)),
     async read(path: string, length: number, position: number) {
-      const bytes = nodeFs.readFileSync(resolvePath(path)).subarray(position, position + length);
+      const bytes = nodeFs.readFileSync(resolvePath(parseStreamPath(path))).subarray(position, position + length);
       if (bytes.length === 0) throw new Error('java.lang.AssertionError');
       return bytes.toString('latin1');
     },
@@ -63,6 +69,13 @@ describe.each<[string, () => FileSystem]>([
 
   test('reads bytes above 127 unchanged', async () => {
     expect([...(await getFileSystem().readBytes(FILE_PATH, 1, 10))]).toEqual([200, 255]);
+  });
+
+  test('reads a file whose name has a colon and a percent sign', async () => {
+    const path = `${INTERNAL_ROOT}/Download/12:30 100%.txt`;
+    fs.writeFileSync(mockPhone.storage.resolveHostPath(path), 'a');
+
+    expect([...(await getFileSystem().readBytes(path, 0, 10))]).toEqual([97]);
   });
 
   test('reads no bytes at the end of a file', async () => {
