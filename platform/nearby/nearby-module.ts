@@ -6,6 +6,7 @@ import type { NativeResult } from '@/platform/native-call';
 
 declare class NearbyModule extends NativeModule {
   getAvailability(): Promise<WifiDirectAvailability>;
+  /** The name that peers see. It can be empty until the first discovery has enabled Wi-Fi Direct. */
   getDeviceName(): Promise<string>;
   openConnection(taskId: string, ownerAddress: string, isOwner: boolean, timeoutMs: number): NativeResult<string>;
   closeConnection(connectionId: string): NativeResult<void>;
