@@ -8,11 +8,17 @@ import type {
   ModificationTime,
   PathPair,
 } from '@/lib/services/operations/file-writer';
-import { runNativeTask, unwrapNativeResult, type NativeResult } from '@/platform/native-call';
+import {
+  parseJsonPages,
+  runNativeTask,
+  unwrapNativeResult,
+  type JsonPages,
+  type NativeResult,
+} from '@/platform/native-call';
 
 declare class FileWriterModule extends NativeModule {
   statPaths(paths: string[]): NativeResult<(FileInfo | null)[]>;
-  listTree(directoryPath: string): NativeResult<FileInfo[]>;
+  listTree(directoryPath: string): NativeResult<JsonPages>;
   createDirectories(paths: string[]): NativeResult<BatchErrors>;
   copyFiles(taskId: string, copies: FileCopy[]): NativeResult<BatchErrors>;
   createTextFiles(files: { path: string; text: string }[]): NativeResult<BatchErrors>;
@@ -28,7 +34,8 @@ const writerModule = requireNativeModule<FileWriterModule>('AlmariFileWriter');
 
 export const fileWriter: FileWriter = {
   statPaths: (paths) => unwrapNativeResult(writerModule.statPaths(paths)),
-  listTree: (directoryPath) => unwrapNativeResult(writerModule.listTree(directoryPath)),
+  listTree: async (directoryPath) =>
+    parseJsonPages<FileInfo>(await unwrapNativeResult(writerModule.listTree(directoryPath))),
   createDirectories: (paths) => unwrapNativeResult(writerModule.createDirectories(paths)),
   copyFiles: (copies, options) => runNativeTask(options, (taskId) => writerModule.copyFiles(taskId, copies)),
   createTextFiles: (files) => unwrapNativeResult(writerModule.createTextFiles(files)),
