@@ -2,8 +2,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
-import type { Trash, TrashSummary } from '@/lib/trash/trash';
-import type { TrashItem } from '@/lib/trash/trash-item';
+import type { Trash } from '@/lib/trash/trash';
+import { createTrashListing, type TrashListing } from '@/lib/trash/trash-listing';
+import type { TrashSummary } from '@/lib/trash/trash-records';
 
 function useTrashQuery<Data>(name: string, readData: (trash: Trash) => Promise<Data>): UseQueryResult<Data> {
   const { trash } = useRuntime();
@@ -13,12 +14,12 @@ function useTrashQuery<Data>(name: string, readData: (trash: Trash) => Promise<D
     queryFn: () => readData(trash),
     placeholderData: keepPreviousData,
     gcTime: 0,
+    structuralSharing: false,
   });
 }
 
-/** `listedAt` is the time from which the days left are counted. */
-export function useTrashItems(): UseQueryResult<{ items: TrashItem[]; listedAt: number }> {
-  return useTrashQuery('items', async (trash) => ({ items: await trash.listItems(), listedAt: Date.now() }));
+export function useTrashListing(): UseQueryResult<TrashListing> {
+  return useTrashQuery('listing', async (trash) => createTrashListing(await trash.listItems(), Date.now()));
 }
 
 export function useTrashSummary(): UseQueryResult<TrashSummary> {

@@ -12,8 +12,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useTrashItems } from '@/hooks/use-trash';
-import { getTrashedFile } from '@/lib/trash/trash-item';
+import { useTrashListing } from '@/hooks/use-trash';
+import type { TrashItem } from '@/lib/trash/trash-item';
 
 import { TrashList } from './trash-list';
 import { useTrashActions } from './use-trash-actions';
@@ -21,17 +21,16 @@ import { useTrashActions } from './use-trash-actions';
 export function TrashScreen(): ReactElement {
   const { t } = useTranslation(['trash', 'transfers']);
   const navigation = useStackNavigation();
-  const { data, error, refetch } = useTrashItems();
-  const items = data?.items ?? [];
-  const selection = useFileSelection(items.map(getTrashedFile));
+  const { data: listing, error, refetch } = useTrashListing();
+  const { items = [], files = [] } = listing ?? {};
+  const selection = useFileSelection(files);
   const actions = useTrashActions();
-  const selectedItems = items.filter((item) => selection.isSelected(getTrashedFile(item)));
+  const getSelectedItems = (): TrashItem[] => items.filter((_, itemIndex) => selection.isSelected(files[itemIndex]));
 
   function renderContent(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!data) return <SkeletonRows />;
-    if (items.length > 0)
-      return <TrashList items={items} now={data.listedAt} selection={selection} actions={actions} />;
+    if (!listing) return <SkeletonRows />;
+    if (items.length > 0) return <TrashList listing={listing} selection={selection} actions={actions} />;
     return (
       <EmptyState
         icon="delete"
@@ -55,9 +54,9 @@ export function TrashScreen(): ReactElement {
           {
             label: t('deleteForever'),
             variant: 'outlined',
-            onPress: () => void actions.deleteItems(selectedItems, t('deleteTitle')),
+            onPress: () => void actions.deleteItems(getSelectedItems(), t('deleteTitle')),
           },
-          { label: t('restore'), onPress: () => void actions.restoreItems(selectedItems) },
+          { label: t('restore'), onPress: () => void actions.restoreItems(getSelectedItems()) },
         ]}
       />
     </ListFooter>

@@ -14,22 +14,20 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
-import { groupBy, sumBy } from '@/lib/collections';
 import { getParentPath } from '@/lib/files/paths';
 import { REMINDER_LEAD_DAYS } from '@/lib/trash/expiry-reminder';
-import { getDaysLeft, getTrashedFile, type TrashItem } from '@/lib/trash/trash-item';
+import { getTrashedFile, type TrashItem } from '@/lib/trash/trash-item';
+import type { TrashListing } from '@/lib/trash/trash-listing';
 
 import type { TrashActions } from './use-trash-actions';
 
 interface TrashListProps {
-  items: TrashItem[];
-  /** The time from which days are counted. */
-  now: number;
+  listing: TrashListing;
   selection: FileSelection;
   actions: TrashActions;
 }
 
-function SummaryCard({ items, selection, actions }: Omit<TrashListProps, 'now'>): ReactElement {
+function SummaryCard({ listing: { items, sizeBytes }, selection, actions }: TrashListProps): ReactElement {
   const { t } = useTranslation('trash');
   const { formatBytes } = useFormatters();
   return (
@@ -37,7 +35,7 @@ function SummaryCard({ items, selection, actions }: Omit<TrashListProps, 'now'>)
       <Card variant="primary">
         <Column gap="xs">
           <Row gap="sm" align="baseline" wraps accessible>
-            <Text variant="headline">{formatBytes(sumBy(items, (item) => item.sizeBytes))}</Text>
+            <Text variant="headline">{formatBytes(sizeBytes)}</Text>
             <Text color="onSurfaceVariant">{t('summary', { count: items.length })}</Text>
           </Row>
           <Text variant="caption" color="onSurfaceVariant">
@@ -57,15 +55,10 @@ function SummaryCard({ items, selection, actions }: Omit<TrashListProps, 'now'>)
   );
 }
 
-export function TrashList({ items, now, selection, actions }: TrashListProps): ReactElement {
+export function TrashList({ listing, selection, actions }: TrashListProps): ReactElement {
   const { t } = useTranslation(['trash', 'common']);
   const { formatBytes, formatDirectory } = useFormatters();
   const volumes = useVolumes();
-  // A number is the header of the items that have that many days left.
-  const rows = [...groupBy(items, (item) => getDaysLeft(item, now))].flatMap(([dayCount, group]) => [
-    dayCount,
-    ...group,
-  ]);
 
   function renderHeader(dayCount: number): ReactElement {
     const badge = dayCount <= REMINDER_LEAD_DAYS && <Badge label={t('expiresSoon')} accent="red" />;
@@ -91,12 +84,12 @@ export function TrashList({ items, now, selection, actions }: TrashListProps): R
 
   return (
     <FlashList
-      data={rows}
+      data={listing.rows}
       extraData={selection}
       keyExtractor={(row) => (typeof row === 'number' ? String(row) : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item: row }) => (typeof row === 'number' ? renderHeader(row) : renderItem(row))}
-      ListHeaderComponent={<SummaryCard items={items} selection={selection} actions={actions} />}
+      ListHeaderComponent={<SummaryCard listing={listing} selection={selection} actions={actions} />}
     />
   );
 }

@@ -2,10 +2,10 @@ import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
-import { getParentPath } from '@/lib/files/paths';
+import { getBaseName, getParentPath } from '@/lib/files/paths';
 import { findNameError } from '@/lib/operations/names';
-import { findCapacityError, listCopiedFiles, type OperationPlan } from '@/lib/operations/operation-plan';
-import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
+import { findCapacityError, measureRequiredSpace, type OperationPlan } from '@/lib/operations/operation-plan';
+import { collectInSlices, forEachInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 /** What the chosen files amount to, where the caller knows more than their stats. */
@@ -49,14 +49,14 @@ export async function getPlanFacts(plan: OperationPlan): Promise<SelectionFacts>
   const { items, destinationDirectory } = plan;
   const placedItems = destinationDirectory ? items : [];
   const targetDirectories = await collectInSlices(placedItems, (item) => getParentPath(item.targetPath));
-  const copiedFiles = listCopiedFiles(plan);
+  const requirement = await measureRequiredSpace(plan);
   return {
     targetDirectories: [...targetDirectories],
-    addedBytes: sumBy(copiedFiles, (file) => file.sizeBytes),
+    addedBytes: requirement.totalBytes,
     fileCount: sumBy(items, (item) => item.fileCount),
     findError(volumes) {
       const volume = findVolumeOfPath(volumes, destinationDirectory ?? '');
-      return volume ? findCapacityError(volume, copiedFiles) : null;
+      return volume ? findCapacityError(volume, requirement) : null;
     },
   };
 }
@@ -64,10 +64,12 @@ export async function getPlanFacts(plan: OperationPlan): Promise<SelectionFacts>
 /** Returns the names that the plan has to change, because its destination does not allow them. */
 export async function listInvalidNames({ items, destinationDirectory }: OperationPlan): Promise<string[]> {
   if (!destinationDirectory) return [];
-  const placedFiles: FileInfo[] = [];
-  await forEachInSlices(items, ({ source, descendants }) => {
-    placedFiles.push(source);
-    for (const file of descendants) placedFiles.push(file);
+  const names: string[] = [];
+  const descendants = items.filter((item) => item.source.isDirectory).flatMap((item) => item.descendants);
+  // Planning has already checked the names of the items themselves.
+  await forEachInSlices(items, ({ source, targetPath }) => {
+    if (getBaseName(targetPath) !== source.name) names.push(source.name);
   });
-  return (await filterInSlices(placedFiles, (file) => findNameError(file.name))).map((file) => file.name);
+  await forEachInSlices(descendants, ({ name }) => findNameError(name) && names.push(name));
+  return names;
 }

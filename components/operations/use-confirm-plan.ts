@@ -52,7 +52,7 @@ export function useConfirmPlan(): (
       getGroup,
       note: note ?? (kind === 'trash' || kind === 'delete' ? t(`${kind}Note`) : undefined),
       warnings,
-      getFacts: async (files) => getPlanFacts(await selectPlanItems(plan, files)),
+      getFacts: (files) => getPlanFacts(selectPlanItems(plan, files)),
     });
     return chosenFiles && selectPlanItems(plan, chosenFiles);
   };

@@ -14,6 +14,8 @@ export interface RunOptions extends PlanPresentation {
   /** The caller shows the progress and result instead of the snackbar. */
   isSilent?: boolean;
   onStart?(operationId: string): void;
+  /** Called instead of onStart when the user skips every item. */
+  onSkipAll?(): void;
 }
 
 /** Resolves when the operation has ended, or to `undefined` when it was dismissed or refused. It never rejects. */
@@ -28,7 +30,7 @@ export function useRunOperation(): RunOperation {
   const confirmPlan = useConfirmPlan();
   const { followOperation, followPreparation } = useOperationFeedback();
 
-  async function askAboutConflicts(plan: OperationPlan): Promise<OperationPlan | undefined> {
+  async function askAboutConflicts(plan: OperationPlan, options: RunOptions): Promise<OperationPlan | undefined> {
     if (plan.conflicts.length === 0) return plan;
     const resolutions = await openSheet<ConflictResolution[]>((closeSheet) => (
       <ConflictSheet conflicts={plan.conflicts} onClose={closeSheet} />
@@ -36,11 +38,16 @@ export function useRunOperation(): RunOperation {
     if (!resolutions) return undefined;
     const itemCount = plan.task?.outputs?.length ?? plan.items.length;
     const isAllSkipped = resolutions.filter((resolution) => resolution === 'skip').length === itemCount;
-    return isAllSkipped ? undefined : resolveConflicts(plan, resolutions);
+    if (!isAllSkipped) return resolveConflicts(plan, resolutions);
+    options.onSkipAll?.();
+    return undefined;
   }
 
   async function runOperation(request: OperationRequest, options: RunOptions): Promise<FileOperation | undefined> {
-    const resolvedPlan = await askAboutConflicts(await followPreparation(operationEngine.planOperation(request)));
+    const resolvedPlan = await askAboutConflicts(
+      await followPreparation(operationEngine.planOperation(request)),
+      options,
+    );
     // The system picker has already shown the documents of an import.
     const skipsConfirmation = options.skipsConfirmation || request.kind === 'import';
     const plan = resolvedPlan && (await confirmPlan(resolvedPlan, { ...options, skipsConfirmation }));

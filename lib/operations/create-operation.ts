@@ -1,17 +1,17 @@
 import { createId } from '@/lib/create-id';
 import { getParentPath } from '@/lib/files/paths';
 
-import { getStepTotals } from './execution';
 import type { FileOperation } from './operation';
 import type { OperationPlan } from './operation-plan';
 import { isCopyStep, isDirectoryStep, type Step } from './step';
+import { StepCounter } from './step-counter';
 
 type Description = Pick<FileOperation, 'kind' | 'subject' | 'itemCount' | 'destinationDirectory' | 'rootPaths'>;
 
-function createOperation(description: Description, steps: Step[]): FileOperation {
+async function createOperation(description: Description, steps: Step[]): Promise<FileOperation> {
   return {
     ...description,
-    ...getStepTotals(steps),
+    ...(await new StepCounter().countSteps(steps)),
     id: createId(),
     state: 'queued',
     peerName: null,
@@ -27,10 +27,10 @@ function createOperation(description: Description, steps: Step[]): FileOperation
   };
 }
 
-export function createPlannedOperation(plan: OperationPlan, steps: Step[]): FileOperation {
+export async function createPlannedOperation(plan: OperationPlan, steps: Step[]): Promise<FileOperation> {
   const { kind, items, destinationDirectory, rootPaths, conflicts, resolutions, task } = plan;
   const subject = task?.subject ?? items[0].source;
-  const operation = createOperation(
+  const operation = await createOperation(
     { kind, subject, itemCount: task ? (task.itemCount ?? 1) : items.length, destinationDirectory, rootPaths },
     steps,
   );
@@ -44,7 +44,7 @@ export function createPlannedOperation(plan: OperationPlan, steps: Step[]): File
 export function createUndoOperation(
   { kind, subject, itemCount, rootPaths }: FileOperation,
   steps: Step[],
-): FileOperation {
+): Promise<FileOperation> {
   const description = { subject, itemCount, rootPaths, destinationDirectory: null };
   if (kind === 'trash') return createOperation({ ...description, kind: 'restore' }, steps);
   const renamedFile = kind === 'rename' ? steps.find((step) => !isDirectoryStep(step))?.source : undefined;

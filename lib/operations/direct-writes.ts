@@ -7,7 +7,7 @@ import type { FileWriter } from '@/lib/services/operations/file-writer';
 import { throwFirstError } from './disk';
 import { findNameError } from './names';
 import type { TaskRequest, TaskRunner } from './operation-request';
-import { requireVolumes } from './plan-operation';
+import { requireVolume } from './require-volume';
 
 function requireValidName(name: string): void {
   const error = findNameError(name);
@@ -21,7 +21,7 @@ export async function createDirectory(
   name: string,
 ): Promise<string> {
   requireValidName(name);
-  requireVolumes((await storageMonitor.refreshState()).volumes, [parentPath], true);
+  requireVolume((await storageMonitor.refreshState()).volumes, parentPath, true);
   const path = joinPath(parentPath, name);
   throwFirstError(await services.fileWriter.createDirectories([path]));
   await services.fileWriter.syncPaths([parentPath]);

@@ -1,8 +1,9 @@
 import { splitIntoChunks } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getBaseName, getParentPath, getPathKey, isSameOrDescendant, joinPath } from '@/lib/files/paths';
+import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import type { BatchErrors, FileWriter, ModificationTime } from '@/lib/services/operations/file-writer';
+import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
 
 import { getNumberedName } from './names';
 
@@ -15,31 +16,45 @@ export interface Disk {
   rootPaths: readonly string[];
 }
 
-export function findRootPath({ rootPaths }: Pick<Disk, 'rootPaths'>, path: string): string | undefined {
-  return rootPaths.find((rootPath) => isSameOrDescendant(path, rootPath));
+/** Unlike the names on a volume, its mount point is case-sensitive. */
+function isOnVolume(path: string, rootPath: string): boolean {
+  return path.startsWith(rootPath) && (path[rootPath.length] === '/' || path === rootPath);
 }
 
-/**
- * Stats `paths`, where `null` reliably means absent. Everything on an ejected volume looks absent too, so the volume
- * roots are read last, and a missing one rejects with `volume_removed`.
- */
+export function findRootPath({ rootPaths }: Pick<Disk, 'rootPaths'>, path: string): string | undefined {
+  return rootPaths.find((rootPath) => isOnVolume(path, rootPath));
+}
+
+/** Everything on an ejected volume looks absent, so the volume roots are read last. */
+async function statChunk(disk: Disk, paths: string[]): Promise<(FileInfo | null)[]> {
+  const rootPaths = disk.rootPaths.filter((rootPath) => paths.some((path) => isOnVolume(path, rootPath)));
+  const stats = await disk.fileWriter.statPaths(paths.concat(rootPaths));
+  const removedIndex = stats.splice(paths.length).indexOf(null);
+  if (removedIndex >= 0) throw new AppError('volume_removed', { path: rootPaths[removedIndex] });
+  return stats;
+}
+
+/** Stats `paths`, where `null` reliably means absent: a path on an ejected volume rejects with `volume_removed`. */
 export async function statFiles(disk: Disk, paths: readonly string[]): Promise<(FileInfo | null)[]> {
   const stats: (FileInfo | null)[] = [];
-  for (const chunk of splitIntoChunks(paths, PATHS_PER_STAT_CALL)) {
-    const rootPaths = disk.rootPaths.filter((rootPath) => chunk.some((path) => isSameOrDescendant(path, rootPath)));
-    const chunkStats = await disk.fileWriter.statPaths([...chunk, ...rootPaths]);
-    const removedIndex = chunkStats.splice(chunk.length).indexOf(null);
-    if (removedIndex >= 0) throw new AppError('volume_removed', { path: rootPaths[removedIndex] });
-    stats.push(...chunkStats);
-  }
+  for (const chunk of splitIntoChunks(paths, PATHS_PER_STAT_CALL)) stats.push(...(await statChunk(disk, chunk)));
   return stats;
 }
 
 /** Like statFiles, by path, without the absent ones. */
 export async function findExistingFiles(disk: Disk, paths: readonly string[]): Promise<Map<string, FileInfo>> {
   const files = new Map<string, FileInfo>();
-  for (const stat of await statFiles(disk, paths)) if (stat) files.set(stat.path, stat);
+  for (const chunk of splitIntoChunks(paths, PATHS_PER_STAT_CALL)) {
+    for (const stat of await statChunk(disk, chunk)) if (stat) files.set(stat.path, stat);
+  }
   return files;
+}
+
+/** Like findExistingFiles, for paths that are mostly absent. It skips those whose directory does not exist. */
+export async function findExistingTargets(disk: Disk, paths: readonly string[]): Promise<Map<string, FileInfo>> {
+  const directories = await findExistingFiles(disk, [...(await collectInSlices(paths, getParentPath))]);
+  if (directories.size === 0) return directories;
+  return findExistingFiles(disk, await filterInSlices(paths, (path) => directories.has(getParentPath(path))));
 }
 
 export function getParentPaths(paths: readonly string[]): string[] {
@@ -49,7 +64,7 @@ export function getParentPaths(paths: readonly string[]): string[] {
 /** Returns the ancestors of `paths` that do not exist, each after its own parent. */
 export async function findMissingAncestors(disk: Disk, paths: readonly string[]): Promise<string[]> {
   const missingPathsByKey = new Map<string, string>();
-  let candidates = getParentPaths(paths);
+  let candidates = [...(await collectInSlices(paths, getParentPath))];
   while (candidates.length > 0) {
     const stats = await statFiles(disk, candidates);
     const blockingFile = stats.find((stat) => stat?.isDirectory === false);
@@ -73,21 +88,22 @@ export async function findAvailablePaths(
   const nextNumbers = new Map<string, number>();
 
   function reserveCandidate({ path, isDirectory }: (typeof entries)[number]): string {
-    let number = nextNumbers.get(getPathKey(path)) ?? 1;
-    let candidate = path;
-    while (reservedKeys.has(getPathKey(candidate))) {
+    const pathKey = getPathKey(path);
+    let [candidate, candidateKey] = [path, pathKey];
+    while (reservedKeys.has(candidateKey)) {
+      const number = nextNumbers.get(pathKey) ?? 1;
+      nextNumbers.set(pathKey, number + 1);
       candidate = joinPath(getParentPath(path), getNumberedName(getBaseName(path), number, isDirectory));
-      number += 1;
+      candidateKey = getPathKey(candidate);
     }
-    nextNumbers.set(getPathKey(path), number);
-    reservedKeys.add(getPathKey(candidate));
+    reservedKeys.add(candidateKey);
     return candidate;
   }
 
   const paths: string[] = [];
   let openIndexes = [...entries.keys()];
   while (openIndexes.length > 0) {
-    for (const entryIndex of openIndexes) paths[entryIndex] = reserveCandidate(entries[entryIndex]);
+    await forEachInSlices(openIndexes, (entryIndex) => (paths[entryIndex] = reserveCandidate(entries[entryIndex])));
     const stats = await statFiles(
       disk,
       openIndexes.map((entryIndex) => paths[entryIndex]),

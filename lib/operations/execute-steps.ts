@@ -1,15 +1,15 @@
 import { MIB } from '@/constants/limits';
-import { AppError, throwIfCancelled, type ErrorCode } from '@/lib/errors';
+import { splitIntoChunks } from '@/lib/collections';
+import { throwIfCancelled, type ErrorCode } from '@/lib/errors';
 import { getPathKey } from '@/lib/files/paths';
 import type { ModificationTime } from '@/lib/services/operations/file-writer';
-import { findVolumeOfPath } from '@/lib/volumes/volume';
+import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
 
 import { findExistingFiles, findRootPath, getParentPaths, setDirectoryTimes, statFiles, throwFirstError } from './disk';
-import { getStepTotals, listPathChanges, type Execution } from './execution';
-import { findCapacityError } from './operation-plan';
-import { PathSet } from './path-set';
-import { requireVolumes } from './plan-operation';
+import { listPathChanges, type Execution } from './execution';
+import { addRequiredFile, requireCapacity, type SpaceRequirement } from './operation-plan';
 import { prepareBatch } from './prepare-batch';
+import { requireVolume } from './require-volume';
 import { deleteCopiedSources, runBatch } from './run-batch';
 import { settleSteps } from './settle-steps';
 import { findSourceChange, isCopyOf, isCopyStep, isDirectoryStep, isDocumentUri } from './step';
@@ -45,10 +45,10 @@ function takeBatch(execution: Execution, steps: Step[], startIndex: number, maxL
   return batch;
 }
 
-function updateTotals(execution: Execution): void {
+async function updateTotals(execution: Execution, changedSteps: Step[]): Promise<void> {
   // The steps of a task only commit its output, and its runner has reported the totals.
   if (execution.getOperation().task) return;
-  const totals = getStepTotals(execution.steps);
+  const totals = await execution.stepCounter.countSteps(changedSteps);
   // The totals leave out what a running batch has copied so far.
   const { doneBytes } = execution.runningBatchCount > 0 ? execution.getOperation() : totals;
   execution.updateOperation({ ...totals, doneBytes });
@@ -62,7 +62,7 @@ export async function concludeSteps(execution: Execution, steps: Step[]): Promis
     await settleSteps(execution, steps.filter(isStepInDoubt));
   } finally {
     execution.reportChanges(listPathChanges(steps));
-    updateTotals(execution);
+    await updateTotals(execution, steps);
     await execution.saveSteps(steps);
   }
 }
@@ -76,7 +76,7 @@ async function keepPausedPartial(execution: Execution, [step, ...otherSteps]: St
   if (!partial) return false;
   await fileWriter.syncPaths([partial.path, ...getParentPaths([partial.path])]);
   session.pausedPartial = partial;
-  execution.updateOperation({ doneBytes: getStepTotals(execution.steps).doneBytes + partial.sizeBytes });
+  execution.updateOperation({ doneBytes: execution.stepCounter.totals.doneBytes + partial.sizeBytes });
   return true;
 }
 
@@ -131,10 +131,8 @@ async function settleEarlierRun(execution: Execution): Promise<void> {
   await concludeSteps(execution, steps.filter(isStepInDoubt));
 }
 
-/** Deletes the sources that an earlier run copied. A target that was changed or removed since is copied again. */
-async function finishCopiedSteps(execution: Execution): Promise<void> {
-  const steps = execution.steps.filter((step) => step.state === 'copied');
-  if (steps.length === 0) return;
+/** Deletes the sources of `steps`, which an earlier run copied. A target that was changed or removed since is copied again. */
+async function finishCopiedSteps(execution: Execution, steps: Step[]): Promise<void> {
   const targets = await findExistingFiles(
     execution,
     steps.map((step) => step.targetPath),
@@ -152,27 +150,29 @@ async function finishCopiedSteps(execution: Execution): Promise<void> {
 }
 
 async function checkVolumes(execution: Execution, steps: Step[]): Promise<void> {
+  const requirementsByRoot = new Map<string, SpaceRequirement>();
+  await forEachInSlices(steps, (step) => {
+    const rootPath = findRootPath(execution, step.targetPath);
+    if (!rootPath) return;
+    const requirement = requirementsByRoot.get(rootPath) ?? { totalBytes: 0 };
+    requirementsByRoot.set(rootPath, requirement);
+    if (isCopyStep(step)) addRequiredFile(requirement, step.source);
+  });
   const volumes = await execution.readVolumes();
-  requireVolumes(volumes, execution.rootPaths, false);
-  const writtenRoots = new Set(steps.flatMap((step) => findRootPath(execution, step.targetPath) ?? []));
-  requireVolumes(volumes, [...writtenRoots], true);
-  for (const rootPath of writtenRoots) {
-    const volume = findVolumeOfPath(volumes, rootPath);
-    const copies = steps.filter((step) => isCopyStep(step) && findRootPath(execution, step.targetPath) === rootPath);
-    const writtenBytes = execution.session.pausedPartial?.sizeBytes ?? 0;
-    const sources = copies.map((step) => step.source);
-    const error = volume && findCapacityError(volume, sources, -writtenBytes);
-    if (error) throw new AppError(error.code, error.parameters);
+  for (const rootPath of execution.rootPaths) requireVolume(volumes, rootPath, false);
+  const writtenBytes = execution.session.pausedPartial?.sizeBytes ?? 0;
+  for (const [rootPath, { totalBytes, largestFile }] of requirementsByRoot) {
+    requireCapacity(requireVolume(volumes, rootPath, true), { totalBytes: totalBytes - writtenBytes, largestFile });
   }
 }
 
 async function verifyPendingSources(execution: Execution): Promise<void> {
   const { verifySources, controller } = execution.session;
   if (!verifySources) return;
-  const steps = execution.steps.filter((step) => step.state === 'pending' && !isDirectoryStep(step));
+  const steps = await filterInSlices(execution.steps, (step) => step.state === 'pending' && !isDirectoryStep(step));
   const sourcePaths = steps.map((step) => step.source.path);
-  const approvedPaths = new PathSet(await verifySources(sourcePaths, controller.signal));
-  const rejectedSteps = steps.filter((step) => !approvedPaths.coversPath(step.source.path));
+  const approvedKeys = await collectInSlices(await verifySources(sourcePaths, controller.signal), getPathKey);
+  const rejectedSteps = await filterInSlices(steps, (step) => !approvedKeys.has(getPathKey(step.source.path)));
   for (const step of rejectedSteps) {
     step.state = 'skipped';
     step.error = { code: 'source_changed', parameters: { path: step.source.path } };
@@ -190,7 +190,7 @@ function canOverlap(batch: Step[]): boolean {
 }
 
 async function executeBatches(execution: Execution, steps: Step[], signal?: AbortSignal): Promise<void> {
-  const reservedKeys = new Set(steps.map((step) => getPathKey(step.targetPath)));
+  const reservedKeys = await collectInSlices(steps, (step) => getPathKey(step.targetPath));
   const occupiedKeys = new Set<string>();
   const taskGroup = new TaskGroup();
 
@@ -226,11 +226,13 @@ function listCopiedDirectories(steps: Step[]): ModificationTime[] {
 /** Runs every unfinished step. One that fails keeps its error and stays unfinished; a fatal error rejects. */
 export async function executeSteps(execution: Execution, signal?: AbortSignal): Promise<void> {
   await settleEarlierRun(execution);
-  await finishCopiedSteps(execution);
+  const copiedSteps = execution.steps.filter((step) => step.state === 'copied');
+  for (const batch of splitIntoChunks(copiedSteps, MAX_BATCH_LENGTH)) await finishCopiedSteps(execution, batch);
   await verifyPendingSources(execution);
-  const steps = execution.steps.filter((step) => step.state === 'pending' || step.state === 'started');
   // The step of a paused partial file goes first, so that it is a batch of its own again.
-  steps.sort((left, right) => Number(isStepInDoubt(right)) - Number(isStepInDoubt(left)));
+  const steps = (await filterInSlices(execution.steps, (step) => step.state === 'started')).concat(
+    await filterInSlices(execution.steps, (step) => step.state === 'pending'),
+  );
   await checkVolumes(execution, steps);
   await executeBatches(execution, steps, signal);
   // Last, because each new entry changes the mtime of its directory.

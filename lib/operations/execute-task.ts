@@ -1,14 +1,16 @@
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { filterInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 import { buildSteps } from './build-steps';
 import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
 import { getStagingDirectory, type Execution } from './execution';
 import type { TaskRecord } from './operation';
-import { createConflict, findCapacityError } from './operation-plan';
+import { createConflict, requireCapacity } from './operation-plan';
 import type { TaskRunner } from './operation-request';
-import { createPlanItems, requireVolumes } from './plan-operation';
+import { createPlanItems } from './plan-items';
+import { requireVolume } from './require-volume';
 
 async function saveStagingDirectory(execution: Execution, task: TaskRecord, path: string | null): Promise<void> {
   execution.updateOperation({ task: { ...task, stagingDirectory: path } });
@@ -20,11 +22,10 @@ async function createStagingDirectory(execution: Execution, task: TaskRecord, de
   const { fileWriter } = execution;
   const stagingDirectory = getStagingDirectory(destination, execution.getOperation().id);
   const volumes = await execution.readVolumes();
-  requireVolumes(volumes, execution.rootPaths, false);
+  for (const rootPath of execution.rootPaths) requireVolume(volumes, rootPath, false);
   const volume = findVolumeOfPath(volumes, destination);
   if (volume?.readOnly) throw new AppError('read_only', { path: destination });
-  const error = volume && findCapacityError(volume, [], task.requiredBytes);
-  if (error) throw new AppError(error.code, error.parameters);
+  requireCapacity(volume, { totalBytes: task.requiredBytes });
 
   await saveStagingDirectory(execution, task, stagingDirectory);
   const paths = [...(await findMissingAncestors(execution, [stagingDirectory])), stagingDirectory];
@@ -39,8 +40,10 @@ async function planCommit(execution: Execution, task: TaskRecord, stagingDirecto
   const destinationDirectory = getParentPath(stagingDirectory);
   const stagedFiles = await fileWriter.listTree(stagingDirectory);
   await fileWriter.syncPaths([...stagedFiles.map((file) => file.path), stagingDirectory]);
-  const outputs = stagedFiles.filter((file) => getParentPath(file.path) === stagingDirectory);
-  const allItems = await createPlanItems(execution, outputs, ({ name }) => joinPath(destinationDirectory, name));
+  const outputs = await filterInSlices(stagedFiles, (file) => getParentPath(file.path) === stagingDirectory);
+  const allItems = await createPlanItems(execution, outputs, ({ name }) => ({
+    targetPath: joinPath(destinationDirectory, name),
+  }));
   const items = allItems.filter((item) => task.resolutions[getPathKey(item.targetPath)] !== 'skip');
   const existingFiles = new Map(task.existingFiles.map((file) => [getPathKey(file.path), file]));
   const conflicts = items.flatMap(({ source, targetPath }) => {

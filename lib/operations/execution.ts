@@ -1,17 +1,19 @@
 import type { Mutex } from 'async-mutex';
 
-import { sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { PathChanges } from '@/lib/file-index/path-changes';
 import type { FileInfo } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
+import { forEachInSlices } from '@/lib/time-slices';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
 
 import type { Disk } from './disk';
 import type { FileOperation } from './operation';
 import type { TaskRunner, VerifySources } from './operation-request';
+import { PathSet } from './path-set';
 import { isDirectoryStep, isStepFinished, isStepInDoubt, type Step } from './step';
+import type { StepCounter } from './step-counter';
 
 /** What an operation keeps only in memory, and so loses with the process. */
 export interface Session {
@@ -28,6 +30,7 @@ export interface Session {
 export interface Execution extends Disk {
   database: Database;
   steps: Step[];
+  stepCounter: StepCounter;
   session: Session;
   runner: TaskRunner | undefined;
   /** Of the batches that overlap, only the one that holds this writes file content. */
@@ -46,40 +49,26 @@ export interface Execution extends Disk {
   requireFileAccess(): void;
 }
 
-type StepTotals = Pick<FileOperation, 'totalBytes' | 'doneBytes' | 'fileCount' | 'doneFileCount' | 'skippedFileCount'>;
-
-export function getStepTotals(steps: readonly Step[]): StepTotals {
-  const doneSteps = steps.filter(({ state }) => state === 'done' || state === 'copied');
-  const skippedSteps = steps.filter(({ state }) => state === 'skipped');
-  const getBytes = (step: Step): number => step.source.sizeBytes;
-  const getFileCount = (step: Step): number => step.fileCount;
-  return {
-    totalBytes: sumBy(steps, getBytes) - sumBy(skippedSteps, getBytes),
-    doneBytes: sumBy(doneSteps, getBytes),
-    fileCount: sumBy(steps, getFileCount),
-    doneFileCount: sumBy(doneSteps, getFileCount),
-    skippedFileCount: sumBy(skippedSteps, getFileCount),
-  };
-}
-
 export function getStagingDirectory(destinationDirectory: string, operationId: string): string {
   // The leading dot hides half-written files from the gallery.
   return joinPath(destinationDirectory, `.almari-${operationId}.partial`);
 }
 
 /** Returns the paths that no other operation may change while `execution` runs. */
-export function listLockedPaths({ steps, rootPaths, session, getOperation }: Execution): string[] {
+export async function collectLockedPaths({ steps, rootPaths, session, getOperation }: Execution): Promise<PathSet> {
   const { id, kind, task, destinationDirectory } = getOperation();
-  const openSteps = steps.filter((step) => !isStepFinished(step) && !isDirectoryStep(step));
   // A path of its own inside each trash directory excludes reconcileTrash, but not another trash operation.
-  const trashPaths = kind === 'trash' ? rootPaths.map((rootPath) => joinPath(getTrashDirectory(rootPath), id)) : [];
-  return [
-    ...(task?.sourcePaths ?? []),
-    ...(task && destinationDirectory ? [getStagingDirectory(destinationDirectory, id)] : []),
-    ...(session.keptPaths ?? []),
-    ...trashPaths,
-    ...openSteps.flatMap((step) => [step.source.path, step.targetPath]),
-  ];
+  const paths = new PathSet(
+    kind === 'trash' ? rootPaths.map((rootPath) => joinPath(getTrashDirectory(rootPath), id)) : [],
+  );
+  if (task && destinationDirectory) paths.addPath(getStagingDirectory(destinationDirectory, id));
+  await forEachInSlices(task?.sourcePaths ?? session.keptPaths ?? [], (path) => paths.addPath(path));
+  await forEachInSlices(steps, (step) => {
+    if (isStepFinished(step) || isDirectoryStep(step)) return;
+    paths.addPath(step.source.path);
+    paths.addPath(step.targetPath);
+  });
+  return paths;
 }
 
 /** Returns what `steps` have changed on disk, in the terms of the index. */
@@ -87,9 +76,9 @@ export function listPathChanges(steps: readonly Step[]): PathChanges {
   const removedPaths: string[] = [];
   const moves: { fromPath: string; toPath: string }[] = [];
   const addedPaths: string[] = [];
-  for (const { action, state, source, targetPath, trashItem, movedToPath } of steps.filter(
-    (step) => !isStepInDoubt(step),
-  )) {
+  for (const step of steps) {
+    if (isStepInDoubt(step)) continue;
+    const { action, state, source, targetPath, trashItem, movedToPath } = step;
     if (trashItem) moves.push({ fromPath: trashItem.originalPath, toPath: trashItem.trashPath });
     if (state === 'copied') addedPaths.push(targetPath);
     if (state !== 'done') continue;

@@ -5,17 +5,18 @@ import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 
 import { concludeSteps } from './execute-steps';
-import { listLockedPaths, type Execution, type Session } from './execution';
+import { collectLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
 import { createJournalReserve } from './journal-reserve';
 import { isOperationActive, type FileOperation, type OperationKind } from './operation';
 import type { TaskRunner } from './operation-request';
 import type { OperationStore } from './operation-store';
-import { PathSet } from './path-set';
+import type { PathSet } from './path-set';
 import { cleanUpOperation, runUntilStopped, type Outcome } from './run-operation';
 import type { Scheduler } from './scheduler';
 import { createSpeedMeter } from './speed-meter';
 import { isStepInDoubt } from './step';
+import { StepCounter } from './step-counter';
 
 interface ExecutorDependencies extends CoreRuntime {
   fileIndex: FileIndex;
@@ -88,12 +89,15 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   async function loadExecution(operationId: string): Promise<Execution> {
     const steps = await journal.loadSteps(operationId);
     const { kind, rootPaths } = getOperation(operationId);
+    const stepCounter = new StepCounter();
+    await stepCounter.countSteps(steps);
     const measureSpeed = createSpeedMeter();
     return {
       fileWriter: services.fileWriter,
       rootPaths,
       database,
       steps,
+      stepCounter,
       session: getSession(operationId),
       runner: runners.get(kind),
       copyMutex: new Mutex(),
@@ -116,9 +120,12 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
 
   async function finishRun(operationId: string, outcome: Outcome): Promise<void> {
     const { task, totalBytes, fileCount } = getOperation(operationId);
+    const isFinal = !outcome.canRetry && outcome.state !== 'paused';
     const changes: Partial<FileOperation> = {
       ...outcome,
       ...(task && outcome.state === 'done' && { doneBytes: totalBytes, doneFileCount: fileCount }),
+      // The history is read at each start, so it keeps no list of sources that no retry needs.
+      ...(task && isFinal && { task: { ...task, sourcePaths: [], payload: undefined } }),
       bytesPerSecond: null,
       finishedAt: outcome.state === 'paused' ? null : Date.now(),
     };
@@ -127,16 +134,16 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
       await prepareJournal();
       await journal.saveOperation({ ...getOperation(operationId), ...changes });
     } finally {
-      if (!outcome.canRetry && outcome.state !== 'paused') sessions.delete(operationId);
+      if (isFinal) sessions.delete(operationId);
       updateOperation(operationId, changes);
     }
   }
 
   /** A paused copy holds no lock, so its partial file is removed before another operation can take it along. */
-  async function removePausedPartials(operationId: string, lockedPaths: string[]): Promise<void> {
+  async function removePausedPartials(operationId: string, lockedPaths: PathSet): Promise<void> {
     for (const [otherId, session] of sessions) {
       const partialPath = otherId !== operationId && session.pausedPartial?.path;
-      if (!partialPath || !new PathSet(lockedPaths).coversPath(partialPath)) continue;
+      if (!partialPath || !lockedPaths.coversPath(partialPath)) continue;
       session.pausedPartial = undefined;
       const execution = await loadExecution(otherId);
       await concludeSteps(execution, execution.steps.filter(isStepInDoubt));
@@ -148,7 +155,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
     await prepareJournal();
     await recoverOperations();
     const execution = await loadExecution(operationId);
-    const paths = listLockedPaths(execution);
+    const paths = await collectLockedPaths(execution);
     const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
     const { signal } = execution.session.controller;
     try {

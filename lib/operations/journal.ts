@@ -1,11 +1,13 @@
 import { groupBy, splitIntoChunks } from '@/lib/collections';
 import type { Database, SqlExecutor } from '@/lib/database/database';
+import { selectJsonPages } from '@/lib/database/select-json-pages';
+import { sql } from '@/lib/database/sql-fragment';
 import { saveTrashItems } from '@/lib/trash/trash-records';
 
 import type { FileOperation } from './operation';
 import { isStepInDoubt, type Step } from './step';
 
-const STEPS_PER_STATEMENT = 2000;
+const STEPS_PER_STATEMENT = 1000;
 
 /** The durable record of operations. Each write is one fsynced transaction. */
 export interface Journal {
@@ -21,10 +23,10 @@ export interface Journal {
   deleteOperations(operationIds: string[]): Promise<void>;
 }
 
-async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): Promise<void> {
+async function saveSteps(transaction: SqlExecutor, operationId: string, steps: Step[]): Promise<void> {
   // The index and the flag are passed apart from each step, which SQLite would otherwise parse again to read them.
   for (const [isInDoubt, groupSteps] of groupBy(steps, isStepInDoubt)) {
-    await sql.executeStatement(
+    await transaction.executeStatement(
       `INSERT OR REPLACE INTO operation_steps (operation_id, step_index, is_in_doubt, step)
        SELECT ?, key, ?, value FROM json_each(?)`,
       [
@@ -35,15 +37,19 @@ async function saveSteps(sql: SqlExecutor, operationId: string, steps: Step[]): 
     );
   }
   const trashItems = steps.flatMap((step) => (step.trashItem && !isStepInDoubt(step) ? [step.trashItem] : []));
-  await saveTrashItems(sql, trashItems, operationId);
+  await saveTrashItems(transaction, trashItems, operationId);
 }
 
-async function saveOperation(sql: SqlExecutor, operation: FileOperation, steps: readonly Step[]): Promise<void> {
-  await sql.executeStatement(
+async function saveOperation(
+  transaction: SqlExecutor,
+  operation: FileOperation,
+  steps: readonly Step[],
+): Promise<void> {
+  await transaction.executeStatement(
     'INSERT INTO operations (id, operation) VALUES (?, ?) ON CONFLICT DO UPDATE SET operation = excluded.operation',
     [operation.id, JSON.stringify(operation)],
   );
-  for (const chunk of splitIntoChunks(steps, STEPS_PER_STATEMENT)) await saveSteps(sql, operation.id, chunk);
+  for (const chunk of splitIntoChunks(steps, STEPS_PER_STATEMENT)) await saveSteps(transaction, operation.id, chunk);
 }
 
 export function createJournal(database: Database): Journal {
@@ -61,13 +67,11 @@ export function createJournal(database: Database): Journal {
       );
       return rows.map((row) => JSON.parse(row.operation));
     },
-    async loadSteps(operationId) {
-      const rows = await database.queryRows<{ step: string }>(
-        'SELECT step FROM operation_steps WHERE operation_id = ? ORDER BY step_index',
-        [operationId],
-      );
-      return rows.map((row) => JSON.parse(row.step));
-    },
+    loadSteps: (operationId) =>
+      selectJsonPages(
+        database,
+        sql`SELECT step_index AS key, step AS value FROM operation_steps WHERE operation_id = ${operationId}`,
+      ),
     async listUnsettledIds() {
       const rows = await database.queryRows<{ id: string }>(
         `SELECT operation_id AS id FROM operation_steps WHERE is_in_doubt

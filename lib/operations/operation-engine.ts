@@ -5,6 +5,7 @@ import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { PathPair } from '@/lib/services/operations/file-writer';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
+import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 import { buildSteps } from './build-steps';
 import { createPlannedOperation, createUndoOperation } from './create-operation';
@@ -13,7 +14,7 @@ import type { Session } from './execution';
 import { createExecutor } from './executor';
 import { createJournal } from './journal';
 import { canPauseOperation, isOperationActive, type FileOperation, type OperationKind } from './operation';
-import { findPlanCapacityError, type OperationPlan } from './operation-plan';
+import { measureRequiredSpace, requireCapacity, type OperationPlan } from './operation-plan';
 import type { OperationRequest, TaskKind, TaskRunner } from './operation-request';
 import { createOperationStore, type OperationsState } from './operation-store';
 import { planOperation } from './plan-operation';
@@ -93,12 +94,12 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
   async function executePlan(plan: OperationPlan): Promise<string> {
     if (plan.items.length === 0 && !plan.task) throw new AppError('nothing_selected');
     await executor.prepareJournal();
-    const error = findPlanCapacityError(plan, storageMonitor.store.getState().volumes);
-    if (error) throw new AppError(error.code, error.parameters);
+    const volume = findVolumeOfPath(storageMonitor.store.getState().volumes, plan.destinationDirectory ?? '');
+    requireCapacity(volume, await measureRequiredSpace(plan));
     const steps = await buildSteps({ fileWriter, rootPaths: plan.rootPaths }, plan);
     const finishedOperations = store.getState().operations.filter((other) => !isOperationActive(other));
     await deleteSettledOperations(finishedOperations.slice(HISTORY_LENGTH).map(({ id }) => id));
-    const operation = createPlannedOperation(plan, steps);
+    const operation = await createPlannedOperation(plan, steps);
     await journal.saveOperation(operation, steps);
     const { verifySources, keptPaths, task } = plan;
     return startOperation(operation, { verifySources, keptPaths, secret: task?.secret });
@@ -138,7 +139,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
       const disk = { fileWriter, rootPaths: operation.rootPaths };
       const steps = await buildUndoSteps(disk, database, operationId, await journal.loadSteps(operationId));
       if (steps.length === 0) throw new AppError('nothing_to_undo');
-      const undo = createUndoOperation(operation, steps);
+      const undo = await createUndoOperation(operation, steps);
       await journal.saveUndo(getOperation(operationId), undo, steps);
       return startOperation(undo);
     } catch (error) {

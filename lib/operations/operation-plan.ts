@@ -1,9 +1,8 @@
-import { sumBy } from '@/lib/collections';
-import type { ErrorDetails } from '@/lib/errors';
+import { AppError, type ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getPathKey, isSameOrDescendant } from '@/lib/files/paths';
-import { collectInSlices, filterInSlices } from '@/lib/time-slices';
-import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+import { filterInSlices, forEachInSlices } from '@/lib/time-slices';
+import type { Volume } from '@/lib/volumes/volume';
 
 import type { ConflictResolution, OperationKind } from './operation';
 import type { TaskRequest, VerifySources } from './operation-request';
@@ -13,7 +12,7 @@ export interface PlanItem {
   /** For a directory, `sizeBytes` is that of its content. */
   source: FileInfo;
   /** The content of a directory, each directory before its own content. */
-  descendants: FileInfo[];
+  descendants: readonly FileInfo[];
   fileCount: number;
   /** Equals `source.path` for trash and delete. */
   targetPath: string;
@@ -50,43 +49,61 @@ export function createConflict(source: FileInfo, existing: FileInfo): Conflict {
 }
 
 /** `resolutions` follows the order of `plan.conflicts`. Skipped items leave the plan. */
-export function resolveConflicts(plan: OperationPlan, resolutions: readonly ConflictResolution[]): OperationPlan {
-  const skippedPaths = new Set<string>();
+export async function resolveConflicts(
+  plan: OperationPlan,
+  resolutions: readonly ConflictResolution[],
+): Promise<OperationPlan> {
+  const skippedSources = new Set<FileInfo>();
   const resolutionsByKey: OperationPlan['resolutions'] = {};
-  plan.conflicts.forEach(({ source, existing }, conflictIndex) => {
+  await forEachInSlices(plan.conflicts, ({ source, existing }, conflictIndex) => {
     resolutionsByKey[getPathKey(existing.path)] = resolutions[conflictIndex];
-    if (resolutions[conflictIndex] === 'skip') skippedPaths.add(source.path);
+    if (resolutions[conflictIndex] === 'skip') skippedSources.add(source);
   });
-  const items = plan.items.filter((item) => !skippedPaths.has(item.source.path));
+  const items = await filterInSlices(plan.items, (item) => !skippedSources.has(item.source));
   return { ...plan, items, resolutions: resolutionsByKey };
 }
 
-export async function selectPlanItems(plan: OperationPlan, sources: readonly FileInfo[]): Promise<OperationPlan> {
-  const selectedPaths = await collectInSlices(sources, (source) => source.path);
-  return { ...plan, items: await filterInSlices(plan.items, (item) => selectedPaths.has(item.source.path)) };
+/** `sources` are some of the `source` objects of `plan.items`, in the same order. */
+export function selectPlanItems(plan: OperationPlan, sources: readonly FileInfo[]): OperationPlan {
+  const items: PlanItem[] = [];
+  for (const item of plan.items) if (item.source === sources[items.length]) items.push(item);
+  if (items.length < sources.length) throw new Error(`sources[${items.length}] is not the next source of plan.items`);
+  return { ...plan, items };
 }
 
-/** Returns why `files` and `extraBytes` do not fit on `volume`, or `null` when they do. */
-export function findCapacityError(volume: Volume, files: readonly FileInfo[], extraBytes = 0): ErrorDetails | null {
-  const oversizedFile = files.find((file) => file.sizeBytes > (volume.maxFileBytes ?? Infinity));
-  if (oversizedFile) return { code: 'file_too_large', parameters: { name: oversizedFile.name } };
-  const requiredBytes = sumBy(files, (file) => file.sizeBytes) + extraBytes;
-  if (requiredBytes <= volume.freeBytes) return null;
-  return { code: 'not_enough_space', parameters: { requiredBytes, freeBytes: volume.freeBytes } };
+/** What a volume needs room for. */
+export interface SpaceRequirement {
+  totalBytes: number;
+  largestFile?: FileInfo;
 }
 
-/** Returns the files whose content the plan writes. */
-export function listCopiedFiles(plan: OperationPlan): FileInfo[] {
-  const files: FileInfo[] = [];
-  for (const { isCopied, source, descendants } of plan.items) {
-    if (isCopied && !source.isDirectory) files.push(source);
-    else if (isCopied) for (const file of descendants) files.push(file);
+export function addRequiredFile(requirement: SpaceRequirement, file: FileInfo): void {
+  requirement.totalBytes += file.sizeBytes;
+  if (file.sizeBytes > (requirement.largestFile?.sizeBytes ?? 0)) requirement.largestFile = file;
+}
+
+export async function measureRequiredSpace({ items, task }: OperationPlan): Promise<SpaceRequirement> {
+  const requirement = { totalBytes: task?.requiredBytes ?? task?.totalBytes ?? 0 };
+  await forEachInSlices(items, ({ isCopied, source, descendants }) => {
+    if (isCopied && !source.isDirectory) addRequiredFile(requirement, source);
+    else if (isCopied) for (const file of descendants) addRequiredFile(requirement, file);
+  });
+  return requirement;
+}
+
+/** Returns why `requirement` does not fit on `volume`, or `null` when it does. */
+export function findCapacityError(
+  { freeBytes, maxFileBytes }: Volume,
+  { totalBytes, largestFile }: SpaceRequirement,
+): ErrorDetails | null {
+  if (largestFile && largestFile.sizeBytes > (maxFileBytes ?? Infinity)) {
+    return { code: 'file_too_large', parameters: { name: largestFile.name } };
   }
-  return files;
+  if (totalBytes <= freeBytes) return null;
+  return { code: 'not_enough_space', parameters: { requiredBytes: totalBytes, freeBytes } };
 }
 
-export function findPlanCapacityError(plan: OperationPlan, volumes: readonly Volume[]): ErrorDetails | null {
-  const volume = findVolumeOfPath(volumes, plan.destinationDirectory ?? '');
-  if (!volume) return null;
-  return findCapacityError(volume, listCopiedFiles(plan), plan.task?.requiredBytes ?? plan.task?.totalBytes);
+export function requireCapacity(volume: Volume | undefined, requirement: SpaceRequirement): void {
+  const error = volume && findCapacityError(volume, requirement);
+  if (error) throw new AppError(error.code, error.parameters);
 }

@@ -1,4 +1,3 @@
-import { sumBy } from '@/lib/collections';
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
@@ -7,6 +6,7 @@ import { createTrashItem } from '@/lib/trash/trash-item';
 import { findAvailablePaths, findExistingFiles, findRootPath } from './disk';
 import type { Execution } from './execution';
 import { getPartialName } from './names';
+import { readContent } from './plan-items';
 import { findSourceChange, isCopyStep, isDocumentUri, type Step } from './step';
 
 function changesOnlyCase(step: Step): boolean {
@@ -18,9 +18,9 @@ function removesTree({ action, source }: Step): boolean {
 }
 
 /** Trash and delete must not take files that were added to a directory after it was confirmed. */
-async function findDirectoryGrowth({ fileWriter }: Execution, step: Step): Promise<ErrorDetails | undefined> {
-  const files = (await fileWriter.listTree(step.source.path)).filter((file) => !file.isDirectory);
-  const hasGrown = files.length > step.fileCount || sumBy(files, (file) => file.sizeBytes) > step.source.sizeBytes;
+async function findDirectoryGrowth(execution: Execution, step: Step): Promise<ErrorDetails | undefined> {
+  const { source, fileCount } = await readContent(execution, step.source);
+  const hasGrown = fileCount > step.fileCount || source.sizeBytes > step.source.sizeBytes;
   return hasGrown ? { code: 'source_changed', parameters: { path: step.source.path } } : undefined;
 }
 

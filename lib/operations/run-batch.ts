@@ -6,7 +6,7 @@ import { writeMetadata } from '@/lib/trash/trash-metadata';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 import { findExistingFiles, getParentPaths, throwFirstError } from './disk';
-import { getStepTotals, type Execution } from './execution';
+import type { Execution } from './execution';
 import { findSourceChange, isDocumentUri, isStepFinished, type Step, type StepAction, type StepState } from './step';
 
 /** Records each error on its step and returns the steps that have none. */
@@ -76,7 +76,7 @@ async function verifyPartials(execution: Execution, steps: Step[]): Promise<Step
 async function copyContent(execution: Execution, steps: Step[]): Promise<BatchErrors> {
   const { fileWriter, session } = execution;
   const { pausedPartial } = session;
-  const startBytes = pausedPartial ? getStepTotals(execution.steps).doneBytes : execution.getOperation().doneBytes;
+  const startBytes = (pausedPartial ? execution.stepCounter.totals : execution.getOperation()).doneBytes;
   const resumedBytes = pausedPartial?.sizeBytes ?? 0;
   session.pausedPartial = undefined;
   const errors = await fileWriter.copyFiles(

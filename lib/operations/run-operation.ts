@@ -24,18 +24,16 @@ export async function cleanUpOperation(execution: Execution, mayRetry: boolean):
   const isComplete = steps.every(isStepFinished);
   if (!isComplete) await removeEmptyDirectories(execution);
   if (isComplete || !mayRetry) await removeStagingDirectory(execution);
-  const sourcePaths = steps.map((step) => step.source.path);
-  await updateTrashRecords(execution, database, sourcePaths);
+  await updateTrashRecords(execution, database, steps);
 }
 
 function getOutcome(execution: Execution, failure: ErrorDetails | undefined): Outcome {
   const { steps, runner } = execution;
-  const unfinishedSteps = steps.filter((step) => !isStepFinished(step));
   const hasDoneStep = steps.some((step) => step.state === 'done' && !isDirectoryStep(step));
   const canUndo = hasDoneStep && UNDOABLE_KINDS.includes(execution.getOperation().kind);
   if (failure?.code === 'cancelled') return { state: 'cancelled', error: null, canRetry: !runner, canUndo };
-  if (unfinishedSteps.length > 0 || (failure && steps.length === 0)) {
-    const error = failure ?? unfinishedSteps.find((step) => step.error)?.error ?? null;
+  if (!steps.every(isStepFinished) || (failure && steps.length === 0)) {
+    const error = failure ?? steps.find((step) => step.error && !isStepFinished(step))?.error ?? null;
     return { state: 'failed', error, canRetry: true, canUndo };
   }
   const error = steps.find((step) => step.error)?.error ?? null;

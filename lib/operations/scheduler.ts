@@ -1,9 +1,9 @@
 import { AppError } from '@/lib/errors';
 
-import { PathSet } from './path-set';
+import type { PathSet } from './path-set';
 
 export interface LockRequest {
-  paths: readonly string[];
+  paths: PathSet;
   /** Bulk writers run one at a time: in parallel they would only slow each other down. */
   isBulkWriter?: boolean;
   /** Aborting it ends the wait. */
@@ -39,7 +39,7 @@ export function createScheduler(): Scheduler {
 
   return {
     async runExclusive({ paths, isBulkWriter = false, signal }, work) {
-      const job: Job = { paths: new PathSet(paths), isBulkWriter, isRunning: false, startJob: () => undefined };
+      const job: Job = { paths, isBulkWriter, isRunning: false, startJob: () => undefined };
       try {
         await new Promise<void>((resolve, reject) => {
           const endWait = (): void => reject(new AppError('cancelled'));

@@ -27,7 +27,7 @@ describe('a file that was edited after Replace was chosen', () => {
     const plan = await engine.planOperation(createTransferRequest(kind, [`${DOWNLOAD}/a.txt`], TRIP));
     phone.writeFiles({ [`${TRIP}/a.txt`]: 'edited' });
 
-    await engine.waitForOperation(await engine.executePlan(resolveConflicts(plan, ['replace'])));
+    await engine.waitForOperation(await engine.executePlan(await resolveConflicts(plan, ['replace'])));
 
     expect(readFiles(TRIP)).toEqual(EXPECTED_FILES);
   });

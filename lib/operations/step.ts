@@ -36,10 +36,19 @@ export interface Step {
   error?: ErrorDetails;
 }
 
-export type StepDraft = Omit<Step, 'index' | 'state'>;
+export type StepDraft = Pick<Step, 'action' | 'source' | 'fileCount' | 'targetPath' | 'movedToPath' | 'replacedFile'>;
 
 export function numberSteps(drafts: readonly StepDraft[]): Promise<Step[]> {
-  return mapInSlices(drafts, (draft, index) => ({ ...draft, index, state: 'pending' }));
+  return mapInSlices(drafts, ({ action, source, fileCount, targetPath, movedToPath, replacedFile }, index) => ({
+    index,
+    action,
+    state: 'pending',
+    source,
+    fileCount,
+    targetPath,
+    movedToPath,
+    replacedFile,
+  }));
 }
 
 export function isCopyStep({ action }: StepDraft): boolean {

@@ -1,35 +1,37 @@
 import { DAY_MS, TRASH_RETENTION_MS } from '@/constants/limits';
 import type { Database } from '@/lib/database/database';
-import { getPathKey } from '@/lib/files/paths';
-import { isOperationActive } from '@/lib/operations/operation';
+import { executeSql, sql } from '@/lib/database/sql-fragment';
+import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
-import { listPrefixKeys } from '@/lib/operations/path-set';
+import { PathSet } from '@/lib/operations/path-set';
+import { filterInSlices, forEachInSlices } from '@/lib/time-slices';
 
 import type { TrashItem } from './trash-item';
-import { updateTrashItem } from './trash-records';
 
-/** An `expiresAt` farther than this from the present suggests a wrong clock, now or when the item was trashed. */
+/** An `expiresAt` farther than this from the present comes from a wrong clock, such as that of another phone. */
 const MAX_EXPIRY_OFFSET_MS = 180 * DAY_MS;
 
 /** Restarts the retention period of each item whose `expiresAt` is implausible. */
-export async function resetImplausibleExpiry(database: Database, items: readonly TrashItem[]): Promise<void> {
+export async function resetImplausibleExpiry(database: Database): Promise<void> {
   const now = Date.now();
-  const implausibleItems = items.filter((item) => Math.abs(item.expiresAt - now) > MAX_EXPIRY_OFFSET_MS);
-  if (implausibleItems.length === 0) return;
-  await database.runTransaction(async (transaction) => {
-    for (const item of implausibleItems) {
-      await updateTrashItem(transaction, { ...item, expiresAt: now + TRASH_RETENTION_MS });
-    }
-  });
+  await executeSql(
+    database,
+    sql`UPDATE trash_items SET item = json_set(item, '$.expiresAt', ${now + TRASH_RETENTION_MS})
+      WHERE abs(item ->> 'expiresAt' - ${now}) > ${MAX_EXPIRY_OFFSET_MS}`,
+  );
 }
 
-/** Returns the expired `items`, except those of a restore that is active or has failed and can be retried. */
-export async function findExpiredItems(engine: OperationEngine, items: readonly TrashItem[]): Promise<TrashItem[]> {
-  const restoringKeys = new Set<string>();
-  for (const operation of engine.store.getState().operations.filter(({ kind }) => kind === 'restore')) {
-    const isUnfinished = isOperationActive(operation) || (operation.state === 'failed' && operation.canRetry);
-    const steps = isUnfinished ? await engine.listSteps(operation.id) : [];
-    for (const key of steps.flatMap((step) => listPrefixKeys(step.source.path))) restoringKeys.add(key);
+function isUnfinishedRestore(operation: FileOperation): boolean {
+  const { kind, state, canRetry } = operation;
+  return kind === 'restore' && (isOperationActive(operation) || (state === 'failed' && canRetry));
+}
+
+/** Returns `items` without those of a restore that is active, or has failed and can be retried. */
+export async function excludeRestoringItems(engine: OperationEngine, items: TrashItem[]): Promise<TrashItem[]> {
+  if (items.length === 0) return items;
+  const restoringPaths = new PathSet();
+  for (const { id } of engine.store.getState().operations.filter(isUnfinishedRestore)) {
+    await forEachInSlices(await engine.listSteps(id), (step) => restoringPaths.addPath(step.source.path));
   }
-  return items.filter((item) => item.expiresAt <= Date.now() && !restoringKeys.has(getPathKey(item.trashPath)));
+  return filterInSlices(items, (item) => !restoringPaths.hasMemberWithin(item.trashPath));
 }

@@ -2,27 +2,25 @@ import { TRASH_RETENTION_MS } from '@/constants/limits';
 import type { FileInfo } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
 import { statFiles, type Disk } from '@/lib/operations/disk';
-import { createPlanItems } from '@/lib/operations/plan-operation';
+import { readContent } from '@/lib/operations/plan-items';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
 
 import { getMetadataPath, getTrashDirectory, parseEntryName, parseMetadataName, type TrashItem } from './trash-item';
 import { parseMetadata, writeMetadata } from './trash-metadata';
 import { deleteTrashRecords, listTrashItems, saveTrashItems } from './trash-records';
 
-interface Entry {
-  id: string;
-  originalName: string;
-  file: FileInfo;
+/** The content of a trash directory, by item id. */
+interface Listing {
+  entries: Map<string, FileInfo>;
+  metadataFiles: Map<string, FileInfo>;
 }
 
-async function rebuildItem(
-  { services }: CoreRuntime,
-  disk: Disk,
-  { id, originalName, file }: Entry,
-): Promise<TrashItem> {
+async function rebuildItem({ services }: CoreRuntime, disk: Disk, id: string, file: FileInfo): Promise<TrashItem> {
   const [rootPath] = disk.rootPaths;
-  const [{ source, fileCount }] = await createPlanItems(disk, [file], () => file.path);
+  const originalName = parseEntryName(file.name)?.originalName ?? file.name;
+  const { source, fileCount } = await readContent(disk, file);
   // Without readable metadata, the item restores to the volume root and gets the full retention period.
   const { originalPath, deletedAt } = await services.fileSystem
     .readTextFile(getMetadataPath({ id, trashPath: file.path }))
@@ -33,18 +31,32 @@ async function rebuildItem(
   return { id, originalPath, trashPath, isDirectory, sizeBytes, fileCount, modifiedAt, deletedAt, expiresAt };
 }
 
-async function repairMetadata(disk: Disk, volume: Volume, files: FileInfo[], items: TrashItem[]): Promise<void> {
-  const itemIds = new Set(items.map((item) => item.id));
-  const metadataFiles = files.flatMap((file) => {
-    const id = parseMetadataName(file.name);
-    return id ? { ...file, id, isUsable: itemIds.has(id) && file.sizeBytes > 0 } : [];
+async function readListing({ services }: CoreRuntime, disk: Disk, volume: Volume): Promise<Listing> {
+  const trashDirectory = getTrashDirectory(volume.rootPath);
+  const [directory] = await statFiles(disk, [trashDirectory]);
+  // Created in advance, because a card that is full has no room for it. Internal storage has the journal reserve.
+  if (!directory && volume.kind !== 'internal' && !volume.readOnly) {
+    await disk.fileWriter.createDirectories([trashDirectory]);
+  }
+  const listing: Listing = { entries: new Map(), metadataFiles: new Map() };
+  await forEachInSlices(directory ? await services.fileSystem.listDirectory(trashDirectory) : [], (file) => {
+    const metadataId = parseMetadataName(file.name);
+    const entry = !metadataId && parseEntryName(file.name);
+    if (metadataId) listing.metadataFiles.set(metadataId, file);
+    if (entry) listing.entries.set(entry.id, file);
   });
-  const describedIds = new Set(metadataFiles.filter((file) => file.isUsable).map((file) => file.id));
-  await disk.fileWriter.deletePaths(metadataFiles.filter((file) => !file.isUsable).map((file) => file.path));
+  return listing;
+}
+
+async function repairMetadata(disk: Disk, volume: Volume, listing: Listing, items: TrashItem[]): Promise<void> {
+  const { entries, metadataFiles } = listing;
+  const isDescribed = (id: string): boolean => entries.has(id) && (metadataFiles.get(id)?.sizeBytes ?? 0) > 0;
+  const unusableIds = await filterInSlices([...metadataFiles.keys()], (id) => !isDescribed(id));
+  await disk.fileWriter.deletePaths(unusableIds.map((id) => (metadataFiles.get(id) as FileInfo).path));
   await writeMetadata(
     disk.fileWriter,
     volume,
-    items.filter((item) => !describedIds.has(item.id)),
+    await filterInSlices(items, ({ id }) => entries.has(id) && !isDescribed(id)),
   );
 }
 
@@ -55,29 +67,15 @@ async function repairMetadata(disk: Disk, volume: Volume, files: FileInfo[], ite
 export async function reconcileTrash(runtime: CoreRuntime, volume: Volume): Promise<void> {
   const { database, services } = runtime;
   const disk = { fileWriter: services.fileWriter, rootPaths: [volume.rootPath] };
-  const trashDirectory = getTrashDirectory(volume.rootPath);
-  const records = (await listTrashItems(database)).filter((item) => item.trashPath.startsWith(`${trashDirectory}/`));
-  const [directory] = await statFiles(disk, [trashDirectory]);
-  const files = directory ? await services.fileSystem.listDirectory(trashDirectory) : [];
-  // Created in advance, because a card that is full has no room for it. Internal storage has the journal reserve.
-  if (!directory && volume.kind !== 'internal' && !volume.readOnly)
-    await disk.fileWriter.createDirectories([trashDirectory]);
-
-  const entries = files.flatMap((file) => {
-    const parsedName = parseEntryName(file.name);
-    return parsedName ? { ...parsedName, file } : [];
-  });
-  const entryIds = new Set(entries.map((entry) => entry.id));
-  const recordIds = new Set(records.map((record) => record.id));
+  const records = await listTrashItems(database, { rootPaths: disk.rootPaths });
+  const listing = await readListing(runtime, disk, volume);
+  const recordIds = await collectInSlices(records, (record) => record.id);
   const rebuiltItems: TrashItem[] = [];
-  for (const entry of entries.filter(({ id }) => !recordIds.has(id))) {
-    rebuiltItems.push(await rebuildItem(runtime, disk, entry));
+  for (const id of await filterInSlices([...listing.entries.keys()], (entryId) => !recordIds.has(entryId))) {
+    rebuiltItems.push(await rebuildItem(runtime, disk, id, listing.entries.get(id) as FileInfo));
   }
+  rebuiltItems.sort((left, right) => left.deletedAt - right.deletedAt);
   await saveTrashItems(database, rebuiltItems, null);
-  await deleteTrashRecords(
-    database,
-    [...recordIds].filter((id) => !entryIds.has(id)),
-  );
-  const items = [...records.filter(({ id }) => entryIds.has(id)), ...rebuiltItems];
-  if (!volume.readOnly) await repairMetadata(disk, volume, files, items);
+  await deleteTrashRecords(database, await filterInSlices([...recordIds], (id) => !listing.entries.has(id)));
+  if (!volume.readOnly) await repairMetadata(disk, volume, listing, records.concat(rebuiltItems));
 }

@@ -4,6 +4,7 @@ import { KIB } from '@/constants/limits';
 import { getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
 import { RESERVE_BYTES } from '@/lib/operations/journal-reserve';
 import type { FileWriter } from '@/lib/services/operations/file-writer';
+import { mapInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
 
 import { getMetadataPath, type TrashItem } from './trash-item';
@@ -29,7 +30,7 @@ export function parseMetadata(text: string, rootPath: string): Pick<TrashItem, '
 export async function writeMetadata(fileWriter: FileWriter, volume: Volume, items: TrashItem[]): Promise<void> {
   if (items.length === 0) return;
   const hasSpace = volume.freeBytes > 2 * RESERVE_BYTES + items.length * CLUSTER_BYTES;
-  const metadataFiles = (hasSpace ? items : []).map((item) => ({
+  const metadataFiles = await mapInSlices(hasSpace ? items : [], (item) => ({
     path: getMetadataPath(item),
     text: JSON.stringify({
       relativePath: getRelativePath(item.originalPath, volume.rootPath),

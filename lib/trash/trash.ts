@@ -2,26 +2,21 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DAY_MS } from '@/constants/limits';
-import { sumBy } from '@/lib/collections';
 import type { FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
+import { PathSet } from '@/lib/operations/path-set';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
-import { findVolumeOfPath, isVolumeReadable, type Volume } from '@/lib/volumes/volume';
+import { isVolumeReadable, type Volume } from '@/lib/volumes/volume';
 
-import { findExpiredItems, resetImplausibleExpiry } from './expiry';
+import { excludeRestoringItems, resetImplausibleExpiry } from './expiry';
 import { remindOfExpiry } from './expiry-reminder';
 import { reconcileTrash } from './reconcile-trash';
 import { getTrashDirectory, type TrashItem } from './trash-item';
-import { listTrashItems } from './trash-records';
+import { listTrashItems, summarizeTrashItems, type TrashSummary } from './trash-records';
 
 /** A process can live for days, and some phones never run background jobs. */
 const RESUME_PURGE_INTERVAL_MS = DAY_MS / 4;
-
-export interface TrashSummary {
-  itemCount: number;
-  sizeBytes: number;
-}
 
 /** Files enter and leave the trash through the operation engine. This reads it, and purges it. */
 export interface Trash {
@@ -29,11 +24,16 @@ export interface Trash {
   store: StoreApi<{ revision: number }>;
   /** Returns the items on mounted volumes, newest first: all, or those that one operation trashed. */
   listItems(operationId?: string): Promise<TrashItem[]>;
-  getSummary(): Promise<TrashSummary>;
+  /** Counts the items on `volume`, or on all mounted volumes. */
+  getSummary(volume?: Volume): Promise<TrashSummary>;
   /** Deletes `items` permanently. */
   deleteItems(items: readonly TrashItem[]): Promise<FileOperation>;
   /** Matches the records to the trash directories, then deletes the expired items. One that fails stays for the next run. */
   purgeExpiredItems(): Promise<void>;
+}
+
+function getRootPaths(volumes: Volume[]): string[] {
+  return volumes.map((volume) => volume.rootPath);
 }
 
 export function createTrash(dependencies: CoreRuntime & { operationEngine: OperationEngine }): Trash {
@@ -50,17 +50,12 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     return storageMonitor.store.getState().volumes.filter(isVolumeReadable);
   }
 
-  async function listItems(operationId?: string): Promise<TrashItem[]> {
-    const volumes = getVolumes();
-    return (await listTrashItems(database, operationId)).filter((item) => findVolumeOfPath(volumes, item.trashPath));
-  }
-
   function deleteItems(items: readonly TrashItem[]): Promise<FileOperation> {
     return operationEngine.runOperation({ kind: 'delete', sourcePaths: items.map((item) => item.trashPath) });
   }
 
   function reconcileVolume(volume: Volume): Promise<void> {
-    const lock = { paths: [getTrashDirectory(volume.rootPath)] };
+    const lock = { paths: new PathSet([getTrashDirectory(volume.rootPath)]) };
     return operationEngine.runExclusive(lock, () => reconcileTrash(dependencies, volume));
   }
 
@@ -70,13 +65,15 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     await operationEngine.recoverOperations();
     // One failing drive must not stop the purge of the others.
     const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
-    await resetImplausibleExpiry(database, await listItems());
+    await resetImplausibleExpiry(database);
     markChanged();
-    const writableVolumes = getVolumes().filter((volume) => !volume.readOnly);
-    const deletableItems = (await listItems()).filter((item) => findVolumeOfPath(writableVolumes, item.trashPath));
-    const expiredItems = await findExpiredItems(operationEngine, deletableItems);
+    const rootPaths = getRootPaths(getVolumes().filter((volume) => !volume.readOnly));
+    const expiredItems = await excludeRestoringItems(
+      operationEngine,
+      await listTrashItems(database, { rootPaths, maxExpiresAt: Date.now() }),
+    );
     if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
-    await remindOfExpiry(dependencies, await listItems());
+    await remindOfExpiry(dependencies, getRootPaths(getVolumes()));
     for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
 
@@ -100,11 +97,9 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
 
   return {
     store,
-    listItems,
-    async getSummary() {
-      const items = await listItems();
-      return { itemCount: items.length, sizeBytes: sumBy(items, (item) => item.sizeBytes) };
-    },
+    listItems: (operationId) => listTrashItems(database, { operationId, rootPaths: getRootPaths(getVolumes()) }),
+    getSummary: (volume) =>
+      summarizeTrashItems(database, { rootPaths: getRootPaths(volume ? [volume] : getVolumes()) }),
     deleteItems,
     purgeExpiredItems: purgeExclusively,
   };

@@ -38,7 +38,7 @@ function getTopLevelPaths(directoryPath: string, relativePaths: string[]): strin
 async function startReplacing({ operationEngine }: AppProcess, request: OperationRequest): Promise<string> {
   const plan = await operationEngine.planOperation(request);
   return operationEngine.executePlan(
-    resolveConflicts(
+    await resolveConflicts(
       plan,
       plan.conflicts.map(() => 'replace'),
     ),

@@ -35,7 +35,7 @@ export async function createEngineFixture(files: Record<string, FileSpec> = {}):
     async runRequest(request, resolution = 'keep_both') {
       const plan = await engine.planOperation(request);
       const resolutions = plan.conflicts.map(() => resolution);
-      return engine.waitForOperation(await engine.executePlan(resolveConflicts(plan, resolutions)));
+      return engine.waitForOperation(await engine.executePlan(await resolveConflicts(plan, resolutions)));
     },
     startRequest: async (request) => engine.executePlan(await engine.planOperation(request)),
     readFiles: (directoryPath) =>

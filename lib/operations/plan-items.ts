@@ -1,0 +1,34 @@
+import { sumBy } from '@/lib/collections';
+import type { FileInfo } from '@/lib/files/file-info';
+import { mapInSlices } from '@/lib/time-slices';
+
+import type { Disk } from './disk';
+import type { PlanItem } from './operation-plan';
+
+type Content = Pick<PlanItem, 'source' | 'descendants' | 'fileCount'>;
+
+const NO_DESCENDANTS: readonly FileInfo[] = [];
+
+/** Reads the tree of a directory, and returns it with its size and file count. A file is its own content. */
+export async function readContent({ fileWriter }: Disk, source: FileInfo): Promise<Content> {
+  if (!source.isDirectory) return { source, descendants: NO_DESCENDANTS, fileCount: 1 };
+  const descendants = await fileWriter.listTree(source.path);
+  const files = descendants.filter((file) => !file.isDirectory);
+  const sizeBytes = sumBy(files, (file) => file.sizeBytes);
+  return { source: { ...source, sizeBytes }, descendants, fileCount: files.length };
+}
+
+export async function createPlanItems(
+  disk: Disk,
+  sources: readonly FileInfo[],
+  getTarget: (source: FileInfo) => Pick<PlanItem, 'targetPath' | 'isCopied'>,
+): Promise<PlanItem[]> {
+  const items = await mapInSlices<FileInfo, PlanItem>(sources, (source) => {
+    const { targetPath, isCopied } = getTarget(source);
+    return { source, descendants: NO_DESCENDANTS, fileCount: 1, targetPath, isCopied };
+  });
+  for (const item of items.filter(({ source }) => source.isDirectory)) {
+    Object.assign(item, await readContent(disk, item.source));
+  }
+  return items;
+}
