@@ -47,7 +47,7 @@ export function useSubmitRequest(): RequestSubmitter {
     const intent = followUp ?? (await languageAssistant.parseRequest(text, options));
     const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
     if (intent.action === 'duplicates') navigation.push('Duplicates', { filters: intent.filters });
-    else if (intent.isAboutTrash) navigation.push('Trash');
+    else if (intent.referral === 'trash') navigation.push('Trash');
     else navigation.push('Result', { query });
     // A follow-up means nothing without the result that it followed.
     if (!followUp) runAction(() => saveQuery(query));

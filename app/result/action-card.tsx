@@ -1,19 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRunFileAction } from '@/components/requests/use-run-file-action';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useHasAllFilesAccess } from '@/hooks/use-storage';
 import { hasErrorCode } from '@/lib/errors';
-import type { FileFilters } from '@/lib/files/file-filters';
-import { getParentPath } from '@/lib/files/paths';
-import type { Intent } from '@/lib/intent/intent';
-import { getListAction, getOfferedAction, type ListAction } from '@/lib/requests/file-actions';
+import type { ListAction } from '@/lib/requests/file-actions';
+
+import type { RequestedAction } from './use-requested-action';
 
 const ACTION_ICONS: Record<ListAction, IconName> = {
   move: 'drive-file-move',
@@ -26,36 +22,6 @@ const ACTION_ICONS: Record<ListAction, IconName> = {
   convert: 'transform',
   compress: 'compress',
 };
-
-const WRITING_ACTIONS: ListAction[] = ['move', 'copy', 'zip', 'extract'];
-
-export interface RequestedAction {
-  action: ListAction | null;
-  isPending: boolean;
-  isDone: boolean;
-  /** The directory that holds the first file that the action wrote. */
-  outputDirectory: string | null;
-  error: Error | null;
-  openConfirmation(): void;
-}
-
-/** Opens the Confirm sheet of a stated action once, when the result appears. An offered action waits for its button. */
-export function useRequestedAction(intent: Intent, filters: FileFilters): RequestedAction {
-  const runFileAction = useRunFileAction();
-  const statedAction = useHasAllFilesAccess() ? getListAction(intent) : null;
-  const action = statedAction ?? getOfferedAction(intent);
-  const { mutate, isPending, data, error } = useMutation({
-    mutationFn: () => runFileAction({ ...intent, kind: 'file_action', action, filters }),
-  });
-  const openConfirmation = (): void => mutate();
-  const openInitialConfirmation = useEffectEvent(openConfirmation);
-  useEffect(() => {
-    if (statedAction) openInitialConfirmation();
-  }, [statedAction]);
-  const outputPath = action && WRITING_ACTIONS.includes(action) ? data?.outputPaths[0] : undefined;
-  const outputDirectory = outputPath ? getParentPath(outputPath) : null;
-  return { action, isPending, isDone: Boolean(data), outputDirectory, error, openConfirmation };
-}
 
 /** The state of the requested action, and a button that opens its Confirm sheet again. */
 export function ActionCard({

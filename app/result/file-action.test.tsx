@@ -102,6 +102,13 @@ test('an action on the biggest file selects that file alone', async () => {
   expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['a.jpg']);
 });
 
+test('an action on the two biggest files selects those alone', async () => {
+  phone.writeFiles({ [`${INTERNAL_ROOT}/Music/Ooty.mp3`]: 'a' });
+  await submitOnPhone('copy the 2 biggest songs to the Taxes folder');
+  await confirmAction('Copy');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['Manali.mp3', 'Shimla.mp3']);
+});
+
 test('a request to restore files opens the trash', async () => {
   await submitOnPhone('restore my deleted photos');
   expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();

@@ -26,18 +26,20 @@ import { useSaveFileCount } from '@/hooks/use-history';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
-import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/filters/default-presentation';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
+import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/requests/default-presentation';
 import { getRequestedFilters } from '@/lib/requests/file-actions';
 
-import { ActionCard, useRequestedAction } from './action-card';
+import { ActionCard } from './action-card';
+import { MatchingDirectories } from './matching-directories';
 import { NextStep } from './next-step';
 import { NoMatch } from './no-match';
 import { ReportButton } from './report-button';
 import { RequestBox } from './request-box';
 import { ResultNotices } from './result-notices';
 import { ResultTotals } from './result-totals';
+import { useRequestedAction } from './use-requested-action';
 
 /** Keeps the history entry of `query` up to date with the number of files that it finds. */
 function useRecordFileCount(query: Query, fileCount: number | undefined): void {
@@ -53,7 +55,8 @@ function useRecordFileCount(query: Query, fileCount: number | undefined): void {
 export function FileResult({ query }: { query: Query }): ReactElement {
   const { intent } = query;
   const { t } = useTranslation(['result', 'filters', 'common']);
-  const [filters, setFilters] = useState(getRequestedFilters(intent));
+  const [requestedFilters] = useState(() => getRequestedFilters(intent));
+  const [filters, setFilters] = useState(requestedFilters);
   const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(intent));
   const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
   const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
@@ -67,7 +70,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
   const requestedAction = useRequestedAction(intent, filters);
-  const isAsRequested = filters === intent.filters;
+  const isAsRequested = filters === requestedFilters;
   useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
 
   const showFilterSheet = (): void => void editFilters(filters).then(setFilters);
@@ -102,6 +105,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
       )}
       <ResultNotices filters={filters} />
       <ActionCard {...requestedAction} hasFiles={files.length > 0} />
+      {filters.text !== null && <MatchingDirectories name={filters.text} />}
       {totals && totals.fileCount > 0 && (
         <ResultTotals
           totals={totals}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
+import { useFormatIntent } from '@/components/requests/use-format-intent';
 import { Header } from '@/components/ui/header';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import type { Query } from '@/lib/history/query';
@@ -20,11 +21,9 @@ interface ReplyResultProps {
 
 /** The frame of a reply that is not a list of files. */
 export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): ReactElement {
-  const { t } = useTranslation(['result', 'ask', 'answers']);
+  const { t } = useTranslation('result');
   const { composerProps, editRequest } = useComposer();
-  const { kind, action, hasSeveralSteps } = query.intent;
-  const kindTitle = action === 'free_space' ? t('freeSpaceTitle') : t(`ask:kind_${kind}`);
-  const title = hasSeveralSteps ? t('answers:planTitle') : kindTitle;
+  const title = useFormatIntent()(query.intent);
   return (
     <Screen
       header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={title} />} />}

@@ -10,6 +10,7 @@ async function askOnTestPhone(request: string) {
   const phone = await createTestPhone({
     [`${INTERNAL_ROOT}/Download/Electricity bill Dec.pdf`]: { content: 'a', ageDays: 2 },
     [`${INTERNAL_ROOT}/Documents/Lease.pdf`]: { content: 'b', ageDays: 2 },
+    [`${INTERNAL_ROOT}/Documents/Taxes/`]: '',
     [`${INTERNAL_ROOT}/Movies/Short.mp4`]: { content: 'c', ageDays: 2 },
     [`${INTERNAL_ROOT}/Movies/Long.mp4`]: { sizeBytes: 60_000_000, ageDays: 2 },
   });
@@ -50,6 +51,23 @@ test('a follow-up refines the result on screen', async () => {
   await findTotal('2 files');
   await submitRequest('only the big ones');
   expect(await findTotal('1 file')).toBeOnTheScreen();
+});
+
+test('a follow-up sorts the result on screen', async () => {
+  await askOnTestPhone('pdfs');
+  await findTotal('2 files');
+  await submitRequest('sort by name');
+  expect(await screen.findByText('Name, A to Z')).toBeOnTheScreen();
+});
+
+test('a format narrows its type', async () => {
+  await askOnTestPhone('mkv files');
+  expect(await screen.findByText('Without “mkv” there are 2 files.')).toBeOnTheScreen();
+});
+
+test('a request that names a directory lists that directory', async () => {
+  await askOnTestPhone('files in the Taxes folder');
+  expect(await screen.findByRole('button', { name: 'Taxes' })).toBeOnTheScreen();
 });
 
 test('a request that is not understood offers refine chips', async () => {

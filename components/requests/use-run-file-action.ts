@@ -13,10 +13,10 @@ import { useVolumes } from '@/hooks/use-storage';
 import { sortFiles } from '@/lib/browse/sort-files';
 import { AppError } from '@/lib/errors';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
-import { SORT_ORDERS } from '@/lib/filters/default-presentation';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import type { FileOperation } from '@/lib/operations/operation';
+import { SORT_ORDERS } from '@/lib/requests/default-presentation';
 import {
   createSourceGrouper,
   createTransferRequest,
@@ -58,10 +58,12 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     const chatLabels = { whatsapp: t('filters:location_whatsapp'), telegram: t('filters:location_telegram') };
     const otherMatches = { label: t('otherMatches'), isSelected: false };
     const getSourceGroup = createSourceGrouper(action, intent.filters);
+    // "Send my latest bill" means the first of the sorted files.
+    const firstPaths = intent.fileLimit === null ? null : new Set(getPaths(files.slice(0, intent.fileLimit)));
     function getGroup(file: FileInfo): GroupAssignment {
-      // "Send my latest bill" means the first of the sorted files.
-      if (intent.order) return file.path === files[0].path ? { label: file.name } : otherMatches;
+      if (firstPaths && !firstPaths.has(file.path)) return otherMatches;
       const { chatLocation, directoryName, isSelected } = getSourceGroup(file);
+      if (intent.fileLimit === 1) return { label: file.name, isSelected };
       return { label: chatLocation ? chatLabels[chatLocation] : directoryName, isSelected };
     }
     return { getGroup, filterLabels: describeFilters(intent.filters, labelContext).map((chip) => chip.label) };

@@ -92,6 +92,8 @@ export const BENGALI: Lexicon = {
     start: 'চালু, লাগা(ও|ন)',
     negation: 'না, নয়, ছাড়া, বাদে, বাদ, কিন্তু',
     qualifier: 'ঝাপসা, অস্পষ্ট, যদি',
+    recurring: 'প্রতিদিন*, রোজ, প্রত্যেকদিন, দৈনিক',
+    every: 'প্রতি, প্রত্যেক',
     imprecise: 'কিছু, একটি, একটা, আধার, ভোটার',
     destructiveMention: 'মুছ*',
     question: 'কি, কী, কোন, কেমন',

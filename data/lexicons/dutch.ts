@@ -100,6 +100,8 @@ export const DUTCH: Lexicon = {
     start: 'zet(ten|), opzetten',
     negation: 'niet, geen, nooit, behalve, zonder, maar, uitgezonderd',
     qualifier: 'wazige, onscherpe, als',
+    recurring: 'dagelijks(e|), wekelijks(e|), doordeweeks, (elke|iedere) morgen',
+    every: 'elk(e|), ieder(e|)',
     imprecise: 'een, enkele, sommige, paar, grootste',
     question: 'wat, welk(e|), hoe, heb ik, is er, zijn er, staat',
     factQuestion: 'wanneer, hoeveel, wie, hoe laat',

@@ -88,6 +88,8 @@ export const GUJARATI: Lexicon = {
     directions: 'રસ્તો, દિશા*',
     negation: 'ના, ન, નહીં, નહિ, નથી, સિવાય*, વગર, વિના, પણ',
     qualifier: 'ઝાંખ(ા|ી), અસ્પષ્ટ, જો',
+    recurring: 'દરરોજ, રોજ, દૈનિક',
+    every: 'દર, દરેક',
     imprecise: 'કેટલાક, થોડા, આધાર',
     destructiveMention: 'કાઢ*, હટાવ*, ખસેડ*',
     question: 'શું, કયા, કઈ',

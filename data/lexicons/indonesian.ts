@@ -98,6 +98,8 @@ export const INDONESIAN: Lexicon = {
     start: 'setel, nyalakan, pasang, mulai, hidupkan',
     negation: 'jangan, tidak, bukan, tak, nggak, kecuali, selain, tanpa, tapi, tetapi',
     qualifier: 'buram, sudah, jika',
+    recurring: 'harian, hari kerja',
+    every: 'setiap, tiap',
     imprecise: 'beberapa, sebuah, terbesar',
     question: 'apa, apakah, bagaimana, adakah',
     factQuestion: 'kapan, berapa, siapa',

@@ -47,6 +47,11 @@ type FileConcept =
   | 'downloads' | 'camera' | 'screenshots' | 'whatsapp' | 'telegram' | 'bluetooth' | 'documents'
   | 'sd_card' | 'usb' | 'internal'
   | 'file' | 'directory' | 'everything' | 'duplicate' | 'nearby' | 'trashBin'
+  | 'singular' // A word for files that names one of them: photo, bill.
+  | 'extension' // A type word that is also the start of its files' extension: png, xls.
+  | 'excel' | 'powerpoint'
+  | 'byName' | 'byDate' | 'bySize' | 'byType'
+  | 'sort' // Adds nothing to the order that another word states: sorted, descending.
   | 'named' // Introduces name words: called, containing.
   | 'topic' // A common subject of files, safe as a name word in a destructive request: wedding, electricity.
   | 'paperwork'; // A document that has no DocKind: certificate, statement.
@@ -72,7 +77,11 @@ type PhoneConcept =
 type ModifierConcept =
   | 'negation' // Negations and exceptions.
   | 'qualifier' // A condition that no filter represents: blurry, already.
-  | 'recurring' // Every day. Alarms and reminders are set once.
+  | 'recurring' // Daily. Alarms and reminders are set once.
+  | 'every' // Means `recurring` before a day or a unit of time.
+  | 'all'
+  | 'subject' // A pronoun that makes the verb after it a statement: we delete.
+  | 'tagQuestion' // A `negation` that only softens a request when it ends one: "dikhao na".
   | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
   | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
   | 'deleted' // The `destructiveMention` of files that are in the trash.
@@ -105,6 +114,8 @@ export interface Lexicon {
   wordOrder: 'verb-first' | 'verb-final' | 'mixed';
   /** An hour without a part of the day is read on the 24-hour clock. */
   uses24HourClock?: boolean;
+  /** What people type in place of a character of `words`. Each phrase is listed in both spellings. */
+  substitutions?: Record<string, string>;
   words: Vocabulary;
   /** Case endings that follow a `stem*`. */
   endings?: Vocabulary;

@@ -90,6 +90,8 @@ export const MARATHI: Lexicon = {
     start: 'लाव(ा|)',
     negation: 'नको, नका, नकोस, नाही, नये, सोडून, शिवाय, वगळ(ता|ून), पण',
     qualifier: 'अस्पष्ट, धूसर, जर',
+    recurring: 'रोज, दररोज, रोजच*, नेहमी',
+    every: 'दर, प्रत्येक',
     imprecise: 'काही, आधार',
     destructiveMention: 'हटव*, हलव*',
     question: 'काय, कोणत*, कसे',

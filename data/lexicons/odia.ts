@@ -87,6 +87,8 @@ export const ODIA: Lexicon = {
     directions: 'ରାସ୍ତା, ବାଟ',
     negation: 'ନାହିଁ, ନା, ନ, ନୁହେଁ, କରନି, ଛଡ଼ା, ଛାଡ଼ି, ବ୍ୟତୀତ, ବିନା, କିନ୍ତୁ',
     qualifier: 'ଅସ୍ପଷ୍ଟ, ଝାପ୍ସା, ଯଦି',
+    recurring: 'ପ୍ରତିଦିନ*, ସବୁଦିନ*, ଦୈନିକ',
+    every: 'ପ୍ରତି, ପ୍ରତ୍ୟେକ',
     imprecise: 'କିଛି, ଆଧାର',
     destructiveMention: 'ହଟା*, ଲିଭା*, ଘୁଞ୍ଚା*',
     question: 'କଣ, କେଉଁ, କିପରି',

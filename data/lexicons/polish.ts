@@ -106,6 +106,8 @@ export const POLISH: Lexicon = {
     start: 'włącz(yć|), zapuść',
     negation: 'nie, nigdy, oprócz, poza, bez, ale, z wyjątkiem, prócz',
     qualifier: 'rozmazane, nieostre, już, jeśli',
+    recurring: 'codziennie, codzienny, co (dzień|tydzień|rano|wieczór), dni robocze',
+    every: 'każd(y|ą|ego|ej|e)',
     imprecise: 'kilka, niektóre, jak(ąś|ieś|iś), największe, coś',
     question: 'czy, jak(i|a|ie|), co, któr(ą|ej)',
     factQuestion: 'kiedy, ile, kto',

@@ -88,6 +88,8 @@ export const PUNJABI: Lexicon = {
     start: 'ਲਗਾ(ਓ|), ਲਾਓ',
     negation: 'ਨਾ, ਨਹੀਂ, ਮਤ, ਛੱਡ, ਬਿਨਾਂ, ਇਲਾਵਾ, ਸਿਵਾ(ਏ|), ਪਰ',
     qualifier: 'ਧੁੰਦਲ*, ਜੇ, ਬੇਕਾਰ',
+    recurring: 'ਰੋਜ਼, ਰੋਜ਼ਾਨਾ',
+    every: 'ਹਰ, ਹਰੇਕ',
     imprecise: 'ਕੁਝ, ਇੱਕ, ਆਧਾਰ',
     destructiveMention: 'ਮਿਟਾ*, ਹਟਾ*',
     question: 'ਕੀ, ਕਿਹੜ*, ਕਿਵੇਂ',

@@ -8,7 +8,7 @@ export const SPANISH: Lexicon = {
     filler: 'me, yo, quiero, quisiera, necesito, me gustaría, gracias, para mí, ahora, quiero que',
     polite: 'por favor, puedes, podrías, puede',
     fileFiller: 'que, está(n|), son, hay, tengo, recibid(o|a)s, guardad(o|a)s, descargad(o|a|os|as), tamaño',
-    article: 'el, la, los, las, un, una, mi, mis, todos, todas',
+    article: 'el, la, los, las, un, una, mi, mis, todos, todas, todos los, todas las',
     and: 'y, o, luego',
     than: 'que',
     between: 'entre',
@@ -106,6 +106,9 @@ export const SPANISH: Lexicon = {
     start: 'pon(er|me|ga|gas|)',
     negation: 'no, nunca, excepto, salvo, sin, pero, ni, menos (el|la|los|las)',
     qualifier: 'borros(o|a)s, ya, si',
+    recurring: `
+      diari(o|a), diariamente, todos los (días|domingos|sábados), todas las (mañanas|noches|tardes), entre semana`,
+    every: 'cada, todos los, todas las',
     imprecise: 'un, una, algun(os|as), algo',
     question: 'qué (alarma|hay|es|puedo|tiempo), cuál(es|), cómo, cuánt(os|as)',
     factQuestion: 'cuándo, cuánt(o|a), quién',

@@ -67,4 +67,8 @@ export const ASK_MESSAGES = {
   kind_music: { en: 'Music', hi: 'संगीत', de: 'Musik', fr: 'Musique' },
   kind_summarise: { en: 'Summary', hi: 'सारांश', de: 'Kurzfassung', fr: 'Résumé' },
   kind_answer: { en: 'Answer', hi: 'जवाब', de: 'Antwort', fr: 'Réponse' },
+  referral_trash: { en: 'Trash', hi: 'ट्रैश', de: 'Papierkorb', fr: 'Corbeille' },
+  referral_reminders: { en: 'Reminders', hi: 'रिमाइंडर', de: 'Erinnerungen', fr: 'Rappels' },
+  referral_clock: { en: 'Clock', hi: 'घड़ी', de: 'Uhr', fr: 'Horloge' },
+  referral_recurrence: { en: 'Repeating', hi: 'दोहराव', de: 'Wiederholung', fr: 'Répétition' },
 } as const satisfies Catalog;

@@ -215,4 +215,36 @@ export const ASSISTANT_MESSAGES = {
     de: 'Keine Musik-App auf diesem Telefon nimmt eine Suche an.',
     fr: 'Aucune application de musique de ce téléphone n’accepte de recherche.',
   },
+  recurrenceTitle: {
+    en: 'Nothing was set',
+    hi: 'कुछ सेट नहीं हुआ',
+    de: 'Nichts wurde gestellt',
+    fr: 'Rien n’a été programmé',
+  },
+  recurrenceMessage: {
+    en: 'Almari sets alarms and reminders that ring once. Ask for a single time, or set a repeating alarm in the clock app.',
+    hi: 'Almari के अलार्म और रिमाइंडर एक ही बार बजते हैं। कोई एक समय बताएँ, या घड़ी ऐप में दोहराने वाला अलार्म लगाएँ।',
+    de: 'Wecker und Erinnerungen von Almari klingeln einmal. Nenne einen einzelnen Zeitpunkt oder stell die Wiederholung in der Uhr-App ein.',
+    fr: 'Les alarmes et rappels d’Almari sonnent une seule fois. Indiquez un seul moment, ou réglez une alarme récurrente dans l’horloge.',
+  },
+  clockReferralTitle: {
+    en: 'That is in the clock app',
+    hi: 'यह घड़ी ऐप में होगा',
+    de: 'Das geht in der Uhr-App',
+    fr: 'Cela se fait dans l’horloge',
+  },
+  clockReferralMessage: {
+    en: 'Almari sets new alarms and timers. The clock app lists, changes and cancels them.',
+    hi: 'Almari नए अलार्म और टाइमर लगाता है। उन्हें घड़ी ऐप में देख, बदल या हटा सकते हैं।',
+    de: 'Almari stellt neue Wecker und Timer. Ansehen, ändern und löschen kannst du sie in der Uhr-App.',
+    fr: 'Almari crée des alarmes et des minuteurs. L’horloge permet de les voir, de les modifier et de les annuler.',
+  },
+  remindersReferralTitle: { en: 'Your reminders', hi: 'आपके रिमाइंडर', de: 'Deine Erinnerungen', fr: 'Vos rappels' },
+  remindersReferralMessage: {
+    en: 'See or cancel them in the list. To change one, cancel it and ask again.',
+    hi: 'इन्हें सूची में देखें या रद्द करें। बदलना हो तो रद्द करके फिर से कहें।',
+    de: 'In der Liste kannst du sie ansehen und löschen. Zum Ändern lösch eine und frag neu.',
+    fr: 'Consultez-les ou annulez-les dans la liste. Pour en modifier un, annulez-le et redemandez.',
+  },
+  showReminders: { en: 'Show reminders', hi: 'रिमाइंडर देखें', de: 'Zur Liste', fr: 'Voir les rappels' },
 } as const satisfies Catalog;

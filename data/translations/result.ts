@@ -169,4 +169,5 @@ export const RESULT_MESSAGES = {
     fr: 'Les fichiers de messagerie sont décochés\u00a0: une fois déplacés, ils ne s’ouvrent plus dans la discussion.',
   },
   actionDone: { en: 'Done.', hi: 'हो गया।', de: 'Erledigt.', fr: 'C’est fait.' },
+  matchingDirectories: { en: 'Folders', hi: 'फ़ोल्डर', de: 'Ordner', fr: 'Dossiers' },
 } as const satisfies Catalog;

@@ -1,4 +1,5 @@
 import type { RequestLanguage } from '@/constants/languages';
+import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 
 export const INTENT_KINDS = [
@@ -47,7 +48,10 @@ export type ContactChannel = (typeof CONTACT_CHANNELS)[number];
 
 export type ChatApp = 'whatsapp' | 'telegram' | 'signal';
 
-export type ResultOrder = 'largest' | 'smallest' | 'newest' | 'oldest';
+export type ResultOrder = 'largest' | 'smallest' | 'newest' | 'oldest' | 'name' | 'type';
+
+/** Where the user can do what a rejected request asks. `recurrence` is a repeating alarm or reminder. */
+export type Referral = 'trash' | 'reminders' | 'clock' | 'recurrence';
 
 /** A parsed request. A field that the request does not state is `null`. */
 export interface Intent {
@@ -58,6 +62,10 @@ export interface Intent {
   action: FileAction | DeviceTopic | 'duplicates' | null;
   /** The files that come first in the result. */
   order: ResultOrder | null;
+  /** How many files, from the first in `order`, an action applies to. */
+  fileLimit: number | null;
+  /** The start of the extension that narrows `filters.types`: png, xls. */
+  extension: string | null;
   /** A StorageLocation, or a directory name as typed. `nearby` for a share with a nearby phone. */
   destination: string | null;
   /** The amount that a `free_space` request names. */
@@ -81,10 +89,9 @@ export interface Intent {
   hasSeveralSteps: boolean;
   /** A trash or move request is negated or has a qualifier that was not understood. No model may override this. */
   isDestructiveRejection: boolean;
-  /** The action of a request that was rejected only because its name words are unknown. The result offers it. */
+  /** The action of a request that was rejected only for a doubt that the listed files settle. The result offers it. */
   unconfirmedAction: 'move' | 'trash' | null;
-  /** The request asks to see, restore or empty the trash, which the user does on the Trash screen. */
-  isAboutTrash: boolean;
+  referral: Referral | null;
   /** A model supplied the Intent, so the reply says that AI can be wrong. */
   isModelParsed: boolean;
 }
@@ -100,6 +107,8 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     filters: EMPTY_FILTERS,
     action: null,
     order: null,
+    fileLimit: null,
+    extension: null,
     destination: null,
     targetBytes: null,
     contactQuery: null,
@@ -117,8 +126,14 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     hasSeveralSteps: false,
     isDestructiveRejection: false,
     unconfirmedAction: null,
-    isAboutTrash: false,
+    referral: null,
     isModelParsed: false,
     ...overrides,
   };
+}
+
+/** Whether a model may read the request again. No model knows about the trash or repeats an alarm. */
+export function canReparse({ confidence, isDestructiveRejection, hasSeveralSteps, referral }: Intent): boolean {
+  const isSettled = isDestructiveRejection || hasSeveralSteps || referral === 'trash' || referral === 'recurrence';
+  return confidence < CONFIDENCE_THRESHOLD && !isSettled;
 }

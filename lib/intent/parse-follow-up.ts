@@ -4,10 +4,10 @@ import type { FileFilters } from '@/lib/files/file-filters';
 import { intersectFilters, mergeFilters } from './combine-filters';
 import type { Intent } from './intent';
 import { completeReading, parseRequest, type ParseOptions } from './parse-request';
-import { isDestructive, isUnambiguous } from './rules/destructive-guards';
+import { isDestructive } from './rules/destructive-guards';
 import { describeDocuments } from './rules/document-question';
-import { createCommandReading } from './rules/file-action';
-import { CONFIDENCE, UNSURE, type Reading } from './rules/rule';
+import { createCommandReading, rateDestructiveCommand } from './rules/file-action';
+import { REJECTED, UNSURE, type Reading } from './rules/rule';
 import { describeSearch } from './rules/search';
 import { hasConcept, includesConcept, mentionsConcept, type Sentence } from './sentence';
 import { parseFileCommand, type FileCommand } from './slots/file-command';
@@ -20,7 +20,8 @@ const MAX_UNEXPLAINED_TERMS = 2;
 /** "Them" and "only" refer to the previous result, and so does a request that names no files of its own. */
 function refersToResult({ terms, hasFileNoun, nameTerms, unexplainedTerms }: FileDescription): boolean {
   if (includesConcept(nameTerms, 'unserved', 'manage') || unexplainedTerms.length > MAX_UNEXPLAINED_TERMS) return false;
-  return includesConcept(terms, 'anaphor', 'only') || (!hasFileNoun && nameTerms.length === 0);
+  const namesOwnFiles = hasFileNoun || (nameTerms.length > 0 && !includesConcept(terms, 'named'));
+  return includesConcept(terms, 'anaphor', 'only') || !namesOwnFiles;
 }
 
 function readAction(sentence: Sentence, command: FileCommand, previousFilters: FileFilters): Reading | null {
@@ -32,10 +33,11 @@ function readAction(sentence: Sentence, command: FileCommand, previousFilters: F
   if (namesLocation && !includesConcept(description.terms, 'anaphor', 'only')) return null;
   const filters = intersectFilters(previousFilters, description.filters);
   if (command.hasSeveralSteps) return { ...UNSURE, filters: filters ?? previousFilters, hasSeveralSteps: true };
-  const isUnderstood = isDestructive(action) ? isUnambiguous(command, sentence) : description.isRepresentable;
-  if (!filters || !isUnderstood || mentionsConcept(sentence, 'duplicate'))
-    return { confidence: CONFIDENCE.rejected, filters: previousFilters };
-  return { ...createCommandReading(command), filters };
+  const rating = isDestructive(action) ? rateDestructiveCommand(command, sentence, action) : {};
+  if (!filters || !description.isRepresentable || rating === REJECTED || mentionsConcept(sentence, 'duplicate')) {
+    return { ...REJECTED, filters: previousFilters };
+  }
+  return { ...createCommandReading(command), ...rating, filters };
 }
 
 function readRefinement(sentence: Sentence, previousFilters: FileFilters): Reading | null {
@@ -44,16 +46,17 @@ function readRefinement(sentence: Sentence, previousFilters: FileFilters): Readi
   if (!refersToResult(description)) return null;
   const filters = mergeFilters(previousFilters, description.filters);
   if (isSummary) return { kind: 'summarise', filters };
-  if (!description.isRepresentable) return { confidence: CONFIDENCE.rejected, filters: previousFilters };
+  if (!description.isRepresentable) return { ...REJECTED, filters: previousFilters };
   const isDuplicates = mentionsConcept(sentence, 'duplicate');
-  const { order } = description;
+  const { order, extension } = description;
   const hasCondition =
     isDuplicates || order !== null || countConditions(description.filters) > 0 || description.filters.text !== null;
   const isBareName =
     sentence.terms.length === 1 &&
-    !hasConcept(sentence.terms[0], 'large', 'superlative', 'monthName', 'number', 'today', 'yesterday');
+    order === null &&
+    !hasConcept(sentence.terms[0], 'large', 'monthName', 'number', 'today', 'yesterday');
   return hasCondition && !isBareName
-    ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters, order }
+    ? { kind: 'search', action: isDuplicates ? 'duplicates' : null, filters, order, extension }
     : null;
 }
 

@@ -1,10 +1,13 @@
+import { REQUEST_LANGUAGES } from '@/constants/languages';
 import { CONFIDENCE_THRESHOLD, GIB, MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { LEXICONS } from '@/data/lexicons';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { CASE_TIME, readProjectCases } from '@/training/request-cases';
 import { scoreCases } from '@/training/score-cases';
 
 import type { Intent } from './intent';
 import { parseRequest } from './parse-request';
+import { expandPhrases } from './tagging/lexicon-entries';
 
 function parseText(text: string): Intent {
   return parseRequest(text, { now: CASE_TIME });
@@ -65,6 +68,18 @@ test.each([
   expect(parseText(text)).toMatchObject({ ...expectedFields, action: null });
 });
 
+test.each([
+  ['a statement', 'we delete photos'],
+  ['a question', 'on supprime les photos ?'],
+  ['a tag question', 'screenshots delete kar do na'],
+  ['a singular noun', 'delete the photo from yesterday'],
+  ['a bare noun without a plural form', 'bill hatao'],
+  ['conditions on both sides of two types', 'delete large videos and photos from today'],
+  ['an emoji', 'delete photos of 🐶'],
+])('only offers the trash for %s', (_doubt, text) => {
+  expect(parseText(text)).toMatchObject({ action: null, unconfirmedAction: 'trash' });
+});
+
 test.each(['delete the blurry Goa photos', "don't delete Goa photos", 'delete the oldest Goa photos', 'delete Goa'])(
   'offers no action for "%s"',
   (text) => {
@@ -75,9 +90,28 @@ test.each(['delete the blurry Goa photos', "don't delete Goa photos", 'delete th
 test.each(['open the trash', 'trash kholo', 'recover deleted files', 'डिलीट की हुई फोटो वापस लाओ', 'vide la corbeille'])(
   'reads "%s" as being about the trash',
   (text) => {
-    expect(parseText(text).isAboutTrash).toBe(true);
+    expect(parseText(text).referral).toBe('trash');
   },
 );
+
+test.each([
+  ['show my reminders', 'reminders'],
+  ['cancel my alarm', 'clock'],
+  ['set alarm 6am monday to friday', 'recurrence'],
+  ['remind me every 2 hours to drink water', 'recurrence'],
+])('refers "%s" to %s', (text, expectedReferral) => {
+  expect(parseText(text).referral).toBe(expectedReferral);
+});
+
+test.each(REQUEST_LANGUAGES)('refers an alarm with each %s word for a repetition to the clock', (language) => {
+  const { alarm = 'alarm', recurring = '', every = '', morning = '' } = LEXICONS[language].words;
+  const getWords = (phraseList: string): string[] => expandPhrases(phraseList.replaceAll('*', ''));
+  const repetitions = [...getWords(recurring), `${getWords(every)[0]} ${getWords(morning).at(-1)}`];
+  const texts = repetitions.map((repetition) => `${getWords(alarm)[0]} ${repetition} 6:30`);
+  expect(texts.filter((text) => parseRequest(text, { now: CASE_TIME, language }).referral !== 'recurrence')).toEqual(
+    [],
+  );
+});
 
 test('flags a request with several steps', () => {
   const intent = parseText("zip last month's bills and send them to Ravi");

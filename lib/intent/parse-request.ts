@@ -56,17 +56,18 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
     language: sentence.language,
     filters: isEmpty ? { ...filters, text: sentence.text.trim() || null } : filters,
     order: reading.order ?? null,
+    extension: reading.extension ?? null,
     destination: reading.unconfirmedAction ? (reading.destination ?? null) : null,
     unconfirmedAction: reading.unconfirmedAction ?? null,
-    isAboutTrash: reading.isAboutTrash ?? false,
+    referral: reading.referral ?? null,
     confidence: reading.confidence ?? CONFIDENCE.unsure,
     hasSeveralSteps: reading.hasSeveralSteps ?? false,
     isDestructiveRejection: isDestructiveRejection(sentence, reading),
   });
 }
 
-function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps, isAboutTrash }: Reading): boolean {
-  if (isAboutTrash) return true;
+function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps, referral }: Reading): boolean {
+  if (referral === 'trash' || referral === 'recurrence') return true;
   // French "mets" means "move" only beside files.
   const isDestructiveTerm = (term: Term): boolean =>
     hasConcept(term, 'trash', 'move', 'destructiveMention') &&

@@ -13,6 +13,8 @@ export interface Term extends Token {
   value: number | null;
   /** As an adposition, the term follows its noun. */
   isPostposition: boolean;
+  /** The word of the lexicon that the term misspells. */
+  correction?: string;
 }
 
 export interface Sentence {

@@ -23,12 +23,16 @@ export function getListAction({ kind, action }: Intent): ListAction | null {
   return kind === 'file_action' && fileAction && fileAction !== 'free_space' ? fileAction : null;
 }
 
+/** Adds what the request implies to the filters that it states. An extension is matched as a word of the name. */
 export function getRequestedFilters(intent: Intent): FileFilters {
+  const { filters, extension } = intent;
   const action = getListAction(intent);
-  const impliedTypes = action && IMPLIED_TYPES[action];
-  return impliedTypes && intent.filters.types.length === 0
-    ? { ...intent.filters, types: impliedTypes }
-    : intent.filters;
+  const impliedTypes = (action && IMPLIED_TYPES[action]) ?? [];
+  return {
+    ...filters,
+    types: filters.types.length > 0 ? filters.types : impliedTypes,
+    text: [filters.text, extension].filter(Boolean).join(' ') || null,
+  };
 }
 
 export function matchesEveryFile(filters: FileFilters): boolean {

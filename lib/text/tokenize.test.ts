@@ -10,6 +10,7 @@ test.each([
   ['20-50 MB', ['20', '50', 'mb']],
   ['1,5 6:30 24/12/2026 2026-12-24', ['1,5', '6:30', '24/12/2026', '2026-12-24']],
   ['+91 98765', ['+91', '98765']],
+  ['videos😩 ❤️ 👨‍👩‍👧from', ['videos', 'from']],
   ['फ़ोटो दिखाओ।', ['फोटो', 'दिखाओ']],
 ])('splits %s', (text, expectedTokens) => {
   expect(getFoldedTokens(text)).toEqual(expectedTokens);
@@ -30,8 +31,15 @@ test('keeps a file name as one literal token', () => {
   expect(tokenizeText('my-notes_2.tar.gz')).toMatchObject([{ folded: 'my-notes_2.tar.gz', isLiteral: true }]);
 });
 
-test('marks quoted words as literal', () => {
-  expect(tokenizeText('find "old photos" now').map((token) => token.isLiteral)).toEqual([false, true, true, false]);
+test.each(['find "old photos" now', 'find ‘old photos’ now', "find 'old photos' now"])(
+  'marks the quoted words of %s as literal',
+  (text) => {
+    expect(tokenizeText(text).map((token) => token.isLiteral)).toEqual([false, true, true, false]);
+  },
+);
+
+test('does not read two apostrophes as a quotation', () => {
+  expect(tokenizeText("mom's and dad's photos").some((token) => token.isLiteral)).toBe(false);
 });
 
 test('marks the token after a comma as the start of a clause', () => {

@@ -7,7 +7,7 @@ export interface Token {
   end: number;
   /** Punctuation that ends a clause precedes the token. */
   startsClause: boolean;
-  /** The token is quoted or is a file name with an extension. */
+  /** The token is quoted, is a file name with an extension, or has an underscore. */
   isLiteral: boolean;
 }
 
@@ -20,7 +20,9 @@ const FILE_NAME = String.raw`(?:${WORD_CHARACTER}|-){1,80}(?:\.[a-z][a-z0-9]{1,3
 const NUMERAL = String.raw`\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|\+\d{2,}|\d+(?:[.,:/]\d+)*`;
 const HOUR_SEPARATOR = String.raw`h(?=\d\d\b)`;
 const TOKEN = new RegExp(`(${FILE_NAME})|${NUMERAL}|${HOUR_SEPARATOR}|${WORD_CHARACTER}+|[<>+&]`, 'gi');
-const QUOTATION = /["“„«][^"“”„«»]{1,200}["“”»]/g;
+// A single quote is also an apostrophe, so it opens and closes a quotation only at the edge of a word.
+const QUOTATION = /["“„«][^"“”„«»]{1,200}["“”»]|(?<!\S)['‘][^'‘’]{1,200}['’](?![a-z])/g;
+const EMOJI = /(?:[\u2190-\u2bff\u20e3\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff])\u200d?/g;
 const CLAUSE_PUNCTUATION = /[,.:;!?।،؟۔]/;
 
 function convertDigitsToAscii(text: string): string {
@@ -29,12 +31,20 @@ function convertDigitsToAscii(text: string): string {
     .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
-/** Splits at spaces, apostrophes and hyphens, and between a numeral and its unit. Offsets refer to `text`. */
+function replaceWithSpaces(text: string, pattern: RegExp): string {
+  return text.replace(pattern, (match) => ' '.repeat(match.length));
+}
+
+export function containsEmoji(text: string): boolean {
+  return text.search(EMOJI) >= 0;
+}
+
+/** Splits at spaces, emoji, apostrophes and hyphens, and between a numeral and its unit. Offsets refer to `text`. */
 export function tokenizeText(text: string): Token[] {
-  const textWithoutQuotations = text.replace(QUOTATION, (quotation) => ' '.repeat(quotation.length));
+  const textWithoutQuotations = replaceWithSpaces(text, QUOTATION);
   const tokens: Token[] = [];
   let previousEnd = 0;
-  for (const match of convertDigitsToAscii(text).matchAll(TOKEN)) {
+  for (const match of convertDigitsToAscii(replaceWithSpaces(text, EMOJI)).matchAll(TOKEN)) {
     const start = match.index;
     const isQuoted = textWithoutQuotations[start] === ' ';
     const end = start + match[0].length;
@@ -43,7 +53,7 @@ export function tokenizeText(text: string): Token[] {
       start,
       end,
       startsClause: CLAUSE_PUNCTUATION.test(text.slice(previousEnd, start)),
-      isLiteral: isQuoted || match[1] !== undefined,
+      isLiteral: isQuoted || match[1] !== undefined || match[0].includes('_'),
     });
     previousEnd = end;
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 
 import { DAY_MS } from '@/constants/limits';
@@ -37,6 +37,25 @@ describe('alarms and timers', () => {
     await screen.findByRole('button', { name: 'Set alarm' });
 
     expect(listActivities(phone)).toHaveLength(1);
+  });
+
+  test('a repeating alarm sets nothing and leads to the clock app', async () => {
+    const phone = await createTestPhone();
+    await renderApp(phone);
+    await submitRequest('wake me every day at 6');
+
+    await pressControl('Open clock');
+
+    await waitFor(() => expect(listActivities(phone)).toMatchObject([{ action: 'android.intent.action.SHOW_ALARMS' }]));
+  });
+
+  test('a request to cancel a reminder leads to the list', async () => {
+    await renderApp(await createTestPhone());
+    await submitRequest('cancel my reminder');
+
+    await pressControl('Show reminders');
+
+    expect(await screen.findByText('No reminders')).toBeOnTheScreen();
   });
 
   test('a timer asked for before a restart waits for a tap', async () => {

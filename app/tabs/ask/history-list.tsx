@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmClearHistory } from '@/components/ask/use-confirm-clear-history';
+import { useFormatIntent } from '@/components/requests/use-format-intent';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -26,6 +27,7 @@ export function HistoryList({ onRerun, empty }: HistoryListProps): ReactElement 
   const { data: entries, isPending } = useHistory();
   const deleteQuery = useDeleteQuery();
   const confirmClearHistory = useConfirmClearHistory();
+  const formatIntent = useFormatIntent();
   const runAction = useRunAction();
   const [isExpanded, setIsExpanded] = useState(false);
   if (isPending) return null;
@@ -43,7 +45,7 @@ export function HistoryList({ onRerun, empty }: HistoryListProps): ReactElement 
             leading={<Icon name={viaVoice ? 'mic-none' : 'history'} color="onSurfaceVariant" />}
             trailing={
               <Text variant="caption" color="onSurfaceVariant">
-                {fileCount === null ? t(`kind_${intent.kind}`) : t('common:fileCount', { count: fileCount })}
+                {fileCount === null ? formatIntent(intent) : t('common:fileCount', { count: fileCount })}
               </Text>
             }
             control={

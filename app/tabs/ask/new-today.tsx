@@ -15,7 +15,7 @@ import { THUMBNAIL_COLUMN_COUNT, ThumbnailGrid } from './thumbnail-grid';
 export function NewToday(): ReactElement | null {
   const { t } = useTranslation('ask');
   const { fileIndex } = useRuntime();
-  const { openFile } = useFileActions();
+  const { openFile, showFileMenu } = useFileActions();
   const { data: page } = useIndexQuery(['newToday'], () =>
     fileIndex.searchFiles(
       { filters: { ...EMPTY_FILTERS, types: [...FILE_TYPES] }, modifiedAfter: startOfToday().getTime() },
@@ -26,7 +26,7 @@ export function NewToday(): ReactElement | null {
   return (
     <Column gap="sm">
       <SectionHeader title={t('newToday')} />
-      <ThumbnailGrid files={page.files} onOpen={(file) => openFile(file, page.files)} />
+      <ThumbnailGrid files={page.files} onOpen={(file) => openFile(file, page.files)} onShowMenu={showFileMenu} />
     </Column>
   );
 }

@@ -13,13 +13,20 @@ export const THUMBNAIL_COLUMN_COUNT = 4;
 interface ThumbnailGridProps {
   files: FileInfo[];
   onOpen(file: FileInfo): void;
+  onShowMenu?(file: FileInfo): void;
 }
 
-export function ThumbnailGrid({ files, onOpen }: ThumbnailGridProps): ReactElement {
+export function ThumbnailGrid({ files, onOpen, onShowMenu }: ThumbnailGridProps): ReactElement {
   return (
     <Row wraps align="flex-start" style={styles.grid}>
       {files.map((file) => (
-        <Touchable key={file.path} aria-label={file.name} onPress={() => onOpen(file)} style={styles.cell}>
+        <Touchable
+          key={file.path}
+          aria-label={file.name}
+          onPress={() => onOpen(file)}
+          onLongPress={onShowMenu && (() => onShowMenu(file))}
+          style={styles.cell}
+        >
           <FileThumbnail file={file} size="fill" />
           <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
             {file.name}

@@ -11,17 +11,21 @@ export const FILE_WORDS: Vocabulary = {
   audio: `
     audio(s|), song(s|), music, track(s|), voice (note|notes|memo|memos|message|messages|recording|recordings|clips),
     voicenote(s|), audio (note|notes|message|messages|clip|clips|recording|recordings), recording(s|),
-    call recording(s|), sound file(s|), mp3(s|), m4a, wav, flac`,
+    call recording(s|), sound file(s|), mp3(s|), m4a, wav, flac, voice msg(s|)`,
   document: `
     document(s|), doc(s|), docx, word (file|files|document|documents|doc|docs), text file(s|), txt, excel,
     excel sheet(s|), xls, xlsx, spreadsheet(s|), ppt(s|), pptx, powerpoint(s|), presentation(s|), ebook(s|), csv`,
   pdf: 'pdf(s|), p d f(s|), pfd(s|)',
   archive: `
-    archive(s|), zip(s|), zip (file|files|archive|archives|folder|folders), zipped (file|files|folder|folders),
-    compressed (file|files|folder|folders), rar(s|), 7 z, tar`,
+    archive(s|), zip(s|), zipped (file|files|folder|folders), compressed (file|files|folder|folders), rar(s|), 7 z,
+    tar, zip (archive|archives|folder|folders)`,
   app: `
     apk(s|), installer(s|), app (installer|installers|package|packages|file|files), installation file(s|),
     setup file(s|)`,
+  extension: `
+    png(s|), gif(s|), heic, webp, mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv, rar(s|)`,
+  excel: 'excel, excel sheet(s|)',
+  powerpoint: 'powerpoint(s|)',
   id_card: `
     id, ids, id (card|cards|proof|proofs), identity (card|cards|proof|document), identification, photo id,
     national id, aadhaar, aadhar, adhar, adhaar, pan, pan card, voter (id|card), voter id card`,
@@ -46,9 +50,17 @@ export const FILE_WORDS: Vocabulary = {
     external drive`,
   internal: 'internal, internal (storage|memory), (phone|device) (storage|memory)',
   file: 'file(s|), fils, fiels, media, attachment(s|)',
+  singular: `
+    photo, picture, pic, image, screenshot, video, vid, clip, movie, song, recording, voice note, document, doc, pdf,
+    file, bill, invoice, receipt`,
   directory: 'folder(s|), directory',
   everything: 'everything, anything, whatever',
   duplicate: 'duplicate(s|d|), dupe(s|), identical, repeated, duplicate copies, same',
+  sort: 'sort, sorted, arrange, arranged, ordered, descending',
+  byName: 'by name, alphabetically, alphabetical order, a (to|) z, name wise, order by name',
+  byDate: 'by (date|time), date wise, chronologically, order by date',
+  bySize: 'by (file|) size, size wise, order by size',
+  byType: 'by (file|) type, type wise, order by type',
   nearby: `
     nearby, near by, nearby (phone|device|share), (another|other) (phone|device), phone (nearby|next to me),
     wifi direct, wi fi direct`,
@@ -60,7 +72,8 @@ export const FILE_WORDS: Vocabulary = {
     aadhaar, aadhar, adhar, adhaar, pan, pan card, voter (id|card), voter id card, wedding, marriage, birthday,
     holiday(s|), vacation, trip, honeymoon, anniversary, graduation, diwali, holi, eid, christmas, navratri, picnic,
     electricity, water, gas, internet, broadband, wifi, rent, salary, tax, bank, medical, hospital, school, college,
-    office, work, family, beach, sunset, dog(s|), cat(s|), baby, hotel, phone bill(s|), mobile bill(s|)`,
+    office, work, family, beach, sunset, dog(s|), cat(s|), baby, hotel, phone bill(s|), mobile bill(s|),
+    new (year|years|year's), new (year|years|year's) eve`,
   paperwork: `
     certificate(s|), slip(s|), payslip(s|), statement(s|), agreement(s|), contract(s|), lease, marksheet(s|),
     mark sheet(s|), prescription(s|), insurance, policy, report(s|), boarding pass, admit card, hall ticket,
@@ -72,8 +85,8 @@ export const FILE_WORDS: Vocabulary = {
     where did i (save|put|keep), wheres, dig up, fnd, serch, seach, (can't|cant|cannot|couldn't) find,
     where i (put|saved|kept|stored), hunt (for|down), track down, seek, spot, retrieve, lost my, misplaced`,
   show: `
-    show, list, display, view, see, get, fetch, give me, bring up, pull up, browse, tell me, send me, check, shw,
-    sho, filter, get me, bring me, bring, grab, gimme, present`,
+    show, list, display, view, see, get, fetch, give me, bring up, pull up, browse, tell me, send me, check, shw, sho,
+    filter, get me, bring me, bring, grab, gimme, present, shwo, shoe me`,
   open: 'open, open up, launch, start, run, fire up, go to, switch to',
   trash: `
     delete, delet, dlete, delte, deleet, remove, remov, erase, trash, bin, discard, get rid of, throw (away|out),

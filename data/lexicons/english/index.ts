@@ -9,11 +9,11 @@ export const ENGLISH: Lexicon = {
   wordOrder: 'verb-first',
   words: { ...GRAMMAR_WORDS, ...FILE_WORDS, ...PHONE_WORDS },
   numbers: `
-    0 zero, oh; 1 one, a, an, first; 2 two, couple, a couple of, couple of; 3 three, third; 4 four, fourth;
-    5 five, fifth; 6 six, sixth; 7 seven, seventh; 8 eight, eighth; 9 nine, ninth; 10 ten, tenth; 11 eleven;
-    12 twelve; 13 thirteen; 14 fourteen; 15 fifteen, fifteenth; 16 sixteen; 17 seventeen; 18 eighteen; 19 nineteen;
-    20 twenty, twentieth; 30 thirty; 40 forty, fourty; 50 fifty; 60 sixty; 70 seventy; 80 eighty; 90 ninety;
-    100 hundred; 1000 thousand`,
+    0 zero, oh; 1 one, a, an, first; 2 two, couple, a couple of, couple of; 3 three, third, top 3; 4 four, fourth;
+    5 five, fifth, top 5; 6 six, sixth; 7 seven, seventh; 8 eight, eighth; 9 nine, ninth; 10 ten, tenth, top 10;
+    11 eleven; 12 twelve; 13 thirteen; 14 fourteen; 15 fifteen, fifteenth; 16 sixteen; 17 seventeen; 18 eighteen;
+    19 nineteen; 20 twenty, twentieth; 30 thirty; 40 forty, fourty; 50 fifty; 60 sixty; 70 seventy; 80 eighty;
+    90 ninety; 100 hundred; 1000 thousand`,
   months: `
     january, jan; february, feb; march, mar; april, apr; may; june, jun; july, jul; august, aug;
     september, sep, sept; october, oct; november, nov; december, dec`,

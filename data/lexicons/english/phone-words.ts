@@ -3,7 +3,7 @@ import type { Vocabulary } from '@/data/lexicons/lexicon';
 export const PHONE_WORDS: Vocabulary = {
   device: `
     phone, mobile, device, (my|this|the) (phone|mobile|device), cell, cell phone, cellphone, gallery,
-    (cell|phone|cell phone|mobile) number`,
+    (cell|phone|cell phone|mobile) number, my phones, phone's`,
   battery: `
     battery, batery, charge, charging, battery (report|saver), phone (temperature|overheating|heating),
     hot is my phone, phone is (hot|overheating|heating)`,
@@ -33,10 +33,10 @@ export const PHONE_WORDS: Vocabulary = {
   relative: `
     mom, mum, mummy, mommy, mother, dad, daddy, father, papa, mama, wife, husband, brother, sister, bro, sis, son,
     daughter, grandma, grandpa, uncle, aunt, aunty, auntie, boss`,
-  alarm: 'alarm, alram, alarm clock, wake up (call|alarm), wakeup (call|alarm)',
+  alarm: 'alarm, alram, alarm clock, wake up (call|alarm), wakeup (call|alarm), alarms',
   wake: 'wake, wake up, wake me, wake me up, get me up, get up, be up, be awake, be woken',
-  timer: 'timer, countdown, count down, time me',
-  reminder: 'reminder, remainder',
+  timer: 'timer, countdown, count down, time me, timers',
+  reminder: 'reminder, remainder, reminders',
   remind: `
     remind, remind me, (don't|dont|do not) let me forget, (don't|dont|do not) forget, remember to, help me remember,
     be reminded, alert me, notify me`,

@@ -8,6 +8,7 @@ export const FRENCH: Lexicon = {
   script: LATIN_SCRIPT,
   wordOrder: 'verb-first',
   uses24HourClock: true,
+  substitutions: { "'": '' },
   words: { ...GRAMMAR_WORDS, ...FILE_WORDS, ...PHONE_WORDS },
   numbers: `
     0 zéro; 1 un, une, premier; 2 deux; 3 trois; 4 quatre; 5 cinq; 6 six; 7 sept; 8 huit; 9 neuf; 10 dix; 11 onze;

@@ -23,13 +23,13 @@ export const PHONE_WORDS: Vocabulary = {
     dis, dire, dites, demand(e|er|ez), prévien(s|), prévenir, prévenez, inform(e|er|ez), (fais|faire|faites) savoir,
     averti(s|r|ssez)`,
   relative: 'maman, papa, mère, père, frère, sœur, mamie, papi, papy, femme, mari, fils, fille, tante, oncle, patron',
-  alarm: 'alarme, réveil, réveil matin, sonnerie, alerte',
+  alarm: 'alarme, réveil, réveil matin, sonnerie, alerte, alarmes, réveils',
   wake: 'réveill(e|er|ez|es), me lever, sois réveillé',
-  timer: 'minuteur, minuterie, compte à rebours, chrono, chronomètre',
-  reminder: 'rappel, pense bête, mémo',
+  timer: 'minuteur, minuterie, compte à rebours, chrono, chronomètre, minuteurs, minuteries',
+  reminder: 'rappel, pense bête, mémo, rappels',
   remind: `
     rappel(le|ez|les|er) (moi|nous), (me|nous) rappel(er|les|le|iez|ez), (fais|faites) moi penser, me faire penser,
-    rappeler, n'oublie pas, ne pas oublier, souvenir, n'oubliez pas, le rappelle(s|)`,
+    rappeler, n'oublie pas, ne pas oublier, souvenir, n'oubliez pas, le rappelle(s|), être rappelé(e|)`,
   create: `
     règl(e|er|ez|es), réglé(e|), programm(e|er|ez), cré(e|er|ez), défini(s|r|ssez|), met(s|tre|tez|), fai(s|re|tes),
     activ(e|er|ez), configur(e|er|ez), paramètr(e|er|ez), fix(e|er|ez), planifi(e|er|ez), prévois, démarr(e|er|ez),

@@ -5,18 +5,21 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ich, mir, mich, du, sie, wir, uns, mal, doch, einfach, schnell, gern, gerne, danke, hey, hallo, möchte, will,
     würde, brauche, benötige, hätte, muss, soll, lass, lass uns, lasst uns, für mich, hilf mir, sofort,
     ich (möchte|will) dass du, auch, noch, es, musst, sollst, brauch, versuch(e|), (dabei|) helfen,
-    aus meinen kontakten, ich (möchte|will) dass, eigentlich, denn, kurz, eben, bräuchte, nochmal, vielleicht, ja`,
+    aus meinen kontakten, ich (möchte|will) dass, eigentlich, denn, kurz, eben, bräuchte, nochmal, vielleicht, ja,
+    (ich|wir) (möchte|möchten|will|wollen|muss|müssen|würde), du (musst|sollst), haste, kannste, hast du`,
   polite: 'bitte, (kannst|könntest|würdest) du, (können|könnten|würden) sie, (kann|könnte) ich',
+  subject: 'ich, wir, du',
   fileFiller: `
     ist, sind, war, waren, habe, hab, hat, haben, wurde(n|), gibt, gibt es, liegen, liegt, gespeichert(e|en|),
     aufgenommen(e|en|), gemacht(e|en|), erhalten(e|en|), empfangen(e|en|), bekommen, erstellt(e|en|),
     heruntergeladen(e|en|), runtergeladen(e|en|), größe, wort, dem wort, an, her, zusammen, welche(n|s|r|), denen,
     kopie (von|meines|meiner), weg, bin, weiter, inhalt, sehr, jemand, irgendwo, hier, da, raus, heraus, abgelegt,
     gesichert(e|en), geschickt(e|en|), fotografiert, geknipst, gefilmt, befinden, befindet, sich, stammen, zeitraum,
-    thema, alles was, drauf, darauf`,
+    thema, alles was, drauf, darauf, rüber, hinüber`,
   article: `
     der, die, das, den, dem, des, ein(e|en|em|er|es|), mein(e|en|em|er|es|), unser(e|en|), all(e|en|er|),
     sämtliche(n|), ne, nen`,
+  all: 'all(e|en|er|), sämtliche(n|)',
   and: 'und, oder, sowie, dann, und dann, danach, anschließend',
   than: 'als',
   between: 'zwischen',
@@ -111,6 +114,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     essen, termin(e|), kalender, veranstaltung(en|), licht(er|), lampe(n|), beleuchtung, tür, konto, passwort,
     kontakt(e|en|), geld, lautstärke, hintergrund, witzig(e|es|)`,
   recurring: `
-    täglich, werktags,
-    jede(n|) (tag|morgen|abend|woche|monat|montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)`,
+    werktags, täglich(e|en|), wöchentlich, monatlich, stündlich, wochentags, unter der woche,
+    (montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)s, jeden morgen`,
+  every: 'jede(n|s|), alle',
 };

@@ -8,6 +8,7 @@ export const GERMAN: Lexicon = {
   script: LATIN_SCRIPT,
   wordOrder: 'mixed',
   uses24HourClock: true,
+  substitutions: { ä: 'ae', ö: 'oe', ü: 'ue' },
   words: { ...GRAMMAR_WORDS, ...FILE_WORDS, ...PHONE_WORDS },
   numbers: `
     0 null; 1 eins, ein(e|en|em|er|es|), erste(n|); 1.5 anderthalb, eineinhalb; 2 zwei, zwo, zweiten;
@@ -18,7 +19,7 @@ export const GERMAN: Lexicon = {
     80 achtzig; 90 neunzig; 100 hundert, einhundert; 200 zweihundert; 300 dreihundert; 400 vierhundert;
     500 fünfhundert; 1000 tausend`,
   months: `
-    januar, jänner; februar; märz, maerz; april; mai; juni; juli; august; september; oktober, okt; november;
+    januar, jänner; februar; märz; april; mai; juni; juli; august; september; oktober, okt; november;
     dezember, dez`,
   weekdays: 'sonntag; montag; dienstag; mittwoch; donnerstag; freitag; samstag, sonnabend',
 };

@@ -27,10 +27,10 @@ export const PHONE_WORDS: Vocabulary = {
   relative: `
     mama, mutti, mutter, papa, vati, vater, oma, opa, bruder, schwester, frau, mann, sohn, tochter, tante, onkel,
     chef`,
-  alarm: 'wecker(s|), *wecker, weckruf, weckzeit, *alarm',
+  alarm: 'wecker(s|), *wecker, weckruf, weckzeit, *alarm, alarme',
   wake: 'weck(e|en|st|), aufwecken, aufstehen, aufwachen, geweckt',
   timer: '*timer, eieruhr, kurzzeitwecker, zeitmesser, stoppuhr',
-  reminder: 'erinnerung, *erinnerung',
+  reminder: 'erinnerung, *erinnerung, erinnerungen',
   remind: 'erinner(e|n|st|t|), erinnre, (lass|lasse) mich nicht vergessen, nicht vergessen, erinnert werden',
   create: `
     stell(e|en|st|t|), einstellen, erstell(e|en|), setz(e|en|), mach(e|en|), richte, einrichten, aktivier(e|en),

@@ -8,7 +8,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     zara, jara, abhi, jaldi, jaldi se, mere liye, hai, hain, he, h, hoon, hu, hun, ho, hoga, hogi,
     chah(iye|ie|ye|ta|ti|te|unga|ungi), (ki|) zaroorat, (ki|) zarurat, ji, hi, bhi, aaiye, chalo, accha, acha, toh,
     turant, fauran, le, le lo, arre, bro, suno, ek baar, zaraa, mereko, mere ko, hamko, chaiye, chahie, chahiyeh,
-    karwa do, karva do`,
+    karwa do, karva do, yr, yrr`,
   polite: 'kripya, kripaya, kya (aap|ap|tum), sak(te|ta|ti|oge), karsak(te|ta|ti), kar sak(te|ta|ti)',
   infinitive: 'karna, karni, krna',
   fileFiller: `
@@ -20,6 +20,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   article: `
     mer(a|i|e|ey), apn(a|i|e), hamar(a|i|e), sab, sabhi, saar(a|i|e), sar(a|i|e|ey), poor(a|i|e), pur(a|i|e), tamam,
     ek`,
+  all: 'sab, sabhi, saar(a|i|e), sar(a|i|e|ey), poor(a|i|e), pur(a|i|e), tamam',
   and: 'aur, or, ya, phir, fir, aur phir, uske baad, lekin, magar',
   between: 'ke (beech|bich), (beech|bich)',
   that: 'ki, ke, ki kya',
@@ -79,7 +80,9 @@ export const GRAMMAR_WORDS: Vocabulary = {
   oclock: 'baj(e|he|ey|ay|kar|ke|), bje, baj kar',
   negation: `
     mat, nahi, nahin, nhi, nai karna, na, naa, mana, chhod(kar|ke|), chod(kar|ke|), chhor(kar|ke|), chor (kar|ke),
-    siva(y|ye|), siwa(y|ye|), ala(a|)(w|v)a, bina, bagair, baghair, lekin, magar, rehne (do|de|dena), rahne (do|de)`,
+    siva(y|ye|), siwa(y|ye|), ala(a|)(w|v)a, bina, bagair, baghair, lekin, magar, rehne (do|de|dena), rahne (do|de),
+    mt`,
+  tagQuestion: 'na, naa',
   qualifier: `
     dhundhl(a|e|i), dhundl(a|e|i), bekar, bekaar, faltu, faaltu, kharab, agar, jab, jin, jinka, jinki, jinhe, wapas,
     vapas`,
@@ -103,5 +106,6 @@ export const GRAMMAR_WORDS: Vocabulary = {
     correct, phir se, fir se, dobara, aage, ghatado, badhado`,
   unserved: `
     mausam, baarish, barish, garmi, thand, khabar, khabre(n|in|), samachar, chutkul(a|e), batti, khana, paise, paisa`,
-  recurring: 'roz, rozana, rojana, har (din|roz|roj|subah|shaam|raat|hafte|mahine)',
+  recurring: 'roz, rozana, rojana, roj, har (roz|roj), rozaana',
+  every: 'har, har ek',
 };

@@ -15,12 +15,13 @@ export const PHONE_WORDS: Vocabulary = {
   device: 'phone, fone, fon',
   call: `
     (phone|fone|fon|call) (karo|kar|kardo|kar do|kare|karen|karna|kijiye|lagao|laga|laga do|lagaiye|milao|mila do|kro),
-    baat (karao|karwao|kara do|karni|karna)`,
+    baat (karao|karwao|kara do|karni|karna), (phone|fone|call) lga(o|)`,
   message: 'sandesh, mesej',
   write: 'likh(o|iye|e|en|), likh do',
   tell: `
     bol(o|iye|do|na|e|en|), bol (do|de|dena), bata(o|iye|do|ye|yen|en|na|), bata (do|de|dena), kah(o|iye|e|en|na),
-    keh(na|do|), keh (do|dena), puch(o|iye|e|en|na|ho|hiye|he|hen), pooch(o|iye|ho|hiye|e|en|na)`,
+    keh(na|do|), keh (do|dena), puch(o|iye|e|en|na|ho|hiye|he|hen), pooch(o|iye|ho|hiye|e|en|na), bta(o|do|),
+    bta (do|de)`,
   relative: `
     maa, ma, mumma, mummy, papa, pitaji, bhaiya, bhaiyya, didi, behen, behan, bhabhi, chacha, chachi, mausi, dadi,
     dada, nani, nana, biwi, beta, beti, bhai, bro`,
@@ -31,7 +32,7 @@ export const PHONE_WORDS: Vocabulary = {
     remind (kar|kara|karwa|karva)(o|na|e|en|ye|yen|iye|do|ao|), (yaad|yad) dila(yiye|yie|iyega), dhyan dila(o|na|ye)`,
   create: `
     laga(o|ao|ye|yen|en|iye|do|na|dena|ein|ne|), laga (do|de|dena|dijiye), bana(o|ye|yen|en|iye|do|na|ne|),
-    bana (do|de), rakh(o|e|en|na|iye), rakh do, (chalu|chaalu|shuru), set`,
+    bana (do|de), rakh(o|e|en|na|iye), rakh do, (chalu|chaalu|shuru), set, lga(o|do|), lga (do|de)`,
   add: 'jod(o|e|en|iye), jod do',
   music: 'gaan(a|e|o|on|ey), gan(a|e|o), geet, sangeet',
   directions: `

@@ -67,6 +67,8 @@ export const readContact: Rule = (sentence) => {
   );
   if (nameStart < 0) return readNamelessRequest(sentence);
   if (getConcept(terms[nameStart], NON_NAMES) || terms[nameStart].isLiteral) return null;
+  // In "bill didi ko bhejo" the bill is what is sent.
+  if (hasConcept(terms[nameStart], 'bill') && hasConcept(terms[nameStart + 1], 'relative')) return null;
   const isCall = hasConcept(terms[triggerIndex], 'call') && !hasConcept(terms[triggerIndex + 1], 'message');
   return isCall ? readCall(sentence, triggerIndex, nameStart) : readMessage(sentence, nameStart);
 };

@@ -1,7 +1,10 @@
+import { SENTENCE_LANGUAGES } from '@/constants/languages';
+import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
 import { FILE_TYPES } from '@/lib/files/file-types';
 import {
   createSpan,
   findAdpositionIndex,
+  findConceptIndex,
   findConceptIndexes,
   findNearbyIndex,
   getConcept,
@@ -11,20 +14,22 @@ import {
   isVerbFinal,
   mentionsConcept,
   type Sentence,
+  type Term,
   type TermConcept,
 } from '@/lib/intent/sentence';
 import { VOLUME_LOCATIONS } from '@/lib/intent/slots/destinations';
 import type { FileCommand } from '@/lib/intent/slots/file-command';
-import { countConditions } from '@/lib/intent/slots/file-description';
+import { countConditions, FILE_NOUNS } from '@/lib/intent/slots/file-description';
+import { containsEmoji } from '@/lib/text/tokenize';
 
 /** Returns true when the command may mean something other than its reading. */
 type Guard = (command: FileCommand, sentence: Sentence) => boolean;
 
 const BEFORE_LEADING_VERB: TermConcept[] = ['filler', 'polite', 'now', 'and', 'only', 'to'];
 
-/** A word was not explained, or the filters select more than the words do. */
+/** The filters select more than the words do. */
 const hasInexactWording: Guard = ({ description, targets }, sentence) =>
-  !description.isExact || targets.isUncertain === true || mentionsConcept(sentence, 'negation');
+  !description.hasExactConditions || targets.isUncertain === true || mentionsConcept(sentence, 'negation');
 
 /** "Show me what to delete". */
 const hasSearchVerb: Guard = ({ objectTerms }) => includesConcept(objectTerms, 'find', 'show');
@@ -118,11 +123,51 @@ const GUARDS = [
   isPlaybackControl,
 ];
 
+/** "Delete Goa photos" is exact if "Goa" is a name. An emoji may be one too. */
+const hasUnknownWord: Guard = ({ description }, { text }) =>
+  description.unexplainedTerms.length > 0 || containsEmoji(text);
+
+/** "We delete photos" and "delete the photos?" are no commands, unlike "can you delete the photos?". */
+const isStatementOrQuestion: Guard = ({ verbIndex }, sentence) => {
+  const { terms, text } = sentence;
+  const leadingTerms = terms.slice(0, verbIndex);
+  const hasSubject =
+    includesConcept(leadingTerms, 'subject') && leadingTerms.every((term) => getConcept(term, BEFORE_LEADING_VERB));
+  const isQuestion = text.includes('?') || mentionsConcept(sentence, 'tagQuestion');
+  return (hasSubject || isQuestion) && !mentionsConcept(sentence, 'polite');
+};
+
+/** "Delete the photo" means one file, and filters select every match. */
+const hasSingularObject: Guard = ({ action, description: { terms, filters } }, sentence) => {
+  const lastNoun = terms[findConceptIndexes(terms, ...FILE_NOUNS).pop() ?? -1];
+  const hasFullGrammar = SENTENCE_LANGUAGES.some((language) => language === sentence.language);
+  if (!hasFullGrammar || !hasConcept(lastNoun, 'singular') || mentionsConcept(sentence, 'all')) return false;
+  // In Hindi the plural of these nouns has the same form, so only a bare one is in doubt: "bill hatao".
+  return !isVerbFinal(sentence) || (action === 'trash' && countConditions(filters) === 1);
+};
+
+/** In "large videos and photos from today" each condition may belong to the nearer type alone. */
+const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms } }) => {
+  if (filters.types.length < 2) return false;
+  const isCondition = (term: Term, termIndex: number): boolean =>
+    !hasConcept(objectTerms[termIndex], 'consumed') && hasConcept(term, 'consumed', 'topic', ...STORAGE_LOCATIONS);
+  const conditionIndexes = terms.flatMap((term, termIndex) => (isCondition(term, termIndex) ? [termIndex] : []));
+  const firstTypeIndex = findConceptIndex(terms, ...FILE_TYPES);
+  return (
+    conditionIndexes.some((termIndex) => termIndex < firstTypeIndex) &&
+    conditionIndexes.some((termIndex) => termIndex > firstTypeIndex)
+  );
+};
+
+/** Doubts that the user settles by looking at the listed files. */
+const SOFT_GUARDS = [hasUnknownWord, isStatementOrQuestion, hasSingularObject, hasAmbiguousScope];
+
 export function isDestructive(action: string | null | undefined): action is 'trash' | 'move' {
   return action === 'trash' || action === 'move';
 }
 
-/** Whether a trash or move command leaves no doubt about its files and its destination. */
-export function isUnambiguous(command: FileCommand, sentence: Sentence): boolean {
-  return !GUARDS.some((guard) => guard(command, sentence));
+/** Rates a trash or move command: `certain` opens the Confirm sheet, and `offered` a list with a button for it. */
+export function checkDestructiveCommand(command: FileCommand, sentence: Sentence): 'certain' | 'offered' | 'rejected' {
+  if (GUARDS.some((guard) => guard(command, sentence))) return 'rejected';
+  return SOFT_GUARDS.some((guard) => guard(command, sentence)) ? 'offered' : 'certain';
 }

@@ -1,6 +1,6 @@
-import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import type { DeviceTopic } from '@/lib/intent/intent';
 import { isUnknown, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import { FILE_NOUNS } from '@/lib/intent/slots/file-description';
 import { findMakeSpaceIndex } from '@/lib/intent/slots/file-verbs';
 
 import { UNSURE, type Rule } from './rule';
@@ -28,7 +28,7 @@ function findTopic(sentence: Sentence): DeviceTopic | null {
 
 export const readDeviceInfo: Rule = (sentence) => {
   const topic = findTopic(sentence);
-  if (!topic || mentionsConcept(sentence, ...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork')) return null;
+  if (!topic || mentionsConcept(sentence, ...FILE_NOUNS, 'paperwork')) return null;
   const isAboutVolumes = topic === 'storage' || topic === 'memory';
   const isCleanUp =
     (mentionsConcept(sentence, 'clean') && !mentionsConcept(sentence, 'factQuestion')) ||

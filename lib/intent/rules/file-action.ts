@@ -1,9 +1,9 @@
-import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
+import { NEARBY_DESTINATION } from '@/lib/intent/intent';
 import { includesConcept, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
 
-import { isDestructive, isUnambiguous } from './destructive-guards';
+import { checkDestructiveCommand, isDestructive } from './destructive-guards';
 import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
 import { rateDescription } from './search';
 
@@ -11,7 +11,8 @@ export function createCommandReading({ action, targets, description }: FileComma
   // The other words of "free up some space, it is full" are not names.
   const hasNames = action !== 'free_space' || description.filters.types.length > 0;
   const filters = hasNames ? description.filters : { ...description.filters, text: null };
-  return { kind: 'file_action', action, filters, order: description.order, ...targets.fields };
+  const { order, fileLimit, extension } = description;
+  return { kind: 'file_action', action, filters, order, fileLimit, extension, ...targets.fields };
 }
 
 /** Whether a destructive command names files. "Delete WhatsApp" does not, and "delete my files" names all of them. */
@@ -35,31 +36,30 @@ function isSelfEvident({ action, description, targets }: FileCommand, sentence: 
   );
 }
 
-function isSafe(command: FileCommand, sentence: Sentence): boolean {
-  return isUnambiguous(command, sentence) && hasDefiniteObject(command, sentence);
+/** Returns the confidence of a trash or move command, and the action to offer where it is too low. */
+export function rateDestructiveCommand(command: FileCommand, sentence: Sentence, action: 'trash' | 'move'): Reading {
+  const verdict = checkDestructiveCommand(command, sentence);
+  if (verdict === 'certain') return { confidence: CONFIDENCE.certain };
+  return verdict === 'offered' ? { ...REJECTED, unconfirmedAction: action } : REJECTED;
 }
 
-/** "Delete Goa photos" would be safe if "Goa" were known to be a name. The user can tell from the result. */
-function findUnconfirmedAction(command: FileCommand, sentence: Sentence): Intent['unconfirmedAction'] {
+function rateCommand(command: FileCommand, sentence: Sentence): Reading {
   const { action, description } = command;
-  if (!isDestructive(action) || description.isExact) return null;
-  const namingCommand = { ...command, description: { ...description, isExact: description.hasExactConditions } };
-  return isSafe(namingCommand, sentence) ? action : null;
-}
-
-function rateCommand(command: FileCommand, sentence: Sentence): number {
-  if (isDestructive(command.action)) return isSafe(command, sentence) ? CONFIDENCE.certain : CONFIDENCE.rejected;
-  if (!command.description.isRepresentable) return CONFIDENCE.rejected;
-  return isSelfEvident(command, sentence) ? CONFIDENCE.likely : rateDescription(sentence, command.description);
+  if (isDestructive(action)) {
+    return hasDefiniteObject(command, sentence) ? rateDestructiveCommand(command, sentence, action) : REJECTED;
+  }
+  if (!description.isRepresentable) return REJECTED;
+  return { confidence: isSelfEvident(command, sentence) ? CONFIDENCE.likely : rateDescription(sentence, description) };
 }
 
 /** Duplicates and junk go to the cleaner, which keeps one copy of each file. Trashing by filter would not. */
 function readCleanUp({ action, description }: FileCommand, sentence: Sentence): Reading {
-  const { filters, isExact, isRepresentable } = description;
+  const { filters, hasExactConditions, unexplainedTerms, isRepresentable } = description;
   const isRemoval = isRepresentable && (action === 'trash' || action === 'free_space');
   if (!mentionsConcept(sentence, 'duplicate')) {
     return isRemoval && countConditions(filters) === 0 ? { kind: 'file_action', action: 'free_space' } : REJECTED;
   }
+  const isExact = hasExactConditions && unexplainedTerms.length === 0;
   return isRemoval && isExact ? { kind: 'search', action: 'duplicates', filters } : REJECTED;
 }
 
@@ -71,9 +71,5 @@ export const readFileAction: Rule = (sentence) => {
   }
   const isJunkRemoval = command.action === 'trash' && mentionsConcept(sentence, 'junk');
   if (isJunkRemoval || mentionsConcept(sentence, 'duplicate')) return readCleanUp(command, sentence);
-  return {
-    ...createCommandReading(command),
-    confidence: rateCommand(command, sentence),
-    unconfirmedAction: findUnconfirmedAction(command, sentence),
-  };
+  return { ...createCommandReading(command), ...rateCommand(command, sentence) };
 };

@@ -1,4 +1,3 @@
-import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
   canEndWithVerb,
   findConceptIndex,
@@ -17,6 +16,7 @@ import {
   type Term,
   type TermConcept,
 } from '@/lib/intent/sentence';
+import { FILE_NOUNS } from '@/lib/intent/slots/file-description';
 import { CHAT_APPS } from '@/lib/intent/slots/recipients';
 
 import type { Reading } from './rule';
@@ -34,7 +34,6 @@ export const MESSAGE_TRIGGERS: TermConcept[] = ['message', 'sms', 'write', 'tell
 export const LINKING_WORDS: TermConcept[] = [
   'polite', 'article', 'to', 'in', 'with', 'for', 'and', 'dative', 'from', 'create', 'start', 'newer', 'objectPronoun',
 ];
-const FILE_NOUNS: TermConcept[] = [...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork'];
 const MAX_NAME_TERMS = 4;
 const LEADING_PUNCTUATION = /^[\s,.:;।'’–-]+/;
 const QUOTED_TEXT = /^["“„«]([^"“”„«»]*)["“”»]$/;
@@ -62,8 +61,11 @@ function readUnmarkedName(sentence: Sentence, start: number): Span {
   let end = start + 1;
   while (end < start + MAX_NAME_TERMS && continuesName(sentence, terms[start], terms[end])) end += 1;
   const nextTerm = terms[hasConcept(terms[end], 'article') ? end + 1 : end];
-  const isDelimited =
-    !nextTerm || nextTerm.startsClause || hasConcept(nextTerm, 'that', 'and', 'in', ...MESSAGE_TRIGGERS);
+  // Dictated "text priya running late" ends without a delimiter, and few people are called by three names.
+  const canEndRequest = end - start <= 2 || isCapitalised(sentence, terms[start]);
+  const isDelimited = nextTerm
+    ? nextTerm.startsClause || hasConcept(nextTerm, 'that', 'and', 'in', ...MESSAGE_TRIGGERS)
+    : canEndRequest;
   const endsWithInitial = terms[end - 1].folded.length === 1;
   return { start, end: isDelimited || endsWithInitial || isNumeral(terms[start]) ? end : start + 1 };
 }
@@ -114,7 +116,7 @@ function readEnclosedMessage(sentence: Sentence, name: Span): Reading | null {
   const hasDative = hasConcept(sentence.terms[name.end], 'dative');
   if (!hasDative || triggerIndex < 0 || mentionsConcept(sentence, 'remind', 'reminder', 'unserved')) return null;
   const bodyTerms = trimTerms(followingTerms.slice(0, triggerIndex), [], ['of', 'filler']);
-  if (includesConcept(bodyTerms, ...FILE_NOUNS)) return null;
+  if (includesConcept(bodyTerms, ...FILE_NOUNS, 'paperwork')) return null;
   return {
     ...createMessageReading(followingTerms.slice(triggerIndex)),
     contactQuery: getTypedText(sentence, sentence.terms.slice(name.start, name.end)),
@@ -145,7 +147,7 @@ function isOtherRequest(sentence: Sentence, { headTerms, tailTerms, bodyTerms }:
   const firstTerms = trimTerms(bodyTerms, ['article', 'of'], []).slice(0, 2);
   if (isVerbFinal(sentence) && includesConcept(firstTerms, 'manage', 'trash', 'show')) return true;
   const hasMessageWord = includesConcept([...headTerms, ...tailTerms], 'message', 'sms', 'write', 'tell');
-  return !hasMessageWord && includesConcept(firstTerms, ...FILE_NOUNS);
+  return !hasMessageWord && includesConcept(firstTerms, ...FILE_NOUNS, 'paperwork');
 }
 
 export function readMessage(sentence: Sentence, nameStart: number): Reading | null {
@@ -154,7 +156,11 @@ export function readMessage(sentence: Sentence, nameStart: number): Reading | nu
   const commandTerms = [...headTerms, ...tailTerms];
   if (!includesConcept(commandTerms, ...MESSAGE_TRIGGERS)) return readEnclosedMessage(sentence, name);
   if (!isRecipient(sentence, parts) || isOtherRequest(sentence, parts)) return null;
-  const isOnlyPoliteness = !includesConcept(tailTerms, 'that') && bodyTerms.every((term) => hasConcept(term, 'polite'));
+  // An emoji is no term, but it is a body.
+  const isOnlyPoliteness =
+    bodyTerms.length > 0 &&
+    !includesConcept(tailTerms, 'that') &&
+    bodyTerms.every((term) => hasConcept(term, 'polite'));
   const commandEnd = sentence.terms[name.end + tailTerms.length - 1].end;
   return {
     ...createMessageReading(commandTerms),

@@ -1,5 +1,4 @@
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
-import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
   getTypedText,
   hasConcept,
@@ -9,13 +8,14 @@ import {
   trimTerms,
   type TermConcept,
 } from '@/lib/intent/sentence';
+import { FILE_NOUNS } from '@/lib/intent/slots/file-description';
 
 import { REJECTED, UNSURE, type Rule } from './rule';
 
 const EDGE_CONCEPTS: TermConcept[] = [...FUNCTION_CONCEPTS, 'installedApp', 'polite', 'now', 'device'];
 // prettier-ignore
 const FILE_CONCEPTS: TermConcept[] = [
-  ...FILE_TYPES, ...DOC_KINDS, 'file', 'paperwork', 'directory', 'downloads', 'sd_card', 'usb', 'internal',
+  ...FILE_NOUNS, 'paperwork', 'directory', 'downloads', 'sd_card', 'usb', 'internal',
 ];
 const MAX_APP_NAME_TERMS = 3;
 

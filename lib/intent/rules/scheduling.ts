@@ -18,59 +18,25 @@ import {
   type TermConcept,
 } from '@/lib/intent/sentence';
 import { findDurations } from '@/lib/intent/slots/durations';
+import { isRecurring } from '@/lib/intent/slots/recurrence';
 import { parseScheduledTime } from '@/lib/intent/slots/scheduled-time';
 
 import { REJECTED, UNSURE, type Reading, type Rule } from './rule';
 
 const CREATION_VERBS: TermConcept[] = ['create', 'add', 'start', 'put', 'open', 'share', 'play'];
+// prettier-ignore
 const MANAGEMENT_CONCEPTS: TermConcept[] = [
-  'manage',
-  'trash',
-  'clean',
-  'negation',
-  'destructiveMention',
-  'factQuestion',
-  'move',
-  'convert',
-  'compress',
+  'manage', 'trash', 'clean', 'negation', 'destructiveMention', 'factQuestion', 'move', 'convert', 'compress',
 ];
 const QUERY_CONCEPTS: TermConcept[] = ['show', 'find', 'tell', 'question'];
+const REMINDER_TRIGGERS: TermConcept[] = ['remind', 'reminder'];
+// prettier-ignore
 const COMMAND_CONCEPTS: TermConcept[] = [
-  ...CREATION_VERBS,
-  'remind',
-  'reminder',
-  'filler',
-  'polite',
-  'article',
-  'newer',
-  'consumed',
+  ...CREATION_VERBS, ...REMINDER_TRIGGERS, 'filler', 'polite', 'article', 'newer', 'consumed',
 ];
-const LEADING_CONCEPTS: TermConcept[] = [
-  'filler',
-  'polite',
-  'that',
-  'about',
-  'to',
-  'for',
-  'of',
-  'and',
-  'dative',
-  'remind',
-  'reminder',
-];
-const TRAILING_CONCEPTS: TermConcept[] = [
-  'filler',
-  'polite',
-  'that',
-  'about',
-  'to',
-  'for',
-  'of',
-  'and',
-  'dative',
-  'article',
-];
-
+/** Words that join the subject of a reminder to its command. */
+const LINKING_CONCEPTS: TermConcept[] = ['filler', 'polite', 'that', 'about', 'to', 'for', 'of', 'and', 'dative'];
+const RECURRENCE: Reading = { ...REJECTED, referral: 'recurrence' };
 const MAX_VERB_MODIFIER_TERMS = 2;
 
 /** French "mets" is both "move" and "set", and "give me" both "show" and "create". Creation wins. */
@@ -130,7 +96,11 @@ function parseReminderText(sentence: Sentence, triggerIndex: number, timeSpans: 
   const commandSpan = findCommandSpan(sentence, timelessTerms, triggerIndex);
   const isUnconsumed = (term: Term): boolean => !hasConcept(term, 'consumed');
   const trimFillers = (terms: Term[]): Term[] =>
-    trimTerms(terms.filter(isUnconsumed), LEADING_CONCEPTS, TRAILING_CONCEPTS);
+    trimTerms(
+      terms.filter(isUnconsumed),
+      [...LINKING_CONCEPTS, ...REMINDER_TRIGGERS],
+      [...LINKING_CONCEPTS, 'article'],
+    );
   const precedingTerms = trimFillers(timelessTerms.slice(0, commandSpan.start));
   const followingTerms = trimFillers(timelessTerms.slice(commandSpan.end));
   return getTypedText(sentence, precedingTerms.length > followingTerms.length ? precedingTerms : followingTerms);
@@ -138,10 +108,11 @@ function parseReminderText(sentence: Sentence, triggerIndex: number, timeSpans: 
 
 export const readReminder: Rule = (sentence) => {
   const { terms } = sentence;
-  const triggerIndex = findConceptIndex(terms, 'remind', 'reminder');
+  const triggerIndex = findConceptIndex(terms, ...REMINDER_TRIGGERS);
   if (triggerIndex < 0) return null;
-  if (mentionsConcept(sentence, 'recurring')) return REJECTED;
-  if (isManagement(sentence, getReminderCommandTerms(sentence, triggerIndex))) return REJECTED;
+  if (isRecurring(terms)) return RECURRENCE;
+  if (isManagement(sentence, getReminderCommandTerms(sentence, triggerIndex)))
+    return { ...REJECTED, referral: 'reminders' };
   const { time, day, spans } = parseScheduledTime(sentence);
   return { kind: 'reminder', time, day, reminderText: parseReminderText(sentence, triggerIndex, spans) };
 };
@@ -170,8 +141,10 @@ function getClockCommandTerms(sentence: Sentence, triggerIndex: number): Term[] 
 
 function readClockRequest(sentence: Sentence, triggerIndex: number, reading: Reading, hasValue: boolean): Reading {
   const { terms } = sentence;
-  if (mentionsConcept(sentence, 'recurring') || isAdjustment(sentence, triggerIndex)) return REJECTED;
-  if (isManagement(sentence, getClockCommandTerms(sentence, triggerIndex))) return REJECTED;
+  if (isRecurring(terms)) return RECURRENCE;
+  if (isAdjustment(sentence, triggerIndex) || isManagement(sentence, getClockCommandTerms(sentence, triggerIndex))) {
+    return { ...REJECTED, referral: 'clock' };
+  }
   const hasVerb = includesConcept(terms, ...CREATION_VERBS, 'wake');
   const unknownCount = terms.filter(isUnknown).length;
   return hasVerb || unknownCount <= (hasValue ? 1 : 0) ? reading : UNSURE;

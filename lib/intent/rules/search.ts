@@ -1,3 +1,4 @@
+import { DOC_KINDS } from '@/lib/files/file-types';
 import {
   consumeSpans,
   createSpan,
@@ -42,10 +43,14 @@ export function rateDescription(sentence: Sentence, description: FileDescription
 export function describeSearch(sentence: Sentence): FileDescription {
   const { terms } = sentence;
   const verbSpans = findConceptIndexes(terms, 'open', 'tell').map(createSpan);
+  // The "copy" of "passport copy" is no name word.
+  const copySpans = findConceptIndexes(terms, 'copy')
+    .filter((termIndex) => hasConcept(terms[termIndex - 1], ...DOC_KINDS))
+    .map(createSpan);
   // "Ich finde meinen Pass nicht" negates the finding, not a condition.
   const isNotFound = mentionsConcept(sentence, 'find') && hasConcept(terms[terms.length - 1], 'negation');
   const negationSpans = isNotFound ? [createSpan(terms.length - 1)] : [];
-  return parseFileDescription(sentence, consumeSpans(terms, [...verbSpans, ...negationSpans]));
+  return parseFileDescription(sentence, consumeSpans(terms, [...verbSpans, ...copySpans, ...negationSpans]));
 }
 
 export function readSearch(sentence: Sentence): Reading {
@@ -55,6 +60,7 @@ export function readSearch(sentence: Sentence): Reading {
     action: mentionsConcept(sentence, 'duplicate') ? 'duplicates' : null,
     filters: description.filters,
     order: description.order,
+    extension: description.extension,
     confidence: rateDescription(sentence, description),
   };
 }

@@ -1,5 +1,5 @@
-import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { hasConcept, isFileName, isUnknown, mentionsConcept } from '@/lib/intent/sentence';
+import { FILE_NOUNS } from '@/lib/intent/slots/file-description';
 import { parseFileVerbs } from '@/lib/intent/slots/file-verbs';
 
 import { REJECTED, type Rule } from './rule';
@@ -12,11 +12,10 @@ export const readTrashRequest: Rule = (sentence) => {
   // In "trash kholo" the noun has no article that tells it from the verb.
   const verbTerms = mentionsConcept(sentence, 'open') ? terms.filter((term) => !hasConcept(term, 'trashBin')) : terms;
   if (parseFileVerbs(verbTerms).actions.length > 0) return null;
-  const namesFiles =
-    terms.some(isFileName) || mentionsConcept(sentence, 'file', 'directory', ...FILE_TYPES, ...DOC_KINDS);
+  const namesFiles = terms.some(isFileName) || mentionsConcept(sentence, ...FILE_NOUNS, 'directory');
   const namesTrash =
     mentionsConcept(sentence, 'trashBin') && !mentionsConcept(sentence, 'junk') && !terms.some(isUnknown);
   const namesDeletedFiles =
     namesFiles && !mentionsConcept(sentence, 'music') && mentionsConcept(sentence, 'restore', 'deleted');
-  return namesTrash || namesDeletedFiles ? { ...REJECTED, isAboutTrash: true } : null;
+  return namesTrash || namesDeletedFiles ? { ...REJECTED, referral: 'trash' } : null;
 };

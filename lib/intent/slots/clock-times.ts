@@ -42,7 +42,8 @@ function readLeadingOffset(terms: Term[], start: number): { minutes: number; end
 function readTrailingOffset(terms: Term[], start: number): { minutes: number; end: number } | null {
   const hasSign = hasConcept(terms[start], 'and', 'less');
   const offset = readMinutes(terms, hasSign ? start + 1 : start);
-  if (!offset) return null;
+  // Minutes after "and" are round; "7 and 8" is two times.
+  if (!offset || (hasSign && offset.minutes % 5 !== 0)) return null;
   return { minutes: hasConcept(terms[start], 'less') ? -offset.minutes : offset.minutes, end: offset.end };
 }
 

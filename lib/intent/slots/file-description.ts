@@ -21,12 +21,16 @@ import {
 } from '@/lib/intent/sentence';
 
 import { parseDateRange } from './date-ranges';
+import { parseOrder } from './order';
+import { statesInterval } from './recurrence';
 import { parseSizes } from './sizes';
 
 /** The files that a request describes, and how completely the filters express that description. */
 export interface FileDescription {
   filters: FileFilters;
   order: ResultOrder | null;
+  fileLimit: number | null;
+  extension: string | null;
   /** The request's terms, with its sizes and dates consumed. */
   terms: Term[];
   /** The request has a word for files: a type, a document kind, a file name, or "files". */
@@ -37,12 +41,11 @@ export interface FileDescription {
   unexplainedTerms: Term[];
   /** False when the request has a negation or a condition that the filters do not represent. */
   isRepresentable: boolean;
-  /** False when the filters may select more files than the request means. */
-  isExact: boolean;
-  /** `isExact`, provided that `unexplainedTerms` are names. */
+  /** False when the filters may select more files than the request means, even if `unexplainedTerms` are names. */
   hasExactConditions: boolean;
 }
 
+export const FILE_NOUNS: TermConcept[] = [...FILE_TYPES, ...DOC_KINDS, 'file'];
 // prettier-ignore
 const NEUTRAL_CONCEPTS: TermConcept[] = [
   ...FUNCTION_CONCEPTS, ...FILE_TYPES, ...DOC_KINDS, ...STORAGE_LOCATIONS,
@@ -57,13 +60,15 @@ const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
 ];
 const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
 const MAX_INTRODUCED_NAME_TERMS = 3;
-const ORDER_CONCEPTS = ['large', 'small', 'older', 'newer', 'last'] as const;
-const ORDERS = { large: 'largest', small: 'smallest', older: 'oldest', newer: 'newest', last: 'newest' } as const;
+const FORMAT_EXTENSIONS = { excel: 'xls', powerpoint: 'ppt' } as const;
 
-/** Reads an adjective that no size or date has consumed: "biggest videos", "old photos", "my last bill". */
-function parseOrder(terms: Term[]): ResultOrder | null {
-  const concept = getConcept(terms[findConceptIndex(terms, ...ORDER_CONCEPTS)], ORDER_CONCEPTS);
-  return concept ? ORDERS[concept] : null;
+/** A request with a second type word, such as "PNG and JPG", has no single extension. */
+function parseExtension(terms: Term[]): string | null {
+  const typeTerms = terms.filter((term) => hasConcept(term, ...FILE_TYPES));
+  if (typeTerms.length > 1 && includesConcept(terms, 'and')) return null;
+  const term = typeTerms.find((typeTerm) => hasConcept(typeTerm, 'extension', 'excel', 'powerpoint'));
+  const format = getConcept(term, ['excel', 'powerpoint']);
+  return format ? FORMAT_EXTENSIONS[format] : (term?.folded.replace(/(...)s$/, '$1') ?? null);
 }
 
 /** "documents" is the directory in "in documents" and "documents folder", and the file type elsewhere. */
@@ -127,6 +132,12 @@ function getNameWord(term: Term): Term {
   return hasConcept(term, ...DOC_KINDS) ? { ...term, end: term.start + term.folded.split(' ')[0].length } : term;
 }
 
+function getNameText(sentence: Sentence, nameTerms: Term[]): string | null {
+  const nameWords = nameTerms.map(getNameWord);
+  if (!nameWords.some((term) => term.correction)) return getTypedText(sentence, nameWords);
+  return nameWords.map((term) => term.correction ?? getTypedText(sentence, [term])).join(' ');
+}
+
 /** Finds what a negation or an exception covers. As filters, those words would select the files to leave out. */
 function findNegatedSpans(terms: Term[]): Span[] {
   const negationIndexes = findConceptIndexes(terms, 'negation');
@@ -151,8 +162,8 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     dates.before !== null && dates.after === null ? findConceptIndexes(termsWithoutSizes, 'older').map(createSpan) : [];
   const termsWithoutDates = consumeSpans(termsWithoutSizes, [...dates.spans, ...ageSpans]);
   const { locations, typeSpans } = parseLocations(termsWithoutDates);
-  const superlativeSpans = findConceptIndexes(termsWithoutDates, 'superlative').map(createSpan);
-  const terms = consumeSpans(termsWithoutDates, [...typeSpans, ...superlativeSpans]);
+  const { order, fileLimit, spans: orderSpans } = parseOrder(termsWithoutDates);
+  const terms = consumeSpans(termsWithoutDates, [...typeSpans, ...orderSpans]);
   const { types, isExact: areTypesExact } = parseTypes(terms);
   const docKinds = [...new Set(terms.flatMap((term) => getConcept(term, DOC_KINDS) ?? []))];
 
@@ -167,12 +178,13 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     locations.length <= 1 &&
     docKinds.length <= 1 &&
     !isScreenshotsAndOtherType &&
+    !statesInterval(requestTerms) &&
     !includesConcept(terms, ...UNREPRESENTABLE_CONCEPTS);
   const hasExactConditions =
     isRepresentable &&
     sizes.isExact &&
     areTypesExact &&
-    superlativeSpans.length === 0 &&
+    orderSpans.length === 0 &&
     !terms.some((_, termIndex) => isInexact(terms, termIndex));
   return {
     filters: {
@@ -182,16 +194,17 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
       after: dates.after,
       before: dates.before,
       storageLocation: locations[0] ?? null,
-      text: getTypedText(sentence, nameTerms.map(getNameWord)),
+      text: getNameText(sentence, nameTerms),
       docKind: docKinds[0] ?? null,
     },
-    order: parseOrder(termsWithoutDates),
+    order,
+    fileLimit,
+    extension: parseExtension(terms),
     terms,
-    hasFileNoun: terms.some(isFileName) || includesConcept(terms, 'file', ...FILE_TYPES, ...DOC_KINDS),
+    hasFileNoun: terms.some(isFileName) || includesConcept(terms, ...FILE_NOUNS),
     nameTerms,
     unexplainedTerms,
     isRepresentable,
-    isExact: hasExactConditions && unexplainedTerms.length === 0,
     hasExactConditions,
   };
 }

@@ -9,6 +9,7 @@ import {
   hasAdposition,
   hasConcept,
   includesConcept,
+  trimTerms,
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
@@ -32,6 +33,13 @@ const MAX_VERB_COUNT = 8;
 function isArchiveNoun(terms: Term[], termIndex: number): boolean {
   const previousTerm = terms[termIndex - 1];
   if (hasConcept(previousTerm, 'article')) return true;
+  // "Zip files" are archives, unless the request starts by naming the files to pack.
+  if (hasConcept(terms[termIndex + 1], 'file')) {
+    return (
+      !terms.slice(0, termIndex).every((term) => hasConcept(term, 'filler', 'polite')) ||
+      !hasConcept(terms[termIndex + 2], 'named')
+    );
+  }
   if (hasConcept(previousTerm, 'and') || hasConcept(terms[termIndex + 1], 'and')) {
     return hasConcept(terms[termIndex + 2], ...FILE_TYPES);
   }
@@ -44,14 +52,21 @@ function isArchiveNoun(terms: Term[], termIndex: number): boolean {
   );
 }
 
-/** "trash", "copy" and "zip" are also nouns. */
+/** "My passport copy" and "find my backup". */
+function isCopyNoun(terms: Term[], termIndex: number): boolean {
+  if (includesConcept(terms, 'to', 'and') || terms[termIndex + 1]?.isPostposition) return false;
+  return hasConcept(terms[termIndex - 1], ...DOC_KINDS) || includesConcept(terms.slice(0, termIndex), 'find');
+}
+
+/** "trash", "copy" and "zip" are also nouns, and any verb can be a name: "files named convert". */
 function isNoun(terms: Term[], termIndex: number): boolean {
   const term = terms[termIndex];
   const previousTerm = terms[termIndex - 1];
+  if (hasConcept(previousTerm, 'named') && !previousTerm.isPostposition) return true;
   if (hasConcept(term, 'trashBin')) {
     return hasConcept(previousTerm, 'article') || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
   }
-  if (hasConcept(term, 'copy')) return hasConcept(previousTerm, ...DOC_KINDS) && termIndex === terms.length - 1;
+  if (hasConcept(term, 'copy')) return isCopyNoun(terms, termIndex);
   return hasConcept(term, 'archive') && isArchiveNoun(terms, termIndex);
 }
 
@@ -103,7 +118,7 @@ function parseGeneralVerb(terms: Term[]): FileVerbSlot {
   ) {
     return createSlot(hasConcept(terms[formatIndex], 'archive') ? 'zip' : 'convert', formatIndex);
   }
-  const lastIndex = terms.length - 1;
+  const lastIndex = trimTerms(terms, [], ['filler', 'polite']).length - 1;
   if (hasConcept(terms[verbIndex], 'create') && hasConcept(terms[lastIndex], 'less'))
     return createSlot('compress', lastIndex);
   const isPlaying = hasConcept(terms[verbIndex], 'start') && includesConcept(terms, 'video', 'audio');

@@ -24,6 +24,7 @@ const WEAK_CONCEPTS = new Set<string>([
 // prettier-ignore
 const INTERNATIONAL_CONCEPTS = new Set<string>([
   'kilobyte', 'megabyte', 'gigabyte', 'pdf', 'whatsapp', 'telegram', 'bluetooth', 'downloads', 'usb',
+  'singular',
 ]);
 const LEADING_VERBS = new Set<string>(['play', 'start', 'remind', 'write', 'tell', 'share', 'find', 'show']);
 

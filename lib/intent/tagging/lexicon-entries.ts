@@ -32,12 +32,21 @@ export function expandPhrases(phraseList: PhraseList): string[] {
     .filter((phrase) => phrase !== '');
 }
 
+/** Appends the other spelling of each phrase that has a key of `substitutions`. */
+function addSubstitutions(phraseList: PhraseList, substitutions: Record<string, string>): PhraseList {
+  const substitutedList = Object.entries(substitutions).reduce(
+    (list, [character, substitute]) => list.replaceAll(character, substitute),
+    phraseList,
+  );
+  return [...new Set(`${phraseList},${substitutedList}`.split(','))].join(',');
+}
+
 export function createEntries(language: RequestLanguage): LexiconEntry[] {
-  const { words, numbers, months, weekdays = '' } = LEXICONS[language];
+  const { words, numbers, months, weekdays = '', substitutions = {} } = LEXICONS[language];
   const entriesByPhrase = new Map<string, LexiconEntry>();
 
   function addPhrases(phraseList: PhraseList, concept: Concept, value: number | null): void {
-    for (const phrase of expandPhrases(phraseList)) {
+    for (const phrase of new Set(expandPhrases(addSubstitutions(phraseList, substitutions)))) {
       const entry = entriesByPhrase.get(phrase) ?? { language, words: phrase.split(' '), concepts: [], value };
       entry.concepts.push(concept);
       entry.value ??= value;

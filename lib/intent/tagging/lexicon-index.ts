@@ -29,6 +29,8 @@ const CORRECTED_CONCEPTS = new Set<string>([
   'monthName', 'yesterday', 'tomorrow', 'minute', 'extract', 'convert', 'compress', 'summarise', 'battery', 'storage',
   'reminder', 'message', 'directions',
 ]);
+/** A short name word has too many neighbours that are other names: Diwali, Dipali. */
+const MIN_CORRECTED_NAME_LENGTH = 9;
 const SCRIPTS = [...groupBy(REQUEST_LANGUAGES, (language) => LEXICONS[language].script)].map(([script, languages]) => ({
   script,
   languages,
@@ -41,10 +43,11 @@ function createEmptyIndex(): LexiconIndex {
 }
 
 function isCorrected({ words, concepts }: LexiconEntry): boolean {
+  if (words.length > 1 || words[0].length < MIN_CORRECTED_LENGTH) return false;
+  const isNameWord = concepts.includes('topic') || concepts.includes('paperwork');
   return (
-    words.length === 1 &&
-    words[0].length >= MIN_CORRECTED_LENGTH &&
-    concepts.some((concept) => CORRECTED_CONCEPTS.has(concept))
+    concepts.some((concept) => CORRECTED_CONCEPTS.has(concept)) ||
+    (isNameWord && words[0].length >= MIN_CORRECTED_NAME_LENGTH)
   );
 }
 

@@ -2,7 +2,7 @@ import type { RequestLanguage } from '@/constants/languages';
 import { LEXICONS } from '@/data/lexicons';
 import type { Concept } from '@/data/lexicons/lexicon';
 import { DOC_KINDS } from '@/lib/files/file-types';
-import type { Sentence, Term } from '@/lib/intent/sentence';
+import { hasConcept, type Sentence, type Term } from '@/lib/intent/sentence';
 import { tokenizeText, type Token } from '@/lib/text/tokenize';
 
 import { detectLanguage } from './detect-language';
@@ -57,6 +57,17 @@ function createUnlistedTerm(token: Token): Term {
   return Number.isFinite(value) ? { ...createTerm(token), concepts: ['number'], value } : createTerm(token);
 }
 
+function createCorrectedTerm(token: Token, entry: LexiconEntry | undefined): Term {
+  return entry ? { ...createTerm(token, entry), correction: entry.words[0] } : createUnlistedTerm(token);
+}
+
+/** "Na" negates the verb that it precedes. After the last verb it means "will you". */
+function resolveTagQuestion(term: Term, termIndex: number, terms: Term[]): Term {
+  const isTag =
+    hasConcept(term, 'tagQuestion') && terms.slice(termIndex + 1).every((next) => hasConcept(next, 'polite'));
+  return isTag ? { ...term, concepts: ['filler', 'tagQuestion'] } : term;
+}
+
 /** Returns the terms of the modifier and the head: "Urlaubsfotos" gives "Urlaub" and "fotos". */
 function splitCompound(token: Token, headEntry: LexiconEntry, indexes: LexiconIndex[]): Term[] {
   const headLength = headEntry.words[0].length - 1;
@@ -101,16 +112,15 @@ export function tagSentence(text: string, now: Date, preferredLanguage: RequestL
   const language = detectLanguage(text, entriesByToken, preferredLanguage);
   const languages = getVocabularyLanguages(language);
 
-  const terms: Term[] = [];
+  const taggedTerms: Term[] = [];
   for (let tokenIndex = 0; tokenIndex < tokens.length;) {
     const token = tokens[tokenIndex];
-    const entry =
-      selectEntry(entriesByToken[tokenIndex], languages) ??
-      selectBorrowedEntry(entriesByToken[tokenIndex]) ??
-      selectEntry(findTypoEntries(indexes, token), languages);
+    const entry = selectEntry(entriesByToken[tokenIndex], languages) ?? selectBorrowedEntry(entriesByToken[tokenIndex]);
     const phraseTokens = tokens.slice(tokenIndex, tokenIndex + (entry?.words.length ?? 1));
-    terms.push(...(entry ? createPhraseTerms(phraseTokens, entry, indexes) : [createUnlistedTerm(token)]));
+    if (entry) taggedTerms.push(...createPhraseTerms(phraseTokens, entry, indexes));
+    else taggedTerms.push(createCorrectedTerm(token, selectEntry(findTypoEntries(indexes, token), languages)));
     tokenIndex += phraseTokens.length;
   }
+  const terms = taggedTerms.map(resolveTagQuestion);
   return { text, now, language, terms, concepts: new Set(terms.flatMap((term) => term.concepts)) };
 }

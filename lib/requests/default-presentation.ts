@@ -8,6 +8,8 @@ export const SORT_ORDERS: Record<ResultOrder, SortOrder> = {
   smallest: { sortBy: 'size', sortDesc: false },
   newest: { sortBy: 'date', sortDesc: true },
   oldest: { sortBy: 'date', sortDesc: false },
+  name: { sortBy: 'name', sortDesc: false },
+  type: { sortBy: 'type', sortDesc: false },
 };
 
 /** Returns the order that suits a request. `null` is best match first. */
