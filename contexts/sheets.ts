@@ -11,3 +11,6 @@ export type OpenSheet = <Result = void>(
 ) => Promise<Result | undefined>;
 
 export const [SheetsContext, useOpenSheet] = createRequiredContext<OpenSheet>('SheetsContext');
+
+/** Dismisses every open sheet. */
+export const [DismissSheetsContext, useDismissSheets] = createRequiredContext<() => void>('DismissSheetsContext');

@@ -1,5 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, type NavigationAction, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
+
+import { useDismissSheets } from '@/contexts/sheets';
 
 import type { CleanRoutes } from './routes/clean';
 import type { DeviceRoutes } from './routes/device';
@@ -36,4 +39,17 @@ export type StackScreenProps<RouteName extends keyof StackRoutes> = NativeStackS
 /** Use `popTo('Tabs', { screen })` to reach a tab: `navigate` would push a second tab navigator. */
 export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();
+}
+
+/** For navigation that a link, a notification or another app starts, when an open sheet would cover the new screen. */
+export function useDispatchExternalAction(): (action: NavigationAction) => void {
+  const navigation = useNavigation();
+  const dismissSheets = useDismissSheets();
+  return useCallback(
+    (action) => {
+      dismissSheets();
+      navigation.dispatch(action);
+    },
+    [dismissSheets, navigation],
+  );
 }

@@ -1,7 +1,8 @@
-import { CommonActions, StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
+import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
+import { useDispatchExternalAction } from '@/hooks/use-navigation';
 import { parseDeepLink, type LinkTarget } from '@/lib/system-entry/deep-links';
 
 function createNavigationAction(target: LinkTarget): NavigationAction {
@@ -13,14 +14,14 @@ function createNavigationAction(target: LinkTarget): NavigationAction {
 export function useDeepLinks(): void {
   const { services, lifecycle } = useRuntime();
   const { linkSource } = services;
-  const navigation = useNavigation();
+  const dispatchExternalAction = useDispatchExternalAction();
 
   useEffect(() => {
     function openLink(url: string | null): void {
       const target = url && parseDeepLink(url);
-      if (target) navigation.dispatch(createNavigationAction(target));
+      if (target) dispatchExternalAction(createNavigationAction(target));
     }
     lifecycle.runInBackground(async () => openLink(await linkSource.takeLaunchLink()));
     return linkSource.subscribeToLinks(openLink);
-  }, [lifecycle, linkSource, navigation]);
+  }, [dispatchExternalAction, lifecycle, linkSource]);
 }
