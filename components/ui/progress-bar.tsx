@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { ACCENT_COLORS, BORDER_WIDTH, RADIUS, type AccentName } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 
+import { Transition } from './motion';
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   ratio: number;
@@ -25,7 +27,8 @@ export function ProgressBar({ ratio, label, height = 16, accent }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.track, { height }]}
     >
-      <View
+      <Transition
+        property="width"
         style={[
           styles.fill,
           { width: `${percent}%` },

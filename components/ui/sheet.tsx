@@ -8,7 +8,7 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
-import { SlideIn } from './motion';
+import { FadeIn, SlideIn } from './motion';
 import { ScrollContent } from './screen';
 import { Column } from './stack';
 import { Text } from './text';
@@ -44,7 +44,8 @@ export function Sheet({
   const insetPadding = { paddingBottom: useBottomInset(), paddingLeft: left, paddingRight: right };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onBack()}>
-      <GestureHandlerRootView style={[styles.scrim, { paddingTop: top + SPACING.xxl }]}>
+      <GestureHandlerRootView style={[styles.window, { paddingTop: top + SPACING.xxl }]}>
+        <FadeIn style={[StyleSheet.absoluteFill, styles.scrim]} />
         <Pressable role="button" aria-label={t('close')} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
         <SlideIn style={[styles.sheet, isFullHeight && styles.fill, insetPadding]}>
           <Column gap="xs" style={styles.heading}>
@@ -63,7 +64,8 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  window: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     borderTopWidth: BORDER_WIDTH.rule,

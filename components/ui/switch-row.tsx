@@ -5,6 +5,7 @@ import { BORDER_WIDTH, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 
 import { ListRow, type ListRowProps } from './list-row';
+import { Transition } from './motion';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   isOn: boolean;
@@ -22,7 +23,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       onPress={() => onChange(!isOn)}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
-          <View style={[styles.thumb, isOn && styles.thumbOn]} />
+          <Transition property="transform" style={[styles.thumb, isOn && styles.thumbOn]} />
         </View>
       }
     />
@@ -38,7 +39,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceVariant,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 18, height: 18, borderRadius: 2, backgroundColor: colors.onSurfaceVariant },
-  thumbOn: { backgroundColor: colors.onPrimary },
+  trackOn: { backgroundColor: colors.primary },
+  thumb: {
+    width: 18,
+    height: 18,
+    borderRadius: 2,
+    backgroundColor: colors.onSurfaceVariant,
+    transform: [{ translateX: 0 }],
+  },
+  thumbOn: { backgroundColor: colors.onPrimary, transform: [{ translateX: 20 }] },
 }));
