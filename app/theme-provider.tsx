@@ -5,14 +5,20 @@ import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { useRuntime } from '@/contexts/runtime';
 import { ThemeContext } from '@/contexts/theme';
 import { useSettings } from '@/hooks/use-settings';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { appEnvironment } = useRuntime().services;
   const systemScheme = useColorScheme();
   const themeSetting = useSettings().theme;
   const theme = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
+
+  useEffect(() => {
+    void appEnvironment.applyColorScheme(themeSetting);
+  }, [appEnvironment, themeSetting]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

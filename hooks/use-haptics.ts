@@ -1,7 +1,10 @@
-import { useRuntime } from '@/contexts/runtime';
+import { use } from 'react';
+
+import { RuntimeContext } from '@/contexts/runtime';
 import type { HapticEffect } from '@/lib/services/core/haptics';
 
+/** The effect is skipped on the start-up failure screen, which has no runtime. */
 export function usePlayHaptic(): (effect: HapticEffect) => void {
-  const { services } = useRuntime();
-  return (effect) => void services.haptics.playEffect(effect);
+  const runtime = use(RuntimeContext);
+  return (effect) => void runtime?.services.haptics.playEffect(effect);
 }

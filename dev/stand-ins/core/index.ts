@@ -2,7 +2,7 @@ import nodePath from 'node:path';
 
 import type { StandInContext } from '@/dev/stand-ins/stand-in-context';
 import type { CoreServices } from '@/lib/services/core';
-import type { AppEnvironment } from '@/lib/services/core/app-environment';
+import type { AppEnvironment, ColorScheme } from '@/lib/services/core/app-environment';
 import type { Clipboard } from '@/lib/services/core/clipboard';
 import type { HapticEffect, Haptics } from '@/lib/services/core/haptics';
 
@@ -13,7 +13,7 @@ import { createMediaPicker } from './media-picker';
 import { createStorageAccess, type StorageAccessStandIn } from './storage-access';
 
 export interface CoreStandIns extends CoreServices {
-  appEnvironment: AppEnvironment & { languageTags: string[]; hasScreenReader: boolean };
+  appEnvironment: AppEnvironment & { languageTags: string[]; hasScreenReader: boolean; colorScheme: ColorScheme };
   clipboard: Clipboard & { text: string | null };
   haptics: Haptics & { playedEffects: HapticEffect[] };
   storageAccess: StorageAccessStandIn;
@@ -26,8 +26,12 @@ export function createCoreStandIns(context: StandInContext): CoreStandIns {
     appEnvironment: {
       languageTags: ['en-IN'],
       hasScreenReader: false,
+      colorScheme: 'system',
       async getLanguageTags() {
         return this.languageTags;
+      },
+      async applyColorScheme(colorScheme) {
+        this.colorScheme = colorScheme;
       },
       async isScreenReaderEnabled() {
         return this.hasScreenReader;
