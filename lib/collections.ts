@@ -20,7 +20,7 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+export function memoizeFunction<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {
     if (!values.has(key)) values.set(key, computeValue(key));

@@ -1,4 +1,4 @@
-import { memoize } from '@/lib/collections';
+import { memoizeFunction } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, getRelativePath, joinPath } from '@/lib/files/paths';
@@ -46,7 +46,7 @@ async function readSources(disk: Disk, paths: readonly string[]): Promise<[FileI
     .find((path) => path !== undefined);
   if (protectedPath) throw new AppError('permission_denied', { path: protectedPath });
 
-  const isCovered: (path: string) => boolean = memoize(
+  const isCovered: (path: string) => boolean = memoizeFunction(
     (path) => path !== '' && (pathsByKey.has(getPathKey(path)) || isCovered(getParentPath(path))),
   );
   const outerPaths = await filterInSlices([...pathsByKey.values()], (path) => !isCovered(getParentPath(path)));
@@ -107,7 +107,7 @@ async function planTransfer(disk: Disk, request: TransferRequest): Promise<PlanC
     path.length === destinationDirectory.length + 1 + name.length && getPathKey(getParentPath(path)) === destinationKey;
   const sources = kind === 'copy' ? allSources : await filterInSlices(allSources, (source) => !isAtDestination(source));
   if (sources.length === 0 && allSources.length > 0) throw new AppError('already_in_destination');
-  const getRoute = memoize((sourceDirectory: string) => routeDirectory(disk, request, sourceDirectory));
+  const getRoute = memoizeFunction((sourceDirectory: string) => routeDirectory(disk, request, sourceDirectory));
   const items = await createPlanItems(disk, sources, ({ path, name }) => {
     const { targetDirectory, isCopied } = getRoute(getParentPath(path));
     return { targetPath: `${targetDirectory}/${makeNameValid(name)}`, isCopied };

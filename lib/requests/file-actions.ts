@@ -1,4 +1,4 @@
-import { memoize } from '@/lib/collections';
+import { memoizeFunction } from '@/lib/collections';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import type { FileType } from '@/lib/files/file-types';
@@ -62,7 +62,7 @@ export interface SourceGroup {
 
 /** Moving a chat app's file breaks it in the chat, so it starts deselected unless the request names that app. */
 export function createSourceGrouper(action: ListAction, filters: FileFilters): (file: FileInfo) => SourceGroup {
-  const getDirectoryGroup = memoize((directoryPath: string) => {
+  const getDirectoryGroup = memoizeFunction((directoryPath: string) => {
     const chatLocation = CHAT_LOCATIONS.find((location) => isInLocation(directoryPath, location)) ?? null;
     return {
       chatLocation,
