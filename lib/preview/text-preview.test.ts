@@ -33,6 +33,11 @@ test('a long line is split into short blocks', async () => {
   expect(Math.max(...blocks.map((block) => block.length))).toBeLessThanOrEqual(4001);
 });
 
+test('the NUL bytes that a crash leaves in a log are not shown', async () => {
+  const content = `10:02 Backup started\n${'\0'.repeat(4096)}10:09 Backup resumed`;
+  expect((await readPreview(content)).blocks.join('\n')).toBe('10:02 Backup started\n10:09 Backup resumed');
+});
+
 test('binary content under a text name is refused', async () => {
   await expect(readPreview(Uint8Array.of(0x50, 0x4b, 3, 4, 0, 0))).rejects.toMatchObject({ code: 'not_plain_text' });
 });
