@@ -13,5 +13,7 @@ export function getPreviewKind(name: string): PreviewKind {
   const extension = getExtension(name);
   // The other app formats are bundles of APKs, which Android cannot describe.
   if (extension === 'apk') return 'app';
-  return TEXT_MIME_PATTERN.test(getMimeType(name)) || OTHER_TEXT_EXTENSIONS.includes(extension) ? 'text' : 'unsupported';
+  return TEXT_MIME_PATTERN.test(getMimeType(name)) || OTHER_TEXT_EXTENSIONS.includes(extension)
+    ? 'text'
+    : 'unsupported';
 }

@@ -26,7 +26,8 @@ export async function readTextPreview(fileSystem: FileSystem, { path, sizeBytes 
   const pieces = decodedText.split(CONTROL_CHARACTER_RUN);
   const printableText = pieces.join('');
   const controlRunCount = pieces.length - 1;
-  if (printableText.length < controlRunCount * MIN_CHARACTERS_PER_CONTROL_RUN) throw new AppError('not_plain_text', { path });
+  if (printableText.length < controlRunCount * MIN_CHARACTERS_PER_CONTROL_RUN)
+    throw new AppError('not_plain_text', { path });
   // The limit can fall inside a character.
   const text = isTruncated ? printableText.replace(/\ufffd$/, '') : printableText;
   return { blocks: (text.match(BLOCK_PATTERN) ?? []).map((block) => block.replace(/\n$/, '')), isTruncated };

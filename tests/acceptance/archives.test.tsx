@@ -40,6 +40,28 @@ test('a file chosen inside a directory of the archive is extracted alone', async
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Beach.jpg', 'Goa trip.zip']);
 });
 
+describe('an archive from the system picker', () => {
+  async function pickArchive(choice: string) {
+    const phone = await createTestPhone({ [PATH]: { content: createRawZip(ENTRIES) } });
+    phone.systemUi.setDialogHandler(async () => choice);
+    await renderApp(phone, { name: 'Tabs', params: { screen: 'More' } });
+    await pressTopControl(/Open an archive/);
+    return phone;
+  }
+
+  test('is extracted into Download', async () => {
+    const phone = await pickArchive('Goa trip.zip');
+    await pressTopControl('Extract here');
+    await screen.findByText('Extracted Goa trip.zip');
+    expect(phone.listFiles(DOWNLOAD)).toEqual(['Goa trip.zip', 'Goa trip/Itinerary.txt', 'Goa trip/Photos/Beach.jpg']);
+  });
+
+  test('opens no screen when the picker is dismissed', async () => {
+    await pickArchive('Cancel');
+    expect(screen.getByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  });
+});
+
 test('a directory is zipped under the typed name', async () => {
   const phone = await createTestPhone({ [`${DOWNLOAD}/Bills/a.pdf`]: 'bill' });
   await renderApp(phone, { name: 'Tabs', params: { screen: 'Browse', params: { directoryPath: DOWNLOAD } } });

@@ -1,11 +1,11 @@
-import { openArchive } from '@/tests/e2e/open-archive';
+import { openFileByName } from '@/tests/e2e/open-file';
 import { openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
 import { captureWhenShown } from './capture-when-shown';
 
 test('entries, password and extraction', async ({ page }) => {
   await openApp(page, 'extraction-stalled');
-  await openArchive(page, 'Tax papers.zip');
+  await openFileByName(page, 'Tax papers.zip');
   await pressControl(page, 'Extract here');
   await captureWhenShown(page, 'archive-password', 'Password needed');
   await page.getByLabel('Password', { exact: true }).fill('cupboard');
@@ -14,7 +14,7 @@ test('entries, password and extraction', async ({ page }) => {
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Back');
 
-  await openArchive(page, 'Goa trip.zip');
+  await openFileByName(page, 'Goa trip.zip');
   await captureWhenShown(page, 'archive-entries', 'Itinerary.txt');
   await pressControl(page, 'Photos');
   await pressControl(page, 'Beach 2.jpg', 'checkbox');
@@ -31,7 +31,7 @@ test('archives that cannot be extracted', async ({ page }) => {
     ['Laptop image.tar.gz', 'too-large', 'Archive is too large'],
     ['Nothing.zip', 'empty', 'Nothing in here'],
   ]) {
-    await openArchive(page, fileName);
+    await openFileByName(page, fileName);
     await captureWhenShown(page, `archive-${stateName}`, expectedText);
     await pressControl(page, 'Back');
   }
