@@ -2,11 +2,12 @@ import * as wifiP2p from 'react-native-wifi-p2p';
 
 import type { WifiDirectStatus } from '@/lib/services/nearby/wifi-direct';
 
+import { nearbyModule } from './nearby-module';
 import { wifiDirect } from './wifi-direct';
 
 jest.mock('react-native', () => ({}));
 jest.mock('./nearby-module', () => ({
-  nearbyModule: { getAvailability: async () => 'ready', getDeviceName: async () => 'This phone' },
+  nearbyModule: { getAvailability: async () => 'ready', getDeviceName: jest.fn(async () => 'This phone') },
 }));
 jest.mock('react-native-wifi-p2p', () => ({
   initialize: jest.fn(async () => true),
@@ -41,6 +42,11 @@ async function collectStatuses(durationMs: number, onStart?: () => Promise<void>
 
 test('reports phones, but not printers, once while nothing changes', async () => {
   expect(await collectStatuses(MINUTE_MS)).toMatchObject([{ peers: [{ name: 'Pixel' }] }]);
+});
+
+test('asks for the device name until Android knows it', async () => {
+  jest.mocked(nearbyModule.getDeviceName).mockResolvedValueOnce('');
+  expect(await collectStatuses(MINUTE_MS)).toMatchObject([{ deviceName: '' }, { deviceName: 'This phone' }]);
 });
 
 test('initialises the library once across subscriptions', async () => {
