@@ -5,6 +5,7 @@ import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 import { findNameError } from '@/lib/operations/names';
 import { findCapacityError, measureRequiredSpace, type OperationPlan } from '@/lib/operations/operation-plan';
+import { listDescendants } from '@/lib/operations/plan-items';
 import { collectInSlices, forEachInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
@@ -65,11 +66,10 @@ export async function getPlanFacts(plan: OperationPlan): Promise<SelectionFacts>
 export async function listInvalidNames({ items, destinationDirectory }: OperationPlan): Promise<string[]> {
   if (!destinationDirectory) return [];
   const names: string[] = [];
-  const descendants = items.filter((item) => item.source.isDirectory).flatMap((item) => item.descendants);
   // Planning has already checked the names of the items themselves.
   await forEachInSlices(items, ({ source, targetPath }) => {
     if (getBaseName(targetPath) !== source.name) names.push(source.name);
   });
-  await forEachInSlices(descendants, ({ name }) => findNameError(name) && names.push(name));
+  await forEachInSlices(listDescendants(items), ({ name }) => findNameError(name) && names.push(name));
   return names;
 }

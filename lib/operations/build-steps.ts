@@ -7,6 +7,7 @@ import { findAvailablePaths, findExistingTargets, findMissingAncestors, type Dis
 import { makeNameValid } from './names';
 import type { OperationPlan, PlanItem } from './operation-plan';
 import { PathSet } from './path-set';
+import { listDescendants } from './plan-items';
 import { numberSteps, type Step, type StepAction, type StepDraft } from './step';
 
 type FileAction = 'copy' | 'transfer' | 'rename';
@@ -77,10 +78,16 @@ function addDrafts(context: BuildContext, placement: Placement, replacedFile?: F
 }
 
 async function placeChildren(context: BuildContext, parents: OpenedDirectory[]): Promise<Placement[]> {
-  const children = parents.flatMap(({ placement }) => context.childrenByParent.get(placement.source.path) ?? []);
-  const parentsByPath = new Map(parents.map((parent) => [parent.placement.source.path, parent]));
-  return mapInSlices(children, (child) => {
-    const { placement, isMerged } = parentsByPath.get(getParentPath(child.path)) as OpenedDirectory;
+  const children: FileInfo[] = [];
+  const parentsByChildIndex: OpenedDirectory[] = [];
+  await forEachInSlices(parents, (parent) => {
+    for (const child of context.childrenByParent.get(parent.placement.source.path) ?? []) {
+      children.push(child);
+      parentsByChildIndex.push(parent);
+    }
+  });
+  return mapInSlices(children, (child, childIndex) => {
+    const { placement, isMerged } = parentsByChildIndex[childIndex];
     return {
       source: child,
       targetPath: `${placement.targetPath}/${makeNameValid(child.name)}`,
@@ -147,14 +154,10 @@ function getFileAction(kind: OperationPlan['kind'], item: PlanItem): FileAction 
 }
 
 async function createContext(disk: Disk, items: readonly PlanItem[]): Promise<BuildContext> {
-  const directoryItems = items.filter((item) => item.source.isDirectory);
   const childrenByParent = new Map<string, FileInfo[]>();
-  await forEachInSlices(
-    directoryItems.flatMap((item) => item.descendants),
-    (file) => addToGroup(childrenByParent, getParentPath(file.path), file),
-  );
+  await forEachInSlices(listDescendants(items), (file) => addToGroup(childrenByParent, getParentPath(file.path), file));
   const targetDirectories = new PathSet();
-  if (directoryItems.length > 0) {
+  if (items.some((item) => item.source.isDirectory)) {
     await forEachInSlices(items, (item) => targetDirectories.addPath(getParentPath(item.targetPath)));
   }
   return { disk, childrenByParent, targetDirectories, reservedKeys: new Set(), drafts: [] };
@@ -163,9 +166,9 @@ async function createContext(disk: Disk, items: readonly PlanItem[]): Promise<Bu
 /** Expands `plan` into its steps. Every name is final here, unless a file appears before its step runs. */
 export async function buildSteps(
   disk: Disk,
-  plan: Pick<OperationPlan, 'kind' | 'items' | 'conflicts' | 'resolutions'>,
+  plan: Pick<OperationPlan, 'kind' | 'items' | 'conflicts'>,
 ): Promise<Step[]> {
-  const { kind, items, conflicts, resolutions } = plan;
+  const { kind, items, conflicts } = plan;
   if (kind === 'trash' || kind === 'delete' || kind === 'rename') {
     return numberSteps(
       await mapInSlices(items, ({ source, targetPath, fileCount }) => ({
@@ -177,8 +180,8 @@ export async function buildSteps(
     );
   }
   const confirmedTargets = new Map<FileInfo, FileInfo>();
-  await forEachInSlices(conflicts, ({ source, existing, canReplace }) => {
-    if (canReplace && resolutions[getPathKey(existing.path)] === 'replace') confirmedTargets.set(source, existing);
+  await forEachInSlices(conflicts, ({ source, existing, canReplace, resolution }) => {
+    if (canReplace && resolution === 'replace') confirmedTargets.set(source, existing);
   });
   const context = await createContext(disk, items);
   let placements = await mapInSlices<PlanItem, Placement>(items, (item) => {

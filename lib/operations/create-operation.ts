@@ -28,7 +28,7 @@ async function createOperation(description: Description, steps: Step[]): Promise
 }
 
 export async function createPlannedOperation(plan: OperationPlan, steps: Step[]): Promise<FileOperation> {
-  const { kind, items, destinationDirectory, rootPaths, conflicts, resolutions, task } = plan;
+  const { kind, items, destinationDirectory, rootPaths, task } = plan;
   const subject = task?.subject ?? items[0].source;
   const operation = await createOperation(
     { kind, subject, itemCount: task ? (task.itemCount ?? 1) : items.length, destinationDirectory, rootPaths },
@@ -36,8 +36,8 @@ export async function createPlannedOperation(plan: OperationPlan, steps: Step[])
   );
   if (!task) return { ...operation, verifiesSources: plan.verifySources !== undefined };
   const { sourcePaths, payload, totalBytes, fileCount, requiredBytes = totalBytes, peerName = null } = task;
-  const existingFiles = conflicts.map((conflict) => conflict.existing);
-  const taskRecord = { sourcePaths, payload, requiredBytes, resolutions, existingFiles, stagingDirectory: null };
+  const conflicts = plan.conflicts.map(({ existing, resolution }) => ({ existing, resolution }));
+  const taskRecord = { sourcePaths, payload, requiredBytes, conflicts, stagingDirectory: null };
   return { ...operation, totalBytes, fileCount, peerName, writesBytes: true, task: taskRecord };
 }
 

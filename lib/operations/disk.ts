@@ -22,7 +22,8 @@ function isOnVolume(path: string, rootPath: string): boolean {
 }
 
 export function findRootPath({ rootPaths }: Pick<Disk, 'rootPaths'>, path: string): string | undefined {
-  return rootPaths.find((rootPath) => isOnVolume(path, rootPath));
+  for (const rootPath of rootPaths) if (isOnVolume(path, rootPath)) return rootPath;
+  return undefined;
 }
 
 /** Everything on an ejected volume looks absent, so the volume roots are read last. */

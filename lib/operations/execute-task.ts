@@ -1,13 +1,13 @@
 import { AppError, throwIfCancelled } from '@/lib/errors';
 import { getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
-import { filterInSlices } from '@/lib/time-slices';
+import { filterInSlices, forEachInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
 import { buildSteps } from './build-steps';
 import { findMissingAncestors, getParentPaths, statFiles, throwFirstError } from './disk';
 import { getStagingDirectory, type Execution } from './execution';
 import type { TaskRecord } from './operation';
-import { createConflict, requireCapacity } from './operation-plan';
+import { createConflict, requireCapacity, type Conflict, type PlanItem } from './operation-plan';
 import type { TaskRunner } from './operation-request';
 import { createPlanItems } from './plan-items';
 import { requireVolume } from './require-volume';
@@ -44,13 +44,15 @@ async function planCommit(execution: Execution, task: TaskRecord, stagingDirecto
   const allItems = await createPlanItems(execution, outputs, ({ name }) => ({
     targetPath: joinPath(destinationDirectory, name),
   }));
-  const items = allItems.filter((item) => task.resolutions[getPathKey(item.targetPath)] !== 'skip');
-  const existingFiles = new Map(task.existingFiles.map((file) => [getPathKey(file.path), file]));
-  const conflicts = items.flatMap(({ source, targetPath }) => {
-    const existing = existingFiles.get(getPathKey(targetPath));
-    return existing ? createConflict(source, existing) : [];
+  const choices = new Map(task.conflicts.map((conflict) => [getPathKey(conflict.existing.path), conflict]));
+  const items: PlanItem[] = [];
+  const conflicts: Conflict[] = [];
+  await forEachInSlices(allItems, (item) => {
+    const choice = choices.get(getPathKey(item.targetPath));
+    if (choice?.resolution !== 'skip') items.push(item);
+    if (choice) conflicts.push(createConflict(item.source, choice.existing, choice.resolution));
   });
-  const steps = await buildSteps(execution, { kind: 'move', items, conflicts, resolutions: task.resolutions });
+  const steps = await buildSteps(execution, { kind: 'move', items, conflicts });
   await execution.saveSteps(steps);
   execution.steps = steps;
 }

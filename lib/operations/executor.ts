@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { AppError, getErrorDetails, hasErrorCode } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { compensateClockChange } from '@/lib/trash/clock-changes';
 
 import { concludeSteps } from './execute-steps';
 import { collectLockedPaths, type Execution, type Session } from './execution';
@@ -30,6 +31,7 @@ interface ExecutorDependencies extends CoreRuntime {
 export interface Executor {
   /** Reads the journal once, and makes room for writing to it. */
   prepareJournal(): Promise<void>;
+  prepareRun(): Promise<void>;
   getSession(operationId: string): Session;
   /** Throws `permission_denied` for an operation on a volume while all-files access is missing. */
   requireFileAccess(operationId: string): void;
@@ -150,10 +152,15 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
     }
   }
 
-  async function runWhenScheduled(operationId: string): Promise<Outcome> {
-    const { kind, writesBytes } = getOperation(operationId);
+  async function prepareRun(): Promise<void> {
     await prepareJournal();
     await recoverOperations();
+    await compensateClockChange(dependencies);
+  }
+
+  async function runWhenScheduled(operationId: string): Promise<Outcome> {
+    const { kind, writesBytes } = getOperation(operationId);
+    await prepareRun();
     const execution = await loadExecution(operationId);
     const paths = await collectLockedPaths(execution);
     const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
@@ -219,6 +226,7 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
 
   return {
     prepareJournal,
+    prepareRun,
     getSession,
     requireFileAccess,
     enqueueOperation,

@@ -64,6 +64,8 @@ export interface OperationEngine extends Scheduler {
   registerRunner(kind: TaskKind, runner: TaskRunner): void;
   /** Removes what stopped operations left on the mounted volumes. It runs at start and on each mount. */
   recoverOperations(): Promise<void>;
+  /** What precedes each operation and purge: room for the journal, recovery, and the check for a changed date. */
+  prepareRun(): Promise<void>;
 }
 
 export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: FileIndex }): OperationEngine {
@@ -203,6 +205,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     createTextFile,
     registerRunner: (kind, runner) => void runners.set(kind, runner),
     recoverOperations: executor.recoverOperations,
+    prepareRun: executor.prepareRun,
   };
   connectTransferNotifications(dependencies, engine);
   return engine;

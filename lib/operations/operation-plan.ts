@@ -1,7 +1,7 @@
 import { AppError, type ErrorDetails } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getPathKey, isSameOrDescendant } from '@/lib/files/paths';
-import { filterInSlices, forEachInSlices } from '@/lib/time-slices';
+import { isSameOrDescendant } from '@/lib/files/paths';
+import { filterInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
 
 import type { ConflictResolution, OperationKind } from './operation';
@@ -25,6 +25,7 @@ export interface Conflict {
   existing: FileInfo;
   /** False when one is a file and the other a directory, or when `existing` contains `source`. */
   canReplace: boolean;
+  resolution: ConflictResolution;
 }
 
 /** Exactly what an operation will do. Making one changes nothing. */
@@ -34,8 +35,6 @@ export interface OperationPlan {
   destinationDirectory: string | null;
   rootPaths: string[];
   conflicts: Conflict[];
-  /** By the path key of `existing`. An unresolved conflict keeps both. */
-  resolutions: Record<string, ConflictResolution>;
   /** Requested sources that no longer exist. */
   missingPaths: string[];
   verifySources?: VerifySources;
@@ -43,9 +42,13 @@ export interface OperationPlan {
   task?: TaskRequest;
 }
 
-export function createConflict(source: FileInfo, existing: FileInfo): Conflict {
+export function createConflict(
+  source: FileInfo,
+  existing: FileInfo,
+  resolution: ConflictResolution = 'keep_both',
+): Conflict {
   const canReplace = source.isDirectory === existing.isDirectory && !isSameOrDescendant(source.path, existing.path);
-  return { source, existing, canReplace };
+  return { source, existing, canReplace, resolution };
 }
 
 /** `resolutions` follows the order of `plan.conflicts`. Skipped items leave the plan. */
@@ -54,13 +57,11 @@ export async function resolveConflicts(
   resolutions: readonly ConflictResolution[],
 ): Promise<OperationPlan> {
   const skippedSources = new Set<FileInfo>();
-  const resolutionsByKey: OperationPlan['resolutions'] = {};
-  await forEachInSlices(plan.conflicts, ({ source, existing }, conflictIndex) => {
-    resolutionsByKey[getPathKey(existing.path)] = resolutions[conflictIndex];
-    if (resolutions[conflictIndex] === 'skip') skippedSources.add(source);
+  const conflicts = await mapInSlices(plan.conflicts, (conflict, conflictIndex) => {
+    if (resolutions[conflictIndex] === 'skip') skippedSources.add(conflict.source);
+    return { ...conflict, resolution: resolutions[conflictIndex] };
   });
-  const items = await filterInSlices(plan.items, (item) => !skippedSources.has(item.source));
-  return { ...plan, items, resolutions: resolutionsByKey };
+  return { ...plan, conflicts, items: await filterInSlices(plan.items, (item) => !skippedSources.has(item.source)) };
 }
 
 /** `sources` are some of the `source` objects of `plan.items`, in the same order. */

@@ -10,10 +10,8 @@ export type ConflictResolution = 'replace' | 'keep_both' | 'skip';
 /** The journalled part of a TaskRequest. */
 export interface TaskRecord extends Pick<TaskRequest, 'sourcePaths' | 'payload'> {
   requiredBytes: number;
-  /** By the path key of the existing entry. */
-  resolutions: Record<string, ConflictResolution>;
   /** The existing entries as the conflict sheet showed them. */
-  existingFiles: FileInfo[];
+  conflicts: { existing: FileInfo; resolution: ConflictResolution }[];
   /** Set before the directory is created, and cleared after it is removed. */
   stagingDirectory: string | null;
 }

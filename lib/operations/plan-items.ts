@@ -18,6 +18,13 @@ export async function readContent({ fileWriter }: Disk, source: FileInfo): Promi
   return { source: { ...source, sizeBytes }, descendants, fileCount: files.length };
 }
 
+/** Returns the content of every directory among `items`. */
+export function listDescendants(items: readonly PlanItem[]): FileInfo[] {
+  const files: FileInfo[] = [];
+  for (const { source, descendants } of items) if (source.isDirectory) for (const file of descendants) files.push(file);
+  return files;
+}
+
 export async function createPlanItems(
   disk: Disk,
   sources: readonly FileInfo[],

@@ -192,22 +192,19 @@ export async function planOperation(
   const destinationDirectory = 'destinationDirectory' in request ? request.destinationDirectory : null;
   const changesSources = kind !== 'copy' && !('subject' in request);
   const appDirectories = new PathSet(kind === 'trash' ? [] : [dataPath, cachePath]);
-  const rootPathSet = new Set<string>();
+  const disk = { fileWriter: services.fileWriter, rootPaths: [] as string[] };
+  const { rootPaths } = disk;
   function addVolume(path: string, isWritten: boolean): void {
-    if (isDocumentUri(path) || appDirectories.coversPath(path)) return;
-    rootPathSet.add(requireVolume(volumes, path, isWritten).rootPath);
+    if (findRootPath(disk, path) || isDocumentUri(path) || appDirectories.coversPath(path)) return;
+    rootPaths.push(requireVolume(volumes, path, isWritten).rootPath);
   }
   if (destinationDirectory) addVolume(destinationDirectory, true);
-  // The paths of one directory are on one volume, so one of them stands for all.
-  const pathsByDirectory = new Map<string, string>();
-  await forEachInSlices(getSourcePaths(request), (path) => pathsByDirectory.set(getParentPath(path), path));
-  await forEachInSlices([...pathsByDirectory.values()], (path) => addVolume(path, changesSources));
-  const rootPaths = [...rootPathSet];
+  await forEachInSlices(getSourcePaths(request), (path) => addVolume(path, changesSources));
   // A file that is written into the trash would be purged with the item around it.
   if (destinationDirectory && new PathSet(rootPaths.map(getTrashDirectory)).coversPath(destinationDirectory)) {
     throw new AppError('permission_denied', { path: destinationDirectory });
   }
-  const content = await planContent({ fileWriter: services.fileWriter, rootPaths }, request);
+  const content = await planContent(disk, request);
   if (content.items.length === 0 && !content.task) throw new AppError('nothing_selected');
-  return { kind, destinationDirectory, rootPaths, conflicts: [], resolutions: {}, missingPaths: [], ...content };
+  return { kind, destinationDirectory, rootPaths, conflicts: [], missingPaths: [], ...content };
 }

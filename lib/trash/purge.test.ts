@@ -14,8 +14,8 @@ function setClock(timestamp: number): void {
 }
 
 async function trashFile(path: string, timestamp = NOW) {
-  const fixture = await createEngineFixture({ [path]: 'a' });
   setClock(timestamp);
+  const fixture = await createEngineFixture({ [path]: 'a' });
   await fixture.runRequest({ kind: 'trash', sourcePaths: [path] });
   const { trash } = fixture.runtime;
 
@@ -41,6 +41,57 @@ test('an item outlasts a clock that is a year ahead, and expires 30 days after i
   expect(await countItemsAfterPurge(NOW + 365 * DAY_MS)).toBe(1);
   expect(await countItemsAfterPurge(NOW)).toBe(1);
   expect(await countItemsAfterPurge(NOW + 31 * DAY_MS)).toBe(0);
+});
+
+describe('when the date is changed', () => {
+  async function trashBeforeChange() {
+    const fixture = await trashFile(A);
+    const { uptimeClock } = fixture.phone.services;
+
+    /** Moves the date, while no time passes. */
+    function changeDate(dayCount: number): void {
+      uptimeClock.bootedAt += dayCount * DAY_MS;
+      setClock(Date.now() + dayCount * DAY_MS);
+    }
+
+    function restartPhone(timestamp: number): void {
+      Object.assign(uptimeClock, { bootCount: uptimeClock.bootCount + 1, bootedAt: timestamp });
+    }
+    return { ...fixture, changeDate, restartPhone };
+  }
+
+  test.each([45, -45])('by %d days, an item still gets its 30 days', async (dayCount) => {
+    const { changeDate, countItemsAfterPurge } = await trashBeforeChange();
+    changeDate(dayCount);
+
+    expect(await countItemsAfterPurge(NOW + (dayCount + 29) * DAY_MS)).toBe(1);
+    expect(await countItemsAfterPurge(NOW + (dayCount + 31) * DAY_MS)).toBe(0);
+  });
+
+  test('an item that is trashed while the date is 45 days behind outlasts the correction', async () => {
+    const { phone, runRequest, changeDate, countItemsAfterPurge } = await trashBeforeChange();
+    phone.writeFiles({ [`${DOWNLOAD}/b.jpg`]: 'b' });
+    changeDate(-45);
+    await runRequest({ kind: 'trash', sourcePaths: [`${DOWNLOAD}/b.jpg`] });
+    changeDate(45);
+
+    expect(await countItemsAfterPurge(NOW)).toBe(2);
+  });
+
+  test('an item outlasts a restart with the date 45 days ahead', async () => {
+    const { restartPhone, countItemsAfterPurge } = await trashBeforeChange();
+    restartPhone(NOW + 45 * DAY_MS);
+
+    expect(await countItemsAfterPurge(NOW + 45 * DAY_MS)).toBe(1);
+  });
+
+  test('a daily restart is not taken for a change', async () => {
+    const { trash, restartPhone, countItemsAfterPurge } = await trashBeforeChange();
+    restartPhone(NOW + 0.9 * DAY_MS);
+    await countItemsAfterPurge(NOW + DAY_MS);
+
+    expect(await trash.listItems()).toMatchObject([{ expiresAt: NOW + 30 * DAY_MS }]);
+  });
 });
 
 test('an expired item whose restore failed stays for Retry', async () => {

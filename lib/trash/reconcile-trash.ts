@@ -1,34 +1,62 @@
 import { TRASH_RETENTION_MS } from '@/constants/limits';
-import type { FileInfo } from '@/lib/files/file-info';
+import { truncateToSeconds } from '@/lib/files/file-info';
 import { joinPath } from '@/lib/files/paths';
 import { statFiles, type Disk } from '@/lib/operations/disk';
 import { readContent } from '@/lib/operations/plan-items';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
+import type { DirectoryEntry, DirectoryPage } from '@/lib/services/file-index/directory-scanner';
+import { collectInSlices, filterInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
 
-import { getMetadataPath, getTrashDirectory, parseEntryName, parseMetadataName, type TrashItem } from './trash-item';
+import {
+  getMetadataName,
+  getMetadataPath,
+  getTrashDirectory,
+  parseEntryName,
+  parseMetadataName,
+  type TrashItem,
+} from './trash-item';
 import { parseMetadata, writeMetadata } from './trash-metadata';
 import { deleteTrashRecords, listTrashItems, saveTrashItems } from './trash-records';
 
+const ENTRIES_PER_PAGE = 2000;
+
 /** The content of a trash directory, by item id. */
 interface Listing {
-  entries: Map<string, FileInfo>;
-  metadataFiles: Map<string, FileInfo>;
+  entries: Map<string, DirectoryEntry>;
+  metadataFiles: Map<string, DirectoryEntry>;
 }
 
-async function rebuildItem({ services }: CoreRuntime, disk: Disk, id: string, file: FileInfo): Promise<TrashItem> {
+async function rebuildItem(
+  { services }: CoreRuntime,
+  disk: Disk,
+  id: string,
+  { name, isDirectory, sizeBytes, modifiedAtMs }: DirectoryEntry,
+): Promise<TrashItem> {
   const [rootPath] = disk.rootPaths;
-  const originalName = parseEntryName(file.name)?.originalName ?? file.name;
-  const { source, fileCount } = await readContent(disk, file);
+  const trashPath = joinPath(getTrashDirectory(rootPath), name);
+  const modifiedAt = truncateToSeconds(modifiedAtMs);
+  const { source, fileCount } = await readContent(disk, { path: trashPath, name, isDirectory, sizeBytes, modifiedAt });
   // Without readable metadata, the item restores to the volume root and gets the full retention period.
   const { originalPath, deletedAt } = await services.fileSystem
-    .readTextFile(getMetadataPath({ id, trashPath: file.path }))
+    .readTextFile(getMetadataPath({ id, trashPath }))
     .then((text) => parseMetadata(text, rootPath))
-    .catch(() => ({ originalPath: joinPath(rootPath, originalName), deletedAt: Date.now() }));
-  const { path: trashPath, isDirectory, sizeBytes, modifiedAt } = source;
+    .catch(() => ({
+      originalPath: joinPath(rootPath, parseEntryName(name)?.originalName ?? name),
+      deletedAt: Date.now(),
+    }));
   const expiresAt = deletedAt + TRASH_RETENTION_MS;
-  return { id, originalPath, trashPath, isDirectory, sizeBytes, fileCount, modifiedAt, deletedAt, expiresAt };
+  return {
+    id,
+    originalPath,
+    trashPath,
+    isDirectory,
+    sizeBytes: source.sizeBytes,
+    fileCount,
+    modifiedAt,
+    deletedAt,
+    expiresAt,
+  };
 }
 
 async function readListing({ services }: CoreRuntime, disk: Disk, volume: Volume): Promise<Listing> {
@@ -39,12 +67,17 @@ async function readListing({ services }: CoreRuntime, disk: Disk, volume: Volume
     await disk.fileWriter.createDirectories([trashDirectory]);
   }
   const listing: Listing = { entries: new Map(), metadataFiles: new Map() };
-  await forEachInSlices(directory ? await services.fileSystem.listDirectory(trashDirectory) : [], (file) => {
-    const metadataId = parseMetadataName(file.name);
-    const entry = !metadataId && parseEntryName(file.name);
-    if (metadataId) listing.metadataFiles.set(metadataId, file);
-    if (entry) listing.entries.set(entry.id, file);
-  });
+
+  async function addPage({ entries }: DirectoryPage): Promise<void> {
+    for (const entry of entries) {
+      const metadataId = parseMetadataName(entry.name);
+      const itemId = !metadataId && parseEntryName(entry.name)?.id;
+      if (metadataId) listing.metadataFiles.set(metadataId, entry);
+      if (itemId) listing.entries.set(itemId, entry);
+    }
+  }
+
+  if (directory) await services.directoryScanner.scanDirectory(trashDirectory, ENTRIES_PER_PAGE, addPage, {});
   return listing;
 }
 
@@ -52,7 +85,9 @@ async function repairMetadata(disk: Disk, volume: Volume, listing: Listing, item
   const { entries, metadataFiles } = listing;
   const isDescribed = (id: string): boolean => entries.has(id) && (metadataFiles.get(id)?.sizeBytes ?? 0) > 0;
   const unusableIds = await filterInSlices([...metadataFiles.keys()], (id) => !isDescribed(id));
-  await disk.fileWriter.deletePaths(unusableIds.map((id) => (metadataFiles.get(id) as FileInfo).path));
+  await disk.fileWriter.deletePaths(
+    unusableIds.map((id) => joinPath(getTrashDirectory(volume.rootPath), getMetadataName(id))),
+  );
   await writeMetadata(
     disk.fileWriter,
     volume,
@@ -72,7 +107,7 @@ export async function reconcileTrash(runtime: CoreRuntime, volume: Volume): Prom
   const recordIds = await collectInSlices(records, (record) => record.id);
   const rebuiltItems: TrashItem[] = [];
   for (const id of await filterInSlices([...listing.entries.keys()], (entryId) => !recordIds.has(entryId))) {
-    rebuiltItems.push(await rebuildItem(runtime, disk, id, listing.entries.get(id) as FileInfo));
+    rebuiltItems.push(await rebuildItem(runtime, disk, id, listing.entries.get(id) as DirectoryEntry));
   }
   rebuiltItems.sort((left, right) => left.deletedAt - right.deletedAt);
   await saveTrashItems(database, rebuiltItems, null);

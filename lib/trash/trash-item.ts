@@ -52,8 +52,12 @@ export function parseMetadataName(name: string): string | undefined {
   return name.match(METADATA_NAME)?.[1];
 }
 
+export function getMetadataName(itemId: string): string {
+  return `${itemId}.trashinfo`;
+}
+
 export function getMetadataPath({ id, trashPath }: Pick<TrashItem, 'id' | 'trashPath'>): string {
-  return joinPath(getParentPath(trashPath), `${id}.trashinfo`);
+  return joinPath(getParentPath(trashPath), getMetadataName(id));
 }
 
 /** Returns the item as a file at its trash path, under its original name. */

@@ -62,7 +62,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
   async function purgeExpiredItems(): Promise<void> {
     if (!(await storageMonitor.refreshState()).hasAllFilesAccess) return;
     purgedAt = Date.now();
-    await operationEngine.recoverOperations();
+    await operationEngine.prepareRun();
     // One failing drive must not stop the purge of the others.
     const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
     await resetImplausibleExpiry(database);

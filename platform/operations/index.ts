@@ -10,6 +10,7 @@ export function createOperationsAdapters(): OperationsServices {
     fileWriter,
     foregroundService: createForegroundService(),
     notifications,
+    uptimeClock: { readUptime: () => backgroundWorkModule.readUptime() },
     purgeScheduler: { scheduleDailyPurge: () => backgroundWorkModule.scheduleDailyPurge() },
   };
 }

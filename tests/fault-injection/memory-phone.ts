@@ -2,6 +2,7 @@ import { Database } from 'node-sqlite3-wasm';
 
 import { GIB } from '@/constants/limits';
 import { createForegroundService, createNotifications } from '@/dev/stand-ins/operations/notifications';
+import { createUptimeClock } from '@/dev/stand-ins/operations/uptime-clock';
 import { APP_ROOT, INTERNAL_ROOT, SD_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { SystemUi } from '@/dev/stand-ins/system-ui';
 import { createDatabase } from '@/lib/database/database';
@@ -10,6 +11,7 @@ import { getParentPath } from '@/lib/files/paths';
 import { createOperationEngine, type OperationEngine } from '@/lib/operations/operation-engine';
 import { createLifecycle, type Lifecycle } from '@/lib/runtime/lifecycle';
 import type { DatabaseDriver } from '@/lib/services/core/database-driver';
+import type { DirectoryPage } from '@/lib/services/file-index/directory-scanner';
 import { createTrash, type Trash } from '@/lib/trash/trash';
 import { createStorageMonitor, type StorageMonitor } from '@/lib/volumes/storage-monitor';
 
@@ -59,7 +61,7 @@ export class MemoryPhone {
     private readonly connection: Database,
     tree: Tree,
   ) {
-    connection.exec('DELETE FROM operations; DELETE FROM trash_items');
+    connection.exec('DELETE FROM operations; DELETE FROM trash_items; DELETE FROM clock_reading');
     for (const [path, content] of Object.entries(tree)) this.getVolume(path).addEntry(path, content);
     for (const volume of this.volumes) volume.discardUnflushedWrites(() => false);
   }
@@ -82,9 +84,15 @@ export class MemoryPhone {
       fileSystem: {
         getAppDirectories: async () => ({ dataPath: `${APP_ROOT}/files`, cachePath: `${APP_ROOT}/cache` }),
         readTextFile: async (path: string) => this.getVolume(path).getInode(path).content,
-        listDirectory: async (path: string) =>
-          (await fileWriter.listTree(path)).filter((file) => getParentPath(file.path) === path),
       },
+      directoryScanner: {
+        async scanDirectory(path: string, _pageSize: number, onPage: (page: DirectoryPage) => Promise<void>) {
+          const children = (await fileWriter.listTree(path)).filter((file) => getParentPath(file.path) === path);
+          const entries = children.map((file) => ({ ...file, modifiedAtMs: file.modifiedAt }));
+          await onPage({ entries, isLastPage: true });
+        },
+      },
+      uptimeClock: createUptimeClock(),
     };
     // Only the members that the engine and the trash use.
     const core = {

@@ -9,12 +9,14 @@ import {
   type ForegroundServiceStandIn,
   type NotificationsStandIn,
 } from './notifications';
+import { createUptimeClock, type UptimeClockStandIn } from './uptime-clock';
 
 export interface OperationsStandIns extends OperationsServices {
   fileWriter: FileWriterStandIn;
   foregroundService: ForegroundServiceStandIn;
   notifications: NotificationsStandIn;
   purgeScheduler: PurgeScheduler & { isScheduled: boolean };
+  uptimeClock: UptimeClockStandIn;
 }
 
 export function createOperationsStandIns({ storage, systemUi }: StandInContext): OperationsStandIns {
@@ -23,6 +25,7 @@ export function createOperationsStandIns({ storage, systemUi }: StandInContext):
     fileWriter: createFileWriter(storage),
     foregroundService,
     notifications: createNotifications(systemUi, foregroundService),
+    uptimeClock: createUptimeClock(),
     purgeScheduler: {
       isScheduled: false,
       async scheduleDailyPurge() {

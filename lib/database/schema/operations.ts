@@ -19,4 +19,12 @@ export const OPERATIONS_SCHEMA = `
     operation_id TEXT,
     item TEXT NOT NULL
   );
+
+  -- The date and the uptime at one moment, from which a later change of the date is detected.
+  CREATE TABLE clock_reading (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    timestamp INTEGER NOT NULL,
+    boot_count INTEGER NOT NULL,
+    uptime_ms INTEGER NOT NULL
+  );
 `;
