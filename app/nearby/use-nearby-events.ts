@@ -1,14 +1,14 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
-import { useStackNavigation } from '@/hooks/use-navigation';
+import { useDispatchExternalAction } from '@/hooks/use-navigation';
 import { isSessionActive } from '@/lib/nearby/session';
 
 /** Shows a session that starts elsewhere, such as a retry from Transfers, because its code has to be seen. */
 function useSessionNavigation(): void {
   const { nearbyShare } = useRuntime();
-  const navigation = useStackNavigation();
+  const dispatchAction = useDispatchExternalAction();
   const container = use(NavigationContainerRefContext);
   useEffect(
     () =>
@@ -16,25 +16,25 @@ function useSessionNavigation(): void {
         const isActive = isSessionActive(session);
         if (isActive === isSessionActive(previousState.session)) return;
         if (container?.getCurrentRoute()?.name === 'NearbyShare') return;
-        if (isActive) navigation.navigate('NearbyShare', undefined, { pop: true });
+        if (isActive) dispatchAction(CommonActions.navigate('NearbyShare', undefined, { pop: true }));
         else nearbyShare.dismissSession();
       }),
-    [container, navigation, nearbyShare],
+    [container, dispatchAction, nearbyShare],
   );
 }
 
 function useSharedDocuments(): void {
   const { services, lifecycle } = useRuntime();
-  const navigation = useStackNavigation();
+  const dispatchAction = useDispatchExternalAction();
   useEffect(() => {
     const showSharedDocuments = (): void =>
       lifecycle.runInBackground(async () => {
         const documents = await services.shareTarget.takeSharedDocuments();
-        if (documents) navigation.navigate('SharedFiles', { documents });
+        if (documents) dispatchAction(CommonActions.navigate('SharedFiles', { documents }));
       });
     showSharedDocuments();
     return services.shareTarget.subscribeToShares(showSharedDocuments);
-  }, [lifecycle, navigation, services]);
+  }, [dispatchAction, lifecycle, services]);
 }
 
 export function useNearbyEvents(): void {

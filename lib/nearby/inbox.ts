@@ -1,9 +1,11 @@
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { flattenTree, isEmptyDirectory, type TreeNode } from '@/lib/files/untrusted-tree';
-import { setDirectoryTimes, throwFirstError } from '@/lib/operations/disk';
+import { findExistingFiles, getParentPaths, setDirectoryTimes, throwFirstError } from '@/lib/operations/disk';
 import { getNumberedName } from '@/lib/operations/names';
+import { isCopyOf } from '@/lib/operations/step';
 import type { Services } from '@/lib/services';
+import { mapInSlices } from '@/lib/time-slices';
 
 import type { AcceptedFile } from './messages';
 import {
@@ -27,6 +29,9 @@ export function getReceivingDirectory(rootPath: string): string {
 
 /** The disk side of one incoming transfer: partial files in staging, and their renames into the receiving directory. */
 export class Inbox {
+  /** The flush of the last range of an unfinished file, which runs while the next range arrives. */
+  private pendingFlush = Promise.resolve();
+
   private constructor(
     private readonly services: Services,
     private readonly fileIndex: FileIndex,
@@ -56,21 +61,18 @@ export class Inbox {
   async describeFiles(topNodes: readonly TreeNode[]): Promise<AcceptedFile[]> {
     const { savedPaths, verifiedOffsets } = this.record;
     const files = listFiles(topNodes);
-    const knownFiles = files.filter(
-      (file) => savedPaths.has(getFileKey(file)) || verifiedOffsets.has(getPartialFileName(file)),
-    );
-    const stats = await this.services.fileWriter.statPaths(
-      knownFiles.map((file) => savedPaths.get(getFileKey(file)) ?? this.getPartialPath(file)),
-    );
-    const sizesOnDisk = new Map(knownFiles.map((file, index) => [file, stats[index]?.sizeBytes]));
-    return files.map((file) => {
-      const sizeOnDisk = sizesOnDisk.get(file) ?? -1;
+    const getSavedPath = (file: TreeNode): string => savedPaths.get(getFileKey(file)) ?? '';
+    const partialPaths = [...verifiedOffsets.keys()].map((name) => joinPath(this.stagingDirectory, name));
+    const disk = { fileWriter: this.services.fileWriter, rootPaths: [] };
+    const stats = await findExistingFiles(disk, [...savedPaths.values(), ...partialPaths]);
+    return mapInSlices(files, (file) => {
       const partialName = getPartialFileName(file);
       const verified = verifiedOffsets.get(partialName);
+      const partialBytes = stats.get(this.getPartialPath(file))?.sizeBytes ?? -1;
       // When the offer changed between attempts, a partial file of this name can hold another source.
-      const canResume = verified?.fileKey === getFileKey(file) && sizeOnDisk >= verified.offsetBytes;
+      const canResume = verified?.fileKey === getFileKey(file) && partialBytes >= verified.offsetBytes;
       if (!canResume) verifiedOffsets.delete(partialName);
-      const isSaved = savedPaths.has(getFileKey(file)) && sizeOnDisk === file.sizeBytes;
+      const isSaved = isCopyOf(stats.get(getSavedPath(file)), file);
       return { itemIndex: file.itemIndex, offsetBytes: canResume ? verified.offsetBytes : 0, isSaved };
     });
   }
@@ -101,19 +103,15 @@ export class Inbox {
 
   /** Makes every file that `verifiedRanges` complete durable and visible. Returns how many that is. */
   async commitRanges(verifiedRanges: readonly PlannedRange[]): Promise<number> {
-    for (const { file, offsetBytes, byteCount, isLast } of verifiedRanges) {
-      const verified = { fileKey: getFileKey(file), offsetBytes: offsetBytes + byteCount };
-      if (isLast) this.record.verifiedOffsets.delete(getPartialFileName(file));
-      else this.record.verifiedOffsets.set(getPartialFileName(file), verified);
-    }
+    await this.pendingFlush;
     const files = verifiedRanges.filter((range) => range.isLast).map((range) => range.file);
-    if (files.length === 0) return 0;
-    const parentPaths = [...new Set(files.map((file) => getParentPath(this.getTargetPath(file))))];
-    await this.services.fileWriter.syncPaths(files.map((file) => this.getPartialPath(file)));
-    await this.createDirectories(parentPaths);
-    await this.renameFiles(files, 0);
-    await this.services.fileWriter.syncPaths(parentPaths);
-    await this.saveRecord();
+    if (files.length > 0) await this.saveFiles(files);
+    const lastRange = verifiedRanges.at(-1);
+    if (lastRange && !lastRange.isLast) {
+      this.pendingFlush = this.flushRange(lastRange);
+      // The next commit reports a failure.
+      this.pendingFlush.catch(() => undefined);
+    }
     return files.length;
   }
 
@@ -130,12 +128,12 @@ export class Inbox {
   async suspendTransfer(keepsVerifiedRanges: boolean): Promise<void> {
     const { fileSystem, fileWriter } = this.services;
     const { verifiedOffsets } = this.record;
+    await Promise.allSettled([this.pendingFlush]);
     if (!keepsVerifiedRanges) verifiedOffsets.clear();
     const partialFiles = (await fileSystem.listDirectory(this.stagingDirectory)).filter(({ name }) =>
       name.endsWith('.partial'),
     );
     await fileWriter.deletePaths(partialFiles.filter(({ name }) => !verifiedOffsets.has(name)).map(({ path }) => path));
-    await fileWriter.syncPaths(partialFiles.filter(({ name }) => verifiedOffsets.has(name)).map(({ path }) => path));
     await this.saveRecord();
   }
 
@@ -145,6 +143,22 @@ export class Inbox {
 
   private saveRecord(): Promise<void> {
     return writeRecord(this.services, this.stagingDirectory, this.record);
+  }
+
+  /** Lets a retry continue after `range`, even if this process is killed. */
+  private async flushRange({ file, offsetBytes, byteCount }: PlannedRange): Promise<void> {
+    await this.services.fileWriter.syncPaths([this.getPartialPath(file)]);
+    const verified = { fileKey: getFileKey(file), offsetBytes: offsetBytes + byteCount };
+    this.record.verifiedOffsets.set(getPartialFileName(file), verified);
+    await this.saveRecord();
+  }
+
+  private async saveFiles(files: readonly TreeNode[]): Promise<void> {
+    const parentPaths = getParentPaths(files.map((file) => this.getTargetPath(file)));
+    await this.services.fileWriter.syncPaths(files.map((file) => this.getPartialPath(file)));
+    await this.createDirectories(parentPaths);
+    await this.renameFiles(files, 0);
+    await this.services.fileWriter.syncPaths(parentPaths);
   }
 
   private getTargetPath({ path }: TreeNode, number = 0): string {
@@ -165,13 +179,11 @@ export class Inbox {
       sourcePath: this.getPartialPath(file),
       targetPath: this.getTargetPath(file, number),
     }));
+    // Recorded first, so that a retry after a crash does not save a second copy.
+    files.forEach((file, index) => this.record.savedPaths.set(getFileKey(file), renames[index].targetPath));
+    await this.saveRecord();
     const errors = await this.services.fileWriter.renamePaths(renames);
-    const addedPaths: string[] = [];
-    files.forEach((file, index) => {
-      if (errors[index]) return;
-      this.record.savedPaths.set(getFileKey(file), renames[index].targetPath);
-      addedPaths.push(renames[index].targetPath);
-    });
+    const addedPaths = renames.filter((_rename, index) => !errors[index]).map((rename) => rename.targetPath);
     await this.fileIndex.recordChanges({ addedPaths });
     throwFirstError(errors, 'already_exists');
     const conflictingFiles = files.filter((_file, index) => errors[index]);

@@ -4,8 +4,11 @@ import type { TreeNode } from '@/lib/files/untrusted-tree';
 
 import { CLOSE_TIMEOUT_MS, SILENCE_TIMEOUT_MS, type Channel } from './channel';
 import type { Inbox } from './inbox';
-import type { TransferProgress, UpdateSession } from './session';
+import type { UpdateSession } from './session';
 import { listFiles, planTransfer, type PlannedRange } from './transfer-plan';
+
+/** Well below SILENCE_TIMEOUT_MS, which a slow drive can exceed while it flushes one batch. */
+export const HEARTBEAT_INTERVAL_MS = 5000;
 
 export interface AcceptedOffer {
   channel: Channel;
@@ -39,12 +42,13 @@ export async function receiveFiles(
   await channel.writeMessage({ type: 'accept', files });
   await startMessage;
 
-  let [verifiedBytes, savedCount] = [0, 0];
+  let [verifiedBytes, doneBytes, savedCount] = [0, 0, 0];
 
   /** Also shows the sender that this phone is not silent. A failure to write shows in the next read. */
-  function reportProgress(progress: TransferProgress): Promise<unknown> {
-    updateSession(progress);
-    return Promise.allSettled([channel.writeMessage({ type: 'progress', ...progress })]);
+  function reportProgress(receivedBytes = doneBytes): Promise<unknown> {
+    doneBytes = receivedBytes;
+    updateSession({ doneBytes, savedCount });
+    return Promise.allSettled([channel.writeMessage({ type: 'progress', doneBytes, savedCount })]);
   }
 
   async function receiveBatch(batch: PlannedRange[]): Promise<void> {
@@ -57,19 +61,24 @@ export async function receiveFiles(
         byteCount,
       })),
       SILENCE_TIMEOUT_MS,
-      (batchBytes) => void reportProgress({ doneBytes: verifiedBytes + batchBytes, savedCount }),
+      (batchBytes) => void reportProgress(verifiedBytes + batchBytes),
     );
     const verifiedRanges = batch.slice(0, verifiedCount);
     savedCount += await inbox.commitRanges(verifiedRanges);
     verifiedBytes += sumBy(verifiedRanges, (range) => range.byteCount);
-    await reportProgress({ doneBytes: verifiedBytes, savedCount });
+    await reportProgress(verifiedBytes);
     if (error) throw new AppError(error.code, error.parameters);
     // Only `abort` may interrupt the ranges, so this read always rejects.
     if (verifiedCount < batch.length) await channel.readMessage([]);
   }
 
-  for (const batch of batches) await receiveBatch(batch);
-  await inbox.finishDirectories(topNodes);
+  const heartbeat = setInterval(() => void reportProgress(), HEARTBEAT_INTERVAL_MS);
+  try {
+    for (const batch of batches) await receiveBatch(batch);
+    await inbox.finishDirectories(topNodes);
+  } finally {
+    clearInterval(heartbeat);
+  }
 
   // The files are saved whatever happens now. Until the sender confirms that it knows, a retry needs the record.
   const [confirmation] = await Promise.allSettled([

@@ -6,14 +6,16 @@ import type { TreeNode } from '@/lib/files/untrusted-tree';
 import type { Services } from '@/lib/services';
 
 const STAGING_DIRECTORY_NAME = '.almari-receive';
-const RECORD_NAME = 'record.json';
+/** Written in turn, so that a crash during one write leaves the other whole. */
+const RECORD_NAMES = ['record-0.json', 'record-1.json'];
 const STAGING_RETENTION_MS = DAY_MS;
 
 /** What an attempt leaves for a retry of the same transfer. */
 export interface ReceiveRecord {
+  revision: number;
   /** The name chosen in the receiving directory for each offered top-level name. */
   topNames: Map<string, string>;
-  /** By file key. */
+  /** By file key: the path to which the file is being, or has been, renamed. */
   savedPaths: Map<string, string>;
   /** By partial name: the file that it holds, and the length that is verified and synced. */
   verifiedOffsets: Map<string, { fileKey: string; offsetBytes: number }>;
@@ -24,6 +26,7 @@ function createMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Map<st
 }
 
 const recordSchema = z.object({
+  revision: z.int(),
   topNames: createMapSchema(z.string()),
   savedPaths: createMapSchema(z.string()),
   verifiedOffsets: createMapSchema(z.object({ fileKey: z.string(), offsetBytes: z.int().nonnegative() })),
@@ -42,17 +45,36 @@ export function getStagingDirectory(rootPath: string, transferId: string): strin
   return joinPath(rootPath, STAGING_DIRECTORY_NAME, transferId);
 }
 
-/** A record that is absent, or torn by a crash, is empty: its files are sent again. */
-export function readRecord({ fileSystem }: Services, stagingDirectory: string): Promise<ReceiveRecord> {
-  return fileSystem
-    .readTextFile(joinPath(stagingDirectory, RECORD_NAME))
-    .then((text) => recordSchema.parse(JSON.parse(text)))
-    .catch(() => ({ topNames: new Map(), savedPaths: new Map(), verifiedOffsets: new Map() }));
+/** Returns the newest whole record. Without one, the record is empty and every file is sent again. */
+export async function readRecord({ fileSystem }: Services, stagingDirectory: string): Promise<ReceiveRecord> {
+  let newest: ReceiveRecord = { revision: 0, topNames: new Map(), savedPaths: new Map(), verifiedOffsets: new Map() };
+  for (const name of RECORD_NAMES) {
+    const record = await fileSystem
+      .readTextFile(joinPath(stagingDirectory, name))
+      .then((text) => recordSchema.parse(JSON.parse(text)))
+      .catch(() => null);
+    if (record && record.revision > newest.revision) newest = record;
+  }
+  return newest;
 }
 
-export function writeRecord({ fileSystem }: Services, stagingDirectory: string, record: ReceiveRecord): Promise<void> {
-  const text = JSON.stringify(record, (_key, value: unknown) => (value instanceof Map ? [...value] : value));
-  return fileSystem.writeTextFile(joinPath(stagingDirectory, RECORD_NAME), text);
+export async function writeRecord(
+  { fileSystem }: Services,
+  stagingDirectory: string,
+  record: ReceiveRecord,
+): Promise<void> {
+  const { topNames, savedPaths, verifiedOffsets } = record;
+  const revision = record.revision + 1;
+  await fileSystem.writeTextFile(
+    joinPath(stagingDirectory, RECORD_NAMES[revision % RECORD_NAMES.length]),
+    JSON.stringify({
+      revision,
+      topNames: [...topNames],
+      savedPaths: [...savedPaths],
+      verifiedOffsets: [...verifiedOffsets],
+    }),
+  );
+  record.revision = revision;
 }
 
 export async function removeExpiredStaging({ fileSystem, fileWriter }: Services, rootPath: string): Promise<void> {

@@ -3,14 +3,8 @@ import type { TreeNode } from '@/lib/files/untrusted-tree';
 
 import type { TransferRow } from './transfer-plan';
 
-export interface TransferProgress {
-  doneBytes: number;
-  /** The files that the receiver has verified and renamed. */
-  savedCount: number;
-}
-
 /** One attempt to send or receive, as the screen shows it. */
-export interface Session extends TransferProgress {
+export interface Session {
   direction: 'send' | 'receive';
   /** In `answering`, the receiving user is looking at the offer. */
   phase: 'connecting' | 'answering' | 'transferring' | 'done' | 'failed';
@@ -23,6 +17,9 @@ export interface Session extends TransferProgress {
   /** These count only what this attempt has to transfer. */
   totalBytes: number;
   fileCount: number;
+  doneBytes: number;
+  /** The files that the receiver has verified and renamed. */
+  savedCount: number;
   error: ErrorDetails | null;
 }
 

@@ -76,7 +76,7 @@ export function isDocumentUri(path: string): boolean {
 const MTIME_RESOLUTION_MS = 2000;
 
 /** Returns whether `target` has the size and mtime that copying `source` gives. */
-export function isCopyOf(target: FileInfo | undefined, source: FileInfo): boolean {
+export function isCopyOf(target: FileInfo | undefined, source: Pick<FileInfo, 'sizeBytes' | 'modifiedAt'>): boolean {
   return (
     target?.isDirectory === false &&
     target.sizeBytes === source.sizeBytes &&

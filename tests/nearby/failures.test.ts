@@ -100,6 +100,54 @@ test('resumes a large file from its verified offset', async () => {
   expect(pair.readReceived()['film.mp4'] === pair.sender.readText(`${INTERNAL_ROOT}/film.mp4`)).toBe(true);
 });
 
+describe('after the receiver is killed', () => {
+  /** Drops the link and fails the receiver's clean-up, which a killed process never runs. */
+  function killReceiver({ receiver: { services } }: PhonePair): void {
+    jest.spyOn(services.fileSystem, 'writeTextFile').mockRejectedValue(new Error('The process has stopped'));
+    jest.spyOn(services.fileWriter, 'deletePaths').mockRejectedValue(new Error('The process has stopped'));
+    services.peerSockets.cutLink();
+  }
+
+  async function retryAfterRestart(pair: PhonePair, operationId: string): Promise<void> {
+    jest.restoreAllMocks();
+    await pair.retryTransfer(operationId);
+  }
+
+  async function killDuringSecondRange(pair: PhonePair): Promise<string> {
+    pair.receiver.interceptFrames((frame) => {
+      if ((pair.receiver.getSession()?.doneBytes ?? 0) > RANGE_BYTES + MIB) killReceiver(pair);
+      return frame;
+    });
+    return pair.runTransfer();
+  }
+
+  test('a retry resumes a large file from its verified offset', async () => {
+    const pair = await createPhonePair(LARGE_FILE);
+    await retryAfterRestart(pair, await killDuringSecondRange(pair));
+    expect(countDataBytes(pair.sender.frames)).toBe(2 * MIB);
+    expect(pair.readReceived()['film.mp4'] === pair.sender.readText(`${INTERNAL_ROOT}/film.mp4`)).toBe(true);
+  });
+
+  test('a retry falls back on the previous record when the last one is torn', async () => {
+    const pair = await createPhonePair({ 'a.txt': 'first', ...LARGE_FILE });
+    const operationId = await killDuringSecondRange(pair);
+    const recordPaths = pair.receiver.listFiles(STAGING).map((path) => `${STAGING}/${path}`);
+    const lastPath = recordPaths.find(
+      (path) => path.endsWith('.json') && /offsetBytes/.test(pair.receiver.readText(path)),
+    );
+    fs.truncateSync(pair.receiver.storage.resolveHostPath(lastPath as string), 10);
+    await retryAfterRestart(pair, operationId);
+    expect(pair.receiver.listFiles(RECEIVED)).toEqual(['a.txt', 'film.mp4']);
+  });
+
+  test('a retry saves no second copy of a file that had just been renamed', async () => {
+    const pair = await createPhonePair(TWO_FILES);
+    jest.spyOn(pair.receiver.runtime.fileIndex, 'recordChanges').mockImplementation(async () => killReceiver(pair));
+    await retryAfterRestart(pair, await pair.runTransfer());
+    expect(pair.readReceived()).toEqual(TWO_FILES);
+  });
+});
+
 test('starts again when the source changed between attempts', async () => {
   const pair = await createPhonePair(LARGE_FILE);
   cutLinkAfterFirstRange(pair);

@@ -2,10 +2,11 @@ import fs from 'node:fs';
 
 import { GIB } from '@/constants/limits';
 import { MESSAGE_FRAME } from '@/dev/stand-ins/nearby/frame-connection';
+import { HEARTBEAT_INTERVAL_MS } from '@/lib/nearby/receive-files';
 import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 import { waitUntil } from '@/tests/utilities/wait-until';
 
-import { createPhonePair, getOutcomes, RECEIVED, STAGING } from './phone-pair';
+import { countDataBytes, createPhonePair, getOutcomes, RECEIVED, STAGING } from './phone-pair';
 
 const FILES = { 'a.txt': 'first', 'Trip/बिल.pdf': 'second', 'Trip/empty.txt': '' };
 
@@ -111,10 +112,26 @@ test('sends 1,000 small files without waiting for any acknowledgement', async ()
   const pair = await createPhonePair(
     Object.fromEntries(Array.from({ length: 1000 }, (_, index) => [`Notes/${index}.txt`, 'x'])),
   );
-  pair.receiver.interceptFrames((frame) => (frame.includes('"progress"') ? Buffer.alloc(0) : frame));
+  // The receiver saves, and so acknowledges, nothing until the last file has been sent.
+  const allSent = new Promise<void>((resolve) =>
+    pair.sender.interceptFrames((frame) => {
+      if (countDataBytes(pair.sender.frames) === 1000) resolve();
+      return frame;
+    }),
+  );
+  jest.spyOn(pair.receiver.services.fileWriter, 'syncPaths').mockReturnValue(allSent);
   await pair.runTransfer();
   expect(pair.receiver.listFiles(RECEIVED)).toHaveLength(1000);
-  expect(pair.receiver.frames.length).toBeLessThan(20);
+});
+
+test('the receiver keeps reporting while its drive flushes, so that it is not taken for silent', async () => {
+  const { receiver, runTransfer } = await createPhonePair({ 'a.txt': 'first' });
+  const intervalSpy = jest.spyOn(globalThis, 'setInterval');
+  jest.spyOn(receiver.services.fileWriter, 'syncPaths').mockImplementationOnce(async () => {
+    intervalSpy.mock.calls.find(([, intervalMs]) => intervalMs === HEARTBEAT_INTERVAL_MS)?.[0]();
+  });
+  await runTransfer();
+  expect(receiver.frames.join()).toContain('"savedCount":0');
 });
 
 test('refuses more than 10,000 files before connecting', async () => {
