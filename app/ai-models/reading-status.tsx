@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailureRow } from '@/components/ai/failure-row';
+import { ProgressRow } from '@/components/ai/progress-row';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
@@ -9,8 +10,6 @@ import { useRecognitionState } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { MAX_INDEXED_PAGE_COUNT } from '@/lib/ai/recognition/run-job';
-
-import { ProgressRow } from './progress-row';
 
 /** How far the Basic tier has read. */
 export function ReadingStatus(): ReactElement | null {

@@ -55,18 +55,25 @@ function RatingFact({ label, rating }: { label: string; rating: number }): React
 
 export function TierFacts({ model }: { model: AiModel }): ReactElement {
   const { t } = useTranslation('models');
+  const styles = useStyles();
   return (
     <Row gap="sm" align="flex-start" wraps>
-      <SizeFact label={t('downloadSize')} sizeBytes={model.sizeBytes} />
-      <SizeFact label={t('memory')} sizeBytes={model.ramBytes} />
-      <RatingFact label={t('speed')} rating={model.speedRating} />
-      <RatingFact label={t('batteryLife')} rating={model.batteryRating} />
+      <Row gap="sm" align="flex-start" style={styles.pair}>
+        <SizeFact label={t('downloadSize')} sizeBytes={model.sizeBytes} />
+        <SizeFact label={t('memory')} sizeBytes={model.ramBytes} />
+      </Row>
+      <Row gap="sm" align="flex-start" style={styles.pair}>
+        <RatingFact label={t('speed')} rating={model.speedRating} />
+        <RatingFact label={t('batteryLife')} rating={model.batteryRating} />
+      </Row>
     </Row>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  fact: { flexGrow: 1, minWidth: '22%' },
+  // Large text wraps the facts two by two.
+  pair: { flexGrow: 1 },
+  fact: { flexGrow: 1, minWidth: '46%' },
   rating: { gap: 2, paddingTop: SPACING.xs + 1 },
   step: { width: 11, height: 11, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
   filledStep: { backgroundColor: colors.outline },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailureRow } from '@/components/ai/failure-row';
+import { ProgressRow, useDownloadProgress } from '@/components/ai/progress-row';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { useFormatters } from '@/hooks/use-locale';
@@ -9,7 +10,6 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import type { AiModel } from '@/lib/ai/models/ai-model';
 import type { ErrorCode, ErrorDetails } from '@/lib/errors';
 
-import { ProgressRow } from './progress-row';
 import { ReadingStatus } from './reading-status';
 import type { TierActions } from './use-tier-actions';
 
@@ -49,14 +49,8 @@ interface TierStatusProps {
 /** The progress of a tier, and its next action. */
 export function TierStatus({ model, actions, isRecommended }: TierStatusProps): ReactElement | null {
   const { t } = useTranslation(['models', 'common']);
-  const { formatBytes } = useFormatters();
   const { tier, downloadedBytes, sizeBytes } = model;
-  const tierName = t(`tier_${tier}`);
-  const progress = {
-    ratio: downloadedBytes / sizeBytes,
-    label: t('downloadingTier', { tier: tierName }),
-    caption: t('byteProgress', { done: formatBytes(downloadedBytes), total: formatBytes(sizeBytes) }),
-  };
+  const progress = useDownloadProgress(model);
 
   switch (model.state) {
     case 'absent':
@@ -65,7 +59,7 @@ export function TierStatus({ model, actions, isRecommended }: TierStatusProps): 
         <Button
           variant={isRecommended ? 'primary' : 'outlined'}
           icon="download"
-          label={t('getTier', { tier: tierName })}
+          label={t('getTier', { tier: t(`tier_${tier}`) })}
           onPress={actions.installTier}
         />
       );
@@ -74,11 +68,11 @@ export function TierStatus({ model, actions, isRecommended }: TierStatusProps): 
     case 'paused':
       return <ProgressRow {...progress} button={{ label: t('common:resume'), onPress: actions.installTier }} />;
     case 'verifying':
-      return <ProgressRow {...progress} caption={t('verifying')} />;
+      return <ProgressRow {...progress} />;
     case 'failed':
       return (
         <>
-          {downloadedBytes > 0 && <ProgressRow {...progress} />}
+          {downloadedBytes > 0 && downloadedBytes < sizeBytes && <ProgressRow {...progress} />}
           {model.error && <DownloadFailure error={model.error} onRetry={actions.installTier} />}
         </>
       );

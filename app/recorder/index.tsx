@@ -3,6 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGate } from '@/components/access-gate';
+import { SelectionHeader } from '@/components/files/selection-header';
+import { SelectionToolbar } from '@/components/files/selection-toolbar';
+import { useFileSelection, type FileSelection } from '@/components/files/use-file-selection';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Padded, Screen } from '@/components/ui/screen';
@@ -10,6 +13,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useRuntime } from '@/contexts/runtime';
 import { useIsRecording, useRecordings } from '@/hooks/use-recorder';
+import type { Recording } from '@/lib/recorder/recordings';
 
 import { CaptureCard } from './capture-card';
 import { RecordingRow } from './recording-row';
@@ -32,10 +36,9 @@ function EmptyList(): ReactElement | null {
   );
 }
 
-function RecordingList(): ReactElement {
+function RecordingList({ recordings, selection }: { recordings: Recording[]; selection: FileSelection }): ReactElement {
   const { t } = useTranslation('recorder');
   const { capture, transcriber } = useRuntime().recorder;
-  const { data: recordings = [] } = useRecordings();
   const [expandedId, setExpandedId] = useState(() => transcriber.store.getState().progress?.recordingId ?? null);
 
   useEffect(
@@ -49,14 +52,15 @@ function RecordingList(): ReactElement {
   return (
     <FlashList
       data={recordings}
-      extraData={expandedId}
+      extraData={[expandedId, selection]}
       keyExtractor={({ id }) => String(id)}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <RecordingRow
           recording={item}
+          selection={selection}
           isExpanded={item.id === expandedId}
-          onToggle={() => setExpandedId(item.id === expandedId ? null : item.id)}
+          onToggleExpansion={() => setExpandedId(item.id === expandedId ? null : item.id)}
         />
       )}
       ListHeaderComponent={
@@ -74,10 +78,15 @@ function RecordingList(): ReactElement {
 
 export function RecorderScreen(): ReactElement {
   const { t } = useTranslation('recorder');
+  const { data: recordings = [] } = useRecordings();
+  const selection = useFileSelection(recordings.map(({ file }) => file));
   return (
-    <Screen header={<Header title={t('title')} />}>
+    <Screen
+      header={selection.isActive ? <SelectionHeader selection={selection} /> : <Header title={t('title')} />}
+      footer={selection.isActive && <SelectionToolbar selection={selection} />}
+    >
       <AccessGate>
-        <RecordingList />
+        <RecordingList recordings={recordings} selection={selection} />
       </AccessGate>
     </Screen>
   );

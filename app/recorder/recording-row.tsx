@@ -1,57 +1,43 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FILE_APPEARANCES } from '@/components/files/file-appearance';
+import { FileRow } from '@/components/files/file-row';
 import { useFileActions } from '@/components/files/use-file-actions';
+import type { FileSelection } from '@/components/files/use-file-selection';
 import { AudioPlayer } from '@/components/preview/audio-player';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-locale';
 import { useIsRecording } from '@/hooks/use-recorder';
-import { formatClock } from '@/lib/preview/format-clock';
 import type { Recording } from '@/lib/recorder/recordings';
 
 import { TranscriptSection } from './transcript-section';
 
+const SNIPPET_LENGTH = 160;
+
 interface RecordingRowProps {
   recording: Recording;
+  selection: FileSelection;
   isExpanded: boolean;
-  onToggle(): void;
+  onToggleExpansion(): void;
 }
 
 /** A recording, which expands to its player and transcript. */
-export function RecordingRow({ recording, isExpanded, onToggle }: RecordingRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatBytes, formatRecentDate } = useFormatters();
+export function RecordingRow({ recording, selection, isExpanded, onToggleExpansion }: RecordingRowProps): ReactElement {
   const { showFileMenu } = useFileActions();
   const isRecording = useIsRecording();
-  const { file, durationSeconds, transcript } = recording;
+  const { file, transcript } = recording;
+  const showsCard = isExpanded && !selection.isActive;
   return (
     <>
-      <ListRow
-        aria-expanded={isExpanded}
-        title={file.name}
-        subtitle={[formatClock(durationSeconds), formatBytes(file.sizeBytes), formatRecentDate(file.modifiedAt)].join(
-          ' · ',
-        )}
-        leading={<IconTile icon={transcript ? 'subtitles' : 'graphic-eq'} accent={FILE_APPEARANCES.audio.accent} />}
-        lineCount={2}
-        hasDivider={!isExpanded}
-        onPress={onToggle}
-        control={
-          <IconButton
-            icon="more-vert"
-            color="onSurfaceVariant"
-            label={t('moreActionsFor', { name: file.name })}
-            onPress={() => showFileMenu(file)}
-          />
-        }
+      <FileRow
+        file={showsCard ? file : { ...file, snippet: transcript?.slice(0, SNIPPET_LENGTH) }}
+        showsDirectory={false}
+        isSelected={selection.isActive ? selection.isSelected(file) : undefined}
+        onOpen={onToggleExpansion}
+        onToggle={selection.toggleFile}
+        onShowMenu={showFileMenu}
       />
-      {isExpanded && (
+      {showsCard && (
         <Card key={recording.id} style={styles.details}>
           {!isRecording && <AudioPlayer path={file.path} />}
           <TranscriptSection recording={recording} />
@@ -61,4 +47,4 @@ export function RecordingRow({ recording, isExpanded, onToggle }: RecordingRowPr
   );
 }
 
-const styles = StyleSheet.create({ details: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ details: { marginHorizontal: SPACING.md, marginVertical: SPACING.sm } });

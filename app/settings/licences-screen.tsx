@@ -13,34 +13,38 @@ import { Text } from '@/components/ui/text';
 import { useOpenSheet } from '@/contexts/sheets';
 import { loadLicenceSections, type Credit } from '@/data/licences';
 
-function CreditRow({ credit: { name, licence, author, text } }: { credit: Credit }): ReactElement {
+function describeCredit({ licence, author }: Credit): string {
+  return [licence, author].filter(Boolean).join(' · ');
+}
+
+function LicenceSheet({ credit, onClose }: { credit: Credit; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  return (
+    <Sheet
+      title={credit.name}
+      isFileName
+      subtitle={describeCredit(credit)}
+      onDismiss={onClose}
+      footer={<Button label={t('close')} variant="outlined" onPress={onClose} />}
+    >
+      <Text variant="caption" selectable>
+        {credit.text}
+      </Text>
+    </Sheet>
+  );
+}
+
+function CreditRow({ credit }: { credit: Credit }): ReactElement {
   const openSheet = useOpenSheet();
-  const subtitle = [licence, author].filter(Boolean).join(' · ');
-
-  function showLicenceText(): void {
-    void openSheet((closeSheet) => (
-      <Sheet
-        title={name}
-        isFileName
-        subtitle={subtitle}
-        onDismiss={closeSheet}
-        footer={<Button label={t('close')} variant="outlined" onPress={() => closeSheet()} />}
-      >
-        <Text variant="caption" selectable>
-          {text}
-        </Text>
-      </Sheet>
-    ));
-  }
-
+  const showText = (): void =>
+    void openSheet((closeSheet) => <LicenceSheet credit={credit} onClose={() => closeSheet()} />);
   return (
     <ListRow
-      title={name}
-      subtitle={subtitle}
+      title={credit.name}
+      subtitle={describeCredit(credit)}
       lineCount={3}
-      trailing={text && <Icon name="chevron-right" color="onSurfaceVariant" />}
-      onPress={text ? showLicenceText : undefined}
+      trailing={credit.text && <Icon name="chevron-right" color="onSurfaceVariant" />}
+      onPress={credit.text ? showText : undefined}
     />
   );
 }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FileThumbnail } from '@/components/files/file-thumbnail';
 import { HighlightedText } from '@/components/files/highlighted-text';
-import { useFileDescription } from '@/components/files/use-file-description';
+import { useFileActions } from '@/components/files/use-file-actions';
+import { useFileDescription, useFormatParentName } from '@/components/files/use-file-description';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
-import { useStackNavigation } from '@/hooks/use-navigation';
 import type { FileInfo } from '@/lib/files/file-info';
 
 interface SourceCardProps {
@@ -26,18 +26,19 @@ interface SourceCardProps {
 export function SourceCard({ file, pageNumber, excerpt, highlightedText, onPress }: SourceCardProps): ReactElement {
   const { t } = useTranslation('answers');
   const styles = useStyles();
-  const navigation = useStackNavigation();
+  const { openFile } = useFileActions();
+  const formatParentName = useFormatParentName();
   const description = useFileDescription(file, true);
   return (
-    <Card label={file.name} onPress={onPress ?? (() => navigation.navigate('Preview', { path: file.path }))}>
+    <Card label={file.name} onPress={onPress ?? (() => openFile(file))}>
       <Row gap="ms">
         <FileThumbnail file={file} />
         <Column isFlexible>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
             {file.name}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {pageNumber ? `${t('page', { pageNumber })} · ${description}` : description}
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {pageNumber ? `${formatParentName(file.path)} · ${t('page', { pageNumber })}` : description}
           </Text>
         </Column>
         <Icon name="chevron-right" color="onSurfaceVariant" />

@@ -9,7 +9,7 @@ import { MAX_SUMMARY_PAGE_COUNT } from '@/lib/ai/language-model/language-assista
 import type { FileInfo } from '@/lib/files/file-info';
 import type { NewReport } from '@/lib/history/reported-replies';
 
-import { ReplyCard } from './reply-card';
+import { GeneratedReplyCard } from './generated-reply-card';
 
 interface SummaryCardProps {
   query: NewReport['query'];
@@ -24,7 +24,7 @@ export function SummaryCard({ query, file, language }: SummaryCardProps): ReactE
   const replyText = reply.result?.text ?? reply.partialText;
   const activityText = reply.part ? t('readingPart', reply.part) : t('readingDocument');
   return (
-    <ReplyCard
+    <GeneratedReplyCard
       query={query}
       reply={reply}
       replyText={replyText}
@@ -37,6 +37,6 @@ export function SummaryCard({ query, file, language }: SummaryCardProps): ReactE
       {reply.result?.isTruncated && (
         <Text variant="captionStrong">{t('summaryTruncated', { pageCount: MAX_SUMMARY_PAGE_COUNT })}</Text>
       )}
-    </ReplyCard>
+    </GeneratedReplyCard>
   );
 }

@@ -10,7 +10,9 @@ import { Text } from '@/components/ui/text';
 import { useAiModels } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { findMissingModel } from '@/lib/ai/models/ai-model';
+import { findMissingModel, isInProgress, type AiModel } from '@/lib/ai/models/ai-model';
+
+import { ProgressRow, useDownloadProgress } from './progress-row';
 
 interface TierGateProps {
   feature: 'answer' | 'summary' | 'plan';
@@ -21,39 +23,58 @@ interface TierGateProps {
   children: ReactNode;
 }
 
-/** Renders `children` when a language model is ready, and otherwise names the tier that they need. */
-export function TierGate({ feature, fallback, onLeave, children }: TierGateProps): ReactElement {
+function MissingTierCard({
+  model,
+  feature,
+  onLeave,
+}: Pick<TierGateProps, 'feature' | 'onLeave'> & { model: AiModel }): ReactElement {
   const { t } = useTranslation(['answers', 'models']);
   const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
-  const { models } = useAiModels();
-  if (models.length === 0) return <SkeletonRows />;
-  const missingModel = findMissingModel(models);
-  if (!missingModel) return <>{children}</>;
+  const progress = useDownloadProgress(model);
+  const { tier, sizeBytes, incompatibility } = model;
+  const isDownloading = isInProgress(model);
+  const explanation = isDownloading
+    ? t('startsAfterDownload')
+    : t(`needed_${feature}`, { size: formatBytes(sizeBytes) });
 
-  const { tier, sizeBytes, incompatibility } = missingModel;
   function openModels(): void {
     onLeave?.();
     navigation.navigate('AiModels');
   }
+
+  return (
+    <Card variant="ai">
+      <Row gap="ms" align="flex-start">
+        <IconTile icon="auto-awesome" accent="violet" />
+        <Column gap="xs" isFlexible>
+          <Text role="heading" variant="subheading">
+            {isDownloading ? progress.label : t('tierNeeded', { tier: t(`models:tier_${tier}`) })}
+          </Text>
+          <Text color="onSurfaceVariant">
+            {incompatibility ? t(`models:incompatible_${incompatibility}`) : explanation}
+          </Text>
+        </Column>
+      </Row>
+      {isDownloading && <ProgressRow {...progress} />}
+      <Button
+        variant={incompatibility || isDownloading ? 'outlined' : 'primary'}
+        label={t('seeModels')}
+        onPress={openModels}
+      />
+    </Card>
+  );
+}
+
+/** Renders `children` when a language model is ready, and otherwise names the tier that they need. */
+export function TierGate({ fallback, children, ...cardProps }: TierGateProps): ReactElement {
+  const { models } = useAiModels();
+  if (models.length === 0) return <SkeletonRows />;
+  const missingModel = findMissingModel(models);
+  if (!missingModel) return <>{children}</>;
   return (
     <>
-      <Card variant="ai">
-        <Row gap="ms" align="flex-start">
-          <IconTile icon="auto-awesome" accent="violet" />
-          <Column gap="xs" isFlexible>
-            <Text role="heading" variant="subheading">
-              {t('tierNeeded', { tier: t(`models:tier_${tier}`) })}
-            </Text>
-            <Text color="onSurfaceVariant">
-              {incompatibility
-                ? t(`models:incompatible_${incompatibility}`)
-                : t(`needed_${feature}`, { size: formatBytes(sizeBytes) })}
-            </Text>
-          </Column>
-        </Row>
-        <Button variant={incompatibility ? 'outlined' : 'primary'} label={t('seeModels')} onPress={openModels} />
-      </Card>
+      <MissingTierCard model={missingModel} {...cardProps} />
       {fallback}
     </>
   );

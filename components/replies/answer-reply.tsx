@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContentSearchNotice } from '@/components/ai/content-search-notice';
 import { FailureRow } from '@/components/ai/failure-row';
-import { ReplyCard } from '@/components/ai/reply-card';
+import { GeneratedReplyCard } from '@/components/ai/generated-reply-card';
 import { SourceCard } from '@/components/ai/source-card';
 import { SummaryCard } from '@/components/ai/summary-card';
 import { TierGate } from '@/components/ai/tier-gate';
@@ -15,6 +15,7 @@ import { useRuntime } from '@/contexts/runtime';
 import { useDocuments } from '@/hooks/use-ai-models';
 import { useGeneratedReply } from '@/hooks/use-generated-reply';
 import { useFormatters } from '@/hooks/use-locale';
+import { useStackNavigation } from '@/hooks/use-navigation';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
 
@@ -43,7 +44,7 @@ function QuestionReply({ query }: { query: Query }): ReactElement {
   const replyText = answer === null ? t('noAnswer') : (answer?.text ?? reply.partialText);
   return (
     <>
-      <ReplyCard
+      <GeneratedReplyCard
         query={query}
         reply={reply}
         replyText={replyText}
@@ -53,7 +54,7 @@ function QuestionReply({ query }: { query: Query }): ReactElement {
         <Text selectable variant="leadStrong">
           {replyText}
         </Text>
-      </ReplyCard>
+      </GeneratedReplyCard>
       {answer === null && <ContentSearchNotice filters={query.intent.filters} />}
       {answer === null && <MatchingDocuments query={query} />}
       {answer && <SectionHeader title={t('foundIn')} />}
@@ -66,6 +67,7 @@ function QuestionReply({ query }: { query: Query }): ReactElement {
 
 function DocumentSummary({ query, files }: { query: Query; files: FileInfo[] }): ReactElement {
   const { t } = useTranslation('answers');
+  const navigation = useStackNavigation();
   const [chosenFile, setChosenFile] = useState<FileInfo>();
   const file = chosenFile ?? (files.length === 1 ? files[0] : undefined);
   if (file) {
@@ -85,6 +87,7 @@ function DocumentSummary({ query, files }: { query: Query; files: FileInfo[] }):
         cornerIcon="search-off"
         title={t('noDocumentTitle')}
         message={t('noDocumentMessage')}
+        action={{ label: t('browseFiles'), onPress: () => navigation.popTo('Tabs', { screen: 'Browse' }) }}
       />
     );
   }

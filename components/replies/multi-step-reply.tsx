@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GeneratedReplyCard } from '@/components/ai/generated-reply-card';
 import { PlanStepRow, useDescribeStep } from '@/components/ai/plan-step-row';
-import { ReplyCard } from '@/components/ai/reply-card';
 import { TierGate } from '@/components/ai/tier-gate';
 import { usePlanExecution, type PlanExecution } from '@/components/ai/use-plan-execution';
 import { Button } from '@/components/ui/button';
@@ -45,7 +45,7 @@ function Plan({ query }: { query: Query }): ReactElement {
 
   return (
     <>
-      <ReplyCard
+      <GeneratedReplyCard
         query={query}
         reply={reply}
         replyText={replyText}
@@ -55,7 +55,7 @@ function Plan({ query }: { query: Query }): ReactElement {
         {steps.map((step, stepIndex) => (
           <PlanStepRow key={stepIndex} step={step} stepIndex={stepIndex} isDone={stepIndex < execution.doneCount} />
         ))}
-      </ReplyCard>
+      </GeneratedReplyCard>
       {steps.length > 0 && <PlanControls execution={execution} stepCount={steps.length} />}
     </>
   );

@@ -5,7 +5,7 @@ export const ANSWERS_MESSAGES = {
     en: 'On this phone · {{tier}}',
     hi: 'इसी फ़ोन पर · {{tier}}',
     de: 'Auf dem Telefon · {{tier}}',
-    fr: 'Sur ce téléphone · {{tier}}',
+    fr: 'En local · {{tier}}',
   },
   canBeWrong: {
     en: 'AI can be wrong. Check the file.',
@@ -157,4 +157,11 @@ export const ANSWERS_MESSAGES = {
     de: 'Alle Schritte sind erledigt.',
     fr: 'Toutes les étapes sont terminées.',
   },
+  startsAfterDownload: {
+    en: 'The reply starts here when the download is done.',
+    hi: 'डाउनलोड पूरा होते ही जवाब यहाँ आएगा।',
+    de: 'Die Antwort erscheint hier, sobald der Download fertig ist.',
+    fr: 'La réponse s’affichera ici à la fin du téléchargement.',
+  },
+  browseFiles: { en: 'Browse files', hi: 'फ़ाइलें देखें', de: 'Dateien ansehen', fr: 'Parcourir les fichiers' },
 } as const satisfies Catalog;

@@ -31,7 +31,7 @@ export const VOICE_MESSAGES = {
   unavailableTitle: {
     en: 'Voice isn’t available',
     hi: 'आवाज़ उपलब्ध नहीं है',
-    de: 'Sprache nicht verfügbar',
+    de: 'Keine Spracheingabe',
     fr: 'Voix indisponible',
   },
   unavailableMessage: {

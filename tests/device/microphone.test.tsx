@@ -2,8 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listHistory } from '@/lib/history/history';
 import type { PermissionStatus } from '@/lib/services/core/app-environment';
+import { selectFile } from '@/tests/utilities/file-lists';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, type TestPhone } from '@/tests/utilities/test-phone';
+
+import { createLoudSamples, restartAfterCrash } from './recorder-fixture';
 
 async function createPhone(permissionStatus: PermissionStatus = 'granted'): Promise<TestPhone> {
   const phone = await createTestPhone();
@@ -143,6 +146,15 @@ describe('recorder', () => {
     await pressControl('Record');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('a long press selects a recording for the commands of every file list', async () => {
+    const { phone, runtime, recordings } = await restartAfterCrash(createLoudSamples(1));
+    await renderApp(phone, { name: 'Recorder' }, runtime);
+
+    await selectFile(recordings[0].file.name);
+
+    expect(await screen.findByRole('toolbar')).toBeOnTheScreen();
   });
 
   test('records, then shows the transcript in the chosen language', async () => {

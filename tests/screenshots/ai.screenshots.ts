@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { chooseFileCommand, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 const QUESTION = 'how much is the amount due on my electricity bill?';
@@ -18,10 +18,17 @@ async function openModels(page: Page, ...scenarioNames: string[]): Promise<void>
 test('model downloads', async ({ page }) => {
   await openModels(page, 'little-memory', 'battery-low', 'mobile-data');
   await captureWhenShown(page, 'models-absent', 'Get Standard');
-  await pressControl(page, 'Get Standard');
-  await captureWhenShown(page, 'models-mobile-data', 'Use mobile data?');
+  await captureSheet(page, 'models-mobile-data', {
+    async open(translate) {
+      await page
+        .getByRole('button', { name: translate('Get {{tier}}') })
+        .nth(1)
+        .click();
+      await page.getByText(translate('Use mobile data?')).waitFor();
+    },
+  });
   await pressControl(page, 'Download');
-  await expect(page.getByText(/^[23]\d\d MB of/)).toBeVisible();
+  await expect(page.getByText(/^[23]\d\d\sMB of/)).toBeVisible();
   await page.evaluate(() => globalThis.almari.runtime.modelManager.pauseDownload('standard'));
   await captureWhenShown(page, 'models-paused', 'Resume');
 
@@ -56,6 +63,7 @@ test('replies', async ({ page }) => {
   await page.evaluate(() => globalThis.almari.runtime.lifecycle.waitUntilIdle());
   for (const [request, text, stateName] of [
     [QUESTION, 'Found in', 'ai-answer'],
+    ['what does my passport say about dragons?', 'don’t answer that', 'ai-no-answer'],
     ['summarise my electricity bill', 'Which document?', 'ai-choose-document'],
     ['summarise the dragon manual', 'No such document', 'ai-no-document'],
     ['zip the electricity bills and send them to Ravi', 'Start step 1', 'ai-plan'],
@@ -67,8 +75,15 @@ test('replies', async ({ page }) => {
   await pressControl(page, 'More', 'tab');
   await pressControl(page, /^AI models/);
   await captureWhenShown(page, 'models-ready', /files read/);
-  await pressControl(page, 'Delete Basic');
-  await captureWhenShown(page, 'models-delete', 'Delete Basic?');
+  await captureSheet(page, 'models-delete', {
+    async open(translate) {
+      await page
+        .getByRole('button', { name: translate('Delete {{tier}}') })
+        .first()
+        .click();
+      await page.getByText(translate('Delete, and keep the text')).waitFor();
+    },
+  });
 });
 
 test('a streaming summary', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 const SETTINGS_LINK = 'almari://settings';
@@ -16,8 +16,12 @@ test('settings', async ({ page }) => {
   await openApp(page);
   await callPhone(page, 'services.linkSource.openLink', SETTINGS_LINK);
   await captureWhenShown(page, 'settings', 'No saved requests');
-  await pressControl(page, /^App language/);
-  await captureWhenShown(page, 'settings-language', 'Français');
+  await captureSheet(page, 'settings-language', {
+    async open(translate) {
+      await page.getByText(translate('App language')).click();
+      await page.getByText('Deutsch').last().waitFor();
+    },
+  });
   await page.keyboard.press('Escape');
   for (const [stateName, label, expectedText] of SUBSCREENS) {
     await pressControl(page, label);
@@ -39,7 +43,7 @@ test('reported replies', async ({ page }) => {
   await pressControl(page, 'Something else');
   await callPhone(page, 'services.linkSource.openLink', SETTINGS_LINK);
   await pressControl(page, /^Reported/);
-  await captureWhenShown(page, 'settings-reports', 'Reports stay on this phone');
+  await captureWhenShown(page, 'settings-reports', 'Reports stay on this phone', { userTexts: ['Phone status'] });
 });
 
 test.describe('at the density of the launcher previews in assets/images', () => {

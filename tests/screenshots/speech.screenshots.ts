@@ -60,6 +60,9 @@ test('recorder', async ({ page }) => {
   await captureWhenShown(page, 'recorder-transcribing', 'Le plombier passe jeudi');
   await emitSpeech(page, 'Le plombier passe jeudi. Parle-lui du robinet de la cuisine.', true);
   await captureWhenShown(page, 'recorder-transcript', page.getByRole('button', { name: 'Transcribe again' }));
+  await page.getByRole('button', { name: /^Recording.*wav$/ }).click({ delay: 700 });
+  await captureWhenShown(page, 'recorder-selection', '1 selected');
+  await pressControl(page, 'Clear selection');
   await callPhone(page, 'services.microphone.setPermissionStatus', 'blocked');
   await pressControl(page, 'Record');
   await captureWhenShown(page, 'recorder-microphone-denied', 'Allow the microphone');

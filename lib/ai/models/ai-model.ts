@@ -80,6 +80,7 @@ export function findLanguageTier(models: AiModel[]): ModelTier | null {
 
 /** Returns the tier to get before summaries, answers and plans work: they need a language model and Basic. */
 export function findMissingModel(models: AiModel[]): AiModel | undefined {
-  const missingTier = findLanguageTier(models) ? 'basic' : 'standard';
-  return models.find((model) => model.tier === missingTier && model.state !== 'ready');
+  if (findLanguageTier(models)) return models.find((model) => model.tier === 'basic' && model.state !== 'ready');
+  const languageModels = models.filter((model) => model.tier !== 'basic');
+  return languageModels.find(isInProgress) ?? languageModels.at(0);
 }

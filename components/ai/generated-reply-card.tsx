@@ -20,7 +20,7 @@ import type { NewReport } from '@/lib/history/reported-replies';
 import { CopyReplyButton } from './copy-reply-button';
 import { FailureRow } from './failure-row';
 
-interface ReplyCardProps {
+interface GeneratedReplyCardProps {
   query: NewReport['query'];
   reply: GeneratedReply<unknown>;
   /** What Copy and Report take. */
@@ -34,7 +34,7 @@ interface ReplyCardProps {
 function GenerationStatus({
   reply,
   activityText,
-}: Pick<ReplyCardProps, 'reply' | 'activityText'>): ReactElement | null {
+}: Pick<GeneratedReplyCardProps, 'reply' | 'activityText'>): ReactElement | null {
   const { t } = useTranslation(['answers', 'common']);
   const { formatError } = useFormatters();
   const styles = useStyles();
@@ -59,14 +59,14 @@ function GenerationStatus({
 }
 
 /** The frame of everything that the language model writes: its tier, Copy, Stop, the warning and Report. */
-export function ReplyCard({
+export function GeneratedReplyCard({
   query,
   reply,
   replyText,
   activityText,
   warningText,
   children,
-}: ReplyCardProps): ReactElement {
+}: GeneratedReplyCardProps): ReactElement {
   const { t } = useTranslation(['answers', 'models']);
   const styles = useStyles();
   const { readyTier } = useAiStatus();
@@ -88,11 +88,13 @@ export function ReplyCard({
       {hasReply && children}
       <GenerationStatus reply={reply} activityText={activityText} />
       {hasReply && (
-        <Row gap="sm" style={styles.footer}>
-          <Icon name="info" size={18} color="onSurfaceVariant" />
-          <Text variant="caption" color="onSurfaceVariant" style={styles.flexibleText}>
-            {warningText}
-          </Text>
+        <Row gap="sm" justify="flex-end" wraps style={styles.footer}>
+          <Row gap="sm" style={styles.warning}>
+            <Icon name="info" size={18} color="onSurfaceVariant" />
+            <Text variant="caption" color="onSurfaceVariant" style={styles.flexibleText}>
+              {warningText}
+            </Text>
+          </Row>
           <Button
             variant="outlined"
             size="small"
@@ -110,5 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   badge: { flexShrink: 1 },
   cornerControl: { marginVertical: -SPACING.ms, marginRight: -SPACING.ms },
   flexibleText: { flex: 1 },
+  // Report wraps below the warning when it would take more than half of the row.
+  warning: { flexGrow: 1, flexBasis: '50%' },
   footer: { paddingTop: SPACING.ms, borderTopWidth: BORDER_WIDTH.divider, borderColor: colors.outlineVariant },
 }));
