@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { LARGE_FILE_BYTES } from '@/constants/limits';
-import { sumBy } from '@/lib/collections';
 import { createDuplicateFinder, type DuplicateFinder } from '@/lib/duplicates/duplicate-finder';
 import type { Favourites } from '@/lib/favourites/favourites';
 import type { FileIndex } from '@/lib/file-index/file-index';
@@ -88,13 +87,13 @@ export function createCleaner(
       fileIndex.listMatches({ ...scope, filters: { ...EMPTY_FILTERS, ...filters } }, LARGEST_FIRST);
     const isOnVolume = (path: string): boolean => isSameOrDescendant(path, volume.rootPath);
     const chatSearch = (await getChatSearches(volume)).all;
-    const [groups, installedPackages, largeFiles, chatTotals, chatPage, trashItems] = await Promise.all([
+    const [groups, installedPackages, largeFiles, chatTotals, chatPage, trashSummary] = await Promise.all([
       duplicateFinder.listGroups(),
       listFiles({ types: ['app'] }).then(filterInstalledPackages),
       listFiles({ minBytes: LARGE_FILE_BYTES }),
       fileIndex.countFiles(chatSearch),
       fileIndex.searchFiles(chatSearch, { sort: LARGEST_FIRST, limit: CARD_THUMBNAIL_COUNT }),
-      trash.listItems().then((items) => items.filter((item) => isOnVolume(item.trashPath))),
+      trash.getSummary(volume),
     ]);
 
     const context = getProtectionContext();
@@ -116,7 +115,7 @@ export function createCleaner(
       installedPackages,
       largeFiles,
       chatMedia: { ...chatTotals, largestFiles: chatPage.files },
-      trash: { fileCount: trashItems.length, totalBytes: sumBy(trashItems, (item) => item.sizeBytes) },
+      trash: { fileCount: trashSummary.itemCount, totalBytes: trashSummary.sizeBytes },
       safeRemovals: { duplicates, packages },
     };
   }

@@ -1,16 +1,13 @@
 import type { Database } from '@/lib/database/database';
-import { executeSql, selectJsonRows, sql } from '@/lib/database/sql-fragment';
-import { getDirectoryKey } from '@/lib/file-index/directory-rows';
-import { getBaseName, getParentPath } from '@/lib/files/paths';
+import { executeSql, listValues, selectJsonRows, sql } from '@/lib/database/sql-fragment';
+import { findFileIds } from '@/lib/file-index/file-rows';
 
 /** The record belongs to the index row, so it follows a file that this app moves or renames. */
 export async function recordKeptCopies(database: Database, paths: readonly string[]): Promise<void> {
-  const keys = paths.map((path) => [getDirectoryKey(getParentPath(path)), getBaseName(path)]);
+  const fileIds = await findFileIds(database, paths);
   await executeSql(
     database,
-    sql`INSERT OR IGNORE INTO kept_copies (file_id) SELECT files.id FROM json_each(${JSON.stringify(keys)})
-      CROSS JOIN directories ON path_key = value ->> 0
-      CROSS JOIN files ON directory_id = directories.id AND files.name = value ->> 1`,
+    sql`INSERT OR IGNORE INTO kept_copies SELECT id FROM files WHERE id IN ${listValues(fileIds)}`,
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectJsonRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
-import { findFile } from '@/lib/file-index/file-rows';
+import { findFileIds } from '@/lib/file-index/file-rows';
 
 export interface SizeGroup {
   sizeBytes: number;
@@ -85,13 +85,10 @@ export function storeBatch(database: Database, batch: ComparedBatch): Promise<vo
 }
 
 export async function discardHashes(executor: SqlExecutor, paths: readonly string[]): Promise<void> {
-  for (const path of paths) {
-    const file = await findFile(executor, path);
-    if (!file) continue;
-    await executeSql(executor, sql`DELETE FROM size_groups WHERE size_bytes = ${file.sizeBytes}`);
-    await executeSql(
-      executor,
-      sql`DELETE FROM file_hashes WHERE size_bytes = ${file.sizeBytes} AND file_id = ${file.id}`,
-    );
-  }
+  const files = sql`files WHERE id IN ${listValues(await findFileIds(executor, paths))}`;
+  await executeSql(executor, sql`DELETE FROM size_groups WHERE size_bytes IN (SELECT size_bytes FROM ${files})`);
+  await executeSql(
+    executor,
+    sql`DELETE FROM file_hashes WHERE (size_bytes, file_id) IN (SELECT size_bytes, id FROM ${files})`,
+  );
 }

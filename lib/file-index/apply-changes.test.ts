@@ -1,11 +1,14 @@
 import fs from 'node:fs';
 
+import fc from 'fast-check';
+
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { getRelativePath } from '@/lib/files/paths';
 import { getTrashDirectory } from '@/lib/trash/trash-item';
 import { createFiles, createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { INTERNAL_ROOT, SD_ROOT } from '@/tests/utilities/test-phone';
 
+import type { PathChanges } from './path-changes';
 import { readFiles } from './search-files';
 
 const PHOTO_PATH = `${INTERNAL_ROOT}/Trip/Day 1/a.jpg`;
@@ -100,6 +103,47 @@ test('an added directory is indexed with its whole subtree', async () => {
   phone.writeFiles({ [PHOTO_PATH]: '' });
   await fileIndex.recordChanges({ addedPaths: [`${INTERNAL_ROOT}/Trip`] });
   expect(await findNames()).toEqual(['a.jpg']);
+});
+
+test('moves of one path are applied in their order', async () => {
+  const indexedPhone = await createRecognizedPhone('new.jpg');
+  const moves = [
+    { fromPath: PHOTO_PATH, toPath: `${INTERNAL_ROOT}/Trip/old.jpg` },
+    { fromPath: `${INTERNAL_ROOT}/new.jpg`, toPath: PHOTO_PATH },
+    { fromPath: `${INTERNAL_ROOT}/Trip`, toPath: `${INTERNAL_ROOT}/Goa` },
+    { fromPath: `${INTERNAL_ROOT}/Goa/old.jpg`, toPath: `${INTERNAL_ROOT}/last.jpg` },
+  ];
+  const { storage } = indexedPhone.phone;
+  for (const move of moves) fs.renameSync(storage.resolveHostPath(move.fromPath), storage.resolveHostPath(move.toPath));
+  await indexedPhone.fileIndex.recordChanges({ moves });
+  expect(await findPaths(indexedPhone, 'lease')).toEqual([`${INTERNAL_ROOT}/last.jpg`]);
+});
+
+test('after any changes, the stored totals equal a count of the rows', async () => {
+  const { phone, fileIndex, database } = await createIndexedPhone({});
+  const directoryPaths = fc.constantFrom(`${INTERNAL_ROOT}/a`, `${INTERNAL_ROOT}/b`);
+  const filePaths = fc
+    .tuple(directoryPaths, fc.constantFrom('1.jpg', '2.jpg', '1.mp3', '1.mp4'))
+    .map((parts) => parts.join('/'));
+  const changes = fc.oneof(
+    fc.record({ addedPaths: fc.array(filePaths) }),
+    fc.record({ removedPaths: fc.array(fc.oneof(filePaths, directoryPaths), { maxLength: 1 }) }),
+    ...[filePaths, directoryPaths].map((paths) =>
+      fc.record({ moves: fc.array(fc.record({ fromPath: paths, toPath: paths })) }),
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(changes, fc.nat(9), async (change: Partial<PathChanges>, sizeBytes) => {
+      for (const path of change.addedPaths ?? []) phone.writeFiles({ [path]: { sizeBytes } });
+      await fileIndex.recordChanges(change);
+      expect(await database.queryRows('SELECT * FROM file_totals')).toEqual(
+        await database.queryRows(
+          'SELECT pattern_id, directory_id, category, count(*) AS file_count, sum(size_bytes) AS size_bytes FROM files GROUP BY 1, 2, 3',
+        ),
+      );
+    }),
+    { seed: 1, numRuns: 60 },
+  );
 });
 
 test('MediaStore hears of the old and the new path of a move', async () => {

@@ -1,41 +1,29 @@
-import { groupBy, splitIntoChunks } from '@/lib/collections';
+import { splitIntoChunks } from '@/lib/collections';
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
-import { getBaseName, getParentPath, getRelativePath, joinPath } from '@/lib/files/paths';
-import type { DirectoryEntry } from '@/lib/services/file-index/directory-scanner';
+import { getBaseName, getParentPath, joinPath } from '@/lib/files/paths';
+import { PathSet } from '@/lib/operations/path-set';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 import {
   ensureDirectory,
   findDirectory,
-  markSubtreeForListing,
+  getDirectoryKey,
   relocateDirectory,
   type DirectoryRow,
 } from './directory-rows';
-import {
-  deleteFiles,
-  FILE_ROW_COLUMNS,
-  findFile,
-  hasSameStat,
-  insertFiles,
-  relocateFile,
-  updateFileStat,
-  type FileRow,
-} from './file-rows';
+import { deleteFiles, findFileIds, relocateFiles, type RelocatedFile } from './file-rows';
 import type { IndexContext } from './index-context';
-import { listMarkedDirectories } from './list-directories';
 import type { PathChanges, PathMove } from './path-changes';
-import { isIndexedDirectory, isIndexedName } from './visibility';
+import { PATHS_PER_TRANSACTION, refreshPaths } from './refresh-paths';
+import { isIndexedName } from './visibility';
 
-const PATHS_PER_TRANSACTION = 100;
-/** A refresh takes a few statements for each directory, where a move takes them for each path. */
-const REFRESHED_PATHS_PER_TRANSACTION = 512;
-
-async function removePath(transaction: SqlExecutor, path: string): Promise<void> {
-  const file = await findFile(transaction, path);
-  if (file) return deleteFiles(transaction, [file.id]);
-  const directory = await findDirectory(transaction, path);
-  if (directory) await executeSql(transaction, sql`DELETE FROM directories WHERE id = ${directory.id}`);
+async function removePaths(transaction: SqlExecutor, paths: readonly string[]): Promise<void> {
+  await deleteFiles(transaction, await findFileIds(transaction, paths));
+  await executeSql(
+    transaction,
+    sql`DELETE FROM directories WHERE path_key IN ${listValues(paths.map(getDirectoryKey))}`,
+  );
 }
 
 /** Moves the rows of a subtree, merging them into those of a directory that is already at `toPath`. */
@@ -63,63 +51,54 @@ async function moveDirectory(
   await executeSql(transaction, sql`DELETE FROM directories WHERE id = ${source.id}`);
 }
 
-async function movePath(transaction: SqlExecutor, volumes: Volume[], { fromPath, toPath }: PathMove): Promise<void> {
-  const volume = findVolumeOfPath(volumes, toPath);
-  if (!volume) return removePath(transaction, fromPath);
-  const file = await findFile(transaction, fromPath);
-  if (!file) {
-    const directory = await findDirectory(transaction, fromPath);
-    return directory && moveDirectory(transaction, directory, volume, toPath);
+/** Splits `moves` before each one with a path at, above or below an earlier one's. The order within a batch is free. */
+function splitIntoIndependentBatches(moves: readonly PathMove[]): PathMove[][] {
+  const batches: PathMove[][] = [[]];
+  let batchPaths = new PathSet();
+  for (const move of moves) {
+    const paths = [move.fromPath, move.toPath];
+    if (paths.some((path) => batchPaths.coversPath(path) || batchPaths.hasMemberWithin(path))) {
+      batches.push([]);
+      batchPaths = new PathSet();
+    }
+    batches[batches.length - 1].push(move);
+    for (const path of paths) batchPaths.addPath(path);
   }
-  const replacedFile = await findFile(transaction, toPath);
-  if (replacedFile && replacedFile.id !== file.id) await deleteFiles(transaction, [replacedFile.id]);
-  const name = getBaseName(toPath);
-  if (!isIndexedName(name)) return deleteFiles(transaction, [file.id]);
-  const directory = await ensureDirectory(transaction, volume, getParentPath(toPath));
-  await relocateFile(transaction, file.id, directory.id, name);
+  return batches;
 }
 
-/** Makes the rows of files in one directory agree with their stats. New files share one insert. */
-async function refreshFiles(transaction: SqlExecutor, directoryId: number, entries: DirectoryEntry[]): Promise<void> {
-  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
-  const rows = await selectRows<FileRow>(
+/** Applies independent `moves`. Those of files share their statements. */
+async function movePaths(transaction: SqlExecutor, volumes: Volume[], moves: readonly PathMove[]): Promise<void> {
+  const sourceIds = await findFileIds(
     transaction,
-    sql`SELECT ${FILE_ROW_COLUMNS} FROM files
-      WHERE directory_id = ${directoryId} AND name IN ${listValues([...entriesByName.keys()])}`,
+    moves.map((move) => move.fromPath),
   );
-  for (const row of rows) {
-    const entry = entriesByName.get(row.name) as DirectoryEntry;
-    if (!hasSameStat(row, entry)) await updateFileStat(transaction, row.id, entry);
-    entriesByName.delete(row.name);
+  const targetIds = await findFileIds(
+    transaction,
+    moves.map((move) => move.toPath),
+  );
+  const directoriesByPath = new Map<string, DirectoryRow>();
+  const relocatedFiles: RelocatedFile[] = [];
+  for (const [index, { fromPath, toPath }] of moves.entries()) {
+    const [id, name, directoryPath] = [sourceIds[index], getBaseName(toPath), getParentPath(toPath)];
+    const volume = findVolumeOfPath(volumes, toPath);
+    if (!volume || (id !== null && !isIndexedName(name))) {
+      await removePaths(transaction, [fromPath]);
+    } else if (id === null) {
+      const source = await findDirectory(transaction, fromPath);
+      if (source) await moveDirectory(transaction, source, volume, toPath);
+    } else {
+      const directory =
+        directoriesByPath.get(directoryPath) ?? (await ensureDirectory(transaction, volume, directoryPath));
+      directoriesByPath.set(directoryPath, directory);
+      relocatedFiles.push({ id, directoryId: directory.id, name });
+    }
   }
-  await insertFiles(transaction, directoryId, [...entriesByName.values()]);
-}
-
-/** Reads `paths` from storage into the index, directories with their whole subtree. */
-export async function refreshPaths(context: IndexContext, paths: readonly string[]): Promise<void> {
-  for (const chunk of splitIntoChunks(paths, REFRESHED_PATHS_PER_TRANSACTION)) {
-    const stats = await context.services.directoryScanner.readStats(chunk);
-    const entries = chunk.flatMap((path, index) => {
-      const stat = stats[index];
-      const name = getBaseName(path);
-      return stat && isIndexedName(name) ? { ...stat, name, path } : [];
-    });
-    const entriesByDirectory = groupBy(entries, ({ path, isDirectory }) => (isDirectory ? path : getParentPath(path)));
-    const markedDirectories: { volume: Volume; path: string }[] = [];
-    await context.database.runTransaction(async (transaction) => {
-      for (const [path, directoryEntries] of entriesByDirectory) {
-        const volume = findVolumeOfPath(context.getVolumes(), path);
-        if (!volume || !isIndexedDirectory(getRelativePath(path, volume.rootPath))) continue;
-        const directory = await ensureDirectory(transaction, volume, path);
-        const fileEntries = directoryEntries.filter((entry) => !entry.isDirectory);
-        await refreshFiles(transaction, directory.id, fileEntries);
-        if (fileEntries.length === directoryEntries.length) continue;
-        await markSubtreeForListing(transaction, path);
-        markedDirectories.push({ volume, path });
-      }
-    });
-    for (const { volume, path } of markedDirectories) await listMarkedDirectories(context, volume, path, () => {});
-  }
+  const replacedIds = targetIds.filter(
+    (id, index) => id !== null && sourceIds[index] !== null && id !== sourceIds[index],
+  );
+  await deleteFiles(transaction, replacedIds);
+  await relocateFiles(transaction, relocatedFiles);
 }
 
 export async function applyChanges(
@@ -127,13 +106,11 @@ export async function applyChanges(
   { removedPaths, moves, addedPaths }: PathChanges,
 ): Promise<void> {
   for (const chunk of splitIntoChunks(removedPaths, PATHS_PER_TRANSACTION)) {
-    await context.database.runTransaction(async (transaction) => {
-      for (const path of chunk) await removePath(transaction, path);
-    });
+    await context.database.runTransaction((transaction) => removePaths(transaction, chunk));
   }
   for (const chunk of splitIntoChunks(moves, PATHS_PER_TRANSACTION)) {
     await context.database.runTransaction(async (transaction) => {
-      for (const move of chunk) await movePath(transaction, context.getVolumes(), move);
+      for (const batch of splitIntoIndependentBatches(chunk)) await movePaths(transaction, context.getVolumes(), batch);
     });
   }
   await refreshPaths(context, [...moves.map((move) => move.toPath), ...addedPaths]);

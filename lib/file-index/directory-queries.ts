@@ -3,19 +3,13 @@ import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 import type { DocKind, FileCategory } from '@/lib/files/file-types';
 import { joinPath } from '@/lib/files/paths';
 
-import { findDirectory, matchVisibleDirectories, selectDirectoryId } from './directory-rows';
+import { matchVisibleDirectories, selectDirectoryId } from './directory-rows';
 import type { FileTotals } from './file-search';
 import type { IndexContext } from './index-context';
 import { foldName } from './name-keys';
 
-const FILE_PAGE_SIZE = 2000;
 const MAX_FOUND_DIRECTORIES = 20;
 const CHILD_SORT_COLUMNS = { name: sql`sort_key`, date: sql`modified_at`, size: sql`size_bytes` };
-
-export interface IndexedDirectory extends FileInfo {
-  /** The number of indexed files and directories directly inside. */
-  childCount: number;
-}
 
 export interface ChildSort {
   field: keyof typeof CHILD_SORT_COLUMNS;
@@ -31,35 +25,16 @@ export interface CategoryTotals extends FileTotals {
   category: FileCategory;
 }
 
-async function selectDirectories({ database }: IndexContext, clauses: SqlFragment): Promise<IndexedDirectory[]> {
-  const rows = await selectRows<Omit<IndexedDirectory, 'isDirectory' | 'sizeBytes'>>(
+async function selectDirectories({ database }: IndexContext, clauses: SqlFragment): Promise<FileInfo[]> {
+  const rows = await selectRows<Omit<FileInfo, 'isDirectory' | 'sizeBytes'>>(
     database,
-    sql`SELECT path, name, modified_at AS modifiedAt,
-        (SELECT count(*) FROM files WHERE directory_id = directories.id) +
-        (SELECT count(*) FROM directories AS children WHERE parent_id = directories.id AND NOT is_hidden) AS childCount
-      FROM directories ${clauses}`,
+    sql`SELECT path, name, modified_at AS modifiedAt FROM directories ${clauses}`,
   );
   return rows.map((row) => ({ ...row, isDirectory: true, sizeBytes: 0 }));
 }
 
-export async function listSubdirectories(context: IndexContext, path: string): Promise<IndexedDirectory[]> {
-  const directory = await findDirectory(context.database, path);
-  return directory ? selectDirectories(context, sql`WHERE parent_id = ${directory.id} AND NOT is_hidden`) : [];
-}
-
-export async function listChildFiles({ database }: IndexContext, path: string): Promise<ListedFile[]> {
-  const directory = await findDirectory(database, path);
-  const files: ListedFile[] = [];
-  if (!directory) return files;
-  for (;;) {
-    const rows = await selectRows<Omit<ListedFile, 'path' | 'isDirectory'>>(
-      database,
-      sql`SELECT name, size_bytes AS sizeBytes, modified_at AS modifiedAt, doc_kind AS docKind FROM files
-        WHERE directory_id = ${directory.id} AND name > ${files.at(-1)?.name ?? ''} ORDER BY name LIMIT ${FILE_PAGE_SIZE}`,
-    );
-    files.push(...rows.map((row) => ({ ...row, path: joinPath(path, row.name), isDirectory: false })));
-    if (rows.length < FILE_PAGE_SIZE) return files;
-  }
+export function listSubdirectories(context: IndexContext, path: string): Promise<FileInfo[]> {
+  return selectDirectories(context, sql`WHERE parent_id = ${selectDirectoryId(path)} AND NOT is_hidden`);
 }
 
 export async function listFirstChildFiles(
@@ -85,7 +60,7 @@ export function listChildDocKinds({ database }: IndexContext, path: string): Pro
   );
 }
 
-export function findDirectories(context: IndexContext, name: string): Promise<IndexedDirectory[]> {
+export function findDirectories(context: IndexContext, name: string): Promise<FileInfo[]> {
   const foldedName = foldName(name);
   return selectDirectories(
     context,
@@ -98,7 +73,7 @@ export function findDirectories(context: IndexContext, name: string): Promise<In
 export function getCategoryTotals({ database }: IndexContext, volumeId: string): Promise<CategoryTotals[]> {
   return selectRows(
     database,
-    sql`SELECT category, count(*) AS fileCount, sum(size_bytes) AS totalBytes FROM files
-      WHERE +directory_id IN (SELECT id FROM directories WHERE volume_id = ${volumeId} AND NOT is_hidden) GROUP BY category`,
+    sql`SELECT category, sum(file_count) AS fileCount, sum(size_bytes) AS totalBytes FROM file_totals
+      WHERE directory_id IN (SELECT id FROM directories WHERE volume_id = ${volumeId} AND NOT is_hidden) GROUP BY category`,
   );
 }

@@ -11,6 +11,7 @@ import {
 import { getBaseName, getParentPath, getPathKey, getRelativePath, joinPath } from '@/lib/files/paths';
 import type { Volume } from '@/lib/volumes/volume';
 
+import { selectValues } from './json-table';
 import { foldName } from './name-keys';
 import { isIndexedDirectory } from './visibility';
 
@@ -65,6 +66,26 @@ export async function ensureDirectory(transaction: SqlExecutor, volume: Volume, 
     sql`INSERT INTO directories (${LOCATION_COLUMNS}) VALUES (${values}) RETURNING id, path`,
   );
   return row;
+}
+
+/** Adds visible directories below those of their parents that still have a row, and marks them `needs_listing`. */
+export async function insertUnlistedDirectories(
+  transaction: SqlExecutor,
+  directories: readonly { parentId: number; path: string }[],
+): Promise<void> {
+  if (directories.length === 0) return;
+  const rows = directories.map(({ parentId, path }) => {
+    const name = getBaseName(path);
+    return [parentId, name, foldName(name), path, getDirectoryKey(path)];
+  });
+  await executeSql(
+    transaction,
+    sql`INSERT INTO directories (${LOCATION_COLUMNS}, needs_listing)
+      SELECT parent.id, parent.volume_id, child.name, child.folded_name, child.path, child.path_key, FALSE, TRUE
+      FROM ${selectValues(sql`parent_id, name, folded_name, path, path_key`, rows)} AS child
+      CROSS JOIN directories AS parent WHERE parent.id = child.parent_id
+      ON CONFLICT (path_key) DO UPDATE SET needs_listing = TRUE`,
+  );
 }
 
 /** Gives one directory row a new path. The rows of its subdirectories keep theirs. */

@@ -3,30 +3,29 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { executeSql, sql } from '@/lib/database/sql-fragment';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { AppError } from '@/lib/errors';
-import type { ListedFile } from '@/lib/files/file-info';
+import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 import type { DocKind } from '@/lib/files/file-types';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import type { StorageState } from '@/lib/volumes/storage-monitor';
 import type { Volume } from '@/lib/volumes/volume';
 
-import { applyChanges, refreshPaths } from './apply-changes';
+import { applyChanges } from './apply-changes';
 import {
   findDirectories,
   getCategoryTotals,
   listChildDocKinds,
-  listChildFiles,
   listFirstChildFiles,
   listSubdirectories,
   type CategoryTotals,
   type ChildDocKind,
   type ChildSort,
-  type IndexedDirectory,
 } from './directory-queries';
 import { findFile } from './file-rows';
 import type { FilePage, FileSearch, FileTotals, MonthTotals, PageOptions, SearchSort } from './file-search';
 import { getReadableVolumes, type IndexContext } from './index-context';
 import type { PathChanges } from './path-changes';
 import { eraseContents, readText, storeContent, type RecognizedContent } from './recognized-content';
+import { refreshPaths } from './refresh-paths';
 import { createScanScheduler, incrementRevision, type FileIndexState } from './scan-scheduler';
 import {
   countFiles,
@@ -56,14 +55,13 @@ export interface FileIndex {
   /** Like listMatches, with the filters applied again to stats read from storage. For a search that leads to a change. */
   listVerifiedMatches(search: FileSearch, sort?: SearchSort): Promise<ListedFile[]>;
   getFile(path: string): Promise<ListedFile | null>;
-  listChildFiles(directoryPath: string): Promise<ListedFile[]>;
   /** Returns the first `limit` files directly in the directory. The name breaks ties. */
   listFirstChildFiles(directoryPath: string, sort: ChildSort, limit: number): Promise<ListedFile[]>;
   /** Returns the files directly in the directory that are a kind of document. */
   listChildDocKinds(directoryPath: string): Promise<ChildDocKind[]>;
-  listSubdirectories(directoryPath: string): Promise<IndexedDirectory[]>;
+  listSubdirectories(directoryPath: string): Promise<FileInfo[]>;
   /** Finds the directories whose name holds the words of `name`: equal names first, then the shallowest. */
-  findDirectories(name: string): Promise<IndexedDirectory[]>;
+  findDirectories(name: string): Promise<FileInfo[]>;
   getCategoryTotals(volumeId: string): Promise<CategoryTotals[]>;
 
   /** Applies changes that this app has made to storage, and tells MediaStore and the subscribers. */
@@ -88,7 +86,13 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     fileRevision: 0,
   }));
   const getVolumes = (): Volume[] => getReadableVolumes(storageMonitor.store.getState());
-  const context: IndexContext = { database, services, stopSignal: lifecycle.stopSignal, getVolumes };
+  const context: IndexContext = {
+    database,
+    services,
+    stopSignal: lifecycle.stopSignal,
+    getVolumes,
+    pendingTerms: new Map(),
+  };
   const scheduler = createScanScheduler(context, store);
   const changeEmitter = createEmitter<PathChanges>();
   let contentPublishedAt = 0;
@@ -121,9 +125,8 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     listVerifiedMatches: (search, sort) => listVerifiedMatches(context, search, sort),
     async getFile(path) {
       const row = await findFile(database, path);
-      return row ? ((await readFiles(context, [row.id]))[0] ?? null) : null;
+      return row ? ((await readFiles(context, [row.id]))[0]?.file ?? null) : null;
     },
-    listChildFiles: (directoryPath) => listChildFiles(context, directoryPath),
     listFirstChildFiles: (directoryPath, sort, limit) => listFirstChildFiles(context, directoryPath, sort, limit),
     listChildDocKinds: (directoryPath) => listChildDocKinds(context, directoryPath),
     listSubdirectories: (directoryPath) => listSubdirectories(context, directoryPath),

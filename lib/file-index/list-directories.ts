@@ -4,7 +4,7 @@ import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { IdentifiedStat } from '@/lib/services/file-index/directory-scanner';
 import type { Volume } from '@/lib/volumes/volume';
 
-import { applyListingPage, type Listing, type ListingPage } from './apply-listing';
+import { applyListingPages, type Listing, type ListingPage } from './apply-listing';
 import { matchSubtrees, type DirectoryRow } from './directory-rows';
 import type { IndexContext } from './index-context';
 
@@ -30,10 +30,9 @@ class PageWriter {
   async flushPages(): Promise<void> {
     const pages = this.pages.splice(0);
     if (pages.length === 0) return;
-    let hasChangedRows = false;
-    await this.context.database.runTransaction(async (transaction) => {
-      for (const page of pages) if (await applyListingPage(transaction, page)) hasChangedRows = true;
-    });
+    const hasChangedRows = await this.context.database.runTransaction((transaction) =>
+      applyListingPages(transaction, pages),
+    );
     const fileCount = sumBy(pages, ({ entries }) => entries.filter((entry) => !entry.isDirectory).length);
     this.onPagesApplied(fileCount, hasChangedRows);
   }

@@ -1,7 +1,9 @@
+import { memoize } from '@/lib/collections';
 import type { SqlExecutor } from '@/lib/database/database';
-import { executeSql, listValues, selectRows, sql } from '@/lib/database/sql-fragment';
+import { executeSql, listValues, selectJsonRows, sql } from '@/lib/database/sql-fragment';
 import { getFileCategory } from '@/lib/files/file-types';
 import type { SqlValue } from '@/lib/services/core/database-driver';
+import { mapInSlices } from '@/lib/time-slices';
 
 import { extractPeriods } from './extract-periods';
 import { findDocKind } from './find-doc-kind';
@@ -25,25 +27,25 @@ async function ensurePatterns(transaction: SqlExecutor, patterns: readonly strin
         WHERE id > (SELECT max(id) FROM name_patterns) - ${newRowCount}`,
     );
   }
-  const rows = await selectRows<{ id: number; pattern: string }>(
-    transaction,
-    sql`SELECT id, pattern FROM name_patterns WHERE pattern IN ${patternList}`,
+  return new Map(
+    await selectJsonRows<[string, number]>(
+      transaction,
+      sql`SELECT json_array(pattern, id) AS row FROM name_patterns WHERE pattern IN ${patternList}`,
+    ),
   );
-  return new Map(rows.map((row) => [row.pattern, row.id]));
 }
 
 /** Returns the values of NAME_COLUMNS for each of `names`. */
 export async function createNameRows(transaction: SqlExecutor, names: readonly string[]): Promise<SqlValue[][]> {
   const foldedNames = names.map(foldName);
   const patterns = foldedNames.map(getNamePattern);
-  const distinctPatterns = [...new Set(patterns)];
-  const patternIds = await ensurePatterns(transaction, distinctPatterns);
-  const docKinds = new Map(distinctPatterns.map((pattern) => [pattern, findDocKind(pattern)]));
-  return names.map((name, index) => {
+  const patternIds = await ensurePatterns(transaction, [...new Set(patterns)]);
+  const findPatternDocKind = memoize(findDocKind);
+  return mapInSlices(names, (name, index) => {
     const foldedName = foldedNames[index];
     const category = getFileCategory(name);
     const isDocument = category === 'pdf' || category === 'document';
-    const docKind = isDocument || category === 'image' ? (docKinds.get(patterns[index]) ?? null) : null;
+    const docKind = isDocument || category === 'image' ? findPatternDocKind(patterns[index]) : null;
     const periods = isDocument || docKind ? extractPeriods(foldedName) : null;
     return [
       name,

@@ -103,6 +103,18 @@ test('a directory that another app renamed is found under its new name', async (
   expect(await fileIndex.getFile(`${INTERNAL_ROOT}/b/c/one`)).not.toBeNull();
 });
 
+test('a full scan finds the files of a directory whose name another app changed only in case', async () => {
+  const { phone, fileIndex } = await createIndexedPhone(createFiles('trips/Goa/a'));
+  fs.renameSync(
+    phone.storage.resolveHostPath(`${INTERNAL_ROOT}/trips`),
+    `${phone.storage.resolveHostPath(INTERNAL_ROOT)}/Trips`,
+  );
+  await fileIndex.rescan('full');
+  expect(await fileIndex.getFile(`${INTERNAL_ROOT}/Trips/Goa/a`)).toMatchObject({
+    path: `${INTERNAL_ROOT}/Trips/Goa/a`,
+  });
+});
+
 test('an incremental scan lists only the roots and the directories that changed', async () => {
   const { phone, fileIndex } = await createSettledPhone();
   phone.writeFiles({ [`${INTERNAL_ROOT}/b/three`]: '' });

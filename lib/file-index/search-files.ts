@@ -1,9 +1,16 @@
 import { splitIntoChunks } from '@/lib/collections';
-import { bindValues, joinFragments, selectRows, sql, type SqlFragment } from '@/lib/database/sql-fragment';
-import { getPaths, type ListedFile } from '@/lib/files/file-info';
+import {
+  bindValues,
+  joinFragments,
+  selectJsonRows,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '@/lib/database/sql-fragment';
+import { type ListedFile } from '@/lib/files/file-info';
 import { mapInSlices } from '@/lib/time-slices';
 
-import { hasSameStat, updateFileStat } from './file-rows';
+import { hasSameStat, LISTED_FILE_JSON, updateFileStat } from './file-rows';
 import {
   RELEVANCE_SORT,
   type FilePage,
@@ -21,7 +28,10 @@ import { createSearchQuery, type SearchQuery } from './search-query';
 const DEFAULT_PAGE_SIZE = 100;
 const BULK_PAGE_SIZE = 2000;
 
-type IndexedFile = ListedFile & { id: number };
+interface IndexedFile {
+  id: number;
+  file: ListedFile;
+}
 
 /** Returns the sort keys, most significant first. The last is unique, so a page can start after any row. */
 function getSortKeys(search: FileSearch, { terms }: SearchQuery, { field }: SearchSort): SqlFragment[] {
@@ -55,45 +65,39 @@ async function selectKeys(
 ): Promise<PageCursor[]> {
   const keys = getSortKeys(search, query, sort);
   const isDescending = sort.isDescending || sort.field === 'relevance';
-  const columns = keys.map(({ text, parameters }, index) => ({ text: `${text} AS key${index}`, parameters }));
+  const keyList = joinFragments(keys, ', ');
   const isAfterCursor = cursor
-    ? sql`(${joinFragments(keys, ', ')}) ${isDescending ? sql`<` : sql`>`} (${bindValues(cursor)})`
+    ? sql`(${keyList}) ${isDescending ? sql`<` : sql`>`} (${bindValues(cursor)})`
     : sql`TRUE`;
-  const rows = await selectRows<Record<string, string | number>>(
+  const isBestFirst = !cursor && sort.field === 'relevance';
+  const clauses = (isBestFirst && query.getBestMatchClauses?.(limit)) || query.clauses;
+  const columns = keys.map(({ text, parameters }, index) => ({ text: `${text} AS key${index}`, parameters }));
+  const columnNames = { text: keys.map((_, index) => `key${index}`).join(', '), parameters: [] };
+  return selectJsonRows(
     database,
-    sql`SELECT ${joinFragments(columns, ', ')} ${query.clauses} AND ${isAfterCursor}
-      ORDER BY ${orderByKeys(keys, sort)} LIMIT ${limit}`,
+    sql`SELECT json_array(${columnNames}) AS row FROM (SELECT ${joinFragments(columns, ', ')} ${clauses}
+      AND ${isAfterCursor} ORDER BY ${orderByKeys(keys, sort)} LIMIT ${limit})`,
   );
-  return rows.map((row) => keys.map((_, index) => row[`key${index}`]));
 }
 
-/** Returns the ids of all matches, in order. They arrive as one JSON value: a row each would block JavaScript. */
+/** Returns the ids of all matches, in order. */
 async function selectIds(context: IndexContext, search: FileSearch, sort = RELEVANCE_SORT): Promise<number[]> {
   const query = await createSearchQuery(context, search, sort);
   const order = orderByKeys(getSortKeys(search, query, sort), sort);
-  const [{ ids }] = await selectRows<{ ids: string }>(
-    context.database,
-    sql`SELECT json_group_array(files.id ORDER BY ${order}) AS ids ${query.clauses}`,
-  );
-  return JSON.parse(ids);
+  return selectJsonRows(context.database, sql`SELECT files.id AS row ${query.clauses} ORDER BY ${order}`);
 }
 
 /** Returns the files with these ids, in the same order, but not one that was trashed since its id was read. */
-export async function readFiles(
+export function readFiles(
   { database }: Pick<IndexContext, 'database'>,
   ids: readonly number[],
 ): Promise<IndexedFile[]> {
-  const rows = await selectRows<Omit<IndexedFile, 'isDirectory'>>(
+  return selectJsonRows(
     database,
-    sql`SELECT file_entries.id, file_entries.path, name, size_bytes AS sizeBytes, modified_at AS modifiedAt, doc_kind AS docKind
-      FROM json_each(${JSON.stringify(ids)}) AS ids JOIN file_entries ON file_entries.id = ids.value
-      WHERE NOT is_hidden ORDER BY ids.key`,
+    sql`SELECT concat('{"id":', files.id, ',"file":', ${LISTED_FILE_JSON}, '}') AS row
+      FROM json_each(${JSON.stringify(ids)}) AS ids CROSS JOIN file_entries AS files ON files.id = ids.value
+      WHERE NOT is_hidden`,
   );
-  return rows.map((row) => ({ ...row, isDirectory: false }));
-}
-
-function omitId({ path, name, sizeBytes, modifiedAt, docKind }: IndexedFile): ListedFile {
-  return { path, name, sizeBytes, modifiedAt, docKind, isDirectory: false };
 }
 
 export async function searchFiles(
@@ -108,16 +112,17 @@ export async function searchFiles(
   const files = await readFiles(context, ids);
   const snippets = await readSnippets(context, files, query.terms);
   return {
-    files: files.map((file) => ({ ...omitId(file), snippet: snippets.get(file.id) ?? null })),
+    files: files.map(({ id, file }) => ({ ...file, snippet: snippets.get(id) ?? null })),
     nextCursor: keyRows.length > limit ? keyRows[limit - 1] : null,
   };
 }
 
 export async function countFiles(context: IndexContext, search: FileSearch): Promise<FileTotals> {
-  const { clauses } = await createSearchQuery(context, search);
+  const { clauses, totalsClauses } = await createSearchQuery(context, search);
+  const fileCount = totalsClauses ? sql`total(file_count)` : sql`count(*)`;
   const [totals] = await selectRows<FileTotals>(
     context.database,
-    sql`SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS totalBytes ${clauses}`,
+    sql`SELECT ${fileCount} AS fileCount, total(size_bytes) AS totalBytes ${totalsClauses ?? clauses}`,
   );
   return totals;
 }
@@ -134,7 +139,7 @@ export async function countFilesByMonth(context: IndexContext, search: FileSearc
 export async function listMatches(context: IndexContext, search: FileSearch, sort?: SearchSort): Promise<ListedFile[]> {
   const files: ListedFile[] = [];
   for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
-    files.push(...(await readFiles(context, ids)).map(omitId));
+    files.push(...(await readFiles(context, ids)).map(({ file }) => file));
   }
   return files;
 }
@@ -142,11 +147,11 @@ export async function listMatches(context: IndexContext, search: FileSearch, sor
 /** Stores the current stat of each file with one of these ids, and returns the files that still exist. */
 async function refreshFiles(context: IndexContext, ids: readonly number[]): Promise<IndexedFile[]> {
   const files = await readFiles(context, ids);
-  const stats = await context.services.directoryScanner.readStats(getPaths(files));
+  const stats = await context.services.directoryScanner.readStats(files.map(({ file }) => file.path));
   const existingFiles = files.filter((_, index) => stats[index]?.isDirectory === false);
-  const changes = files.flatMap((file, index) => {
+  const changes = files.flatMap(({ id, file }, index) => {
     const stat = stats[index];
-    return stat && !stat.isDirectory && !hasSameStat(file, stat) ? { id: file.id, stat } : [];
+    return stat && !stat.isDirectory && !hasSameStat(file, stat) ? { id, stat } : [];
   });
   if (changes.length === 0) return existingFiles;
   await context.database.runTransaction(async (transaction) => {
@@ -154,7 +159,7 @@ async function refreshFiles(context: IndexContext, ids: readonly number[]): Prom
   });
   return readFiles(
     context,
-    existingFiles.map((file) => file.id),
+    existingFiles.map(({ id }) => id),
   );
 }
 
@@ -166,7 +171,7 @@ export async function listVerifiedMatches(
 ): Promise<ListedFile[]> {
   const existingFiles = new Map<number, ListedFile>();
   for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
-    for (const file of await refreshFiles(context, ids)) existingFiles.set(file.id, omitId(file));
+    for (const { id, file } of await refreshFiles(context, ids)) existingFiles.set(id, file);
   }
   const files = await mapInSlices(await selectIds(context, search, sort), (id) => existingFiles.get(id));
   return files.filter((file) => file !== undefined);

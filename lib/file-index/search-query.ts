@@ -11,10 +11,12 @@ import type { FileSearch, SearchSort } from './file-search';
 import type { IndexContext } from './index-context';
 import { parseSearchTerms } from './search-terms';
 import {
-  createSearchTerm,
+  createSearchTerms,
+  isDecidedByPattern,
   selectAllTermMatches,
   selectAnyTermMatches,
   selectIdCardMatches,
+  selectMatchingTotals,
   type SearchTerm,
 } from './text-conditions';
 
@@ -22,6 +24,10 @@ export interface SearchQuery {
   /** The FROM and WHERE clauses. The table is named `files`, and has a `text_score` column when there are terms. */
   clauses: SqlFragment;
   terms: SearchTerm[];
+  /** Like `clauses`, on `file_totals`. Absent where that table cannot answer the search. */
+  totalsClauses?: SqlFragment;
+  /** Like `clauses`, for a subset that holds the `rowCount` best matches. Absent where it would be no quicker. */
+  getBestMatchClauses?(rowCount: number): SqlFragment;
 }
 
 /** Returns the condition on `files` that holds where `search` looks. */
@@ -59,22 +65,25 @@ function matchMentionedPeriod(period: string): SqlFragment {
   return matchAny(tokens.map((token) => sql`instr(${periods}, ${` ${token} `})`));
 }
 
-function matchDates(filters: FileFilters): SqlFragment {
+function matchDates(filters: FileFilters): SqlFragment[] {
   const bounds: SqlFragment[] = [];
   if (filters.after) bounds.push(sql`files.modified_at >= ${parseISO(filters.after).getTime()}`);
   if (filters.before) bounds.push(sql`files.modified_at < ${parseISO(filters.before).getTime()}`);
   const period = filters.docKind || filters.text ? getCalendarPeriod(filters) : null;
-  return period ? matchAny([matchAll(bounds), matchMentionedPeriod(period)]) : matchAll(bounds);
+  return period ? [matchAny([matchAll(bounds), matchMentionedPeriod(period)])] : bounds;
 }
 
-function matchAttributes({ filters, modifiedAfter }: FileSearch, sort?: SearchSort): SqlFragment[] {
-  const conditions = [matchDates(filters)];
-  if (filters.types.length > 0) {
-    const categories = new Set(filters.types.includes('document') ? [...filters.types, 'pdf'] : filters.types);
-    // With files_by_category, SQLite would sort every match for each page rather than read the sort index in order.
-    const column = sort?.field === 'name' || sort?.field === 'size' ? sql`+files.category` : sql`files.category`;
-    conditions.push(sql`${column} IN (${bindValues([...categories])})`);
-  }
+function matchTypes({ types }: FileFilters, sort?: SearchSort): SqlFragment {
+  if (types.length === 0) return sql`TRUE`;
+  const categories = new Set(types.includes('document') ? [...types, 'pdf'] : types);
+  // With files_by_category, SQLite would sort every match for each page rather than read the sort index in order.
+  const column = sort?.field === 'name' || sort?.field === 'size' ? sql`+files.category` : sql`files.category`;
+  return sql`${column} IN (${bindValues([...categories])})`;
+}
+
+/** Returns the conditions that `file_totals` cannot answer. */
+function matchFileAttributes({ filters, modifiedAfter }: FileSearch): SqlFragment[] {
+  const conditions = matchDates(filters);
   if (filters.minBytes !== null) conditions.push(sql`files.size_bytes > ${filters.minBytes}`);
   if (filters.maxBytes !== null) conditions.push(sql`files.size_bytes <= ${filters.maxBytes}`);
   if (filters.docKind) conditions.push(sql`files.doc_kind = ${filters.docKind}`);
@@ -82,10 +91,20 @@ function matchAttributes({ filters, modifiedAfter }: FileSearch, sort?: SearchSo
   return conditions;
 }
 
-function selectTextMatches(search: FileSearch, terms: readonly SearchTerm[]): SqlFragment {
-  // Text of nothing but punctuation has no terms, and no file matches any of none.
-  if (search.matchesAnyWord || terms.length === 0) return selectAnyTermMatches(terms);
-  return search.filters.docKind === 'id_card' ? selectIdCardMatches(terms) : selectAllTermMatches(terms);
+/** The files of a pattern share their score, so only the newest `rowCount` that meet `condition` can be among the best. */
+function matchNewestOfPattern(condition: SqlFragment, rowCount: number): SqlFragment {
+  return sql`files.modified_at >= coalesce((SELECT modified_at FROM files INDEXED BY files_by_pattern
+    WHERE pattern_id = patterns.id AND ${condition} ORDER BY modified_at DESC LIMIT 1 OFFSET ${rowCount - 1}),
+    ${Number.MIN_SAFE_INTEGER})`;
+}
+
+/** Calls with equal words share one result while it is pending: a screen asks for a page and a count together. */
+function getSearchTerms({ database, pendingTerms }: IndexContext, { filters }: FileSearch): Promise<SearchTerm[]> {
+  const words = parseSearchTerms(filters.text ?? '', { includesSynonyms: filters.docKind !== null });
+  const key = JSON.stringify(words);
+  const terms = pendingTerms.get(key) ?? createSearchTerms(database, words).finally(() => pendingTerms.delete(key));
+  pendingTerms.set(key, terms);
+  return terms;
 }
 
 export async function createSearchQuery(
@@ -93,10 +112,29 @@ export async function createSearchQuery(
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<SearchQuery> {
-  const text = search.filters.text?.trim() ?? '';
-  const words = parseSearchTerms(text, { includesSynonyms: search.filters.docKind !== null });
-  const terms = await Promise.all(words.map((spellings) => createSearchTerm(context.database, spellings)));
-  const table = text === '' ? sql`files` : sql`(${selectTextMatches(search, terms)}) AS files`;
-  const condition = matchAll([...matchAttributes(search, sort), await matchSearchedDirectories(context, search)]);
-  return { clauses: sql`FROM ${table} WHERE ${condition}`, terms };
+  const terms = await getSearchTerms(context, search);
+  const fileConditions = matchFileAttributes(search);
+  const condition = matchAll([
+    ...fileConditions,
+    matchTypes(search.filters, sort),
+    await matchSearchedDirectories(context, search),
+  ]);
+  const getClauses = (table: SqlFragment): SqlFragment => sql`FROM ${table} AS files WHERE ${condition}`;
+  const createQuery = (table: SqlFragment): SearchQuery => ({ clauses: getClauses(table), terms });
+
+  if (!search.filters.text?.trim()) {
+    const query = createQuery(sql`files`);
+    return fileConditions.length > 0 ? query : { ...query, totalsClauses: getClauses(sql`file_totals`) };
+  }
+  // Text of nothing but punctuation has no terms, and no file matches any of none.
+  if (search.matchesAnyWord || terms.length === 0) return createQuery(sql`(${selectAnyTermMatches(terms)})`);
+  if (search.filters.docKind === 'id_card') return createQuery(sql`(${selectIdCardMatches(terms)})`);
+  const query = createQuery(sql`(${selectAllTermMatches(terms, sql`TRUE`)})`);
+  if (fileConditions.length > 0 || !isDecidedByPattern(terms)) return query;
+  return {
+    ...query,
+    totalsClauses: getClauses(sql`(${selectMatchingTotals(terms)})`),
+    getBestMatchClauses: (rowCount) =>
+      getClauses(sql`(${selectAllTermMatches(terms, matchNewestOfPattern(condition, rowCount))})`),
+  };
 }

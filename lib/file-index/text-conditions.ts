@@ -1,5 +1,14 @@
 import type { SqlExecutor } from '@/lib/database/database';
-import { joinFragments, matchAll, matchAny, selectRow, sql, type SqlFragment } from '@/lib/database/sql-fragment';
+import {
+  joinFragments,
+  matchAll,
+  matchAny,
+  listValues,
+  selectJsonRows,
+  selectRow,
+  sql,
+  type SqlFragment,
+} from '@/lib/database/sql-fragment';
 
 import { getNamePattern } from './name-keys';
 
@@ -7,6 +16,7 @@ import { getNamePattern } from './name-keys';
 const MIN_PREFIX_LENGTH = 5;
 /** The characters that content_search drops. A spelling with one of them can match only a name. */
 const ASCII_SYMBOL = /[!-/:-@[-`{-~]/;
+const MAX_LISTED_MATCH_COUNT = 5000;
 
 const FOLDED_NAME = sql`files.folded_name`;
 const PATTERN = sql`pattern`;
@@ -14,8 +24,12 @@ const PATTERN = sql`pattern`;
 /** One word of a request. */
 export interface SearchTerm {
   spellings: string[];
+  /** A name pattern has no digits of the name, so it cannot match such a term. */
+  hasDigits: boolean;
   /** Whether the recognised content of any file holds it. If not, the query leaves the content out. */
   isInContent: boolean;
+  /** The ids of all files that match, where createSearchTerms has listed them. */
+  fileIds?: number[];
 }
 
 /** Quoting makes FTS5 operators plain text. */
@@ -45,9 +59,9 @@ function selectContentMatches(spellings: readonly string[]): SqlFragment {
   return sql`SELECT rowid FROM content_search WHERE content_search MATCH ${queries.join(' OR ') || '""'}`;
 }
 
-export async function createSearchTerm(executor: SqlExecutor, spellings: string[]): Promise<SearchTerm> {
+async function createSearchTerm(executor: SqlExecutor, spellings: string[]): Promise<SearchTerm> {
   const firstMatch = await selectRow(executor, sql`${selectContentMatches(spellings)} LIMIT 1`);
-  return { spellings, isInContent: firstMatch !== undefined };
+  return { spellings, hasDigits: /\d/.test(spellings[0]), isInContent: firstMatch !== undefined };
 }
 
 /** Returns a condition on `name_patterns` that holds for at least those that contain `term`. */
@@ -67,7 +81,24 @@ function matchContent(term: SearchTerm): SqlFragment {
 }
 
 function matchTerm(term: SearchTerm): SqlFragment {
+  if (term.fileIds) return sql`files.id IN ${listValues(term.fileIds)}`;
   return matchAny([matchName(FOLDED_NAME, term), matchContent(term)]);
+}
+
+/**
+ * Returns a term for each list of spellings. Terms that all have digits need a read of every name, so the matches of
+ * the longest are listed here, once for all statements that use the terms.
+ */
+export async function createSearchTerms(executor: SqlExecutor, words: string[][]): Promise<SearchTerm[]> {
+  const terms = await Promise.all(words.map((spellings) => createSearchTerm(executor, spellings)));
+  if (terms.length === 0 || !terms.every((term) => term.hasDigits)) return terms;
+  const [longestTerm] = [...terms].sort((left, right) => right.spellings[0].length - left.spellings[0].length);
+  const fileIds = await selectJsonRows<number>(
+    executor,
+    sql`SELECT id AS row FROM files WHERE ${matchTerm(longestTerm)} LIMIT ${MAX_LISTED_MATCH_COUNT + 1}`,
+  );
+  if (fileIds.length > MAX_LISTED_MATCH_COUNT) return terms;
+  return terms.map((term) => (term === longestTerm ? { ...term, fileIds } : term));
 }
 
 /** Scores a whole word of the name above the start of a word, and that above a part of one. */
@@ -99,22 +130,39 @@ export function selectAnyTermMatches(terms: readonly SearchTerm[]): SqlFragment 
   return selectScoredFiles(terms, matchAny(terms.map(matchTerm)));
 }
 
+/** Selects the id and the score of the patterns that hold every term without digits. */
+function selectPatterns(terms: readonly SearchTerm[]): SqlFragment {
+  const wordTerms = terms.filter((term) => !term.hasDigits);
+  const score = addScores([...wordTerms.map((term) => scoreName(PATTERN, term)), scoreExactPattern(terms)]);
+  const condition = matchAll(wordTerms.flatMap((term) => [matchTrigrams(term), matchName(PATTERN, term)]));
+  return sql`SELECT id, ${score} AS score FROM name_patterns WHERE ${condition}`;
+}
+
+/** Returns whether the pattern of a file's name decides how it matches `terms`. */
+export function isDecidedByPattern(terms: readonly SearchTerm[]): boolean {
+  return terms.every((term) => !term.hasDigits && !term.isInContent);
+}
+
+/** Selects the rows of `file_totals` that match all of `terms`, for which isDecidedByPattern must hold. */
+export function selectMatchingTotals(terms: readonly SearchTerm[]): SqlFragment {
+  return sql`SELECT file_totals.* FROM (${selectPatterns(terms)}) CROSS JOIN file_totals ON pattern_id = id`;
+}
+
 /**
  * Like selectAnyTermMatches, for the files that match all of `terms`. Terms without digits are matched and scored once
  * per name pattern rather than once per file; the second SELECT adds the files that need their content to match.
+ * `patternCondition` narrows the files of each pattern, whose id is `patterns.id`.
  */
-export function selectAllTermMatches(terms: readonly SearchTerm[]): SqlFragment {
-  const numberTerms = terms.filter(({ spellings }) => /\d/.test(spellings[0]));
-  const wordTerms = terms.filter((term) => !numberTerms.includes(term));
+export function selectAllTermMatches(terms: readonly SearchTerm[], patternCondition: SqlFragment): SqlFragment {
+  const numberTerms = terms.filter((term) => term.hasDigits);
+  const wordTerms = terms.filter((term) => !term.hasDigits);
   if (wordTerms.length === 0) return selectScoredFiles(terms, matchAll(terms.map(matchTerm)));
 
-  const patternScore = addScores([...wordTerms.map((term) => scoreName(PATTERN, term)), scoreExactPattern(terms)]);
-  const patternCondition = matchAll(wordTerms.flatMap((term) => [matchTrigrams(term), matchName(PATTERN, term)]));
   const nameMatches = sql`
-    WITH patterns AS MATERIALIZED (SELECT id, ${patternScore} AS score FROM name_patterns WHERE ${patternCondition})
+    WITH patterns AS MATERIALIZED (${selectPatterns(terms)})
     SELECT files.*, patterns.score + ${addScores(numberTerms.map(scoreFile))} AS text_score
       FROM patterns CROSS JOIN files INDEXED BY files_by_pattern ON files.pattern_id = patterns.id
-      WHERE ${matchAll(numberTerms.map(matchTerm))}`;
+      WHERE ${matchAll([patternCondition, ...numberTerms.map(matchTerm)])}`;
   if (!wordTerms.some((term) => term.isInContent)) return nameMatches;
   const contentCondition = matchAll([
     sql`files.id IN (${selectContentMatches(wordTerms.flatMap((term) => term.spellings))})`,

@@ -1,3 +1,9 @@
+const IS_OLD_GROUP = '(pattern_id, directory_id, category) = (old.pattern_id, old.directory_id, old.category)';
+const SUBTRACT_OLD_FILE = `
+  DELETE FROM file_totals WHERE ${IS_OLD_GROUP} AND file_count = 1;
+  UPDATE file_totals SET file_count = file_count - 1, size_bytes = size_bytes - old.size_bytes WHERE ${IS_OLD_GROUP};
+`;
+
 export const FILE_INDEX_SCHEMA = `
   CREATE TABLE indexed_volumes (
     id TEXT PRIMARY KEY,
@@ -55,9 +61,19 @@ export const FILE_INDEX_SCHEMA = `
   );
   CREATE UNIQUE INDEX files_by_directory ON files (directory_id, name);
   -- The trailing columns let a filter, a count and a total size be answered from the index alone.
-  CREATE INDEX files_by_pattern ON files (pattern_id, modified_at DESC, directory_id, category, size_bytes);
+  CREATE INDEX files_by_pattern ON files (pattern_id, modified_at DESC, directory_id, category, size_bytes, folded_name);
   CREATE INDEX files_by_doc_kind ON files (doc_kind, modified_at DESC, directory_id, size_bytes, marked_doc_kind, name_doc_kind)
     WHERE doc_kind IS NOT NULL;
+
+  -- The number and the summed size of the files of each group. It answers a count that names no other column.
+  CREATE TABLE file_totals (
+    pattern_id INTEGER NOT NULL,
+    directory_id INTEGER NOT NULL,
+    category TEXT NOT NULL,
+    file_count INTEGER NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    PRIMARY KEY (pattern_id, directory_id, category)
+  ) WITHOUT ROWID;
 
   CREATE VIEW file_entries AS
     SELECT files.*, directories.path || '/' || files.name AS path, directories.volume_id, directories.is_hidden
@@ -98,6 +114,13 @@ export const FILE_INDEX_SCHEMA = `
 
   CREATE TRIGGER file_deleted AFTER DELETE ON files BEGIN
     DELETE FROM file_hashes WHERE size_bytes = old.size_bytes AND file_id = old.id;
+    ${SUBTRACT_OLD_FILE}
+  END;
+
+  CREATE TRIGGER file_regrouped AFTER UPDATE OF pattern_id, directory_id, category, size_bytes ON files BEGIN
+    ${SUBTRACT_OLD_FILE}
+    INSERT INTO file_totals VALUES (new.pattern_id, new.directory_id, new.category, 1, new.size_bytes)
+      ON CONFLICT DO UPDATE SET file_count = file_count + 1, size_bytes = size_bytes + new.size_bytes;
   END;
 
   CREATE TRIGGER file_content_deleted AFTER DELETE ON file_contents BEGIN
