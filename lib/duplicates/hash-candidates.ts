@@ -1,5 +1,5 @@
 import { MIB } from '@/constants/limits';
-import { groupBy, sumBy } from '@/lib/collections';
+import { sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { SqlFragment } from '@/lib/database/sql-fragment';
 import { throwIfCancelled } from '@/lib/errors';
@@ -21,6 +21,8 @@ const MIN_SAMPLED_BYTES = 16 * MIB;
 const MAX_BATCH_FILE_COUNT = 2000;
 /** Bounds the work that a cancellation discards. */
 const MAX_BATCH_BYTES = 128 * MIB;
+/** While one batch is in the database or in JavaScript, the native threads read another. */
+const CONCURRENT_BATCH_COUNT = 3;
 
 export interface HashScan {
   database: Database;
@@ -81,20 +83,21 @@ async function readFingerprints(
 
 /** Returns the files that share both their size and their fingerprint with another. */
 function filterCollisions(files: HashCandidate[], fingerprints: Fingerprint[]): HashCandidate[] {
-  const readableIndexes = [...files.keys()].filter((index) => fingerprints[index] !== null);
-  return [...groupBy(readableIndexes, (index) => `${files[index].sizeBytes} ${fingerprints[index]}`).values()]
-    .filter((indexes) => indexes.length > 1)
-    .flatMap((indexes) => indexes.map((index) => files[index]));
+  const keys = files.map((file, index) =>
+    fingerprints[index] === null ? null : `${file.sizeBytes} ${fingerprints[index]}`,
+  );
+  const keyCounts = new Map<string | null, number>();
+  for (const key of keys) keyCounts.set(key, (keyCounts.get(key) ?? 0) + 1);
+  return files.filter((_file, index) => keys[index] !== null && keyCounts.get(keys[index]) !== 1);
 }
 
-/** Hashes in full those of `files` that their fingerprint does not tell apart and that have no cached hash. */
+/** Hashes in full the files of `batch` that their fingerprint does not tell apart and that have no cached hash. */
 async function compareBatch(
   scan: HashScan,
   batch: Batch,
-  files: HashCandidate[],
   onProgress: (batchBytes: number) => void,
 ): Promise<ComparedBatch> {
-  onProgress(0);
+  const files = await listCandidates(scan.database, batch);
   const fingerprints = await readFingerprints(scan, batch, files);
   const failedSizes = files.filter((_file, index) => fingerprints[index] === null).map((file) => file.sizeBytes);
   const unhashedFiles = filterCollisions(files, fingerprints).filter((file) => !file.isHashed);
@@ -116,24 +119,29 @@ export async function hashCandidates(scan: HashScan): Promise<void> {
   const totalBytes = sumBy(batches, (batch) => batch.totalBytes);
   let doneBytes = 0;
 
-  const listFiles = async (batch?: Batch): Promise<HashCandidate[]> => (batch ? listCandidates(database, batch) : []);
-
-  async function publishBatch(batch?: ComparedBatch): Promise<void> {
-    if (!batch) return;
-    await storeBatch(database, batch);
-    if (Object.keys(batch.hashesById).length > 0) scan.onHashesStored();
+  /** Stores its result after that of `previousRun`, so that the largest groups appear first. */
+  async function runBatch(batch: Batch, previousRun?: Promise<void>): Promise<void> {
+    let reportedBytes = 0;
+    function reportProgress(batchBytes: number): void {
+      doneBytes += batchBytes - reportedBytes;
+      reportedBytes = batchBytes;
+      scan.onProgress(doneBytes, totalBytes);
+    }
+    reportProgress(0);
+    const comparison = compareBatch(scan, batch, reportProgress);
+    // Even a failed run ends after the previous one, so no write of this scan can reach into the next scan.
+    await Promise.allSettled([previousRun, comparison]);
+    const [, comparedBatch] = await Promise.all([previousRun, comparison]);
+    throwIfCancelled(scan.signal);
+    await storeBatch(database, comparedBatch);
+    reportProgress(batch.totalBytes);
+    if (Object.keys(comparedBatch.hashesById).length > 0) scan.onHashesStored();
   }
 
-  let files = await listFiles(batches[0]);
-  let comparedBatch: ComparedBatch | undefined;
-  for (const [index, batch] of batches.entries()) {
-    // The database stores the previous batch and lists the next while the native threads read this one.
-    [comparedBatch, files] = await Promise.all([
-      compareBatch(scan, batch, files, (batchBytes) => scan.onProgress(doneBytes + batchBytes, totalBytes)),
-      listFiles(batches[index + 1]),
-      publishBatch(comparedBatch),
-    ]);
-    doneBytes += batch.totalBytes;
+  const runs: Promise<void>[] = [];
+  for (const batch of batches) {
+    runs.push(runBatch(batch, runs.at(-1)));
+    if (runs.length >= CONCURRENT_BATCH_COUNT) await Promise.race(runs.slice(-CONCURRENT_BATCH_COUNT));
   }
-  await publishBatch(comparedBatch);
+  await runs.at(-1);
 }
