@@ -8,7 +8,7 @@ function readFiles(directoryName: string, namePattern: RegExp): string[] {
   return listProjectFiles(directoryName, namePattern).map((path) => fs.readFileSync(path, 'utf8'));
 }
 
-test('TypeScript declares the functions, argument types and events that each Kotlin module defines', () => {
+test('TypeScript declares the functions, argument types, record fields and events that each Kotlin module defines', () => {
   expect(readTypeScriptModules()).toEqual(readKotlinModules());
 });
 
@@ -24,7 +24,7 @@ test('each Kotlin module class is listed for autolinking', () => {
 
 test('each error code that Kotlin throws has a message', () => {
   const errorCodes = readFiles('modules', /src\/main\/.*\.kt$/).flatMap((source) =>
-    [...source.matchAll(/CoreException\(\s*"(\w+)"/g)].map(([, code]) => code),
+    [...source.matchAll(/(?:CoreException|create\w*Error)\(\s*"(\w+)"/g)].map(([, code]) => code),
   );
   expect(errorCodes.filter((code) => !isErrorCode(code))).toEqual([]);
 });

@@ -3,11 +3,8 @@ import nodePath from 'node:path';
 
 import ts from 'typescript';
 
-/** How a value crosses the bridge. */
-type BridgeType = 'string' | 'number' | 'boolean' | 'array' | 'bytes' | 'object';
-
 export interface ModuleShape {
-  /** Signatures such as `async(string, number?)`, by function name. `?` marks a nullable argument. */
+  /** Signatures such as `async(string[], { path: string }, number?)`, by function name. `?` marks a nullable argument. */
   functions: Record<string, string>;
   eventNames: string[];
 }
@@ -15,7 +12,7 @@ export interface ModuleShape {
 const PROJECT_DIRECTORY = nodePath.resolve(__dirname, '../..');
 
 export function listProjectFiles(directoryName: string, namePattern: RegExp): string[] {
-  const directory = nodePath.join(PROJECT_DIRECTORY, directoryName);
+  const directory = nodePath.resolve(PROJECT_DIRECTORY, directoryName);
   return fs
     .readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((relativePath) => namePattern.test(relativePath))
@@ -26,21 +23,42 @@ function formatSignature(isAsync: boolean, parameterTypes: string[]): string {
   return `${isAsync ? 'async' : 'sync'}(${parameterTypes.join(', ')})`;
 }
 
-function classifyKotlinType(typeName: string): BridgeType {
-  if (typeName === 'String') return 'string';
-  if (typeName === 'Boolean') return 'boolean';
-  if (typeName === 'ByteArray') return 'bytes';
-  if (/^(Int|Long|Double|Float)$/.test(typeName)) return 'number';
-  return /^List$|Array$/.test(typeName) ? 'array' : 'object';
+function formatRecord(fields: [name: string, type: string][]): string {
+  return `{ ${fields
+    .map((field) => field.join(': '))
+    .sort()
+    .join(', ')} }`;
 }
 
 const KOTLIN_FUNCTION = /\b(Async)?Function(?:<[^(]*>)?\("(\w+)"\)\s*(?:Coroutine\s*)?\{(?:([\w\s:<>,?.]*?)->)?/g;
+const KOTLIN_RECORD = /^class (\w+) : Record \{$(.*?)^\}/gms;
+/** Matches `name: Type` and `name: Type<Arguments>`, each with an optional `?`. */
+const KOTLIN_DECLARATION = /(\w+): (\w+(?:<[^:]*>)?)(\??)/g;
 
-function parseKotlinParameters(parameterList = ''): string[] {
-  const withoutTypeArguments = parameterList.replace(/<[^:]*>/g, '');
-  return [...withoutTypeArguments.matchAll(/:\s*(\w+)(\??)/g)]
-    .filter(([, typeName]) => typeName !== 'Promise')
-    .map(([, typeName, nullability]) => classifyKotlinType(typeName) + nullability);
+/** `recordBodies` has the source of each Record class of the module, by class name. */
+function formatKotlinType(type: string, recordBodies: Map<string, string>): string {
+  if (type === 'String' || type === 'Boolean') return type.toLowerCase();
+  if (type === 'ByteArray') return 'bytes';
+  if (/^(Int|Long|Double|Float)$/.test(type)) return 'number';
+  if (type.startsWith('Map<')) return 'map';
+  // BooleanArray is absent on purpose: Expo reads its elements as numbers, which throws.
+  const elementType = (type.match(/^List<(.+)>$/) ?? type.match(/^(Int|Long|Double|Float)Array$/))?.[1];
+  if (elementType) return `${formatKotlinType(elementType, recordBodies)}[]`;
+  const recordBody = recordBodies.get(type);
+  if (!recordBody) return type;
+  const fields = (recordBody.match(/@Field.*/g) ?? []).flatMap((line) => [...line.matchAll(KOTLIN_DECLARATION)]);
+  return formatRecord(fields.map(([, name, fieldType]) => [name, formatKotlinType(fieldType, recordBodies)]));
+}
+
+function readRecordBodies(directory: string): Map<string, string> {
+  const sources = listProjectFiles(directory, /\.kt$/).map((path) => fs.readFileSync(path, 'utf8'));
+  return new Map([...sources.join('\n').matchAll(KOTLIN_RECORD)].map(([, className, body]) => [className, body]));
+}
+
+function formatKotlinParameters(parameterList: string, recordBodies: Map<string, string>): string[] {
+  return [...parameterList.matchAll(KOTLIN_DECLARATION)]
+    .filter(([, , type]) => type !== 'Promise')
+    .map(([, , type, nullability]) => formatKotlinType(type, recordBodies) + nullability);
 }
 
 /** Reads the ModuleDefinition of each Expo module in modules/, by module name. */
@@ -48,9 +66,10 @@ export function readKotlinModules(): Record<string, ModuleShape> {
   const modules: Record<string, ModuleShape> = {};
   for (const sourcePath of listProjectFiles('modules', /src\/main\/.*Module\.kt$/)) {
     const source = fs.readFileSync(sourcePath, 'utf8');
-    const functions = [...source.matchAll(KOTLIN_FUNCTION)].map(([, asyncPrefix, name, parameterList]) => [
+    const recordBodies = readRecordBodies(nodePath.dirname(sourcePath));
+    const functions = [...source.matchAll(KOTLIN_FUNCTION)].map(([, asyncPrefix, name, parameterList = '']) => [
       name,
-      formatSignature(Boolean(asyncPrefix), parseKotlinParameters(parameterList)),
+      formatSignature(Boolean(asyncPrefix), formatKotlinParameters(parameterList, recordBodies)),
     ]);
     const eventList = source.match(/\bEvents\(([^)]*)\)/)?.[1] ?? '';
     modules[source.match(/\bName\("(\w+)"\)/)![1]] = {
@@ -61,12 +80,21 @@ export function readKotlinModules(): Record<string, ModuleShape> {
   return modules;
 }
 
-function classifyTypeScriptType(checker: ts.TypeChecker, type: ts.Type): BridgeType {
+function formatTypeScriptType(checker: ts.TypeChecker, type: ts.Type): string {
   if (checker.isTypeAssignableTo(type, checker.getStringType())) return 'string';
   if (checker.isTypeAssignableTo(type, checker.getNumberType())) return 'number';
   if (checker.isTypeAssignableTo(type, checker.getBooleanType())) return 'boolean';
   if (type.symbol?.name === 'Uint8Array') return 'bytes';
-  return checker.isArrayLikeType(type) ? 'array' : 'object';
+  if (checker.isArrayLikeType(type)) return `${formatTypeScriptType(checker, type.getNumberIndexType()!)}[]`;
+  if (type.getStringIndexType()) return 'map';
+  return formatRecord(
+    type
+      .getProperties()
+      .map((property) => [
+        property.name,
+        formatTypeScriptType(checker, checker.getTypeOfSymbol(property).getNonNullableType()),
+      ]),
+  );
 }
 
 function describeModuleClass(checker: ts.TypeChecker, declaration: ts.ClassDeclaration): ModuleShape {
@@ -74,7 +102,7 @@ function describeModuleClass(checker: ts.TypeChecker, declaration: ts.ClassDecla
     const parameterTypes = method.parameters.map((parameter) => {
       const type = checker.getTypeAtLocation(parameter);
       const nonNullableType = type.getNonNullableType();
-      return classifyTypeScriptType(checker, nonNullableType) + (nonNullableType === type ? '' : '?');
+      return formatTypeScriptType(checker, nonNullableType) + (nonNullableType === type ? '' : '?');
     });
     const isAsync = checker.getTypeAtLocation(method.type!).symbol?.name === 'Promise';
     return [method.name.getText(), formatSignature(isAsync, parameterTypes)];
