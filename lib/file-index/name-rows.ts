@@ -1,4 +1,4 @@
-import { memoize } from '@/lib/collections';
+import { memoizeFunction } from '@/lib/collections';
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, listValues, selectJsonRows, sql } from '@/lib/database/sql-fragment';
 import { getFileCategory } from '@/lib/files/file-types';
@@ -40,7 +40,7 @@ export async function createNameRows(transaction: SqlExecutor, names: readonly s
   const foldedNames = names.map(foldName);
   const patterns = foldedNames.map(getNamePattern);
   const patternIds = await ensurePatterns(transaction, [...new Set(patterns)]);
-  const findPatternDocKind = memoize(findDocKind);
+  const findPatternDocKind = memoizeFunction(findDocKind);
   return mapInSlices(names, (name, index) => {
     const foldedName = foldedNames[index];
     const category = getFileCategory(name);
