@@ -16,9 +16,15 @@ import type { FileOperation } from '@/lib/operations/operation';
 import { CreateZipSheet } from './create-zip-sheet';
 import { PasswordSheet } from './password-sheet';
 
-interface ActionOptions extends Pick<RunOptions, 'onStart' | 'isSilent'> {
+interface ActionOptions extends Pick<RunOptions, 'onStart' | 'onSkipAll' | 'isSilent'> {
   /** Defaults to the directory of the source. */
   destinationDirectory?: string;
+}
+
+interface ExtractedFiles {
+  /** The archives whose every entry is now on disk. Deleting any other would lose content. */
+  sourcePaths: string[];
+  outputPaths: string[];
 }
 
 /** An action resolves when its operation has ended, or to `undefined` when the user backs out. */
@@ -30,15 +36,15 @@ export interface ArchiveActions {
     archive: Archive,
     options?: ActionOptions & { selectedPaths?: string[] },
   ): Promise<FileOperation | undefined>;
-  /** Extracts `files` in turn, without a confirmation, and stops at the first that is not done. */
-  extractFiles(files: readonly FileInfo[], options?: ActionOptions): Promise<FileOperation | undefined>;
+  /** Extracts `files` in turn, without a confirmation. It passes over a skipped one and stops at a failure. */
+  extractFiles(files: readonly FileInfo[], options?: ActionOptions): Promise<ExtractedFiles | undefined>;
   /** Opens the system picker, then the Archive screen. */
   pickArchive(): Promise<void>;
 }
 
 export function useArchiveActions(): ArchiveActions {
   const { t } = useTranslation('archives');
-  const { archives, services } = useRuntime();
+  const { archives, operationEngine, services } = useRuntime();
   const navigation = useStackNavigation();
   const openSheet = useOpenSheet();
   const runOperation = useRunOperation();
@@ -66,13 +72,19 @@ export function useArchiveActions(): ArchiveActions {
   };
 
   const extractFiles: ArchiveActions['extractFiles'] = async (files, options) => {
-    let operation: FileOperation | undefined;
+    const extractedPaths: string[] = [];
+    const outputPaths: string[][] = [];
     for (const { path, name } of files) {
       showSnackbar({ text: t('reading', { name }) });
-      operation = await extractArchive(await archives.openArchive(path), options);
-      if (operation?.state !== 'done') break;
+      const archive = await archives.openArchive(path);
+      let isSkipped = false;
+      const operation = await extractArchive(archive, { ...options, onSkipAll: () => (isSkipped = true) });
+      if (isSkipped) continue;
+      if (operation?.state !== 'done') return undefined;
+      if (archive.skippedCount === 0 && operation.skippedFileCount === 0) extractedPaths.push(path);
+      outputPaths.push((await operationEngine.listFinishedFiles(operation.id)).map((file) => file.targetPath));
     }
-    return operation;
+    return { sourcePaths: extractedPaths, outputPaths: outputPaths.flat() };
   };
 
   async function pickArchive(): Promise<void> {

@@ -104,16 +104,10 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     if (destination && !destinationDirectory) return null;
     const files = await chooseFiles(run, destinationDirectory);
     if (!files) return null;
-    const batches = run.action === 'zip' ? [files] : files.map((file) => [file]);
-    const startOperation = run.action === 'zip' ? createZip : extractFiles;
-    const finished: NonNullable<FileActionResult> = { sourcePaths: [], outputPaths: [] };
-    for (const batch of batches) {
-      const result = await getResult(await startOperation(batch, { destinationDirectory }));
-      if (!result) return null;
-      finished.sourcePaths = finished.sourcePaths.concat(getPaths(batch));
-      finished.outputPaths = finished.outputPaths.concat(result.outputPaths);
-    }
-    return finished;
+    if (run.action === 'extract') return (await extractFiles(files, { destinationDirectory })) ?? null;
+    const result = await getResult(await createZip(files, { destinationDirectory }));
+    // Without an output the ZIP was skipped, and a next step must not take its sources for zipped.
+    return result?.outputPaths.length ? { ...result, sourcePaths: getPaths(files) } : null;
   }
 
   async function handOffFiles(

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRawZip } from '@/tests/archives/create-archives';
-import { pressTopControl } from '@/tests/utilities/file-lists';
+import { createPhoneWithTiers } from '@/tests/utilities/document-files';
+import { pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
 import { DOWNLOAD } from '@/tests/utilities/operations';
 import { renderApp } from '@/tests/utilities/render-app';
+import { submitRequest } from '@/tests/utilities/submit-request';
 import { createTestPhone } from '@/tests/utilities/test-phone';
 
 const PATH = `${DOWNLOAD}/Goa trip.zip`;
@@ -40,6 +42,41 @@ test('a file chosen inside a directory of the archive is extracted alone', async
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Beach.jpg', 'Goa trip.zip']);
 });
 
+describe('two archives, of which the first is skipped', () => {
+  const FILES = {
+    [`${DOWNLOAD}/1.zip`]: { content: createRawZip([{ name: 'a.txt', content: 'packed' }]), ageDays: 5 },
+    [`${DOWNLOAD}/2.zip`]: { content: createRawZip([{ name: 'b.txt', content: 'packed' }]), ageDays: 5 },
+    [`${DOWNLOAD}/a.txt`]: 'mine',
+  };
+
+  test('the second is still extracted', async () => {
+    const phone = await createTestPhone(FILES);
+    await renderBrowse(phone, DOWNLOAD);
+    await selectFile('1.zip');
+    await pressTopControl('2.zip', 'checkbox');
+    await pressTopControl('More');
+    await pressTopControl('Extract');
+    await pressTopControl('Skip');
+    await screen.findByText('Extracted 2.zip');
+    expect(phone.listFiles(DOWNLOAD)).toEqual(['1.zip', '2.zip', 'a.txt', 'b.txt']);
+  });
+
+  test('a following "delete them" spares the first', async () => {
+    const phone = await createPhoneWithTiers(['basic', 'standard'], FILES);
+    const steps = [
+      { action: 'extract', files: { types: ['archive'] } },
+      { action: 'trash', files: 'same' },
+    ];
+    phone.services.languageModel.createReply = () => JSON.stringify({ steps });
+    await renderApp(phone);
+    await submitRequest('extract my archives and then delete them');
+    for (const label of ['Start step 1', 'Extract', 'Skip', 'Start step 2', 'Move to trash'])
+      await pressTopControl(label);
+    await screen.findByText('All steps are done.');
+    expect(phone.listFiles(DOWNLOAD)).toEqual(['1.zip', 'a.txt', 'b.txt']);
+  });
+});
+
 describe('an archive from the system picker', () => {
   async function pickArchive(choice: string) {
     const phone = await createTestPhone({ [PATH]: { content: createRawZip(ENTRIES) } });
@@ -64,7 +101,7 @@ describe('an archive from the system picker', () => {
 
 test('a directory is zipped under the typed name', async () => {
   const phone = await createTestPhone({ [`${DOWNLOAD}/Bills/a.pdf`]: 'bill' });
-  await renderApp(phone, { name: 'Tabs', params: { screen: 'Browse', params: { directoryPath: DOWNLOAD } } });
+  await renderBrowse(phone, DOWNLOAD);
   await pressTopControl('More actions for Bills');
   await pressTopControl(/ZIP/);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'बिल');
