@@ -2,21 +2,20 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
-import { sumBy } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileTotals } from '@/lib/file-index/file-search';
-import type { FileInfo } from '@/lib/files/file-info';
+import { getPaths, type FileInfo } from '@/lib/files/file-info';
+import { getSourceTotals } from '@/lib/files/source-tree';
 
 /** Counts `files` and everything below the directories among them, hidden files included. */
 export function useTreeTotals(files: readonly FileInfo[]): UseQueryResult<FileTotals> {
   const { fileWriter } = useRuntime().services;
   return useQuery({
-    queryKey: ['treeTotals', files.map((file) => file.path)],
+    queryKey: ['treeTotals', getPaths(files)],
     async queryFn() {
       const directories = files.filter((file) => file.isDirectory);
       const trees = await Promise.all(directories.map(({ path }) => fileWriter.listTree(path)));
-      const regularFiles = [files, ...trees].flat().filter((file) => !file.isDirectory);
-      return { fileCount: regularFiles.length, totalBytes: sumBy(regularFiles, (file) => file.sizeBytes) };
+      return getSourceTotals([files, ...trees].flat());
     },
     gcTime: 0,
   });

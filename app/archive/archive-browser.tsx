@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectionHeader } from '@/components/files/selection-header';
@@ -65,7 +65,7 @@ export function ArchiveBrowser({ archive, onArchiveError }: ArchiveBrowserProps)
   const isAtRoot = openDirectories.length === 0;
   const closeDirectory = (): void => setOpenDirectories(openDirectories.slice(0, -1));
   useBackHandler(!isAtRoot, closeDirectory);
-  const nodes = sortFiles(directory.children, NAME_ORDER);
+  const nodes = useMemo(() => sortFiles(directory.children, NAME_ORDER), [directory]);
   const selection = useFileSelection(nodes, { listKey: directory.path });
 
   const directoryTitle = [archive.file.name, ...openDirectories.map((node) => node.name)].slice(-2).join(' › ');

@@ -51,8 +51,10 @@ export function ExtractionFooter({ archive, selection, onArchiveError }: Extract
     if (state !== 'done') return;
     const outputPaths = await operationEngine.listOutputPaths(id);
     const soleOutput = outputPaths.length === 1 ? await services.fileSystem.getFileInfo(outputPaths[0]) : null;
-    const directoryPath = soleOutput?.isDirectory ? soleOutput.path : destinationDirectory;
-    const showFiles = (): void => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath } });
+    const params = soleOutput?.isDirectory
+      ? { directoryPath: soleOutput.path }
+      : { directoryPath: destinationDirectory, revealedPath: outputPaths[0] };
+    const showFiles = (): void => navigation.popTo('Tabs', { screen: 'Browse', params });
     showSnackbar({ text: getTitle(operation), action: { label: t('transfers:showDirectory'), onPress: showFiles } });
   }
 

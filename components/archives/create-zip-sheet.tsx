@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { PasswordField, TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import type { CloseSheet } from '@/contexts/sheets';
-import { useSourceTotals } from '@/hooks/use-archive';
+import { useTreeTotals } from '@/hooks/use-file-properties';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
@@ -42,7 +42,7 @@ export function CreateZipSheet({ files, initialDirectory, closeSheet }: CreateZi
   const [password, setPassword] = useState('');
   const name = getZipName(stem);
   const nameError = findNameError(stem.trim() === '' ? '' : name);
-  const totals = useSourceTotals(files).data;
+  const totals = useTreeTotals(files).data;
   const summary = totals
     ? `${t('common:fileCount', { count: totals.fileCount })} · ${formatBytes(totals.totalBytes)}`
     : t('common:itemCount', { count: files.length });

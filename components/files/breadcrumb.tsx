@@ -30,6 +30,7 @@ export function Breadcrumb({ volume, directoryPath, onNavigate, controls }: Brea
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        fadingEdgeLength={SPACING.lg}
         contentContainerStyle={styles.content}
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
@@ -55,8 +56,8 @@ export function Breadcrumb({ volume, directoryPath, onNavigate, controls }: Brea
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  content: { alignItems: 'center', minHeight: TOUCH_TARGET_SIZE, paddingRight: SPACING.xs },
+  bar: { paddingRight: SPACING.xs },
+  content: { alignItems: 'center', minHeight: TOUCH_TARGET_SIZE, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
   ancestor: {
     flexDirection: 'row',
     alignItems: 'center',

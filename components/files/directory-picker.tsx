@@ -25,18 +25,23 @@ import { VolumePicker } from './volume-picker';
 
 interface PickerOptions {
   title: string;
+  subtitle?: string;
   confirmLabel: string;
   /** Defaults to the root of internal storage. */
   initialPath?: string;
   /** Directories that are not listed, such as the sources of a move. */
   excludedPaths?: readonly string[];
+  /** A directory that can be opened but not chosen, such as the one that the sources of a move are in. */
+  disabledPath?: string;
 }
 
 function DirectoryPicker({
   title,
+  subtitle,
   confirmLabel,
   initialPath = '',
   excludedPaths,
+  disabledPath,
   closeSheet,
 }: PickerOptions & { closeSheet: CloseSheet<string> }): ReactElement {
   const { t } = useTranslation(['fileActions', 'common']);
@@ -64,6 +69,7 @@ function DirectoryPicker({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       isFullHeight
       onDismiss={closeSheet}
       onBack={() => (directoryPath === volume.rootPath ? closeSheet() : setRequestedPath(getParentPath(directoryPath)))}
@@ -73,7 +79,11 @@ function DirectoryPicker({
           <ButtonRow
             buttons={[
               { label: t('common:cancel'), variant: 'outlined', onPress: () => closeSheet() },
-              { label: confirmLabel, isDisabled: !canWrite, onPress: () => closeSheet(directoryPath) },
+              {
+                label: confirmLabel,
+                isDisabled: !canWrite || directoryPath === disabledPath,
+                onPress: () => closeSheet(directoryPath),
+              },
             ]}
           />
         </>

@@ -22,6 +22,10 @@ const GRID_INSET = SPACING.md - TILE_PADDING;
 
 type ListItem = ListedFile | DateSection;
 
+function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : item.path;
+}
+
 interface FileListProps {
   files: readonly ListedFile[];
   selection: FileSelection;
@@ -34,6 +38,8 @@ interface FileListProps {
   showsDirectory?: boolean;
   /** Its words are highlighted. */
   searchText?: string;
+  /** The list marks this file, and scrolls to it once for each new object. */
+  revealedFile?: { path: string };
   /** Scrolls with the list, at full width. */
   header?: ReactElement;
   footer?: ReactElement;
@@ -53,6 +59,7 @@ export function FileList({
   hasDateSections,
   showsDirectory = true,
   searchText,
+  revealedFile,
   header,
   footer,
   empty,
@@ -65,6 +72,8 @@ export function FileList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const scrollOffsets = useRef(new Map<string, number>());
+  const scrolledToFile = useRef<FileListProps['revealedFile']>(undefined);
+  const items: readonly ListItem[] = hasDateSections ? insertDateSections(files) : files;
   const isGrid = viewMode === 'grid';
   const gridColumnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(useWindowDimensions().width / MAX_TILE_WIDTH));
   const columnCount = isGrid ? gridColumnCount : 1;
@@ -73,6 +82,14 @@ export function FileList({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: scrollOffsets.current.get(listKey) ?? 0, animated: false });
   }, [listKey]);
+
+  useEffect(() => {
+    if (!revealedFile || revealedFile === scrolledToFile.current) return;
+    const index = items.findIndex((item) => getItemKey(item) === revealedFile.path);
+    if (index < 0) return;
+    scrolledToFile.current = revealedFile;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [revealedFile, items]);
 
   function refreshFiles(): void {
     setIsRefreshing(true);
@@ -91,7 +108,8 @@ export function FileList({
       );
     }
     const isSelected = selection.isActive ? selection.isSelected(item) : undefined;
-    const itemProps = { file: item, isSelected, onOpen, onShowMenu, onToggle: selection.toggleFile };
+    const isHighlighted = isSelected ?? item.path === revealedFile?.path;
+    const itemProps = { file: item, isSelected, isHighlighted, onOpen, onShowMenu, onToggle: selection.toggleFile };
     if (isGrid) return <FileTile {...itemProps} />;
     return <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />;
   }
@@ -100,9 +118,9 @@ export function FileList({
     <FlashList<ListItem>
       key={columnCount}
       ref={listRef}
-      data={hasDateSections ? insertDateSections(files) : files}
+      data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.path)}
+      keyExtractor={getItemKey}
       getItemType={(item) => typeof item}
       numColumns={columnCount}
       overrideItemLayout={(layout, item) => {

@@ -33,7 +33,7 @@ export const FileRow = memo(function FileRow({
   searchText,
   ...itemProps
 }: FileRowProps): ReactElement {
-  const { file, isSelected, onShowMenu } = itemProps;
+  const { file, isSelected, isHighlighted = isSelected, onShowMenu } = itemProps;
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRecentDate } = useFormatters();
@@ -41,12 +41,14 @@ export const FileRow = memo(function FileRow({
   const sizeLabel = useSizeLabel(file);
   const kindLabel = file.docKind && t(`docKind_${file.docKind}`);
   const directoryName = showsDirectory && subtitle === undefined ? formatParentName(file.path) : undefined;
-  const dateLabel = formatRecentDate(file.modifiedAt);
-  // The line has no room for a directory, a size, a date and a badge. The date tells two bills apart.
-  const facts = subtitle ?? (directoryName && kindLabel ? dateLabel : `${sizeLabel} · ${dateLabel}`);
+  // Beside a directory name there is room for two short facts. The date tells two bills apart, the count two directories.
+  const showsSize = !(directoryName && kindLabel);
+  const showsDate = !(directoryName && file.isDirectory);
+  const facts =
+    subtitle ?? [showsSize && sizeLabel, showsDate && formatRecentDate(file.modifiedAt)].filter(Boolean).join(' · ');
   const hasMenuButton = onShowMenu !== undefined && isSelected === undefined;
   return (
-    <View style={isSelected && styles.selected}>
+    <View style={isHighlighted && styles.highlighted}>
       <Row>
         <FileTouchable
           {...itemProps}
@@ -86,7 +88,7 @@ export const FileRow = memo(function FileRow({
 }, areItemPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  selected: { backgroundColor: colors.primaryContainer },
+  highlighted: { backgroundColor: colors.primaryContainer },
   touchable: { flex: 1, minWidth: 0 },
   content: {
     flexDirection: 'row',

@@ -15,12 +15,12 @@ export const TILE_PADDING = SPACING.xs;
 
 /** A grid cell as wide as its parent. */
 export const FileTile = memo(function FileTile(itemProps: FileItemProps): ReactElement {
-  const { file, isSelected } = itemProps;
+  const { file, isSelected, isHighlighted = isSelected } = itemProps;
   const styles = useStyles();
   const sizeLabel = useSizeLabel(file);
   return (
-    <FileTouchable {...itemProps} description={sizeLabel} style={[styles.tile, isSelected && styles.selected]}>
-      <View style={isSelected && styles.selectedThumbnail}>
+    <FileTouchable {...itemProps} description={sizeLabel} style={[styles.tile, isHighlighted && styles.highlighted]}>
+      <View style={isHighlighted && styles.insetThumbnail}>
         <FileThumbnail file={file} size="fill" />
       </View>
       <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
@@ -40,11 +40,11 @@ export const FileTile = memo(function FileTile(itemProps: FileItemProps): ReactE
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: TILE_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.card },
-  selected: {
+  highlighted: {
     backgroundColor: colors.primaryContainer,
     boxShadow: `inset 0 0 0 ${BORDER_WIDTH.control}px ${colors.outline}`,
   },
-  selectedThumbnail: { transform: [{ scale: 0.9 }] },
+  insetThumbnail: { transform: [{ scale: 0.9 }] },
   name: { marginTop: SPACING.xs },
   checkMark: {
     position: 'absolute',

@@ -15,6 +15,8 @@ export interface FileItemProps {
   file: ListedFile;
   /** Defined while a selection is active: the item is then a checkbox, and a press calls `onToggle`. */
   isSelected?: boolean;
+  /** Defaults to `isSelected`. */
+  isHighlighted?: boolean;
   onOpen(file: ListedFile): void;
   /** Also called on a long press. */
   onToggle?(file: ListedFile): void;

@@ -13,8 +13,7 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getMimeType } from '@/lib/files/file-types';
-import { getParentPath } from '@/lib/files/paths';
+import { getExtension, getParentPath } from '@/lib/files/paths';
 
 import { FileThumbnail } from './file-thumbnail';
 
@@ -70,18 +69,20 @@ export function PropertiesSheet({ files, onDismiss }: { files: readonly FileInfo
   const file = files.length === 1 ? files[0] : undefined;
   const isRegularFile = file?.isDirectory === false;
   const pendingText = error ? formatError(error) : t('measuring');
+
+  function describeType({ name, isDirectory }: FileInfo): string {
+    if (isDirectory) return t('common:directory');
+    const extension = getExtension(name).toUpperCase();
+    return extension ? t('fileOfType', { extension }) : t('fileWithoutType');
+  }
+
   return (
     <Sheet title={file?.name ?? t('common:itemCount', { count: files.length })} isFileName onDismiss={onDismiss}>
       <Card variant="primary">
         <Row gap="md">
           {file && <FileThumbnail file={file} size={THUMBNAIL_SIZE} />}
           <Column isFlexible gap="ms">
-            {file && (
-              <Property
-                label={t('property_type')}
-                value={file.isDirectory ? t('common:directory') : getMimeType(file.name)}
-              />
-            )}
+            {file && <Property label={t('property_type')} value={describeType(file)} />}
             <Property
               label={t('property_size')}
               value={

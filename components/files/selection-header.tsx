@@ -25,7 +25,9 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
       <Row isFlexible style={styles.bar}>
         <IconButton icon="close" label={t('clearSelection')} onPress={clearSelection} />
         <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2} style={styles.title}>
-          {hasDirectory ? countLabel : `${countLabel} · ${formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}`}
+          {hasDirectory
+            ? countLabel
+            : `${countLabel}\u00a0· ${formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}`}
         </Text>
         <IconButton icon="select-all" label={t('selectAll')} onPress={selectAll} />
       </Row>

@@ -32,7 +32,7 @@ function createDirectHandler(runCommand: (files: readonly ListedFile[]) => Promi
 }
 
 function useOperationHandlers() {
-  const { t } = useTranslation('fileActions');
+  const { t } = useTranslation(['fileActions', 'common']);
   const volumes = useVolumes();
   const runOperation = useRunOperation();
   const pickDirectory = usePickDirectory();
@@ -43,11 +43,14 @@ function useOperationHandlers() {
     return async (files, onStart) => {
       const sourcePaths = getPaths(files);
       const parentPath = getParentPath(sourcePaths[0]);
+      const hasOneParent = sourcePaths.every((path) => getParentPath(path) === parentPath);
       const destinationDirectory = await pickDirectory({
         title: t(`${kind}To`),
+        subtitle: files.length === 1 ? files[0].name : t('common:itemCount', { count: files.length }),
         confirmLabel: t(`${kind}Here`),
         initialPath: findVolumeOfPath(volumes, parentPath)?.readOnly ? undefined : parentPath,
         excludedPaths: sourcePaths,
+        disabledPath: kind === 'move' && hasOneParent ? parentPath : undefined,
       });
       if (!destinationDirectory) return;
       // The picker's button was the confirmation.
@@ -131,7 +134,7 @@ export function useCommandHandlers(): Record<FileCommand, CommandHandler> {
       showSnackbar({ text: t('favouriteRemoved') });
     }),
     showInDirectory: createDirectHandler(([file]) =>
-      navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: getParentPath(file.path) } }),
+      navigation.popTo('Tabs', { screen: 'Browse', params: { revealedPath: file.path } }),
     ),
     copyPath: createDirectHandler(async (files) => {
       await services.clipboard.copyText(getPaths(files).join('\n'));

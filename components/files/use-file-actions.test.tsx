@@ -41,6 +41,12 @@ test('a selection moves into a directory that is created in the picker', async (
   expect(phone.listFiles(DOWNLOAD)).toEqual(['Notes/a.txt', 'Notes/b.txt', 'Tax/2026/form.txt']);
 });
 
+test('a move into the directory that the files are in cannot be confirmed', async () => {
+  await openDownloads();
+  await chooseFileCommand('a.txt', 'Move');
+  expect(await screen.findByRole('button', { name: 'Move here' })).toBeDisabled();
+});
+
 test('dismissing the picker keeps the selection', async () => {
   await openDownloads();
   await selectFile('a.txt');

@@ -185,4 +185,16 @@ export const FILE_ACTIONS_MESSAGES = {
   copyHash: { en: 'Copy SHA-256', hi: 'SHA-256 कॉपी करें', de: 'SHA-256 kopieren', fr: 'Copier le SHA-256' },
   copied: { en: 'Copied', hi: 'कॉपी हो गया', de: 'Kopiert', fr: 'Copié' },
   action_summarise: { en: 'Summarise', hi: 'सारांश', de: 'Zusammenfassen', fr: 'Résumer' },
+  fileOfType: {
+    en: '{{extension}} file',
+    hi: '{{extension}} फ़ाइल',
+    de: '{{extension}}-Datei',
+    fr: 'Fichier {{extension}}',
+  },
+  fileWithoutType: {
+    en: 'File without an extension',
+    hi: 'बिना एक्सटेंशन की फ़ाइल',
+    de: 'Datei ohne Endung',
+    fr: 'Fichier sans extension',
+  },
 } as const satisfies Catalog;

@@ -1,6 +1,6 @@
 import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 
-import { openDirectory } from './file-lists';
+import { chooseFileCommand, openDirectory } from './file-lists';
 import { callPhone, expect, openApp, pressControl, test } from './preview-page';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
@@ -31,4 +31,13 @@ test('going up returns to the scroll offset of the parent', async ({ page }) => 
   await expect(page.getByRole('heading', { name: 'Download' })).toBeInViewport();
   await pressControl(page, 'Phone');
   await expect.poll(() => row.boundingBox()).toEqual(initialBox);
+});
+
+test('Show in folder scrolls to the file', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'Search', 'tab');
+  await page.getByRole('textbox', { name: 'Search your files' }).fill('wedding album');
+  await chooseFileCommand(page, 'Wedding album.zip', 'Show in folder');
+  await expect(page.getByRole('tab', { name: 'Browse', selected: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Wedding album.zip', exact: true })).toBeInViewport({ ratio: 1 });
 });

@@ -2,6 +2,7 @@ import { SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
+import { captureSheet } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 test('browse', async ({ page }) => {
@@ -16,8 +17,12 @@ test('browse', async ({ page }) => {
   await longPressFile(page, 'CityMetro-4.2.0.apk');
   await pressControl(page, 'Credit card statement.pdf', 'checkbox');
   await captureWhenShown(page, 'browse-selection', '2 selected');
-  await pressControl(page, 'Move');
-  await captureWhenShown(page, 'browse-destination', 'Move here');
+  await captureSheet(page, 'browse-destination', {
+    async open(translate) {
+      await pressControl(page, translate('Move'));
+      await page.getByRole('dialog').getByText('Telegram').waitFor();
+    },
+  });
   await pressControl(page, 'New folder');
   await page.getByRole('textbox', { name: 'Name' }).fill('Bills: 2027');
   await captureWhenShown(page, 'browse-new-folder', 'cannot contain');

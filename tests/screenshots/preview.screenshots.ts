@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { openFileByName } from '@/tests/e2e/open-file';
 import { callPhone, expect, openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 async function captureFile(page: Page, stateName: string, fileName: string, expectedText: string | RegExp) {
@@ -17,12 +17,16 @@ test('photos, players and companions', async ({ page }) => {
   await openFileByName(page, 'Goa beach 3.jpg', 'Goa beach');
   await captureWhenShown(page, 'preview-photo', page.getByRole('img', { name: 'Goa beach 3.jpg' }));
   for (const [command, stateName] of [
-    [/^Compress/, 'preview-companions'],
-    [/^Convert/, 'preview-no-companion'],
-  ] as const) {
-    await pressControl(page, 'More actions for Goa beach 3.jpg');
-    await pressControl(page, command);
-    await captureWhenShown(page, stateName, /^Another app$/);
+    ['Compress with another app', 'preview-companions'],
+    ['Convert with another app', 'preview-no-companion'],
+  ]) {
+    await captureSheet(page, stateName, {
+      async open(translate) {
+        await pressControl(page, translate('More actions for {{name}}'));
+        await pressControl(page, translate(command));
+        await page.getByText(translate('Another app')).waitFor();
+      },
+    });
     await page.keyboard.press('Escape');
   }
   await page.mouse.dblclick(195, 380, { delay: 40 });

@@ -57,7 +57,7 @@ export function BrowseScreen(): ReactElement {
   const { storageMonitor } = useRuntime();
   const { formatVolumeName } = useFormatters();
   const { sortBy, sortDesc, viewMode } = useSettings();
-  const { volume, directoryPath, removedVolume, openDirectory } = useBrowseLocation();
+  const { volume, directoryPath, revealedFile, removedVolume, openDirectory } = useBrowseLocation();
   const createDirectory = useCreateDirectory();
   const isFocused = useIsFocused();
   const hasAccess = useHasAllFilesAccess();
@@ -113,6 +113,7 @@ export function BrowseScreen(): ReactElement {
           selection={selection}
           viewMode={viewMode}
           listKey={`${directoryPath}\n${sortBy}\n${sortDesc}`}
+          revealedFile={revealedFile}
           showsDirectory={false}
           header={header}
           footer={isPartial && files.length > 0 ? <SkeletonRows rowCount={3} /> : undefined}

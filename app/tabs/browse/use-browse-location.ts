@@ -3,43 +3,47 @@ import { useState } from 'react';
 
 import type { TabRoutes } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
+import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
 interface BrowseLocation {
   volume: Volume;
   directoryPath: string;
+  /** The entry that the route asked to show. Each request is a new object. */
+  revealedFile?: { path: string };
   /** The volume that was ejected while it was on screen. */
-  removedVolume: Volume | undefined;
-  openDirectory(directoryPath: string): void;
+  removedVolume?: Volume;
 }
 
-/** Holds the directory on screen. It follows the route's `directoryPath`, and leaves a volume that is ejected. */
-export function useBrowseLocation(): BrowseLocation {
+/** A path on no mounted volume gives the root of internal storage. */
+function resolveLocation(volumes: Volume[], params: TabRoutes['Browse'] = {}): BrowseLocation {
+  const { revealedPath } = params;
+  const directoryPath = revealedPath ? getParentPath(revealedPath) : (params.directoryPath ?? '');
+  const volume = findVolumeOfPath(volumes, directoryPath);
+  if (!volume) return { volume: volumes[0], directoryPath: volumes[0].rootPath };
+  return { volume, directoryPath, revealedFile: revealedPath ? { path: revealedPath } : undefined };
+}
+
+/** Holds the directory on screen. It follows the route's parameters, and leaves a volume that is ejected. */
+export function useBrowseLocation(): BrowseLocation & { openDirectory(directoryPath: string): void } {
   const { params } = useRoute<RouteProp<TabRoutes, 'Browse'>>();
   const volumes = useVolumes();
-  const [internalVolume] = volumes;
-
-  function locateDirectory(directoryPath = ''): { directoryPath: string; volume: Volume; removedVolume?: Volume } {
-    const volume = findVolumeOfPath(volumes, directoryPath);
-    return volume ? { directoryPath, volume } : { directoryPath: internalVolume.rootPath, volume: internalVolume };
-  }
-
-  const [location, setLocation] = useState(() => locateDirectory(params?.directoryPath));
+  const [location, setLocation] = useState(() => resolveLocation(volumes, params));
   // Switching tabs resets the route's parameters, so they cannot hold the location themselves.
   const [handledParams, setHandledParams] = useState(params);
   const volume = volumes.find(({ id }) => id === location.volume.id);
   if (params !== handledParams) {
     setHandledParams(params);
-    if (params?.directoryPath) setLocation(locateDirectory(params.directoryPath));
+    if (params?.directoryPath || params?.revealedPath) setLocation(resolveLocation(volumes, params));
   } else if (!volume) {
-    setLocation({ ...locateDirectory(), removedVolume: location.volume });
+    setLocation({ ...resolveLocation(volumes), removedVolume: location.volume });
   }
 
   const isRemounted = volumes.some(({ id }) => id === location.removedVolume?.id);
   return {
+    ...location,
     volume: volume ?? location.volume,
-    directoryPath: location.directoryPath,
     removedVolume: isRemounted ? undefined : location.removedVolume,
-    openDirectory: (directoryPath) => setLocation(locateDirectory(directoryPath)),
+    openDirectory: (directoryPath) => setLocation(resolveLocation(volumes, { directoryPath })),
   };
 }
