@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { SETTINGS_MESSAGES } from '@/data/translations/settings';
 import { listHistory } from '@/lib/history/history';
 import { listReports, saveReport } from '@/lib/history/reported-replies';
 import { loadSettings } from '@/lib/settings/settings';
@@ -69,6 +70,14 @@ test('a report is deleted after a confirmation', async () => {
   await pressTopControl('Delete');
   await screen.findByText('Nothing reported');
   expect(await listReports(runtime.database)).toEqual([]);
+});
+
+test('without a launcher prompt for widgets, the manual steps are shown', async () => {
+  const phone = await createTestPhone();
+  phone.services.systemShortcuts.hasAddPrompts = false;
+  await renderApp(phone, { name: 'WidgetHelp' });
+  await pressTopControl('Add');
+  expect(await screen.findByText(SETTINGS_MESSAGES.widgetUnsupported.en)).toBeOnTheScreen();
 });
 
 test('without a system prompt for tiles, the manual steps are shown', async () => {

@@ -11,14 +11,15 @@ import { Text } from '@/components/ui/text';
 interface FailureRowProps {
   message: string;
   icon?: IconName;
-  onRetry(): void;
+  /** Left out when another attempt cannot succeed. */
+  onRetry?(): void;
   otherButton?: ButtonProps;
 }
 
 /** Retry wraps below a long message. */
 export function FailureRow({ message, icon = 'error-outline', onRetry, otherButton }: FailureRowProps): ReactElement {
   const { t } = useTranslation();
-  const retryButton = { label: t('retry'), onPress: onRetry };
+  const retryButton = onRetry && { label: t('retry'), onPress: onRetry };
   return (
     <>
       <Row gap="ms" justify="flex-end" wraps aria-live="polite">
@@ -28,9 +29,9 @@ export function FailureRow({ message, icon = 'error-outline', onRetry, otherButt
             {message}
           </Text>
         </Row>
-        {!otherButton && <Button {...retryButton} />}
+        {retryButton && !otherButton && <Button {...retryButton} />}
       </Row>
-      {otherButton && <ButtonRow buttons={[otherButton, retryButton]} />}
+      {retryButton && otherButton && <ButtonRow buttons={[otherButton, retryButton]} />}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { createThemedStyles } from '@/contexts/theme';
 import { useAiStatus } from '@/hooks/use-ai-models';
 import type { GeneratedReply } from '@/hooks/use-generated-reply';
 import { useFormatters } from '@/hooks/use-locale';
+import { hasErrorCode } from '@/lib/errors';
 import type { NewReport } from '@/lib/history/reported-replies';
 
 import { CopyReplyButton } from './copy-reply-button';
@@ -39,8 +40,12 @@ function GenerationStatus({
   const { formatError } = useFormatters();
   const styles = useStyles();
   if (reply.status === 'done') return null;
-  if (reply.status === 'failed')
-    return <FailureRow message={formatError(reply.error)} onRetry={reply.restartGeneration} />;
+  if (reply.status === 'failed') {
+    const isPermanent = hasErrorCode(reply.error, 'content_empty', 'content_unreadable', 'content_unsupported');
+    return (
+      <FailureRow message={formatError(reply.error)} onRetry={isPermanent ? undefined : reply.restartGeneration} />
+    );
+  }
   const isRunning = reply.status === 'running';
   const runningText = reply.partialText ? t('writing') : activityText;
   return (

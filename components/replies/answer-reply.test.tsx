@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { ModelTier } from '@/data/model-catalog';
 import { listReports } from '@/lib/history/reported-replies';
@@ -10,6 +10,7 @@ import { INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 const QUESTION = 'when does my passport expire';
 const ANSWER = { sources: [1], answer: 'It expires on 2 August 2034.' };
 const FILES = {
+  [`${INTERNAL_ROOT}/Documents/Blank.txt`]: '',
   [`${INTERNAL_ROOT}/Documents/Passport.txt`]: { content: 'Name Asha\nDate of expiry 2 August 2034', ageDays: 5 },
   [`${INTERNAL_ROOT}/Documents/Notes one.txt`]: { content: 'First notes', ageDays: 5 },
   [`${INTERNAL_ROOT}/Documents/Notes two.txt`]: { content: 'Second notes', ageDays: 5 },
@@ -31,16 +32,25 @@ test('an answer shows its warning and the file that it cites', async () => {
   expect(screen.getByText(/AI can be wrong/)).toBeVisible();
 });
 
-test('Copy and Report take the text of the answer', async () => {
-  const { phone, runtime } = await createPhone(ANSWER);
+test('Copy takes the text of the answer', async () => {
+  const { phone } = await createPhone(ANSWER);
   await submitRequest(QUESTION);
   await screen.findByText('Found in');
 
   await pressControl('Copy reply');
+  await screen.findByText('Reply copied');
+
+  expect(phone.services.clipboard.text).toBe(ANSWER.answer);
+});
+
+test('Report stores the text of the answer', async () => {
+  const { runtime } = await createPhone(ANSWER);
+  await submitRequest(QUESTION);
+  await screen.findByText('Found in');
+
   await pressControl('Report');
   await pressControl(/wrong|incorrect/i);
 
-  expect(phone.services.clipboard.text).toBe(ANSWER.answer);
   await waitFor(async () => expect(await listReports(runtime.database)).toMatchObject([{ replyText: ANSWER.answer }]));
 });
 
@@ -73,6 +83,26 @@ test.each([
   await submitRequest(QUESTION);
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('a reply that waits for a download shows the tier being downloaded', async () => {
+  const { runtime } = await createPhone(ANSWER, ['basic']);
+  const { store } = runtime.modelManager;
+  const [basic, standard, pro, proMax] = store.getState().models;
+  act(() => store.setState({ models: [basic, standard, { ...pro, state: 'downloading' }, proMax] }));
+
+  await submitRequest(QUESTION);
+
+  expect(await screen.findByRole('heading', { name: 'Downloading Pro' })).toBeVisible();
+});
+
+test('a file without text is said to have none, and Retry is not offered', async () => {
+  await createPhone('');
+
+  await submitRequest('summarise blank.txt');
+
+  await screen.findByText(/holds no text/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('with several matching documents, the user chooses the one to summarise', async () => {

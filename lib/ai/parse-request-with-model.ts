@@ -1,5 +1,5 @@
-import { CONFIDENCE_THRESHOLD, MAX_REQUEST_LENGTH } from '@/constants/limits';
-import type { Intent } from '@/lib/intent/intent';
+import { MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { canReparse, type Intent } from '@/lib/intent/intent';
 import { completeReading, parseRequest, type ParseOptions } from '@/lib/intent/parse-request';
 import { tagSentence } from '@/lib/intent/tagging/tag-sentence';
 
@@ -10,19 +10,14 @@ function loadBundledModel(): SentenceModel {
   return require('./sentence-model/weights.generated.json');
 }
 
-/**
- * Parses with the rules, then with the sentence model when their confidence is below the threshold. A rejected
- * destructive request and a request with several steps keep the result of the rules.
- */
+/** Parses with the rules, then with the sentence model where canReparse allows it. */
 export function parseRequestWithModel(
   text: string,
   options: ParseOptions,
   loadModel: () => SentenceModel = loadBundledModel,
 ): Intent {
   const intent = parseRequest(text, options);
-  const isSettled =
-    intent.confidence >= CONFIDENCE_THRESHOLD || intent.isDestructiveRejection || intent.hasSeveralSteps;
-  if (isSettled || text.length > MAX_REQUEST_LENGTH) return intent;
+  if (!canReparse(intent) || text.length > MAX_REQUEST_LENGTH) return intent;
   const sentence = tagSentence(text, options.now, options.language);
   const reading = readWithModel(loadModel(), sentence);
   return reading ? completeReading(sentence, reading) : intent;

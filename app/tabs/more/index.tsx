@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useArchiveActions } from '@/components/archives/use-archive-actions';
 import { TabBar } from '@/components/tab-bar';
-import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column } from '@/components/ui/stack';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useRunAction } from '@/hooks/use-run-action';
 
+import { AiModelsCard } from './ai-models-card';
 import {
-  useAiModelsSummary,
   useNearbySummary,
   usePhoneStatusSummary,
   useRecorderSummary,
@@ -42,6 +40,7 @@ function EntryList({ title, entries }: { title: string; entries: Entry[] }): Rea
             accessibilityHint={entry.summary}
             title={entry.title}
             subtitle={entry.summary}
+            lineCount={2}
             leading={<IconTile icon={entry.icon} accent={entry.accent} />}
             trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
             onPress={entry.onPress}
@@ -117,22 +116,10 @@ export function MoreScreen(): ReactElement {
       onPress: () => navigate('Settings'),
     },
   ];
-  const aiModelsSummary = useAiModelsSummary();
   return (
     <Screen header={<TabBar />}>
       <ScrollContent>
-        <Card variant="ai" label={t('aiModels')} onPress={() => navigate('AiModels')}>
-          <Row gap="ms">
-            <IconTile icon="auto-awesome" accent="violet" />
-            <Column isFlexible>
-              <Text variant="subheading">{t('aiModels')}</Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {aiModelsSummary}
-              </Text>
-            </Column>
-            <Icon name="chevron-right" color="onSurfaceVariant" />
-          </Row>
-        </Card>
+        <AiModelsCard />
         <EntryList title={t('filesSection')} entries={fileEntries} />
         <EntryList title={t('phoneSection')} entries={phoneEntries} />
       </ScrollContent>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAiStatus } from '@/hooks/use-ai-models';
+import { useAiStatus, useRecognitionState } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useNearbySession } from '@/hooks/use-nearby';
 import { useActiveOperations, useOperationDescriber } from '@/hooks/use-operations';
@@ -63,6 +63,9 @@ export function useAiModelsSummary(): string {
   const { t } = useTranslation(['more', 'models']);
   const { formatPercent } = useFormatters();
   const { readyTier, download } = useAiStatus();
+  const { doneCount, totalCount } = useRecognitionState();
   if (download) return t('aiModelsDownloading', { percent: formatPercent(download.ratio) });
-  return readyTier ? t('aiModelsReady', { tier: t(`models:tier_${readyTier}`) }) : t('aiModelsIdle');
+  if (!readyTier) return t('aiModelsIdle');
+  if (doneCount < totalCount) return t('models:readProgress', { doneCount, count: totalCount });
+  return t('aiModelsReady', { tier: t(`models:tier_${readyTier}`) });
 }

@@ -152,6 +152,18 @@ describe('answerQuestion', () => {
     await expect(assistant.answerQuestion(QUESTION, CALLBACKS)).rejects.toMatchObject({ code: 'model_unloadable' });
   });
 
+  test('a question during the first scan is answered from the files that the scan finds', async () => {
+    const phone = await createPhoneWithTiers(['basic', 'standard'], { [NOTE_PATH]: 'Notice: two months' });
+    phone.services.languageModel.createReply = () => JSON.stringify({ sources: [1], answer: 'Two months' });
+    const { fileIndex, modelManager, languageAssistant } = await phone.createTestRuntime();
+    await modelManager.refreshModels();
+    const scanStart = new Promise((resolve) => fileIndex.store.subscribe(resolve));
+    void fileIndex.rescan('full');
+    await scanStart;
+
+    expect(await languageAssistant.answerQuestion(QUESTION, CALLBACKS)).toMatchObject({ text: 'Two months' });
+  });
+
   test('a damaged file does not keep another from answering', async () => {
     const files = { [`${INTERNAL_ROOT}/rent agreement.pdf`]: 'not a PDF', [NOTE_PATH]: 'Notice: two months' };
     const { assistant } = await startAssistant({ sources: [1], answer: 'Two months' }, files);

@@ -1,5 +1,4 @@
 import type { RequestLanguage } from '@/constants/languages';
-import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { linkAbortController } from '@/lib/abort-signals';
 import { findHighestReadyTier } from '@/lib/ai/models/ai-model';
 import type { ModelManager } from '@/lib/ai/models/model-manager';
@@ -9,7 +8,7 @@ import { AppError } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
-import type { Intent } from '@/lib/intent/intent';
+import { canReparse, type Intent } from '@/lib/intent/intent';
 import { parseRequest as parseWithRules } from '@/lib/intent/parse-request';
 import { prepareLexiconIndexes } from '@/lib/intent/tagging/lexicon-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
@@ -33,10 +32,6 @@ export interface LanguageAssistant {
   answerQuestion(query: Query, options: Omit<AnswerOptions, 'language'>): Promise<Answer | null>;
   summariseFile(file: FileInfo, options: SummaryOptions): Promise<{ text: string; isTruncated: boolean }>;
   planSteps(query: Query, signal: AbortSignal): Promise<PlanStep[]>;
-}
-
-function needsReparse({ confidence, isDestructiveRejection, hasSeveralSteps }: Intent): boolean {
-  return confidence < CONFIDENCE_THRESHOLD && !isDestructiveRejection && !hasSeveralSteps;
 }
 
 export function createLanguageAssistant(
@@ -63,7 +58,7 @@ export function createLanguageAssistant(
       const readyTier = findHighestReadyTier(modelManager.store.getState().models);
       if (!readyTier) return parseWithRules(text, options);
       const intent = parseRequestWithModel(text, options);
-      if (readyTier === 'basic' || !needsReparse(intent)) return intent;
+      if (readyTier === 'basic' || !canReparse(intent)) return intent;
       return (await reparseWithLanguageModel(text, options.now, intent.language)) ?? intent;
     },
     async answerQuestion({ text: question, intent: { filters, language } }, options) {

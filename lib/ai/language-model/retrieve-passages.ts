@@ -49,6 +49,8 @@ export async function findDocuments(
   filters: FileFilters,
   minFileCount = 1,
 ): Promise<ListedFile[]> {
+  // Before the first scan ends, a missing document would wrongly be reported as not existing.
+  if (fileIndex.store.getState().isFirstScan) await fileIndex.waitForScan();
   const filesByPath = new Map<string, ListedFile>();
   for (const search of listSearches(filters)) {
     const { files } = await fileIndex.searchFiles(search, { sort: RELEVANCE_SORT, limit: SEARCH_LIMIT });

@@ -11,6 +11,7 @@ import { describeSearch } from '@/lib/intent/rules/search';
 import { getTypedText, hasConcept, mentionsConcept, type Sentence, type Term } from '@/lib/intent/sentence';
 import { parseFileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions, type FileDescription } from '@/lib/intent/slots/file-description';
+import { isRecurring } from '@/lib/intent/slots/recurrence';
 import { parseScheduledTime } from '@/lib/intent/slots/scheduled-time';
 import { findAmounts } from '@/lib/intent/slots/sizes';
 
@@ -55,7 +56,7 @@ function readFiles(
   taggedTerms: TaggedTerms,
 ): Reading | null {
   const filters = selectFilters(sentence, description, taggedTerms);
-  return filters && { ...reading, filters, order: description.order };
+  return filters && { ...reading, filters, order: description.order, extension: description.extension };
 }
 
 function readFileAction(sentence: Sentence, taggedTerms: TaggedTerms): Reading | null {
@@ -107,7 +108,7 @@ function readSlots(
 /** Returns the model's reading of the sentence, or `null` when the model is unsure or rejects it. */
 export function readWithModel(model: SentenceModel, sentence: Sentence): Reading | null {
   const { label, probability } = predictLabel(model.sentenceClassifier, getSentenceFeatures(sentence));
-  if (label === 'rejected' || probability < MIN_PROBABILITY || mentionsConcept(sentence, 'recurring')) return null;
+  if (label === 'rejected' || probability < MIN_PROBABILITY || isRecurring(sentence.terms)) return null;
   const firstTerm = sentence.terms.find((term) => !hasConcept(term, 'filler', 'polite'));
   const isNegated = NEGATABLE_CLASSES.includes(label)
     ? hasConcept(firstTerm, 'negation')
