@@ -45,6 +45,10 @@ interface FileListProps {
   footer?: ReactElement;
   /** Shown below `header` while `files` is empty. */
   empty?: ReactElement;
+  /** Its label replaces the document kind. */
+  getBadgeLabel?(file: ListedFile): string | undefined;
+  /** Replaces the Trash command in the menu of a file. */
+  onTrashFile?(file: ListedFile): void;
   onEndReached?(): void;
   /** Enables pull-to-refresh. The spinner stays until the promise settles. */
   onRefresh?(): Promise<unknown>;
@@ -63,12 +67,17 @@ export function FileList({
   header,
   footer,
   empty,
+  getBadgeLabel,
+  onTrashFile,
   onEndReached,
   onRefresh,
 }: FileListProps): ReactElement {
   const { t } = useTranslation('fileActions');
   const runAction = useRunAction();
-  const { openFile, showFileMenu } = useFileActions({ canShowInDirectory: showsDirectory });
+  const { openFile, showFileMenu } = useFileActions({
+    canShowInDirectory: showsDirectory,
+    onTrash: onTrashFile && (([file]) => onTrashFile(file)),
+  });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const scrollOffsets = useRef(new Map<string, number>());
@@ -109,7 +118,15 @@ export function FileList({
     }
     const isSelected = selection.isActive ? selection.isSelected(item) : undefined;
     const isHighlighted = isSelected ?? item.path === revealedFile?.path;
-    const itemProps = { file: item, isSelected, isHighlighted, onOpen, onShowMenu, onToggle: selection.toggleFile };
+    const itemProps = {
+      file: item,
+      isSelected,
+      isHighlighted,
+      badgeLabel: getBadgeLabel?.(item),
+      onOpen,
+      onShowMenu,
+      onToggle: selection.toggleFile,
+    };
     if (isGrid) return <FileTile {...itemProps} />;
     return <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />;
   }

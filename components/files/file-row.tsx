@@ -39,10 +39,10 @@ export const FileRow = memo(function FileRow({
   const { formatRecentDate } = useFormatters();
   const formatParentName = useFormatParentName();
   const sizeLabel = useSizeLabel(file);
-  const kindLabel = file.docKind && t(`docKind_${file.docKind}`);
+  const badgeLabel = itemProps.badgeLabel ?? (file.docKind && t(`docKind_${file.docKind}`));
   const directoryName = showsDirectory && subtitle === undefined ? formatParentName(file.path) : undefined;
   // Beside a directory name there is room for two short facts. The date tells two bills apart, the count two directories.
-  const showsSize = !(directoryName && kindLabel);
+  const showsSize = !(directoryName && file.docKind && !itemProps.badgeLabel);
   const showsDate = !(directoryName && file.isDirectory);
   const facts =
     subtitle ?? [showsSize && sizeLabel, showsDate && formatRecentDate(file.modifiedAt)].filter(Boolean).join(' · ');
@@ -52,7 +52,7 @@ export const FileRow = memo(function FileRow({
       <Row>
         <FileTouchable
           {...itemProps}
-          description={[kindLabel, directoryName, facts, file.snippet].filter(Boolean).join(', ')}
+          description={[badgeLabel, directoryName, facts, file.snippet].filter(Boolean).join(', ')}
           containerStyle={styles.touchable}
           style={[styles.content, hasMenuButton && styles.beforeMenuButton]}
         >
@@ -63,7 +63,7 @@ export const FileRow = memo(function FileRow({
             </Text>
             <Row wraps justify="space-between" style={styles.details}>
               <FileFacts directoryName={directoryName} facts={facts} />
-              {kindLabel && <Badge label={kindLabel} />}
+              {badgeLabel && <Badge label={badgeLabel} />}
             </Row>
             {file.snippet ? (
               <Text variant="caption" numberOfLines={2}>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/badge';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Text } from '@/components/ui/text';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
@@ -15,20 +16,28 @@ export const TILE_PADDING = SPACING.xs;
 
 /** A grid cell as wide as its parent. */
 export const FileTile = memo(function FileTile(itemProps: FileItemProps): ReactElement {
-  const { file, isSelected, isHighlighted = isSelected } = itemProps;
+  const { file, badgeLabel, isSelected, isHighlighted = isSelected } = itemProps;
   const styles = useStyles();
   const sizeLabel = useSizeLabel(file);
   return (
-    <FileTouchable {...itemProps} description={sizeLabel} style={[styles.tile, isHighlighted && styles.highlighted]}>
+    <FileTouchable
+      {...itemProps}
+      description={badgeLabel ?? sizeLabel}
+      style={[styles.tile, isHighlighted && styles.highlighted]}
+    >
       <View style={isHighlighted && styles.insetThumbnail}>
         <FileThumbnail file={file} size="fill" />
       </View>
       <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {file.name}
       </Text>
-      <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
-        {sizeLabel}
-      </Text>
+      {badgeLabel ? (
+        <Badge label={badgeLabel} />
+      ) : (
+        <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
+          {sizeLabel}
+        </Text>
+      )}
       {isSelected !== undefined && (
         <View style={styles.checkMark}>
           <CheckMark isChecked={isSelected} />

@@ -15,6 +15,8 @@ export interface FileItemProps {
   file: ListedFile;
   /** Defined while a selection is active: the item is then a checkbox, and a press calls `onToggle`. */
   isSelected?: boolean;
+  /** Replaces the document kind of a row and the size of a tile. */
+  badgeLabel?: string;
   /** Defaults to `isSelected`. */
   isHighlighted?: boolean;
   onOpen(file: ListedFile): void;

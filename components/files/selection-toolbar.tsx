@@ -3,36 +3,25 @@ import { View } from 'react-native';
 
 import { BORDER_WIDTH } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
-import type { FileCommand } from '@/lib/browse/file-commands';
 
 import { CommandBar } from './command-bar';
-import { useFileActions } from './use-file-actions';
+import { useFileActions, type FileActionOptions } from './use-file-actions';
 import type { FileSelection } from './use-file-selection';
 
-interface SelectionToolbarProps {
+interface SelectionToolbarProps extends FileActionOptions {
   selection: FileSelection;
-  /** False where the files' directory is already on screen. */
-  canShowInDirectory?: boolean;
-  /** Replaces the default Trash command. */
-  onTrash?(): void;
 }
 
 /** The `footer` of a Screen while `selection` is active. A command that goes ahead clears the selection. */
-export function SelectionToolbar({ selection, canShowInDirectory, onTrash }: SelectionToolbarProps): ReactElement {
+export function SelectionToolbar({ selection, ...actionOptions }: SelectionToolbarProps): ReactElement {
   const styles = useStyles();
-  const { listCommands, runCommand, showSelectionMenu } = useFileActions({ canShowInDirectory });
+  const { listCommands, runCommand, showSelectionMenu } = useFileActions(actionOptions);
   const { selectedFiles, clearSelection } = selection;
-
-  function chooseCommand(command: FileCommand): void {
-    if (command === 'trash' && onTrash) onTrash();
-    else runCommand(command, selectedFiles, clearSelection);
-  }
-
   return (
     <View style={styles.toolbar}>
       <CommandBar
         options={listCommands(selectedFiles)}
-        onChoose={chooseCommand}
+        onChoose={(command) => runCommand(command, selectedFiles, clearSelection)}
         onShowMore={() => showSelectionMenu(selectedFiles, clearSelection)}
       />
     </View>

@@ -28,7 +28,14 @@ function isPhotoOrVideo(file: ListedFile): boolean {
   return !file.isDirectory && ['image', 'video'].includes(getFileCategory(file.name));
 }
 
-export function useFileActions({ canShowInDirectory = true }: { canShowInDirectory?: boolean } = {}): FileActions {
+export interface FileActionOptions {
+  /** False where the files' directory is already on screen. */
+  canShowInDirectory?: boolean;
+  /** Replaces the default Trash command. */
+  onTrash?(files: readonly ListedFile[]): void;
+}
+
+export function useFileActions({ canShowInDirectory = true, onTrash }: FileActionOptions = {}): FileActions {
   const navigation = useStackNavigation();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
@@ -55,7 +62,8 @@ export function useFileActions({ canShowInDirectory = true }: { canShowInDirecto
   }
 
   function runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void {
-    runAction(() => handlers[command](files, () => onAccepted?.()));
+    if (command === 'trash' && onTrash) onTrash(files);
+    else runAction(() => handlers[command](files, () => onAccepted?.()));
   }
 
   async function showMenu(files: readonly ListedFile[], hasCommandBar: boolean, onAccepted?: () => void) {
