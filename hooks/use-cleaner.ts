@@ -5,20 +5,16 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { ChatDirection } from '@/lib/cleaner/chat-media';
-import { reviewGroup, type DuplicateChoices, type ReviewedGroup } from '@/lib/cleaner/duplicate-review';
+import type { DuplicateScope } from '@/lib/cleaner/cleaner';
+import type { DuplicateChoices, ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-space-plan';
 import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Suggestions } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 import type { InstalledApp } from '@/lib/device/phone-status';
 import type { DuplicateScanState } from '@/lib/duplicates/duplicate-finder';
-import type { DuplicateGroup } from '@/lib/duplicates/duplicate-group';
 import { hasErrorCode } from '@/lib/errors';
 import type { FileSearch } from '@/lib/file-index/file-search';
-import type { FileFilters } from '@/lib/files/file-filters';
-import { getPaths } from '@/lib/files/file-info';
-import { isSameOrDescendant } from '@/lib/files/paths';
-import { filterInSlices, mapInSlices } from '@/lib/time-slices';
 import type { TrashItem } from '@/lib/trash/trash-item';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -77,23 +73,19 @@ export function useDuplicateScan(): DuplicateScan {
   };
 }
 
-export function useDuplicateGroups(
-  choices: DuplicateChoices,
-  rootPath?: string,
-  filters?: FileFilters,
-): UseQueryResult<{ groups: DuplicateGroup[]; reviewedGroups: ReviewedGroup[] }> {
-  const { cleaner, fileIndex } = useRuntime();
+interface DuplicateReview {
+  /** The choices under which `groups` were reviewed. */
+  choices: DuplicateChoices;
+  groups: ReviewedGroup[];
+}
+
+export function useDuplicateReview(choices: DuplicateChoices, scope: DuplicateScope): UseQueryResult<DuplicateReview> {
+  const { cleaner } = useRuntime();
   useAutomaticDuplicateScan();
-  return useCleanerQuery('duplicateGroups', { choices, rootPath, filters }, async () => {
-    const matchingPaths = filters && new Set(getPaths(await fileIndex.listMatches({ filters })));
-    const isShown = ({ path }: { path: string }): boolean =>
-      (!rootPath || isSameOrDescendant(path, rootPath)) && (matchingPaths?.has(path) ?? true);
-    const groups = await filterInSlices(await cleaner.duplicateFinder.listGroups(), (group) =>
-      group.files.some(isShown),
-    );
-    const context = cleaner.getProtectionContext();
-    return { groups, reviewedGroups: await mapInSlices(groups, (group) => reviewGroup(group, choices, context)) };
-  });
+  return useCleanerQuery('duplicateReview', { choices, scope }, async () => ({
+    choices,
+    groups: await cleaner.reviewDuplicates(choices, scope),
+  }));
 }
 
 export function useSuggestions(volume: Volume): UseQueryResult<Suggestions> {
@@ -122,15 +114,19 @@ export function useFreeSpacePlan(volume: Volume, targetBytes: number | null = nu
   return { suggestionsQuery, unusedApps, plan, isSettled };
 }
 
-export function useStorageSegments(volume: Volume): StorageSegment[] {
+/** Returns `undefined` until the index has been read. */
+export function useStorageSegments(volume: Volume): StorageSegment[] | undefined {
   const { fileIndex } = useRuntime();
-  const { data = [] } = useCleanerQuery('categoryTotals', volume.id, () => fileIndex.getCategoryTotals(volume.id));
+  const { data: totals } = useCleanerQuery('categoryTotals', volume.id, () => fileIndex.getCategoryTotals(volume.id));
   const appsQuery = useAppsBySize();
   const apps = volume.kind === 'internal' && appsQuery.isSuccess ? appsQuery.data : [];
-  return listStorageSegments(
-    volume,
-    data,
-    sumBy(apps, (app) => app.sizeBytes ?? 0),
+  return (
+    totals &&
+    listStorageSegments(
+      volume,
+      totals,
+      sumBy(apps, (app) => app.sizeBytes ?? 0),
+    )
   );
 }
 

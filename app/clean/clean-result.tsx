@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CLEAN_ILLUSTRATION } from '@/components/clean/suggestion-card';
 import { useOperationFeedback } from '@/components/operations/use-operation-feedback';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -20,7 +21,7 @@ import { useRuntime } from '@/contexts/runtime';
 import { useTrashedBatch } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation, type StackScreenProps } from '@/hooks/use-navigation';
-import { useOperation, useOperationDescriber } from '@/hooks/use-operations';
+import { useOperationDescriber, useOperations } from '@/hooks/use-operations';
 import { useVolumes } from '@/hooks/use-storage';
 import { getUsedBytes } from '@/lib/cleaner/storage-breakdown';
 import { sumBy } from '@/lib/collections';
@@ -106,10 +107,7 @@ function Finished({ operation, items }: { operation: FileOperation; items: Trash
     return (
       <>
         <EmptyState
-          icon="cleaning-services"
-          accent="green"
-          cornerIcon="check"
-          cornerAccent="yellow"
+          {...CLEAN_ILLUSTRATION}
           title={t('freedTitle', { size: formatBytes(deletion.data) })}
           message={t('freedMessage')}
         >
@@ -171,13 +169,20 @@ function Outcome({ operation }: { operation: FileOperation }): ReactElement {
 
 export function CleanResultScreen({ route }: StackScreenProps<'CleanResult'>): ReactElement {
   const { t } = useTranslation();
-  const operation = useOperation(route.params.operationId);
-  return (
-    <Screen header={<Header title={t('tab_Clean')} />}>
-      {operation &&
-        (isOperationActive(operation) ? <Running operation={operation} /> : <Outcome operation={operation} />)}
-    </Screen>
-  );
+  const navigation = useStackNavigation();
+  const { operations, isLoaded } = useOperations();
+  const operation = operations.find(({ id }) => id === route.params.operationId);
+  // Restored navigation state can name an operation that has left the journal.
+  useEffect(() => {
+    if (isLoaded && !operation) navigation.goBack();
+  }, [isLoaded, operation, navigation]);
+
+  function renderContent(): ReactElement {
+    if (!operation) return <SkeletonRows rowCount={3} />;
+    return isOperationActive(operation) ? <Running operation={operation} /> : <Outcome operation={operation} />;
+  }
+
+  return <Screen header={<Header title={t('tab_Clean')} />}>{renderContent()}</Screen>;
 }
 
 const styles = StyleSheet.create({ fullWidth: { alignSelf: 'stretch' } });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MIB } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Runtime } from '@/lib/runtime/runtime';
@@ -82,7 +83,7 @@ describe('Select all in Large files', () => {
   async function openConfirmSheet(phone: TestPhone, runtime?: Runtime): Promise<void> {
     await renderApp(phone, { name: 'SuggestedFiles', params: { volumeId: 'internal', kind: 'largeFiles' } }, runtime);
     await pressControl('Select all');
-    await pressControl(/^Trash 2 files/);
+    await pressControl('Trash');
   }
 
   async function openConfirmSheetAfterDuplicateCleanup(): Promise<TestPhone> {
@@ -126,6 +127,19 @@ describe('Select all in Large files', () => {
 
     expect(await screen.findByRole('checkbox', { name: /^Chat backup/ })).not.toBeChecked();
   });
+});
+
+test('a failed read shows its cause once', async () => {
+  const phone = await createTestPhone(COPIES);
+  const runtime = await phone.startTestRuntime();
+  runtime.database.queryRows = () => Promise.reject(new AppError('storage_full'));
+  runtime.database.runTransaction = () => Promise.reject(new AppError('storage_full'));
+  await runtime.cleaner.duplicateFinder.runScan();
+
+  await renderApp(phone, { name: 'Tabs', params: { screen: 'Clean' } }, runtime);
+
+  await screen.findByText('That didn’t work');
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
 });
 
 test('chat media can be narrowed to a month', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FileThumbnail } from '@/components/files/file-thumbnail';
+import { useFileActions } from '@/components/files/use-file-actions';
 import { Badge } from '@/components/ui/badge';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Icon } from '@/components/ui/icon';
@@ -13,7 +14,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, ROW_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
-import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
 import type { ReviewedCopy, ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import type { ListedFile } from '@/lib/files/file-info';
@@ -44,13 +44,10 @@ function CopyRowFrame({
 }): ReactElement {
   const { t } = useTranslation('clean');
   const styles = useStyles();
-  const navigation = useStackNavigation();
+  const { openFile } = useFileActions();
   return (
     <Row style={[styles.row, isSelected && styles.selectedRow]}>
-      <Touchable
-        aria-label={t('previewFile', { name: file.name })}
-        onPress={() => navigation.navigate('Preview', { path: file.path })}
-      >
+      <Touchable aria-label={t('previewFile', { name: file.name })} onPress={() => openFile(file)}>
         <FileThumbnail file={file} size={THUMBNAIL_SIZE} />
       </Touchable>
       {children}
@@ -123,6 +120,7 @@ export function CopyRow({
   const { t } = useTranslation('clean');
   const styles = useStyles();
   const describeCopy = useDescribeCopy();
+  const { showFileMenu } = useFileActions();
   const protectionLabel = protection && t(`protection_${protection}`);
   return (
     <CopyRowFrame file={file} isSelected={isSelected}>
@@ -132,6 +130,7 @@ export function CopyRow({
         aria-label={file.name}
         accessibilityHint={[describeCopy(file), protectionLabel].filter(Boolean).join(', ')}
         onPress={onToggle}
+        onLongPress={() => showFileMenu(file)}
         style={styles.content}
       >
         <CopyText file={file}>

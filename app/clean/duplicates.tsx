@@ -14,7 +14,7 @@ import { Padded, Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useDuplicateGroups, useDuplicateScanStatus } from '@/hooks/use-cleaner';
+import { useDuplicateReview, useDuplicateScanStatus } from '@/hooks/use-cleaner';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useFormatters } from '@/hooks/use-locale';
 import type { StackScreenProps } from '@/hooks/use-navigation';
@@ -22,11 +22,12 @@ import { useVolumes } from '@/hooks/use-storage';
 import {
   applyCheckedStates,
   DEFAULT_CHOICES,
+  getRemovalBytes,
   type ReviewedCopy,
   type ReviewedGroup,
 } from '@/lib/cleaner/duplicate-review';
 import { sumBy } from '@/lib/collections';
-import { getRedundantBytes, KEEP_RULES, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
+import { KEEP_RULES, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { describeFilters } from '@/lib/filters/describe-filters';
 
@@ -43,7 +44,7 @@ function Summary({
   keepRule,
   onChangeRule,
 }: {
-  groups: DuplicateGroup[];
+  groups: ReviewedGroup[];
   keepRule: KeepRule;
   onChangeRule(rule: KeepRule): void;
 }): ReactElement {
@@ -56,7 +57,7 @@ function Summary({
           {t('groupCount', { count: groups.length })}
         </Text>
         <Text variant="label" color="onSurfaceVariant">
-          {t('sizeInCopies', { size: formatBytes(sumBy(groups, getRedundantBytes)) })}
+          {t('sizeInCopies', { size: formatBytes(sumBy(groups, (group) => getRemovalBytes(group.copies))) })}
         </Text>
       </Row>
       <Row gap="sm" wraps>
@@ -85,13 +86,14 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   const rootPath = useVolumes().find(({ id }) => id === params?.volumeId)?.rootPath;
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [checkedStates, setCheckedStates] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const { data, error, refetch, isFetching } = useDuplicateGroups(
-    choices,
+  const { data, error, refetch, isFetching, isPlaceholderData } = useDuplicateReview(choices, {
     rootPath,
-    filterChips.length > 0 ? params?.filters : undefined,
-  );
+    filters: filterChips.length > 0 ? params?.filters : undefined,
+  });
+  // Until the review follows a new choice, its selection can hold the very file that the user chose to keep.
+  const isReviewStale = isPlaceholderData && data.choices !== choices;
 
-  const reviewedGroups = data?.reviewedGroups.map((group) => applyCheckedStates(group, checkedStates)) ?? [];
+  const reviewedGroups = data?.groups.map((group) => applyCheckedStates(group, checkedStates)) ?? [];
   const copies = reviewedGroups.flatMap((group) => group.copies);
   const selectedCopies = copies.filter((copy) => copy.isSelected);
   const isAllSelected = selectedCopies.length === copies.length;
@@ -153,7 +155,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
           ))}
         </Row>
       )}
-      <ScanProgress />
+      {!error && <ScanProgress />}
       {data && copies.length > 0 && (
         <Summary groups={data.groups} keepRule={choices.keepRule} onChangeRule={changeKeepRule} />
       )}
@@ -162,7 +164,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   return (
     <Screen
       header={<Header title={t('duplicates')} controls={selectAllButton} />}
-      footer={copies.length > 0 && <TrashFooter removals={selectedCopies} />}
+      footer={copies.length > 0 && <TrashFooter removals={selectedCopies} isDisabled={isReviewStale} />}
     >
       <AccessGate>
         <FlashList<ListItem>

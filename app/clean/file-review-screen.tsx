@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTrashRemovals } from '@/components/clean/use-trash-removals';
 import { FileList } from '@/components/files/file-list';
 import { SelectionHeader } from '@/components/files/selection-header';
+import { SelectionToolbar } from '@/components/files/selection-toolbar';
 import { useFileSelection } from '@/components/files/use-file-selection';
 import { ListFooter } from '@/components/list-footer';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -16,8 +18,6 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import type { FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
 import type { Settings } from '@/lib/settings/settings';
-
-import { TrashFooter } from './trash-footer';
 
 interface FileReviewScreenProps {
   title: string;
@@ -42,6 +42,7 @@ export function FileReviewScreen({
 }: FileReviewScreenProps): ReactElement {
   const { t } = useTranslation(['clean', 'common', 'fileActions']);
   const { formatBytes } = useFormatters();
+  const trashRemovals = useTrashRemovals();
   const { files, totals, isLoading, error } = source;
   const fileSelection = useFileSelection(files, { loadAllFiles: source.listAllFiles, listKey });
   const [isSelecting, setIsSelecting] = useState(false);
@@ -58,9 +59,12 @@ export function FileReviewScreen({
 
   function renderFooter(): ReactElement | null {
     if (selection.isActive) {
-      return (
-        <TrashFooter removals={selection.selectedFiles.map((file) => ({ file }))} onStart={selection.clearSelection} />
-      );
+      const trashSelection = (): void =>
+        trashRemovals(
+          selection.selectedFiles.map((file) => ({ file })),
+          selection.clearSelection,
+        );
+      return <SelectionToolbar selection={selection} onTrash={trashSelection} />;
     }
     if (files.length === 0) return null;
     return (

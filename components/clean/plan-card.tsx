@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { FullBleed } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { MIB } from '@/constants/limits';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import type { FreeSpacePlan, PlanStep } from '@/lib/cleaner/free-space-plan';
@@ -19,6 +20,8 @@ import { SUGGESTION_TILES } from './suggestion-card';
 import { useTrashRemovals } from './use-trash-removals';
 
 const STEP_TILE_SIZE = 36;
+/** Free space varies by less than this without any cleaning. */
+const MIN_SHOWN_BYTES = MIB;
 
 /** Returns the function that opens the screen on which a step is reviewed. */
 export function useOpenStep(volumeId: string): (kind: PlanStep['kind']) => void {
@@ -36,9 +39,11 @@ interface PlanCardProps {
   volume: Volume;
   plan: FreeSpacePlan;
   targetBytes: number | null;
+  /** What has become free since the request. */
+  freedBytes: number;
 }
 
-export function PlanCard({ volume, plan, targetBytes }: PlanCardProps): ReactElement {
+export function PlanCard({ volume, plan, targetBytes, freedBytes }: PlanCardProps): ReactElement {
   const { t } = useTranslation('clean');
   const { formatBytes } = useFormatters();
   const openStep = useOpenStep(volume.id);
@@ -54,6 +59,9 @@ export function PlanCard({ volume, plan, targetBytes }: PlanCardProps): ReactEle
           {`${t('freeSpaceNow', { size: formatBytes(volume.freeBytes) })} ${t(safeBytes > 0 ? 'planMessage' : 'nothingSafeMessage')}`}
         </Text>
       </Column>
+      {freedBytes >= MIN_SHOWN_BYTES && (
+        <Notice icon="check" accent="green" text={t('freedSoFar', { size: formatBytes(freedBytes) })} />
+      )}
       {steps.length > 0 && (
         <FullBleed>
           {steps.map(({ kind, itemCount, sizeBytes }, index) => (

@@ -1,52 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { hasOnlyProtectedCopies, type Suggestions } from '@/lib/cleaner/suggestions';
+import { CARD_THUMBNAIL_COUNT } from '@/lib/cleaner/cleaner';
+import { getRemovalBytes, type Removal } from '@/lib/cleaner/duplicate-review';
+import type { Suggestions } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 
 import { SuggestionCard } from './suggestion-card';
 
-interface CardProps {
+interface DuplicatesCardProps {
   volumeId: string;
-  suggestions: Suggestions;
+  copies: Removal[];
+  /** False for the copies that have a protection. */
+  isSafe: boolean;
 }
 
-/** Its badge is the part that is safe to free, or the size of all copies when none of them is. */
-export function DuplicatesCard({ volumeId, suggestions }: CardProps): ReactElement {
+export function DuplicatesCard({ volumeId, copies, isSafe }: DuplicatesCardProps): ReactElement | null {
   const { t } = useTranslation('clean');
-  const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
-  const { duplicateGroups, safeRemovals } = suggestions;
-  const copies = duplicateGroups.flatMap((group) => group.copies);
-  const [allBytes, safeBytes] = [copies, safeRemovals.duplicates].map((removals) =>
-    sumBy(removals, ({ file }) => file.sizeBytes),
-  );
-  const reviewBytes = allBytes - safeBytes;
-  const safeDetail = reviewBytes > 0 ? t('moreToReview', { size: formatBytes(reviewBytes) }) : t('newestIsKept');
-  const detail = safeBytes > 0 ? safeDetail : t('youChoose');
+  if (copies.length === 0) return null;
   return (
     <SuggestionCard
       kind="duplicates"
-      title={t('duplicates')}
-      subtitle={`${t('exactCopyCount', { count: copies.length })} · ${detail}`}
-      sizeBytes={safeBytes || allBytes}
-      isSafe={safeBytes > 0}
-      files={duplicateGroups.map((group) => group.keptFile)}
+      title={t(isSafe ? 'duplicates' : 'protectedDuplicates')}
+      subtitle={`${t('exactCopyCount', { count: copies.length })} · ${t(isSafe ? 'newestIsKept' : 'youChoose')}`}
+      sizeBytes={getRemovalBytes(copies)}
+      isSafe={isSafe}
+      files={copies.slice(0, CARD_THUMBNAIL_COUNT).map(({ file }) => file)}
       onPress={() => navigation.navigate('Duplicates', { volumeId })}
     />
   );
 }
 
 /** The cards whose files only the user can judge. */
-export function ReviewCards({ volumeId, suggestions }: CardProps): ReactElement {
+export function ReviewCards({ volumeId, suggestions }: { volumeId: string; suggestions: Suggestions }): ReactElement {
   const { t } = useTranslation('clean');
   const navigation = useStackNavigation();
-  const { largeFiles, chatMedia } = suggestions;
+  const { protectedCopies, largeFiles, chatMedia } = suggestions;
   return (
     <>
-      {hasOnlyProtectedCopies(suggestions) && <DuplicatesCard volumeId={volumeId} suggestions={suggestions} />}
+      <DuplicatesCard volumeId={volumeId} copies={protectedCopies} isSafe={false} />
       {largeFiles.length > 0 && (
         <SuggestionCard
           kind="largeFiles"

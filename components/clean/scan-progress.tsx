@@ -8,14 +8,15 @@ import { Spinner } from '@/components/ui/spinner';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useDuplicateScan } from '@/hooks/use-cleaner';
-import { useFileIndexState } from '@/hooks/use-file-index';
+import { useFileIndexState, usePullToRescan } from '@/hooks/use-file-index';
 import { useFormatters } from '@/hooks/use-locale';
 
 /** Says why the suggestions are not complete yet, and renders nothing once they are. */
 export function ScanProgress(): ReactElement | null {
   const { t } = useTranslation(['clean', 'common']);
   const { formatPercent, formatErrorDetails } = useFormatters();
-  const { isFirstScan, scannedFileCount } = useFileIndexState();
+  const { isFirstScan, scannedFileCount, scanError } = useFileIndexState();
+  const { onRefresh: rescanIndex } = usePullToRescan();
   const { status, isRunning, doneBytes, totalBytes, error, pauseScan, resumeScan } = useDuplicateScan();
 
   if (isFirstScan) {
@@ -40,13 +41,14 @@ export function ScanProgress(): ReactElement | null {
       />
     );
   }
-  if (error) {
+  const shownError = scanError ?? error;
+  if (shownError) {
     return (
       <Notice
         icon="error-outline"
         accent="red"
-        text={formatErrorDetails(error)}
-        action={{ label: t('common:retry'), onPress: resumeScan }}
+        text={formatErrorDetails(shownError)}
+        action={{ label: t('common:retry'), onPress: scanError ? rescanIndex : resumeScan }}
       />
     );
   }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { ACCENT_COLORS, BORDER_WIDTH, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
-import type { StorageSegment } from '@/lib/cleaner/storage-breakdown';
+import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Volume } from '@/lib/volumes/volume';
 
 /** Keeps a small type visible beside one that is a thousand times larger. */
@@ -21,7 +21,8 @@ export function getSegmentColor({ type }: StorageSegment): string {
 
 interface StorageBarProps {
   volume: Volume;
-  segments: StorageSegment[];
+  /** Without them, the used space is one segment. */
+  segments: StorageSegment[] | undefined;
   height: number;
 }
 
@@ -31,7 +32,7 @@ export function StorageBar({ volume, segments, height }: StorageBarProps): React
   const getShare = (sizeBytes: number): number => (100 * sizeBytes) / Math.max(volume.totalBytes, 1);
   return (
     <View aria-hidden style={[styles.track, { height }]}>
-      {segments
+      {(segments ?? listStorageSegments(volume, []))
         .filter((segment) => segment.sizeBytes > 0)
         .map((segment) => (
           <View key={segment.type} style={[styles.segment, { flexGrow: getShare(segment.sizeBytes) }]}>

@@ -23,6 +23,14 @@ export const SUGGESTION_TILES = {
   exclusions: { icon: 'folder-off', accent: 'yellow' },
 } as const satisfies Record<string, IconTileProps>;
 
+/** The EmptyState illustration of storage that has been cleaned. */
+export const CLEAN_ILLUSTRATION = {
+  icon: 'cleaning-services',
+  accent: 'green',
+  cornerIcon: 'check',
+  cornerAccent: 'yellow',
+} as const;
+
 interface SuggestionCardProps {
   kind: keyof typeof SUGGESTION_TILES;
   title: string;

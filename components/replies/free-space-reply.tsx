@@ -1,23 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGate } from '@/components/access-gate';
 import { PlanCard } from '@/components/clean/plan-card';
 import { ReviewCards } from '@/components/clean/review-cards';
 import { ScanProgress } from '@/components/clean/scan-progress';
-import { SuggestionCard } from '@/components/clean/suggestion-card';
+import { CLEAN_ILLUSTRATION, SuggestionCard } from '@/components/clean/suggestion-card';
 import { useRunOperation } from '@/components/operations/use-run-operation';
-import { ErrorState } from '@/components/ui/empty-state';
+import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useFreeSpacePlan } from '@/hooks/use-cleaner';
+import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { chooseFilesToMove } from '@/lib/cleaner/free-space-plan';
 import { hasFilesToReview } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Query } from '@/lib/history/query';
+import type { Volume } from '@/lib/volumes/volume';
 
 /** Renders nothing without a writable SD card or a file that fits on it. */
 function SdCardOffer({
@@ -51,11 +53,27 @@ function SdCardOffer({
   );
 }
 
+function TargetReached({ volume, freedBytes }: { volume: Volume; freedBytes: number }): ReactElement {
+  const { t } = useTranslation('clean');
+  const { formatBytes } = useFormatters();
+  return (
+    <EmptyState
+      {...CLEAN_ILLUSTRATION}
+      title={t('freedSize', { size: formatBytes(freedBytes) })}
+      message={t('freeSpaceNow', { size: formatBytes(volume.freeBytes) })}
+    />
+  );
+}
+
 function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactElement {
   const { t } = useTranslation('clean');
   const [volume] = useVolumes();
-  const { suggestionsQuery, plan, isSettled } = useFreeSpacePlan(volume, targetBytes);
+  // Each step that the user takes counts towards the target, or the plan would ask for all of it again.
+  const [initialFreeBytes] = useState(volume.freeBytes);
+  const freedBytes = Math.max(volume.freeBytes - initialFreeBytes, 0);
+  const { suggestionsQuery, plan, isSettled } = useFreeSpacePlan(volume, targetBytes && targetBytes - freedBytes);
   const suggestions = suggestionsQuery.data;
+  if (targetBytes && freedBytes >= targetBytes) return <TargetReached volume={volume} freedBytes={freedBytes} />;
   if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
   // A plan that is still growing would state a shortfall that may not exist.
   if (!suggestions || !plan || !isSettled) {
@@ -71,7 +89,7 @@ function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactEl
   return (
     <>
       <ScanProgress />
-      <PlanCard volume={volume} plan={plan} targetBytes={targetBytes} />
+      <PlanCard volume={volume} plan={plan} targetBytes={targetBytes} freedBytes={freedBytes} />
       {hasFilesToReview(suggestions) && <SectionHeader title={t('toFreeMore')} />}
       <SdCardOffer largeFiles={suggestions.largeFiles} targetBytes={plan.shortfallBytes || null} />
       <ReviewCards volumeId={volume.id} suggestions={suggestions} />

@@ -71,12 +71,6 @@ export const CLEAN_MESSAGES = {
   },
   newestIsKept: { en: 'newest is kept', hi: 'सबसे नई रहेगी', de: 'die neueste bleibt', fr: 'la plus récente reste' },
   youChoose: { en: 'you choose', hi: 'आप चुनें', de: 'du entscheidest', fr: 'à vous de choisir' },
-  moreToReview: {
-    en: '{{size}} to review',
-    hi: '{{size}} जाँचना बाकी',
-    de: '{{size}} zu prüfen',
-    fr: '{{size}} à vérifier',
-  },
   largeFileCount_one: {
     en: '{{count, number}} file over 50 MB',
     hi: '50 MB से बड़ी {{count, number}} फ़ाइल',
@@ -515,5 +509,18 @@ export const CLEAN_MESSAGES = {
     hi: 'रखी गई कॉपी आख़िरी हो सकती है: इसके डुप्लिकेट आप पहले हटा चुके हैं।',
     de: 'Eine behaltene Kopie kann die letzte sein: Ihre Duplikate hast du schon entfernt.',
     fr: 'Une copie gardée est peut-être la dernière\u00a0: vous avez déjà retiré ses doublons.',
+  },
+  protectedDuplicates: {
+    en: 'Copies to check',
+    hi: 'जाँचने लायक कॉपियाँ',
+    de: 'Kopien zum Prüfen',
+    fr: 'Copies à vérifier',
+  },
+  freedSize: { en: '{{size}} freed', hi: '{{size}} खाली हुआ', de: '{{size}} freigegeben', fr: '{{size}} libérés' },
+  freedSoFar: {
+    en: '{{size}} freed so far.',
+    hi: 'अब तक {{size}} खाली हुआ।',
+    de: 'Bisher {{size}} freigegeben.',
+    fr: 'Déjà {{size}} libérés.',
   },
 } as const satisfies Catalog;

@@ -2,12 +2,13 @@ import fs from 'node:fs';
 
 import { GIB, LARGE_FILE_BYTES, MIB } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import type { FileOperation } from '@/lib/operations/operation';
 import { createIndexedPhone, type IndexedPhone } from '@/tests/utilities/indexed-phone';
 import { setInstalledVersion } from '@/tests/utilities/installed-package';
 import { INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
 
-import { applyCheckedStates, DEFAULT_CHOICES, reviewGroup, type DuplicateChoices } from './duplicate-review';
+import { applyCheckedStates, DEFAULT_CHOICES, type DuplicateChoices } from './duplicate-review';
 import { chooseFilesToMove, createFreeSpacePlan } from './free-space-plan';
 import { getUsedBytes, listStorageSegments } from './storage-breakdown';
 import type { Suggestions } from './suggestions';
@@ -100,12 +101,8 @@ describe('the kept copy', () => {
       new: NEW_COPY,
     });
     await cleaner.duplicateFinder.runScan();
-    const [group] = await cleaner.duplicateFinder.listGroups();
-    return reviewGroup(
-      group,
-      { ...DEFAULT_CHOICES, ...createChoices(group.contentHash) },
-      cleaner.getProtectionContext(),
-    );
+    const [{ contentHash }] = await cleaner.duplicateFinder.listGroups();
+    return (await cleaner.reviewDuplicates({ ...DEFAULT_CHOICES, ...createChoices(contentHash) }, {}))[0];
   }
 
   test.each([
@@ -122,6 +119,14 @@ describe('the kept copy', () => {
     const { copies } = applyCheckedStates(group, new Map([[path, true]]));
     expect(copies.map(({ file }) => file.name)).toEqual(['new', 'camera']);
   });
+});
+
+test('a copy that does not match the filters of a request is not preselected', async () => {
+  const { cleaner } = await createIndexedPhone({ 'Download/a': OLD_COPY, 'Documents/b': OLD_COPY, new: NEW_COPY });
+  await cleaner.duplicateFinder.runScan();
+  const filters = { ...EMPTY_FILTERS, storageLocation: 'downloads' as const };
+  const [{ copies }] = await cleaner.reviewDuplicates(DEFAULT_CHOICES, { filters });
+  expect(copies.filter((copy) => copy.isSelected).map(({ file }) => file.name)).toEqual(['a']);
 });
 
 describe('execution', () => {

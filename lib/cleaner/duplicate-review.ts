@@ -1,3 +1,4 @@
+import { sumBy } from '@/lib/collections';
 import { chooseKeptFile, type DuplicateGroup, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import type { ListedFile } from '@/lib/files/file-info';
 
@@ -32,10 +33,16 @@ export interface ReviewedGroup {
   copies: ReviewedCopy[];
 }
 
+export function getRemovalBytes(removals: readonly Removal[]): number {
+  return sumBy(removals, ({ file }) => file.sizeBytes);
+}
+
+/** Preselects the copies that are in scope and have no protection. */
 export function reviewGroup(
   group: DuplicateGroup,
   choices: DuplicateChoices,
   context: ProtectionContext,
+  isInScope: (file: ListedFile) => boolean,
 ): ReviewedGroup {
   const chosenPath = choices.keptPaths[group.contentHash];
   const keptFile = group.files.find((file) => file.path === chosenPath) ?? chooseKeptFile(group, choices.keepRule);
@@ -44,7 +51,7 @@ export function reviewGroup(
     .filter((file) => file !== keptFile)
     .map((file) => {
       const protection = groupProtection ?? findFileProtection(file, context);
-      return { file, keptPath: keptFile.path, protection, isSelected: protection === null };
+      return { file, keptPath: keptFile.path, protection, isSelected: protection === null && isInScope(file) };
     });
   return { contentHash: group.contentHash, keptFile, copies };
 }

@@ -5,8 +5,10 @@ import type { Removal, ReviewedGroup } from './duplicate-review';
 
 /** What could be freed on one volume. Nothing here lies in an excluded directory. */
 export interface Suggestions {
-  /** Under the default choices, each with only its copies on this volume. */
+  /** Under the default choices, those with a copy on this volume. */
   duplicateGroups: ReviewedGroup[];
+  /** The copies on this volume that only the user can judge. */
+  protectedCopies: Removal[];
   installedPackages: ListedFile[];
   largeFiles: ListedFile[];
   chatMedia: FileTotals & { largestFiles: ListedFile[] };
@@ -15,13 +17,9 @@ export interface Suggestions {
   safeRemovals: { duplicates: Removal[]; packages: Removal[] };
 }
 
-export function hasOnlyProtectedCopies({ duplicateGroups, safeRemovals }: Suggestions): boolean {
-  return duplicateGroups.length > 0 && safeRemovals.duplicates.length === 0;
-}
-
 /** Returns whether there are files that only the user can judge. */
-export function hasFilesToReview(suggestions: Suggestions): boolean {
-  return hasOnlyProtectedCopies(suggestions) || suggestions.largeFiles.length + suggestions.chatMedia.fileCount > 0;
+export function hasFilesToReview({ protectedCopies, largeFiles, chatMedia }: Suggestions): boolean {
+  return protectedCopies.length + largeFiles.length + chatMedia.fileCount > 0;
 }
 
 export function hasFilesToClean(suggestions: Suggestions): boolean {

@@ -20,8 +20,3 @@ export function chooseKeptFile({ files }: DuplicateGroup, rule: KeepRule): Liste
   if (rule === 'oldest') return files[files.length - 1];
   return (rule === 'camera' ? files.filter(isCameraCopy).at(-1) : undefined) ?? files[0];
 }
-
-/** Returns the size of all copies but one. */
-export function getRedundantBytes({ files }: DuplicateGroup): number {
-  return files[0].sizeBytes * (files.length - 1);
-}

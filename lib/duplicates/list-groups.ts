@@ -3,7 +3,7 @@ import { selectJsonRows, sql, type SqlFragment } from '@/lib/database/sql-fragme
 import { LISTED_FILE_JSON } from '@/lib/file-index/file-rows';
 import type { ListedFile } from '@/lib/files/file-info';
 
-import { getRedundantBytes, type DuplicateGroup } from './duplicate-group';
+import type { DuplicateGroup } from './duplicate-group';
 
 const GROUP_PAGE_SIZE = 1000;
 
@@ -14,6 +14,11 @@ function compareNewestFirst(left: ListedFile, right: ListedFile): number {
   return (
     right.modifiedAt - left.modifiedAt || left.path.length - right.path.length || (left.path < right.path ? -1 : 1)
   );
+}
+
+/** Returns the size of all copies but one. */
+function getRedundantBytes({ files }: DuplicateGroup): number {
+  return files[0].sizeBytes * (files.length - 1);
 }
 
 /** Returns the groups among the cached hashes, the one with the most redundant bytes first. */

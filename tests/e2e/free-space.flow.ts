@@ -1,29 +1,56 @@
-import { expect, openApp, pressControl, submitRequest, test } from './preview-page';
+import type { Page } from '@playwright/test';
 
-test('a request to free space ends with more space free and one copy of each photo left', async ({ page }) => {
-  // The engine writes its journal reserve at start-up, which takes space too.
-  const getFreeBytes = () =>
-    page.evaluate(async () => {
-      const { lifecycle, storageMonitor } = globalThis.almari.runtime;
-      await lifecycle.waitUntilIdle();
-      return (await storageMonitor.refreshState()).volumes[0].freeBytes;
-    });
-  const countFiles = (directoryName: string) =>
-    page.evaluate(
-      async (path) => (await globalThis.almari.runtime.services.fileSystem.listDirectory(path)).length,
-      `/storage/emulated/0/${directoryName}`,
-    );
-  await openApp(page, 'cluttered');
-  const freeBytesBefore = await getFreeBytes();
+import { GIB } from '@/constants/limits';
+import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import { translateMessage } from '@/tests/screenshots/messages';
 
-  await submitRequest(page, 'free up space');
-  await pressControl(page, /^Trash \d+ files/);
-  await pressControl(page, 'Move to trash');
-  await expect(page.getByText(/No space is free yet/)).toBeVisible();
-  await pressControl(page, 'Delete these forever');
-  await pressControl(page, 'Delete');
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from './preview-page';
 
-  await expect(page.getByRole('heading', { name: /deleted$/ })).toBeVisible();
-  expect(await getFreeBytes()).toBeGreaterThan(freeBytesBefore);
-  expect([await countFiles('Pictures/Goa'), await countFiles('Download/From Ravi')]).toEqual([8, 0]);
-});
+const REQUESTS = [
+  ['en', 'free 2 GB'],
+  ['hi', '2 GB जगह खाली करो'],
+  ['de', '2 GB Speicher freigeben'],
+] as const;
+
+function getFreeBytes(page: Page): Promise<number> {
+  return page.evaluate(async () => {
+    const { lifecycle, storageMonitor } = globalThis.almari.runtime;
+    // The engine writes its journal reserve at start-up, which takes space too.
+    await lifecycle.waitUntilIdle();
+    return (await storageMonitor.refreshState()).volumes[0].freeBytes;
+  });
+}
+
+function listDirectory(page: Page, relativePath: string): Promise<unknown> {
+  return callPhone(page, 'services.fileSystem.listDirectory', `${INTERNAL_ROOT}/${relativePath}`);
+}
+
+for (const [language, request] of REQUESTS) {
+  test(`"${request}" ends with 2 GB more free, and with one copy of each photo`, async ({ page }) => {
+    const translate = (englishText: string): RegExp => translateMessage(englishText, language);
+
+    async function confirmAndDeleteForever(): Promise<void> {
+      for (const label of ['Move to trash', 'Delete these forever', 'Delete'])
+        await pressControl(page, translate(label));
+      await expect(page.getByRole('heading', { name: translate('1 MB deleted') })).toBeVisible();
+      await pressControl(page, translate('Done'));
+    }
+
+    await openApp(page, 'cluttered', ...(language === 'en' ? [] : [language]));
+    const initialFreeBytes = await getFreeBytes(page);
+
+    await submitRequest(page, request);
+    await pressControl(page, translate('Trash 2 files'));
+    await confirmAndDeleteForever();
+    await page.getByText(translate('Large files')).click();
+    await pressControl(page, translate('Select all'));
+    await pressControl(page, translate('Trash'));
+    await confirmAndDeleteForever();
+    await pressControl(page, translate('Back'));
+
+    await expect(page.getByRole('heading', { name: translate('2 GB freed') })).toBeVisible();
+    expect((await getFreeBytes(page)) - initialFreeBytes).toBeGreaterThan(2 * GIB);
+    expect(await listDirectory(page, 'Pictures/Goa')).toHaveLength(8);
+    expect(await listDirectory(page, 'Download/From Ravi')).toEqual([]);
+  });
+}

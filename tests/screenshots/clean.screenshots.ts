@@ -1,6 +1,8 @@
-import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
+import { GIB } from '@/constants/limits';
+import { INTERNAL_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
+import { callPhone, expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 
 test('clean overview and its lists', async ({ page }) => {
   await openApp(page, 'cluttered', 'usage-access');
@@ -14,6 +16,11 @@ test('clean overview and its lists', async ({ page }) => {
   await pressControl(page, 'Select');
   await pressControl(page, 'Himalaya documentary.mp4', 'checkbox');
   await captureState(page, 'clean-selection');
+  await pressControl(page, 'Select all');
+  await captureSheet(page, 'clean-confirm-protected', {
+    open: (translate) => pressControl(page, translate('Trash')),
+  });
+  await pressControl(page, 'Cancel');
   await pressControl(page, 'Clear selection');
   await pressControl(page, 'Back');
   await pressControl(page, /^Chat media/);
@@ -33,8 +40,9 @@ test('duplicates and the result', async ({ page }) => {
   await submitRequest(page, 'find duplicates');
   await page.getByRole('button', { name: /^Trash \d+ files/ }).waitFor();
   await captureState(page, 'clean-duplicates');
-  await pressControl(page, /^Trash \d+ files/);
-  await captureState(page, 'clean-confirm');
+  await captureSheet(page, 'clean-confirm', {
+    open: (translate) => page.getByRole('button', { name: translate('Trash 2 files') }).click(),
+  });
   await pressControl(page, 'Move to trash');
   await page.getByRole('heading', { name: /in the trash/ }).waitFor();
   await captureState(page, 'clean-result');
@@ -49,6 +57,9 @@ test('free-space plan', async ({ page }) => {
   await submitRequest(page, 'free 2 GB');
   await page.getByText(/short of/).waitFor();
   await captureState(page, 'clean-plan');
+  await callPhone(page, 'storage.updateVolume', INTERNAL_ROOT, { freeBytes: 40 * GIB });
+  await page.getByRole('heading', { name: /freed$/ }).waitFor();
+  await captureState(page, 'clean-plan-reached');
 });
 
 test('scanning, paused and without usage access', async ({ page }) => {

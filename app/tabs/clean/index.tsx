@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { AccessGate } from '@/components/access-gate';
-import { ScanProgress } from '@/components/clean/scan-progress';
 import { ReadOnlyNotice } from '@/components/files/read-only-notice';
 import { TabBar } from '@/components/tab-bar';
 import { Chip } from '@/components/ui/chip';
@@ -38,7 +37,6 @@ function CleanOverview(): ReactElement {
       )}
       <StorageCard key={`storage-${volume.id}`} volume={volume} />
       {volume.readOnly && <ReadOnlyNotice volume={volume} />}
-      <ScanProgress />
       <SuggestionList key={`suggestions-${volume.id}`} volume={volume} />
     </ScrollContent>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getSegmentColor, StorageBar } from '@/components/clean/storage-bar';
 import { Card } from '@/components/ui/card';
@@ -16,6 +16,7 @@ import { getUsedBytes, type StorageSegment } from '@/lib/cleaner/storage-breakdo
 import type { Volume } from '@/lib/volumes/volume';
 
 const LEGEND_ROW_HEIGHT = 36;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 const VERTICAL_SLOP = (TOUCH_TARGET_SIZE - LEGEND_ROW_HEIGHT) / 2;
 
 function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegment }): ReactElement {
@@ -23,13 +24,14 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   const styles = useStyles();
   const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
+  const entryStyle = [styles.entry, useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.wideEntry];
   const { type, sizeBytes } = segment;
   const label =
     type === 'other' || type === 'app' || type === 'installedApps' ? t(`segment_${type}`) : t(`common:type_${type}`);
   const content = (
     <>
       <View style={[styles.swatch, { backgroundColor: getSegmentColor(segment) }]} />
-      <Text variant="caption" numberOfLines={2} style={styles.label}>
+      <Text variant="caption" style={styles.label}>
         {label}
       </Text>
       <Text variant="captionStrong">{formatBytes(sizeBytes)}</Text>
@@ -37,7 +39,7 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
   if (type === 'other') {
     return (
-      <View accessible style={styles.entry}>
+      <View accessible style={entryStyle}>
         {content}
       </View>
     );
@@ -51,7 +53,7 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
           ? navigation.navigate('PhoneStatus')
           : navigation.navigate('FilesOfType', { volumeId: volume.id, type })
       }
-      style={styles.entry}
+      style={entryStyle}
     >
       {content}
     </Touchable>
@@ -70,8 +72,8 @@ export function StorageCard({ volume }: { volume: Volume }): ReactElement {
         <Text color="onSurfaceVariant">{t('ofTotalUsed', { total: formatBytes(volume.totalBytes) })}</Text>
       </Row>
       <StorageBar volume={volume} segments={segments} height={32} />
-      <Row wraps style={styles.legend}>
-        {segments.map((segment) => (
+      <Row wraps justify="space-between" style={styles.legend}>
+        {segments?.map((segment) => (
           <LegendEntry key={segment.type} volume={volume} segment={segment} />
         ))}
       </Row>
@@ -82,15 +84,10 @@ export function StorageCard({ volume }: { volume: Volume }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   figures: { columnGap: SPACING.sm },
-  legend: { columnGap: SPACING.md },
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    flexGrow: 1,
-    flexBasis: '40%',
-    minHeight: LEGEND_ROW_HEIGHT,
-  },
+  legend: { columnGap: SPACING.ms },
+  // An entry that is too long for its column moves to the next row rather than wrapping.
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '47%', minHeight: LEGEND_ROW_HEIGHT },
+  wideEntry: { minWidth: '100%' },
   swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
 }));

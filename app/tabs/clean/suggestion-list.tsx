@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenStep } from '@/components/clean/plan-card';
 import { DuplicatesCard, ReviewCards } from '@/components/clean/review-cards';
-import { SuggestionCard } from '@/components/clean/suggestion-card';
+import { ScanProgress } from '@/components/clean/scan-progress';
+import { CLEAN_ILLUSTRATION, SuggestionCard } from '@/components/clean/suggestion-card';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -11,6 +12,7 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDuplicateScanStatus, useExcludedDirectories, useFreeSpacePlan } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
+import { getRemovalBytes } from '@/lib/cleaner/duplicate-review';
 import { hasFilesToClean, hasFilesToReview } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
 import { UNUSED_APP_DAY_COUNT, type InstalledApp } from '@/lib/device/phone-status';
@@ -59,29 +61,26 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
   const isEmpty = !suggestions || (!hasFilesToClean(suggestions) && !unusedApps?.length);
   if (!suggestions || !plan || (isEmpty && !isSettled)) {
     return (
-      <FullBleed>
-        <SkeletonRows rowCount={4} />
-      </FullBleed>
+      <>
+        <ScanProgress />
+        <FullBleed>
+          <SkeletonRows rowCount={4} />
+        </FullBleed>
+      </>
     );
   }
 
   const { installedPackages, safeRemovals, trash } = suggestions;
-  const safePackageBytes = sumBy(safeRemovals.packages, ({ file }) => file.sizeBytes);
+  const safePackageBytes = getRemovalBytes(safeRemovals.packages);
   const appsCard = <UnusedAppsCard apps={unusedApps} onPress={() => openStep('unusedApps')} />;
   return (
     <>
+      <ScanProgress />
       {isEmpty && scanStatus === 'done' && (
-        <EmptyState
-          icon="cleaning-services"
-          accent="green"
-          cornerIcon="check"
-          cornerAccent="yellow"
-          title={t('nothingToCleanTitle')}
-          message={t('nothingToCleanMessage')}
-        />
+        <EmptyState {...CLEAN_ILLUSTRATION} title={t('nothingToCleanTitle')} message={t('nothingToCleanMessage')} />
       )}
       {plan.safeBytes > 0 && <SectionHeader title={t('safeToFree', { size: formatBytes(plan.safeBytes) })} />}
-      {safeRemovals.duplicates.length > 0 && <DuplicatesCard volumeId={volume.id} suggestions={suggestions} />}
+      <DuplicatesCard volumeId={volume.id} copies={safeRemovals.duplicates} isSafe />
       {installedPackages.length > 0 && (
         <SuggestionCard
           kind="packages"
