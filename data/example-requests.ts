@@ -38,8 +38,8 @@ export const EXAMPLE_REQUESTS: Record<SentenceLanguage, Record<ExampleTopic, str
   },
   de: {
     idCard: 'Mein Ausweis',
-    recentPdfs: 'PDFs von letzter Woche',
-    largeVideos: 'Große WhatsApp-Videos',
+    recentPdfs: 'PDFs dieser Woche',
+    largeVideos: 'Große Videos',
     alarm: 'Wecker um 6',
     bill: 'Finde meine Stromrechnung',
     move: 'Verschiebe Fotos auf die SD-Karte',
@@ -48,8 +48,8 @@ export const EXAMPLE_REQUESTS: Record<SentenceLanguage, Record<ExampleTopic, str
   },
   fr: {
     idCard: 'Ma carte d’identité',
-    recentPdfs: 'PDF de la semaine dernière',
-    largeVideos: 'Grosses vidéos WhatsApp',
+    recentPdfs: 'PDF récents',
+    largeVideos: 'Grosses vidéos',
     alarm: 'Réveil à 6 h',
     bill: 'Trouve ma facture d’électricité',
     move: 'Déplace les photos vers la carte SD',

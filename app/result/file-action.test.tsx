@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { submitRequest } from '@/tests/utilities/submit-request';
@@ -65,6 +65,14 @@ test('an absent SD card is named', async () => {
   expect(await screen.findByText('There is no SD card in this phone.')).toBeOnTheScreen();
 });
 
+test('after an absent SD card, the action asks for another destination', async () => {
+  phone.storage.updateVolume(SD_ROOT, { mounted: false });
+  await submitOnPhone('move photos to SD card');
+  await screen.findByText('There is no SD card in this phone.');
+  await pressControl('Move…');
+  expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+});
+
 test('a delete request moves the files to the trash', async () => {
   await submitOnPhone('delete pdfs in Downloads');
   await confirmAction(/^(Move to trash|Trash)$/);
@@ -127,4 +135,13 @@ test('a share request starts no intent before its confirmation', async () => {
   await submitOnPhone('share pdfs in Downloads');
   await screen.findByRole('heading', { name: 'Share 1 file?' });
   expect(phone.services.fileIntents.startedIntents).toEqual([]);
+});
+
+test.each(['Play', 'Convert', 'Compress'])('"%s" hands the confirmed file to another app', async (verb) => {
+  await submitOnPhone(`${verb} Manali.mp3`);
+  await pressControl(verb);
+  await pressControl('Another app');
+  await waitFor(() =>
+    expect(phone.services.fileIntents.startedIntents).toMatchObject([{ paths: [`${INTERNAL_ROOT}/Music/Manali.mp3`] }]),
+  );
 });

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AccessGate } from '@/components/access-gate';
+import { ContentSearchNotice } from '@/components/ai/content-search-notice';
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
 import { useComposer } from '@/components/ask/use-composer';
@@ -32,7 +33,7 @@ import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/requests/default-
 import { getRequestedFilters } from '@/lib/requests/file-actions';
 
 import { ActionCard } from './action-card';
-import { MatchingDirectories } from './matching-directories';
+import { MatchingDirectories, useMatchingDirectories } from './matching-directories';
 import { NextStep } from './next-step';
 import { NoMatch } from './no-match';
 import { ReportButton } from './report-button';
@@ -67,6 +68,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const listKey = JSON.stringify(filters);
   const selection = useFileSelection(files, { loadAllFiles: listAllFiles, listKey });
   const { composerProps, editRequest } = useComposer(filters);
+  const directories = useMatchingDirectories(filters.text);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
   const requestedAction = useRequestedAction(intent, filters);
@@ -105,7 +107,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
       )}
       <ResultNotices filters={filters} />
       <ActionCard {...requestedAction} hasFiles={files.length > 0} />
-      {filters.text !== null && <MatchingDirectories name={filters.text} />}
+      <MatchingDirectories directories={directories} searchText={filters.text ?? undefined} />
       {totals && totals.fileCount > 0 && (
         <ResultTotals
           totals={totals}
@@ -122,10 +124,17 @@ export function FileResult({ query }: { query: Query }): ReactElement {
     </Column>
   );
 
+  const listFooter = (
+    <View style={styles.listFooter}>
+      <ContentSearchNotice filters={filters} />
+    </View>
+  );
+
   function renderEmptyState(): ReactElement | undefined {
     if (requestedAction.isDone) return undefined;
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (isLoading || isStale) return <SkeletonRows />;
+    if (directories.length > 0) return undefined;
     return <NoMatch chips={chips} onChangeFilters={setFilters} onEditFilters={showFilterSheet} />;
   }
 
@@ -150,6 +159,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
           searchText={filters.text ?? undefined}
           header={listHeader}
           empty={renderEmptyState()}
+          footer={listFooter}
           onEndReached={loadNextPage}
         />
       </AccessGate>
@@ -157,4 +167,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  listHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
+  listFooter: { padding: SPACING.md },
+});

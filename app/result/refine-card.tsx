@@ -19,7 +19,10 @@ interface RefineCardProps {
 /** Shown for a request below CONFIDENCE_THRESHOLD. */
 export function RefineCard({ filters, isRejectedAction, onChangeFilters }: RefineCardProps): ReactElement {
   const { t } = useTranslation('result');
-  const refinements = listRefinements(filters, useLabelContext());
+  // A second type would widen the result.
+  const refinements = listRefinements(filters, useLabelContext()).filter(
+    ({ toggledFilters }) => toggledFilters.types.length <= Math.max(filters.types.length, 1),
+  );
   return (
     <Card variant="dashed">
       <Column>

@@ -12,6 +12,17 @@ import type { Query } from '@/lib/history/query';
 import { ReportButton } from './report-button';
 import { RequestBox } from './request-box';
 
+/** What a reply shows of its request, and so what a report has to keep. */
+const REPORTED_FIELDS = [
+  'contactQuery',
+  'messageBody',
+  'reminderText',
+  'time',
+  'appQuery',
+  'address',
+  'musicQuery',
+] as const;
+
 interface ReplyResultProps {
   query: Query;
   /** An AI reply has its own Report button, which stores the generated text. */
@@ -24,9 +35,10 @@ export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): R
   const { t } = useTranslation('result');
   const { composerProps, editRequest } = useComposer();
   const title = useFormatIntent()(query.intent);
+  const replyText = [title, ...REPORTED_FIELDS.map((field) => query.intent[field])].filter(Boolean).join(' · ');
   return (
     <Screen
-      header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={title} />} />}
+      header={<Header title={title} controls={!isAiReply && <ReportButton query={query} replyText={replyText} />} />}
       footer={<Composer {...composerProps} placeholder={t('newRequestPlaceholder')} />}
     >
       <ScrollContent>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContentSearchNotice } from '@/components/ai/content-search-notice';
 import { Notice } from '@/components/ui/notice';
 import { useFileIndexState } from '@/hooks/use-file-index';
 import { useFormatters } from '@/hooks/use-locale';
@@ -19,7 +18,6 @@ export function ResultNotices({ filters }: { filters: FileFilters }): ReactEleme
     <>
       {volumeError && <Notice icon="sd-card-alert" text={formatErrorDetails(volumeError)} />}
       {isScanning && isFirstScan && <Notice icon="manage-search" accent="yellow" text={t('stillIndexing')} />}
-      <ContentSearchNotice filters={filters} />
     </>
   );
 }

@@ -12,8 +12,8 @@ export function ResultTotals({ totals, control }: { totals: FileTotals; control:
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   return (
-    <Row gap="sm" style={styles.row}>
-      <Row isFlexible wraps align="baseline" aria-live="polite">
+    <Row wraps justify="space-between" style={styles.row}>
+      <Row wraps align="baseline" aria-live="polite" style={styles.totals}>
         <Text role="heading" variant="title">
           {t('fileCount', { count: totals.fileCount })}
         </Text>
@@ -24,4 +24,7 @@ export function ResultTotals({ totals, control }: { totals: FileTotals; control:
   );
 }
 
-const styles = StyleSheet.create({ row: { marginVertical: -SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { marginVertical: -SPACING.xs },
+  totals: { flexShrink: 1, paddingVertical: SPACING.xs },
+});

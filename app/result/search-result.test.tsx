@@ -43,7 +43,7 @@ test('adding a filter narrows the result', async () => {
 
 test('no match names the filter to drop', async () => {
   await askOnTestPhone('large pdfs in Downloads');
-  expect(await screen.findByText('Without Over 50 MB there is 1 file.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 file matches all filters but one: Over 50 MB')).toBeOnTheScreen();
 });
 
 test('a follow-up refines the result on screen', async () => {
@@ -62,7 +62,7 @@ test('a follow-up sorts the result on screen', async () => {
 
 test('a format narrows its type', async () => {
   await askOnTestPhone('mkv files');
-  expect(await screen.findByText('Without “mkv” there are 2 files.')).toBeOnTheScreen();
+  expect(await screen.findByText('2 files match all filters but one: “mkv”')).toBeOnTheScreen();
 });
 
 test('a request that names a directory lists that directory', async () => {

@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRunFileAction } from '@/components/requests/use-run-file-action';
-import { useHasAllFilesAccess } from '@/hooks/use-storage';
+import { useHasAllFilesAccess, useVolumes } from '@/hooks/use-storage';
 import type { FileFilters } from '@/lib/files/file-filters';
 import { getParentPath } from '@/lib/files/paths';
 import type { Intent } from '@/lib/intent/intent';
+import { findAbsentVolumeError } from '@/lib/requests/destinations';
 import { getListAction, getOfferedAction, type ListAction } from '@/lib/requests/file-actions';
 
 /** The other actions hand the files to another app, so Almari cannot tell whether they were done. */
@@ -24,13 +25,17 @@ export interface RequestedAction {
 /** Opens the Confirm sheet of a stated action once, when the result appears. An offered action waits for its button. */
 export function useRequestedAction(intent: Intent, filters: FileFilters): RequestedAction {
   const runFileAction = useRunFileAction();
+  const volumes = useVolumes();
   const statedAction = useHasAllFilesAccess() ? getListAction(intent) : null;
   const action = statedAction ?? getOfferedAction(intent);
   const { mutate, isPending, data, error } = useMutation({
-    mutationFn: () => runFileAction({ ...intent, kind: 'file_action', action, filters }),
+    mutationFn: (destination: string | null) =>
+      runFileAction({ ...intent, kind: 'file_action', action, filters, destination }),
   });
-  const openConfirmation = (): void => mutate();
-  const openInitialConfirmation = useEffectEvent(openConfirmation);
+  const openInitialConfirmation = useEffectEvent(() => mutate(intent.destination));
+  // Once the user has been told that the drive is absent, the button asks for another destination.
+  const openConfirmation = (): void =>
+    mutate(findAbsentVolumeError(intent.destination, volumes) ? null : intent.destination);
   useEffect(() => {
     if (statedAction) openInitialConfirmation();
   }, [statedAction]);

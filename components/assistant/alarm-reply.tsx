@@ -46,7 +46,6 @@ function AlarmCard({ trigger, ringAt, onChangeTime }: AlarmCardProps): ReactElem
   const openClockButton = { label: t('openClock'), onPress: () => runAction(phoneTasks.showAlarms) };
   return (
     <HandOffCard
-      taskLabel={t('alarm')}
       doneLabel={hasSucceeded && t('sentToClock')}
       leading={<IconTile {...APPEARANCE} size={HAND_OFF_TILE_SIZE} />}
       title={formatTime(ringAt)}

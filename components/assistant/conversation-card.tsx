@@ -46,7 +46,7 @@ export function ConversationCard({ trigger, recipient, channel, messageBody }: C
 
   return (
     <HandOffCard
-      taskLabel={channelName}
+      appLabel={channelName}
       doneLabel={hasSucceeded && t('opened')}
       leading={<Avatar displayName={recipient.displayName} size={HAND_OFF_TILE_SIZE} />}
       title={recipient.displayName || recipient.number}

@@ -21,7 +21,6 @@ function DirectionsCard({ trigger, address }: { trigger: HandOffTrigger; address
   const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
-      taskLabel={t('directions')}
       doneLabel={hasSucceeded && t('opened')}
       leading={<IconTile {...APPEARANCE} size={HAND_OFF_TILE_SIZE} />}
       title={address}

@@ -13,8 +13,8 @@ import { hasErrorCode } from '@/lib/errors';
 export const HAND_OFF_TILE_SIZE = 60;
 
 interface HandOffCardProps {
-  /** The kind of task, such as "Alarm". */
-  taskLabel: string;
+  /** The app that takes the task, where the screen's title does not say it: "WhatsApp". */
+  appLabel?: string;
   /** What has happened, such as "Opened". */
   doneLabel: string | false;
   leading: ReactNode;
@@ -31,21 +31,23 @@ interface HandOffCardProps {
 
 /** Says what was passed to another app, or why that failed. */
 export function HandOffCard(props: HandOffCardProps): ReactElement {
-  const { taskLabel, doneLabel, leading, title, isFigure, subtitle, error, missingAppText, buttons, children } = props;
+  const { appLabel, doneLabel, leading, title, isFigure, subtitle, error, missingAppText, buttons, children } = props;
   const { formatError } = useFormatters();
   const errorText = hasErrorCode(error, 'activity_not_found') ? missingAppText : undefined;
   return (
     <Card variant="primary">
-      <Row gap="sm" justify="space-between" aria-live="polite" wraps>
-        <Text role="heading" variant="button" color="onSurfaceVariant">
-          {taskLabel}
-        </Text>
-        {doneLabel && <Badge label={doneLabel} accent="green" />}
-      </Row>
       <Row gap="md">
         {leading}
-        <Column isFlexible>
-          <Text variant={isFigure ? 'headline' : 'leadStrong'} numberOfLines={4}>
+        <Column isFlexible gap="xs">
+          <Row gap="sm" aria-live="polite" wraps>
+            {doneLabel && <Badge label={doneLabel} accent="green" />}
+            {appLabel && (
+              <Text variant="overline" color="onSurfaceVariant">
+                {appLabel}
+              </Text>
+            )}
+          </Row>
+          <Text role="heading" variant={isFigure ? 'headline' : 'leadStrong'} numberOfLines={4}>
             {title}
           </Text>
           {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}

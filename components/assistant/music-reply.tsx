@@ -29,7 +29,7 @@ function MusicAppCard({ query }: { query: Query }): ReactElement {
   const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
-      taskLabel={t('musicApp')}
+      appLabel={t('musicApp')}
       doneLabel={hasSucceeded && t('opened')}
       leading={musicTile}
       title={musicQuery || t('music')}
@@ -52,7 +52,6 @@ function LocalTracks({ query, tracks }: { query: Query; tracks: ListedFile[] }):
   return (
     <>
       <HandOffCard
-        taskLabel={t('music')}
         doneLabel={t('onThisPhone')}
         leading={musicTile}
         title={bestTrack.name}

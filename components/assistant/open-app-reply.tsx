@@ -28,7 +28,6 @@ function AppCard({ trigger, app }: { trigger: HandOffTrigger; app: LaunchableApp
   const { hasSucceeded, error } = handOff;
   return (
     <HandOffCard
-      taskLabel={t('app')}
       doneLabel={hasSucceeded && t('opened')}
       leading={<AppIcon packageName={app.packageName} size={HAND_OFF_TILE_SIZE} />}
       title={app.label}

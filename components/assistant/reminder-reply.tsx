@@ -57,7 +57,6 @@ export function ReminderCard({ trigger, text, dueAt, onChangeTime }: ReminderCar
   return (
     <>
       <HandOffCard
-        taskLabel={t('reminder')}
         doneLabel={reminder !== undefined && t('reminderSet')}
         leading={<IconTile {...APPEARANCE} size={HAND_OFF_TILE_SIZE} />}
         title={text || t('reminder')}

@@ -36,7 +36,6 @@ function TimerCard({ trigger, durationSeconds, onChangeTime }: TimerCardProps): 
       ];
   return (
     <HandOffCard
-      taskLabel={t('timer')}
       doneLabel={hasSucceeded && t('sentToClock')}
       leading={<IconTile {...APPEARANCE} size={HAND_OFF_TILE_SIZE} />}
       title={formatDuration(durationSeconds)}

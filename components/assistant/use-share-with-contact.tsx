@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFileHandOff } from '@/components/preview/use-file-hand-off';
-import { Button } from '@/components/ui/button';
 import { usePrompts, type MenuOption } from '@/components/ui/prompts';
-import { Sheet } from '@/components/ui/sheet';
 import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { CHAT_APPS, findChatApps, type InstalledChatApp } from '@/lib/assistant/chat-apps';
@@ -11,7 +9,7 @@ import type { Recipient } from '@/lib/assistant/contacts';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Intent } from '@/lib/intent/intent';
 
-import { RecipientRows } from './recipient-rows';
+import { RecipientSheet } from './recipient-sheet';
 
 /** Resolves to `false` when the user backs out. Rejects with an AppError: call it through useRunAction. */
 type ShareWithContact = (files: readonly FileInfo[], intent: Intent) => Promise<boolean>;
@@ -50,16 +48,7 @@ export function useShareWithContact(): ShareWithContact {
     const search = await assistant.contacts.findRecipients(contactQuery);
     if (search.status !== 'found') return null;
     if (search.isCertain && search.recipients.length === 1) return search.recipients[0];
-    const fallbackLabel = t('shareChooseInApp', { app: CHAT_APPS.whatsapp.name });
-    return openSheet<Recipient | null>((closeSheet) => (
-      <Sheet
-        title={t(search.isCertain ? 'whichContact' : 'didYouMean')}
-        onDismiss={closeSheet}
-        footer={<Button label={fallbackLabel} variant="outlined" onPress={() => closeSheet(null)} />}
-      >
-        <RecipientRows recipients={search.recipients} onSelect={closeSheet} />
-      </Sheet>
-    ));
+    return openSheet<Recipient | null>((closeSheet) => <RecipientSheet {...search} onClose={closeSheet} />);
   }
 
   return async (files, intent) => {

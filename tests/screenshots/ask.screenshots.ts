@@ -1,6 +1,6 @@
 import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 
 test('onboarding and limited mode', async ({ page }) => {
   await openApp(page, 'first-run');
@@ -22,12 +22,13 @@ test('Ask', async ({ page }) => {
   await openApp(page);
   await expect(page.getByText('New today')).toBeVisible();
   await captureState(page, 'ask-first-use');
-  for (const request of ['screenshots from last month', 'bijli ka bill', 'big videos']) {
+  const userTexts = ['screenshots from last month', 'bijli ka bill', 'big videos'];
+  for (const request of userTexts) {
     await submitRequest(page, request);
     await expect(page.getByRole('heading', { name: /^\d+ files?$/ })).toBeVisible();
     await pressControl(page, 'Back');
   }
-  await captureState(page, 'ask-history');
+  await captureState(page, 'ask-history', { userTexts });
   await page.evaluate(() =>
     globalThis.almari.runtime.fileIndex.store.setState({
       isScanning: true,
@@ -35,9 +36,10 @@ test('Ask', async ({ page }) => {
       scannedFileCount: 12480,
     }),
   );
-  await captureState(page, 'ask-indexing');
-  await pressControl(page, /^Request language/);
-  await captureState(page, 'ask-language-picker');
+  await captureState(page, 'ask-indexing', { userTexts });
+  await captureSheet(page, 'ask-language-picker', {
+    open: () => pressControl(page, /English$|हिन्दी$|Deutsch$|Français$/),
+  });
 });
 
 test('More', async ({ page }) => {

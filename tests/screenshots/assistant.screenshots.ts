@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { callPhone, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
+import { captureSheet } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 /** Closes the simulated app that a hand-off opened. */
@@ -14,13 +15,13 @@ function returnToAlmari(page: Page): Promise<void> {
 
 async function captureReply(page: Page, name: string, request: string, expectedText: string): Promise<void> {
   await submitRequest(page, request);
-  await captureWhenShown(page, `result-${name}`, expectedText);
+  await captureWhenShown(page, `result-${name}`, expectedText, { userTexts: [request] });
 }
 
 async function captureHandOff(page: Page, name: string, request: string): Promise<void> {
   await submitRequest(page, request);
   await returnToAlmari(page);
-  await captureWhenShown(page, `result-${name}`, /^(Opened|Sent to clock)$/i);
+  await captureWhenShown(page, `result-${name}`, /^(Opened|Sent to clock)$/i, { userTexts: [request] });
 }
 
 test('contacts', async ({ page }) => {
@@ -37,8 +38,14 @@ test('contacts', async ({ page }) => {
 test('sharing a file with a contact', async ({ page }) => {
   await openApp(page, 'contacts-granted');
   await submitRequest(page, 'send the lab report pdf to Priya');
-  await pressControl(page, 'Share');
-  await captureWhenShown(page, 'share-chat-app', 'Telegram');
+  await pressControl(page, 'Cancel');
+  await captureSheet(page, 'share-chat-app', {
+    async open(translate) {
+      await pressControl(page, /…$/);
+      await pressControl(page, translate('Share'));
+      await page.getByText('Telegram').waitFor();
+    },
+  });
   await pressControl(page, 'WhatsApp');
   await captureWhenShown(page, 'share-contact', 'Which contact?');
 });
@@ -47,6 +54,7 @@ test('phone tasks', async ({ page }) => {
   await openApp(page);
   await captureHandOff(page, 'alarm', 'wake me at 6:30 am');
   await captureReply(page, 'alarm-prompt', 'set an alarm', 'When should it ring?');
+  await captureReply(page, 'recurrence', 'wake me every day at 6', 'Nothing was set');
   await captureHandOff(page, 'timer', 'set a timer for 10 minutes');
   await captureReply(page, 'timer-prompt', 'set a timer', 'How long?');
   await captureHandOff(page, 'open-app', 'open WhatsApp');
@@ -64,7 +72,8 @@ test('reminders', async ({ page }) => {
   await captureReply(page, 'reminder-prompt', 'remind me to water the plants', 'Remind you when?');
   await pressControl(page, /1:00/);
   await captureReply(page, 'reminder', 'remind me to pay the electricity bill tomorrow at 6 pm', 'can be late');
-  await pressControl(page, 'See all');
+  await captureReply(page, 'reminders-referral', 'cancel my reminder', 'Your reminders');
+  await pressControl(page, 'Show reminders');
   await captureWhenShown(page, 'reminders', page.getByRole('button', { name: 'Cancel reminder: water the plants' }));
   await pressControl(page, 'Cancel reminder: water the plants');
   await pressControl(page, 'Cancel reminder: pay the electricity bill');

@@ -1,20 +1,31 @@
+import type { Page } from '@playwright/test';
+
 import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 
 const SEARCH_STATES = [
   ['result-grid', 'camera photos', /^\d+ files$/],
   ['result-document', 'bijli ka bill', /^\d+ files?$/],
+  ['result-directories', 'Ladakh photos', 'Folders'],
+  ['result-offered-action', 'bill hatao', /^Are these the files/],
+  ['result-unsure', 'goa', 'Is this what you meant?'],
   ['result-no-match', 'large pdfs in Downloads', 'No files match'],
   ['result-low-confidence', 'delete all photos except the ones from Goa', 'Nothing was changed'],
 ] as const;
+
+/** Presses the button of the result's action, whose label ends with an ellipsis, and waits for its sheet. */
+async function reopenAction(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /…$/ }).click();
+  await page.getByRole('dialog').waitFor();
+}
 
 test('search results', async ({ page }) => {
   await openApp(page);
   for (const [stateName, request, expectedText] of SEARCH_STATES) {
     await submitRequest(page, request);
     await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
-    await captureState(page, stateName);
+    await captureState(page, stateName, { userTexts: [request] });
     await pressControl(page, 'Back');
   }
 });
@@ -27,8 +38,9 @@ test('result list, selection and sheets', async ({ page }) => {
   await pressControl(page, 'Add a filter');
   await captureState(page, 'result-filters');
   await pressControl(page, 'Show files');
-  await pressControl(page, 'Report this reply');
-  await captureState(page, 'result-report');
+  await captureSheet(page, 'result-report', {
+    open: (translate) => pressControl(page, translate('Report this reply')),
+  });
   await pressControl(page, 'Something else');
   await page.getByRole('button', { name: 'Lab report.pdf', exact: true }).click({ delay: 700 });
   await captureState(page, 'result-selection');
@@ -37,19 +49,20 @@ test('result list, selection and sheets', async ({ page }) => {
 test('file actions', async ({ page }) => {
   await openApp(page);
   await submitRequest(page, 'move photos to SD card');
-  await expect(page.getByRole('button', { name: 'Move', exact: true })).toBeVisible();
-  await captureState(page, 'result-confirm');
   await pressControl(page, 'Cancel');
-  await captureState(page, 'result-action-cancelled');
+  await captureState(page, 'result-action-cancelled', { userTexts: ['move photos to SD card'] });
+  await captureSheet(page, 'result-confirm', { open: () => reopenAction(page) });
+  await pressControl(page, 'Cancel');
   await pressControl(page, 'Back');
   await submitRequest(page, 'copy pdfs to the Trips folder');
-  await expect(page.getByText('Where to?')).toBeVisible();
-  await captureState(page, 'result-destination');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.press('Escape');
+  await captureSheet(page, 'result-destination', { open: () => reopenAction(page) });
 });
 
 test('absent SD card', async ({ page }) => {
   await openApp(page, 'no-sd-card');
   await submitRequest(page, 'move pdfs to SD card');
   await expect(page.getByText('There is no SD card in this phone.')).toBeVisible();
-  await captureState(page, 'result-no-sd-card');
+  await captureState(page, 'result-no-sd-card', { userTexts: ['move pdfs to SD card'] });
 });

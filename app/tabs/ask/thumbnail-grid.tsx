@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { FileInfo } from '@/lib/files/file-info';
+import { getFileCategory } from '@/lib/files/file-types';
 
 export const THUMBNAIL_COLUMN_COUNT = 4;
 
@@ -16,6 +17,7 @@ interface ThumbnailGridProps {
   onShowMenu?(file: FileInfo): void;
 }
 
+/** A photo or a video is told by its thumbnail, so only the other files are captioned. */
 export function ThumbnailGrid({ files, onOpen, onShowMenu }: ThumbnailGridProps): ReactElement {
   return (
     <Row wraps align="flex-start" style={styles.grid}>
@@ -28,9 +30,11 @@ export function ThumbnailGrid({ files, onOpen, onShowMenu }: ThumbnailGridProps)
           style={styles.cell}
         >
           <FileThumbnail file={file} size="fill" />
-          <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
-            {file.name}
-          </Text>
+          {!['image', 'video'].includes(getFileCategory(file.name)) && (
+            <Text variant="tiny" color="onSurfaceVariant" numberOfLines={1}>
+              {file.name}
+            </Text>
+          )}
         </Touchable>
       ))}
     </Row>
