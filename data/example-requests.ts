@@ -38,8 +38,8 @@ export const EXAMPLE_REQUESTS: Record<SentenceLanguage, Record<ExampleTopic, str
   },
   de: {
     idCard: 'Mein Ausweis',
-    recentPdfs: 'PDFs dieser Woche',
-    largeVideos: 'Große Videos',
+    recentPdfs: 'PDFs letzte Woche',
+    largeVideos: 'Große WhatsApp-Videos',
     alarm: 'Wecker um 6',
     bill: 'Finde meine Stromrechnung',
     move: 'Verschiebe Fotos auf die SD-Karte',
@@ -49,7 +49,7 @@ export const EXAMPLE_REQUESTS: Record<SentenceLanguage, Record<ExampleTopic, str
   fr: {
     idCard: 'Ma carte d’identité',
     recentPdfs: 'PDF récents',
-    largeVideos: 'Grosses vidéos',
+    largeVideos: 'Grosses vidéos WhatsApp',
     alarm: 'Réveil à 6 h',
     bill: 'Trouve ma facture d’électricité',
     move: 'Déplace les photos vers la carte SD',
