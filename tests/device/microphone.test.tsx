@@ -154,7 +154,7 @@ describe('recorder', () => {
 
     await selectFile(recordings[0].file.name);
 
-    expect(await screen.findByRole('toolbar')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: /^1 selected/ })).toBeOnTheScreen();
   });
 
   test('records, then shows the transcript in the chosen language', async () => {
