@@ -6,6 +6,7 @@ import { addDocKinds, listFirstEntries, readDirectory } from '@/lib/browse/direc
 import { listVisibleEntries, type SortOrder } from '@/lib/browse/sort-files';
 import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
+import { getParentPath } from '@/lib/files/paths';
 
 import { useSettings } from './use-settings';
 
@@ -90,7 +91,10 @@ export function useEntryCount({ path, isDirectory, modifiedAt }: FileInfo): numb
   const { directoryObserver } = useRuntime().services;
   const { showHidden } = useSettings();
   return useQuery({
-    queryKey: ['entryCount', isDirectory && [path, modifiedAt, showHidden]],
+    // A refresh of the parent counts again: two changes within one second, or any on FAT, can leave modifiedAt as it was.
+    queryKey: isDirectory
+      ? ['directory', getParentPath(path), 'entryCount', path, modifiedAt, showHidden]
+      : ['noEntryCount'],
     queryFn: isDirectory ? () => directoryObserver.countEntries(path, showHidden) : skipToken,
   }).data;
 }

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { SectionHeader } from '@/components/ui/section-header';
-import { SPACING } from '@/constants/theme';
+import { BORDER_WIDTH, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme';
 import { useRunAction } from '@/hooks/use-run-action';
 import { insertDateSections, type DateSection } from '@/lib/browse/date-sections';
 import type { ListedFile } from '@/lib/files/file-info';
@@ -20,7 +21,10 @@ const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 160;
 const GRID_INSET = SPACING.md - TILE_PADDING;
 
-type ListItem = ListedFile | DateSection;
+const STICKY_ITEM = 'stickyHeader';
+const STICKY_INDEXES = [0];
+
+type ListItem = ListedFile | DateSection | typeof STICKY_ITEM;
 
 function getItemKey(item: ListItem): string {
   return typeof item === 'string' ? item : item.path;
@@ -42,8 +46,10 @@ interface FileListProps {
   revealedFile?: { path: string };
   /** Scrolls with the list, at full width. */
   header?: ReactElement;
+  /** Follows `header`, and stays at the top edge once it gets there. */
+  stickyHeader?: ReactElement;
   footer?: ReactElement;
-  /** Shown below `header` while `files` is empty. */
+  /** Replaces `footer` while `files` is empty. */
   empty?: ReactElement;
   /** Its label replaces the document kind. */
   getBadgeLabel?(file: ListedFile): string | undefined;
@@ -65,6 +71,7 @@ export function FileList({
   searchText,
   revealedFile,
   header,
+  stickyHeader,
   footer,
   empty,
   getBadgeLabel,
@@ -73,6 +80,7 @@ export function FileList({
   onRefresh,
 }: FileListProps): ReactElement {
   const { t } = useTranslation('fileActions');
+  const styles = useStyles();
   const runAction = useRunAction();
   const { openFile, showFileMenu } = useFileActions({
     canShowInDirectory: showsDirectory,
@@ -82,7 +90,11 @@ export function FileList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const scrollOffsets = useRef(new Map<string, number>());
   const scrolledToFile = useRef<FileListProps['revealedFile']>(undefined);
-  const items: readonly ListItem[] = hasDateSections ? insertDateSections(files) : files;
+  const hasStickyHeader = stickyHeader !== undefined;
+  const items = useMemo((): readonly ListItem[] => {
+    const fileItems = hasDateSections ? insertDateSections(files) : files;
+    return hasStickyHeader ? [STICKY_ITEM, ...fileItems] : fileItems;
+  }, [files, hasDateSections, hasStickyHeader]);
   const isGrid = viewMode === 'grid';
   const gridColumnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(useWindowDimensions().width / MAX_TILE_WIDTH));
   const columnCount = isGrid ? gridColumnCount : 1;
@@ -108,7 +120,10 @@ export function FileList({
   const onOpen = useLatestCallback((file: ListedFile) => openFile(file, files));
   const onShowMenu = useLatestCallback(showFileMenu);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({ item, target }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (item === STICKY_ITEM) {
+      return <View style={target === 'StickyHeader' ? styles.stuckHeader : fullWidthStyle}>{stickyHeader}</View>;
+    }
     if (typeof item === 'string') {
       return (
         <View style={fullWidthStyle}>
@@ -138,7 +153,8 @@ export function FileList({
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={(item) => typeof item}
+      getItemType={(item) => (item === STICKY_ITEM ? item : typeof item)}
+      stickyHeaderIndices={stickyHeader && STICKY_INDEXES}
       numColumns={columnCount}
       overrideItemLayout={(layout, item) => {
         layout.span = typeof item === 'string' ? columnCount : 1;
@@ -148,9 +164,8 @@ export function FileList({
       contentContainerStyle={isGrid ? styles.gridContent : styles.listContent}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={fullWidthStyle}
-      ListFooterComponent={footer}
+      ListFooterComponent={files.length === 0 && empty ? empty : footer}
       ListFooterComponentStyle={fullWidthStyle}
-      ListEmptyComponent={empty && <View style={fullWidthStyle}>{empty}</View>}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshing={isRefreshing}
@@ -162,8 +177,13 @@ export function FileList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  stuckHeader: {
+    borderBottomWidth: BORDER_WIDTH.control,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
   listContent: { paddingBottom: SPACING.md },
   gridContent: { paddingBottom: SPACING.md, paddingHorizontal: GRID_INSET },
   outsideGridInset: { marginHorizontal: -GRID_INSET },
-});
+}));

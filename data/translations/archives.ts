@@ -39,13 +39,13 @@ export const ARCHIVES_MESSAGES = {
   archiveDestination: {
     en: 'Everything goes to {{directory}}',
     hi: 'सब कुछ {{directory}} में जाएगा',
-    de: 'Alles kommt nach {{directory}}',
+    de: 'Ziel: {{directory}}',
     fr: 'Tout ira dans {{directory}}',
   },
   selectionDestination: {
     en: 'The selection goes to {{directory}}',
     hi: 'चुने हुए आइटम {{directory}} में जाएँगे',
-    de: 'Die Auswahl kommt nach {{directory}}',
+    de: 'Ziel der Auswahl: {{directory}}',
     fr: 'La sélection ira dans {{directory}}',
   },
   passwordTitle: { en: 'Password needed', hi: 'पासवर्ड चाहिए', de: 'Passwort nötig', fr: 'Mot de passe requis' },

@@ -33,11 +33,12 @@ test('going up returns to the scroll offset of the parent', async ({ page }) => 
   await expect.poll(() => row.boundingBox()).toEqual(initialBox);
 });
 
-test('Show in folder scrolls to the file', async ({ page }) => {
+test('Show in folder scrolls to the file, below the path', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Search', 'tab');
   await page.getByRole('textbox', { name: 'Search your files' }).fill('wedding album');
   await chooseFileCommand(page, 'Wedding album.zip', 'Show in folder');
   await expect(page.getByRole('tab', { name: 'Browse', selected: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Wedding album.zip', exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { name: 'Download' }).last()).toBeInViewport();
 });

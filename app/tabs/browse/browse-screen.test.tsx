@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FIRST_FILE_COUNT } from '@/lib/browse/directory-listing';
@@ -74,6 +76,18 @@ test('a file that another app is writing is refreshed and stays selected', async
   await selectFile('a.txt');
   phone.writeFiles({ [`${DOWNLOAD}/a.txt`]: { sizeBytes: 2048 } });
   expect(await screen.findByText('1 selected · 2 KB')).toBeOnTheScreen();
+});
+
+test('the entry count of a directory follows a change that keeps its modification time', async () => {
+  const phone = await createTestPhone(FILES);
+  const hostPath = phone.storage.resolveHostPath(`${DOWNLOAD}/Tax`);
+  const { mtime } = fs.statSync(hostPath);
+  const { fileIndex } = await renderBrowse(phone, DOWNLOAD);
+  await screen.findByText(/^1 item/);
+  phone.writeFiles({ [`${DOWNLOAD}/Tax/new.pdf`]: 'new' });
+  fs.utimesSync(hostPath, mtime, mtime);
+  await act(() => fileIndex.recordChanges({ addedPaths: [`${DOWNLOAD}/Tax/new.pdf`] }));
+  expect(await screen.findByText(/^2 items/)).toBeOnTheScreen();
 });
 
 test('indexed rows appear while the disk has not answered', async () => {

@@ -82,20 +82,20 @@ export function BrowseScreen(): ReactElement {
           <Notice icon="eject" text={t('volumeRemoved', { volume: formatVolumeName(removedVolume) })} />
         </View>
       )}
-      {volume.isPathAccessible && (
-        <Breadcrumb
-          volume={volume}
-          directoryPath={directoryPath}
-          onNavigate={openDirectory}
-          controls={<DirectoryControls onCreateDirectory={onCreateDirectory} />}
-        />
-      )}
       {volume.isPathAccessible && volume.readOnly && (
         <View style={styles.notice}>
           <ReadOnlyNotice volume={volume} />
         </View>
       )}
     </>
+  );
+  const breadcrumb = (
+    <Breadcrumb
+      volume={volume}
+      directoryPath={directoryPath}
+      onNavigate={openDirectory}
+      controls={<DirectoryControls onCreateDirectory={onCreateDirectory} />}
+    />
   );
   const placeholder = (
     <DirectoryPlaceholder
@@ -116,7 +116,8 @@ export function BrowseScreen(): ReactElement {
           revealedFile={revealedFile}
           showsDirectory={false}
           header={header}
-          footer={isPartial && files.length > 0 ? <SkeletonRows rowCount={3} /> : undefined}
+          stickyHeader={volume.isPathAccessible ? breadcrumb : undefined}
+          footer={isPartial ? <SkeletonRows rowCount={3} /> : undefined}
           empty={volume.isPathAccessible ? placeholder : <UnexposedDrive />}
           onRefresh={() => Promise.all([storageMonitor.refreshState(), refreshListing()])}
         />
