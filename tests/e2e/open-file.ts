@@ -9,5 +9,5 @@ export async function openFileByName(page: Page, fileName: string, searchText = 
   // Recent can list the same file, in a row that is recycled when the matches arrive.
   await page.getByRole('button', { name: 'Sort by' }).waitFor();
   await pressControl(page, fileName);
-  await page.getByRole('button', { name: 'Back' }).waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).first().waitFor();
 }

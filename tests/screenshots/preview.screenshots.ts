@@ -49,7 +49,10 @@ test('documents and packages', async ({ page }) => {
   await captureWhenShown(page, 'preview-pdf-wrong-password', 'That password is not right. Try again.');
   await pressControl(page, 'Back');
   await captureFile(page, 'text', 'Goa packing list.txt', /Water the tulsi/);
-  await captureFile(page, 'app', 'CityMetro-4.2.0.apk', 'com.example.metro');
+  await openFileByName(page, 'CityMetro-4.2.0.apk');
+  // Android supplies the permission labels, and its stand-in has English ones only.
+  await captureWhenShown(page, 'preview-app', 'com.example.metro', { userTexts: ['Take pictures and videos'] });
+  await pressControl(page, 'Back');
   await captureFile(page, 'unsupported', 'Cover letter.docx', 'Opens in another app');
 });
 
