@@ -5,7 +5,7 @@ import type { OperationRequest } from '@/lib/operations/operation-request';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, openFromMore, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
-import { captureState } from './capture-state';
+import { captureSheet, captureState, type Translate } from './capture-state';
 
 const DOWNLOAD = `${INTERNAL_ROOT}/Download`;
 const FILM = `${DOWNLOAD}/Himalaya documentary.mp4`;
@@ -68,8 +68,7 @@ test('trash', async ({ page }) => {
   await captureState(page, 'trash-items');
 
   await callPhone(page, 'services.fileSystem.writeTextFile', `${INTERNAL_ROOT}/Pictures/Goa/Goa beach 7.jpg`, 'edited');
-  await pressControl(page, 'Goa beach 7.jpg');
-  await captureState(page, 'trash-item-menu');
+  await captureSheet(page, 'trash-item-menu', { open: () => pressControl(page, 'Goa beach 7.jpg') });
   await pressControl(page, /^Restore/);
   await expect(page.getByText('That name is taken')).toBeVisible();
   await captureState(page, 'trash-restore-conflict');
@@ -77,36 +76,41 @@ test('trash', async ({ page }) => {
 
   await longPressFile(page, 'Novel');
   await captureState(page, 'trash-selection');
+  await captureSheet(page, 'trash-delete-forever', { open: (translate) => pressControl(page, translate('Delete forever')) });
   await pressControl(page, 'Delete forever');
-  await captureState(page, 'trash-delete-forever');
-  await pressControl(page, 'Delete forever');
-  await pressControl(page, 'Empty trash');
-  await captureState(page, 'trash-confirm-emptying');
+  await captureSheet(page, 'trash-confirm-emptying', { open: (translate) => pressControl(page, translate('Empty trash')) });
   await pressControl(page, 'Delete forever');
   await expect(page.getByText('The trash is empty')).toBeVisible();
   await captureState(page, 'trash-empty');
 });
 
-test('Confirm sheet', async ({ page }) => {
+test('Confirm sheet and Undo', async ({ page }) => {
+  const pressMessage = (translate: Translate, englishText: string) => pressControl(page, translate(englishText));
+  const moveRequest = {
+    async open(translate: Translate) {
+      await submitRequest(page, 'move photos to SD card');
+      await page.getByRole('dialog').getByRole('button', { name: translate('See all') }).waitFor();
+    },
+    async close(translate: Translate) {
+      await pressMessage(translate, 'Cancel');
+      await pressMessage(translate, 'Back');
+    },
+  };
   await openApp(page);
-  await submitRequest(page, 'move photos to SD card');
-  await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
-  await captureState(page, 'confirm-move');
+  await captureSheet(page, 'confirm-move', moveRequest);
   await pressControl(page, 'See all');
   await captureState(page, 'confirm-see-all');
   await pressControl(page, 'Done');
+  await moveRequest.close((text) => new RegExp(`^${text}$`));
   await callPhone(page, 'storage.updateVolume', SD_ROOT, { freeBytes: 1024 });
-  await expect(page.getByText(/^This needs/)).toBeVisible();
-  await captureState(page, 'confirm-not-enough-space');
-});
+  await captureSheet(page, 'confirm-not-enough-space', moveRequest);
+  await moveRequest.close((text) => new RegExp(`^${text}$`));
 
-test('trashing a directory', async ({ page }) => {
-  await openApp(page);
+  async function chooseTrash(translate: Translate): Promise<void> {
+    await pressControl(page, translate('More actions for Camera'));
+    await pressMessage(translate, 'Trash');
+    await page.getByRole('button', { name: translate('Move to trash') }).waitFor();
+  }
   await openDirectory(page, 'DCIM');
-  await chooseFileCommand(page, 'Camera', 'Trash');
-  await expect(page.getByText('Trash 1 folder?')).toBeVisible();
-  await captureState(page, 'confirm-trash-directory');
-  await pressControl(page, 'Move to trash');
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await captureState(page, 'trash-undo-snackbar');
+  await captureSheet(page, 'confirm-trash-directory', { open: chooseTrash });
 });
