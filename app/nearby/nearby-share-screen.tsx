@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccessGate } from '@/components/access-gate';
 import { Header } from '@/components/ui/header';
+import { FadeIn } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import type { StackScreenProps } from '@/hooks/use-navigation';
@@ -18,7 +19,13 @@ import { SessionView } from './session-view';
 function OpenSharing({ sources }: { sources: SendSources | undefined }): ReactElement {
   const status = useOpenSharing();
   const session = useNearbySession();
-  if (session) return <SessionView session={session} />;
+  if (session) {
+    return (
+      <FadeIn key={session.phase} style={{ flex: 1 }}>
+        <SessionView session={session} />
+      </FadeIn>
+    );
+  }
   if (!status) return <SkeletonRows rowCount={3} />;
   if (status.availability !== 'ready') return <AvailabilityGate availability={status.availability} />;
   return sources ? <PeerList sources={sources} peers={status.peers} /> : <ReceiveIdle deviceName={status.deviceName} />;

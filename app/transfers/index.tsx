@@ -6,6 +6,7 @@ import { NotificationNotice } from '@/components/operations/notification-notice'
 import { useOperationFeedback } from '@/components/operations/use-operation-feedback';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { FadeIn } from '@/components/ui/motion';
 import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -14,7 +15,7 @@ import { useOpenSheet } from '@/contexts/sheets';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useOperations } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
-import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
+import { isOperationActive, isOperationComplete, type FileOperation } from '@/lib/operations/operation';
 
 import { FailedOperationCard, FinishedOperationRow } from './finished-operations';
 import { OperationDetailsSheet, type OperationCommand } from './operation-details-sheet';
@@ -29,7 +30,7 @@ function useShowDetails(): (operation: FileOperation) => void {
   return (operation) =>
     runAction(async () => {
       const { id, destinationDirectory } = operation;
-      const steps = await operationEngine.listSteps(id);
+      const steps = isOperationComplete(operation) ? [] : await operationEngine.listSteps(id);
       const command = await openSheet<OperationCommand>((closeSheet) => (
         <OperationDetailsSheet operation={operation} steps={steps} onClose={closeSheet} />
       ));
@@ -52,7 +53,11 @@ function ActiveSections({ operations }: { operations: FileOperation[] }): ReactE
       {Object.entries(titlesByState).flatMap(([state, title]) => {
         const cards = operations
           .filter((operation) => operation.state === state)
-          .map((operation) => <ActiveOperationCard key={operation.id} operation={operation} />);
+          .map((operation) => (
+            <FadeIn key={operation.id}>
+              <ActiveOperationCard operation={operation} />
+            </FadeIn>
+          ));
         return cards.length > 0 ? [<SectionHeader key={state} title={title} />, ...cards] : [];
       })}
     </>
@@ -78,7 +83,9 @@ function FinishedSection({ operations }: { operations: FileOperation[] }): React
     <>
       <SectionHeader title={t('finished')} action={others.length > 0 ? clearAction : undefined} />
       {failures.map((operation) => (
-        <FailedOperationCard key={operation.id} operation={operation} onShowDetails={showDetails} />
+        <FadeIn key={operation.id}>
+          <FailedOperationCard operation={operation} onShowDetails={showDetails} />
+        </FadeIn>
       ))}
       <FullBleed>
         {others.map((operation) => (

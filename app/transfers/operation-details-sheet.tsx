@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useOperationDescriber } from '@/hooks/use-operations';
 import { useVolumes } from '@/hooks/use-storage';
 import { getParentPath } from '@/lib/files/paths';
-import type { FileOperation } from '@/lib/operations/operation';
+import { isOperationComplete, type FileOperation } from '@/lib/operations/operation';
 import { isDirectoryStep, type Step } from '@/lib/operations/step';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
@@ -62,7 +62,6 @@ export function OperationDetailsSheet({ operation, steps, onClose }: OperationDe
   const destination = getDestination(operation, volumes);
   const areVolumesMounted = operation.rootPaths.every((rootPath) => findVolumeOfPath(volumes, rootPath));
   const unfinishedSteps = steps.filter((step) => step.state !== 'done' && !isDirectoryStep(step));
-  const isComplete = operation.state === 'done' && operation.skippedFileCount === 0;
   const commands = [
     { command: 'dismiss', label: t('dismiss'), isOffered: true },
     {
@@ -92,7 +91,7 @@ export function OperationDetailsSheet({ operation, steps, onClose }: OperationDe
         />
       }
     >
-      <Text variant="label">{isComplete ? getSummary(operation) : getProblem(operation)}</Text>
+      <Text variant="label">{isOperationComplete(operation) ? getSummary(operation) : getProblem(operation)}</Text>
       {unfinishedSteps.length > 0 && <UnfinishedFiles steps={unfinishedSteps} />}
     </Sheet>
   );

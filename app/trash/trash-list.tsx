@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileRow } from '@/components/files/file-row';
+import { useFormatParentName } from '@/components/files/use-file-description';
 import type { FileSelection } from '@/components/files/use-file-selection';
 import { NotificationNotice } from '@/components/operations/notification-notice';
 import { Badge } from '@/components/ui/badge';
@@ -13,8 +14,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
-import { getParentPath } from '@/lib/files/paths';
 import { REMINDER_LEAD_DAYS } from '@/lib/trash/expiry-reminder';
 import { getTrashedFile, type TrashItem } from '@/lib/trash/trash-item';
 import type { TrashListing } from '@/lib/trash/trash-listing';
@@ -57,8 +56,8 @@ function SummaryCard({ listing: { items, sizeBytes }, selection, actions }: Tras
 
 export function TrashList({ listing, selection, actions }: TrashListProps): ReactElement {
   const { t } = useTranslation(['trash', 'common']);
-  const { formatBytes, formatDirectory } = useFormatters();
-  const volumes = useVolumes();
+  const { formatBytes } = useFormatters();
+  const formatParentName = useFormatParentName();
 
   function renderHeader(dayCount: number): ReactElement {
     const badge = dayCount <= REMINDER_LEAD_DAYS && <Badge label={t('expiresSoon')} accent="red" />;
@@ -67,8 +66,8 @@ export function TrashList({ listing, selection, actions }: TrashListProps): Reac
 
   function renderItem(item: TrashItem): ReactElement {
     const file = getTrashedFile(item);
-    const facts = [formatBytes(item.sizeBytes), formatDirectory(getParentPath(item.originalPath), volumes)];
-    if (item.isDirectory) facts.unshift(t('common:fileCount', { count: item.fileCount }));
+    const facts = [formatParentName(item.originalPath), formatBytes(item.sizeBytes)];
+    if (item.isDirectory) facts.push(t('common:fileCount', { count: item.fileCount }));
     const showMenu = (): void => void actions.showItemMenu(item);
     return (
       <FileRow

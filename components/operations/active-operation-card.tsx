@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ButtonProps } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -37,7 +38,7 @@ export function ActiveOperationCard({ operation }: { operation: FileOperation })
       <Row gap="ms">
         <OperationTile operation={operation} />
         <Column isFlexible>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {getTitle(operation)}
           </Text>
           {destination !== '' && (
@@ -46,14 +47,20 @@ export function ActiveOperationCard({ operation }: { operation: FileOperation })
             </Text>
           )}
         </Column>
-        <Text variant="title">{formatPercent(Math.floor(100 * ratio) / 100)}</Text>
       </Row>
-      <Column gap="sm">
-        <ProgressBar
-          ratio={ratio}
-          label={getTitle(operation)}
-          accent={operation.state === 'paused' ? 'grey' : undefined}
-        />
+      <Column gap="xs">
+        <Row gap="ms">
+          <Column isFlexible>
+            <ProgressBar
+              ratio={ratio}
+              label={getTitle(operation)}
+              accent={operation.state === 'paused' ? 'grey' : undefined}
+            />
+          </Column>
+          <Text variant="title" style={styles.percent}>
+            {formatPercent(Math.floor(100 * ratio) / 100)}
+          </Text>
+        </Row>
         <Text variant="caption" color="onSurfaceVariant">
           {getProgress(operation)}
         </Text>
@@ -62,3 +69,6 @@ export function ActiveOperationCard({ operation }: { operation: FileOperation })
     </Card>
   );
 }
+
+// A fixed width keeps the bar from changing its length with each digit.
+const styles = StyleSheet.create({ percent: { minWidth: 60, textAlign: 'right' } });

@@ -2,10 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ButtonRow } from '@/components/ui/button-row';
-import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { CloseSheet } from '@/contexts/sheets';
 import { useFormatters } from '@/hooks/use-locale';
@@ -15,7 +15,8 @@ import type { FileInfo } from '@/lib/files/file-info';
 import { collectChosenFiles, type ChosenFiles, type SelectionFacts } from './chosen-files';
 import { ConfirmSummary } from './confirm-summary';
 import { FileChecklist } from './file-checklist';
-import type { FileGroup, GroupAssignment, GroupedFiles } from './file-groups';
+import type { GroupAssignment, GroupedFiles } from './file-groups';
+import { GroupChips } from './group-chips';
 import { SingleFile, ThumbnailStrip } from './thumbnail-strip';
 
 export interface Confirmation {
@@ -37,33 +38,6 @@ interface ConfirmSheetProps extends Confirmation {
   grouping: GroupedFiles;
   initialChoice: ChosenFiles;
   onClose: CloseSheet<FileInfo[]>;
-}
-
-interface GroupChipsProps {
-  groups: FileGroup[];
-  deselectedPaths: ReadonlySet<string>;
-  onChange(files: readonly FileInfo[], isSelected: boolean): void;
-}
-
-function GroupChips({ groups, deselectedPaths, onChange }: GroupChipsProps): ReactElement {
-  const { formatNumber } = useFormatters();
-  return (
-    <Row gap="sm" wraps>
-      {groups.map(({ label, files }) => {
-        const selectedCount = files.filter((file) => !deselectedPaths.has(file.path)).length;
-        const selectedIcon = selectedCount === files.length ? 'check-box' : 'indeterminate-check-box';
-        return (
-          <Chip
-            key={label}
-            label={`${label} · ${formatNumber(selectedCount || files.length)}`}
-            icon={selectedCount > 0 ? selectedIcon : 'check-box-outline-blank'}
-            isSelected={selectedCount > 0}
-            onPress={() => onChange(files, selectedCount === 0)}
-          />
-        );
-      })}
-    </Row>
-  );
 }
 
 /** Shows exactly which files an action will use, and lets the user leave some out. */
@@ -140,10 +114,13 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
       }
     >
       {filterLabels.length > 0 && (
-        <Row gap="sm" wraps>
-          {filterLabels.map((label) => (
-            <Chip key={label} label={label} icon="filter-list" />
-          ))}
+        <Row gap="sm">
+          <Icon name="filter-list" color="primary" size={20} />
+          <Column isFlexible>
+            <Text variant="captionStrong" color="primary">
+              {filterLabels.join(' · ')}
+            </Text>
+          </Column>
         </Row>
       )}
       {(grouping.groups.length > 1 || grouping.deselectedPaths.size > 0) && (

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { FadeIn } from '@/components/ui/motion';
 import { FullBleed } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
@@ -30,12 +31,14 @@ function ComparedFile({ label, file, other }: { label: string; file: FileInfo; o
     <Row gap="ms" accessible>
       <FileThumbnail file={file} />
       <Column isFlexible>
-        <Text variant="label">{label}</Text>
+        <Row gap="sm" wraps>
+          <Text variant="label">{label}</Text>
+          {isNewer && <Badge label={t('newer')} accent="green" />}
+        </Row>
         <Text variant="caption" color="onSurfaceVariant">
           {file.modifiedAt > 0 ? `${sizeText} · ${formatDateTime(file.modifiedAt)}` : sizeText}
         </Text>
       </Column>
-      {isNewer && <Badge label={t('newer')} accent="green" />}
     </Row>
   );
 }
@@ -84,10 +87,12 @@ export function ConflictSheet({ conflicts, onClose }: ConflictSheetProps): React
       onDismiss={onClose}
       footer={<Button label={t('common:cancel')} variant="outlined" onPress={() => onClose()} />}
     >
-      <Card variant="primary">
-        <ComparedFile label={t('conflictExisting')} file={existing} other={source} />
-        <ComparedFile label={t('conflictIncoming')} file={source} other={existing} />
-      </Card>
+      <FadeIn key={existing.path}>
+        <Card variant="primary">
+          <ComparedFile label={t('conflictExisting')} file={existing} other={source} />
+          <ComparedFile label={t('conflictIncoming')} file={source} other={existing} />
+        </Card>
+      </FadeIn>
       <FullBleed>
         {remainingCount > 1 && (
           <ListRow

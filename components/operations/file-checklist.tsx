@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { FileThumbnail } from '@/components/files/file-thumbnail';
+import { useFormatParentName } from '@/components/files/use-file-description';
 import { CheckMark } from '@/components/ui/check-mark';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getParentPath } from '@/lib/files/paths';
 
 interface FileChecklistProps {
   files: readonly FileInfo[];
@@ -16,8 +15,8 @@ interface FileChecklistProps {
 }
 
 export function FileChecklist({ files, deselectedPaths, onChange }: FileChecklistProps): ReactElement {
-  const { formatBytes, formatDirectory } = useFormatters();
-  const volumes = useVolumes();
+  const { formatBytes } = useFormatters();
+  const formatParentName = useFormatParentName();
   return (
     <FlashList
       data={files}
@@ -30,7 +29,7 @@ export function FileChecklist({ files, deselectedPaths, onChange }: FileChecklis
             role="checkbox"
             aria-checked={isSelected}
             title={file.name}
-            subtitle={`${formatBytes(file.sizeBytes)} · ${formatDirectory(getParentPath(file.path), volumes)}`}
+            subtitle={`${formatParentName(file.path)} · ${formatBytes(file.sizeBytes)}`}
             leading={<FileThumbnail file={file} />}
             trailing={<CheckMark isChecked={isSelected} />}
             onPress={() => onChange([file], !isSelected)}

@@ -39,8 +39,12 @@ export async function groupFiles(
   if (groups.length <= MAX_GROUP_COUNT) return { groups, deselectedPaths };
 
   // A group that starts deselected keeps its own chip: that is how the user learns that it is left out.
-  const foldedGroups = groups.slice(MAX_GROUP_COUNT - 1).filter((group) => !deselectedPaths.has(group.files[0].path));
-  const keptGroups = groups.filter((group) => !foldedGroups.includes(group));
-  const otherGroup = { label: otherLabel, files: foldedGroups.flatMap((group) => group.files) };
-  return { groups: foldedGroups.length > 0 ? [...keptGroups, otherGroup] : keptGroups, deselectedPaths };
+  const keptGroups = groups.slice(0, MAX_GROUP_COUNT - 1);
+  const foldedFiles: FileInfo[] = [];
+  for (const group of groups.slice(MAX_GROUP_COUNT - 1)) {
+    if (deselectedPaths.has(group.files[0].path)) keptGroups.push(group);
+    else for (const file of group.files) foldedFiles.push(file);
+  }
+  const otherGroup = { label: otherLabel, files: foldedFiles };
+  return { groups: foldedFiles.length > 0 ? [...keptGroups, otherGroup] : keptGroups, deselectedPaths };
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatParentName } from '@/components/files/use-file-description';
 import { useOpenSheet } from '@/contexts/sheets';
-import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
-import { getBaseName, getParentPath } from '@/lib/files/paths';
 
 import { collectChosenFiles } from './chosen-files';
 import { ConfirmSheet, type Confirmation } from './confirm-sheet';
@@ -13,15 +11,9 @@ import { groupFiles, type GroupAssignment } from './file-groups';
 /** Returns a function that opens the Confirm sheet and resolves to the chosen files, or `undefined` on Cancel. */
 export function useConfirmFiles(): (confirmation: Confirmation) => Promise<FileInfo[] | undefined> {
   const { t } = useTranslation('transfers');
-  const { formatVolumeName } = useFormatters();
-  const volumes = useVolumes();
+  const formatParentName = useFormatParentName();
   const openSheet = useOpenSheet();
-
-  function getDirectoryGroup(file: FileInfo): GroupAssignment {
-    const directoryPath = getParentPath(file.path);
-    const volume = volumes.find(({ rootPath }) => rootPath === directoryPath);
-    return { label: volume ? formatVolumeName(volume) : getBaseName(directoryPath) };
-  }
+  const getDirectoryGroup = (file: FileInfo): GroupAssignment => ({ label: formatParentName(file.path) });
 
   return async (confirmation) => {
     const { files, getGroup, getFacts } = confirmation;

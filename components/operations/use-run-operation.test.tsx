@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { Providers } from '@/app/providers';
 import { Button } from '@/components/ui/button';
@@ -92,6 +92,15 @@ test('one choice can be applied to all conflicts', async () => {
 
   await screen.findByText('Moved 2 files');
   expect(readFiles(TARGET)).toEqual({ 'a.txt': 'aaa', 'b.txt': 'bb' });
+});
+
+test('skipping every conflict is told apart from Cancel', async () => {
+  const onSkipAll = jest.fn();
+  await startFlow({ ...FILES, [`${TARGET}/a.txt`]: 'old' }, createTransferRequest('move', [A], TARGET), { onSkipAll });
+
+  await pressControl('Skip');
+
+  await waitFor(() => expect(onSkipAll).toHaveBeenCalled());
 });
 
 test('the valid name of a file is offered before it moves', async () => {

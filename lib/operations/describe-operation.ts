@@ -16,7 +16,7 @@ export interface OperationDescriber {
   getDestination(operation: FileOperation, volumes: readonly Volume[]): string;
   /** "819 MB of 2 GB · 62 MB/s · 20 s left". */
   getProgress(operation: FileOperation): string;
-  /** "48 files · 96 MB · 9:20 am". */
+  /** "48 files · 96 MB · 9:20 am", without the count where the title has it. */
   getSummary(operation: FileOperation): string;
   /** What a stopped operation did, and what it left untouched. */
   getOutcome(operation: FileOperation): string;
@@ -24,14 +24,18 @@ export interface OperationDescriber {
   getProblem(operation: FileOperation): string;
 }
 
+function hasOnlyFiles({ subject, itemCount, fileCount }: FileOperation): boolean {
+  return itemCount === fileCount && !subject.isDirectory;
+}
+
 export function createOperationDescriber(i18n: I18n, formatters: Formatters): OperationDescriber {
   const t = i18n.getFixedT(null, ['transfers', 'common']);
   const { formatBytes, formatDirectory, formatDuration, formatErrorDetails } = formatters;
 
-  function getSubject({ subject, itemCount, fileCount }: FileOperation): string {
+  function getSubject(operation: FileOperation): string {
+    const { subject, itemCount } = operation;
     if (itemCount === 1) return parseEntryName(subject.name)?.originalName ?? subject.name;
-    const hasOnlyFiles = itemCount === fileCount && !subject.isDirectory;
-    return t(hasOnlyFiles ? 'common:fileCount' : 'common:itemCount', { count: itemCount });
+    return t(hasOnlyFiles(operation) ? 'common:fileCount' : 'common:itemCount', { count: itemCount });
   }
 
   function getOutcome({ state, fileCount, doneFileCount, skippedFileCount }: FileOperation): string {
@@ -63,12 +67,12 @@ export function createOperationDescriber(i18n: I18n, formatters: Formatters): Op
       }
       return parts.join(PART_SEPARATOR);
     },
-    getSummary: ({ doneFileCount, doneBytes, finishedAt, createdAt }) =>
-      [
-        t('common:fileCount', { count: doneFileCount }),
-        formatBytes(doneBytes),
-        formatters.formatRecentDate(finishedAt ?? createdAt),
-      ].join(PART_SEPARATOR),
+    getSummary(operation) {
+      const { doneFileCount, doneBytes, finishedAt, createdAt } = operation;
+      const parts = [formatBytes(doneBytes), formatters.formatRecentDate(finishedAt ?? createdAt)];
+      if (!hasOnlyFiles(operation)) parts.unshift(t('common:fileCount', { count: doneFileCount }));
+      return parts.join(PART_SEPARATOR);
+    },
     getOutcome,
     getProblem: (operation) =>
       [operation.error && formatErrorDetails(operation.error), getOutcome(operation)].filter(Boolean).join(' '),

@@ -53,6 +53,11 @@ export function isOperationActive({ state }: FileOperation): boolean {
   return state === 'queued' || state === 'running' || state === 'paused';
 }
 
+/** Returns whether every file was done. */
+export function isOperationComplete({ state, skippedFileCount }: FileOperation): boolean {
+  return state === 'done' && skippedFileCount === 0;
+}
+
 export function canPauseOperation({ state, writesBytes, task }: FileOperation): boolean {
   return state === 'running' && writesBytes && task === null;
 }

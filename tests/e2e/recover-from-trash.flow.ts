@@ -30,7 +30,10 @@ async function recoverFromTrash(page: Page, language: UiLanguage): Promise<void>
   async function trashRow(path: string): Promise<void> {
     await longPressFile(page, getBaseName(path));
     await pressMessage('Trash');
-    await page.getByRole('dialog').getByRole('button', { name: translate('Move to trash') }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: translate('Move to trash') })
+      .click();
     await expect.poll(() => callPhone(page, 'services.fileSystem.getFileInfo', path)).toBeNull();
   }
 

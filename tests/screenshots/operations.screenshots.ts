@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { INTERNAL_ROOT, SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import type { OperationRequest } from '@/lib/operations/operation-request';
-import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
+import { longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, openFromMore, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 import { captureSheet, captureState, type Translate } from './capture-state';
@@ -22,6 +22,13 @@ async function runRequest(page: Page, request: OperationRequest): Promise<void> 
     (id) => globalThis.almari.runtime.operationEngine.waitForOperation(id),
     await startRequest(page, request),
   );
+}
+
+function restoreAll(page: Page): Promise<unknown> {
+  return page.evaluate(async () => {
+    const { operationEngine, trash } = globalThis.almari.runtime;
+    await operationEngine.runOperation({ kind: 'restore', items: await trash.listItems() });
+  });
 }
 
 test('transfers', async ({ page }) => {
@@ -76,9 +83,13 @@ test('trash', async ({ page }) => {
 
   await longPressFile(page, 'Novel');
   await captureState(page, 'trash-selection');
-  await captureSheet(page, 'trash-delete-forever', { open: (translate) => pressControl(page, translate('Delete forever')) });
+  await captureSheet(page, 'trash-delete-forever', {
+    open: (translate) => pressControl(page, translate('Delete forever')),
+  });
   await pressControl(page, 'Delete forever');
-  await captureSheet(page, 'trash-confirm-emptying', { open: (translate) => pressControl(page, translate('Empty trash')) });
+  await captureSheet(page, 'trash-confirm-emptying', {
+    open: (translate) => pressControl(page, translate('Empty trash')),
+  });
   await pressControl(page, 'Delete forever');
   await expect(page.getByText('The trash is empty')).toBeVisible();
   await captureState(page, 'trash-empty');
@@ -89,7 +100,10 @@ test('Confirm sheet and Undo', async ({ page }) => {
   const moveRequest = {
     async open(translate: Translate) {
       await submitRequest(page, 'move photos to SD card');
-      await page.getByRole('dialog').getByRole('button', { name: translate('See all') }).waitFor();
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: translate('See all') })
+        .waitFor();
     },
     async close(translate: Translate) {
       await pressMessage(translate, 'Cancel');
@@ -107,10 +121,20 @@ test('Confirm sheet and Undo', async ({ page }) => {
   await moveRequest.close((text) => new RegExp(`^${text}$`));
 
   async function chooseTrash(translate: Translate): Promise<void> {
-    await pressControl(page, translate('More actions for Camera'));
+    await pressControl(page, new RegExp(`(?=.*Novel)(?:${translate('More actions for Novel').source})`));
     await pressMessage(translate, 'Trash');
     await page.getByRole('button', { name: translate('Move to trash') }).waitFor();
   }
-  await openDirectory(page, 'DCIM');
+  await openDirectory(page, 'Documents');
   await captureSheet(page, 'confirm-trash-directory', { open: chooseTrash });
+  await pressControl(page, 'Cancel');
+  await captureSheet(page, 'trash-undo-snackbar', {
+    async open(translate) {
+      await chooseTrash(translate);
+      await pressMessage(translate, 'Move to trash');
+      await page.getByRole('button', { name: translate('Undo') }).waitFor();
+    },
+    // The snackbar can time out during the capture.
+    close: () => restoreAll(page),
+  });
 });

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/stack';
+import { useFormatters } from '@/hooks/use-locale';
+import type { FileInfo } from '@/lib/files/file-info';
+
+import type { FileGroup } from './file-groups';
+
+interface GroupChipsProps {
+  groups: FileGroup[];
+  deselectedPaths: ReadonlySet<string>;
+  onChange(files: readonly FileInfo[], isSelected: boolean): void;
+}
+
+export function GroupChips({ groups, deselectedPaths, onChange }: GroupChipsProps): ReactElement {
+  const { formatNumber } = useFormatters();
+  return (
+    <Row gap="sm" wraps>
+      {groups.map(({ label, files }) => {
+        const selectedCount = files.filter((file) => !deselectedPaths.has(file.path)).length;
+        const selectedIcon = selectedCount === files.length ? 'check-box' : 'indeterminate-check-box';
+        return (
+          <Chip
+            key={label}
+            label={`${label} · ${formatNumber(selectedCount || files.length)}`}
+            icon={selectedCount > 0 ? selectedIcon : 'check-box-outline-blank'}
+            isSelected={selectedCount > 0}
+            onPress={() => onChange(files, selectedCount === 0)}
+          />
+        );
+      })}
+    </Row>
+  );
+}
