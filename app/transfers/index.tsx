@@ -22,14 +22,13 @@ import { OperationDetailsSheet, type OperationCommand } from './operation-detail
 
 function useShowDetails(): (operation: FileOperation) => void {
   const { operationEngine } = useRuntime();
-  const navigation = useStackNavigation();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
-  const { undoOperation } = useOperationFeedback();
+  const { undoOperation, showOutput } = useOperationFeedback();
 
   return (operation) =>
     runAction(async () => {
-      const { id, destinationDirectory } = operation;
+      const { id } = operation;
       const steps = isOperationComplete(operation) ? [] : await operationEngine.listSteps(id);
       const command = await openSheet<OperationCommand>((closeSheet) => (
         <OperationDetailsSheet operation={operation} steps={steps} onClose={closeSheet} />
@@ -37,9 +36,7 @@ function useShowDetails(): (operation: FileOperation) => void {
       if (command === 'retry') operationEngine.retryOperation(id);
       if (command === 'undo') undoOperation(id);
       if (command === 'dismiss') await operationEngine.dismissOperation(id);
-      if (command === 'showDirectory' && destinationDirectory) {
-        navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: destinationDirectory } });
-      }
+      if (command === 'showDirectory') showOutput(operation);
     });
 }
 

@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useOperationDescriber } from '@/hooks/use-operations';
 import { useVolumes } from '@/hooks/use-storage';
 import { getParentPath } from '@/lib/files/paths';
-import { isOperationComplete, type FileOperation } from '@/lib/operations/operation';
+import { hasOutput, isOperationComplete, type FileOperation } from '@/lib/operations/operation';
 import { isDirectoryStep, type Step } from '@/lib/operations/step';
 import { findVolumeOfPath } from '@/lib/volumes/volume';
 
@@ -67,7 +67,7 @@ export function OperationDetailsSheet({ operation, steps, onClose }: OperationDe
     {
       command: 'showDirectory',
       label: t('showDirectory'),
-      isOffered: areVolumesMounted && operation.destinationDirectory !== null && operation.doneFileCount > 0,
+      isOffered: areVolumesMounted && hasOutput(operation),
     },
     { command: 'undo', label: t('undoChanges'), isOffered: areVolumesMounted && operation.canUndo },
     { command: 'retry', label: t('common:retry'), isOffered: operationEngine.offersRetry(operation) },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectFile } from '@/tests/utilities/file-lists';
 import { createEngineFixture, DOWNLOAD } from '@/tests/utilities/operations';
@@ -35,6 +35,16 @@ test('only the selected items are restored', async () => {
 
   await screen.findByText('in 1 item');
   expect(readFiles(DOWNLOAD)).toEqual({ 'b.txt': 'b' });
+});
+
+test('Show folder leads to a restored file', async () => {
+  await renderFilledTrash();
+  await pressControl('a.txt');
+  await pressControl(/^Restore/);
+
+  await pressControl('Show folder');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'a.txt' })).toBeOnTheScreen());
 });
 
 test('emptying the trash asks first, then deletes everything', async () => {

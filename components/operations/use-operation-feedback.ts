@@ -5,7 +5,7 @@ import { useShowSnackbar, type SnackbarMessage } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useOperationDescriber } from '@/hooks/use-operations';
 import { useRunAction } from '@/hooks/use-run-action';
-import type { FileOperation } from '@/lib/operations/operation';
+import { hasOutput, type FileOperation } from '@/lib/operations/operation';
 
 /** Work that ends sooner than this shows only its result. */
 const PROGRESS_DELAY_MS = 600;
@@ -16,6 +16,8 @@ interface OperationFeedback {
   /** Says that the files are being checked, if `work` takes long enough to be noticed. */
   followPreparation<Result>(work: Promise<Result>): Promise<Result>;
   undoOperation(operationId: string): void;
+  /** Opens Browse at the first file or directory that the operation wrote. */
+  showOutput(operation: FileOperation): void;
 }
 
 export function useOperationFeedback(): OperationFeedback {
@@ -27,13 +29,25 @@ export function useOperationFeedback(): OperationFeedback {
   const { getTitle, getOutcome, getProblem } = useOperationDescriber();
   const viewAction = { label: t('view'), onPress: () => navigation.navigate('Transfers') };
 
-  function showResult(operation: FileOperation, offersUndo: boolean): void {
+  function showOutput({ id, destinationDirectory }: FileOperation): void {
+    runAction(async () => {
+      const [revealedPath] = await operationEngine.listOutputPaths(id);
+      const params = revealedPath ? { revealedPath } : { directoryPath: destinationDirectory ?? undefined };
+      navigation.popTo('Tabs', { screen: 'Browse', params });
+    });
+  }
+
+  function getResultAction(operation: FileOperation): SnackbarMessage['action'] {
+    if (operation.canUndo) return { label: t('common:undo'), onPress: () => undoOperation(operation.id) };
+    return hasOutput(operation) ? { label: t('showDirectory'), onPress: () => showOutput(operation) } : undefined;
+  }
+
+  function showResult(operation: FileOperation, offersAction: boolean): void {
     if (operation.state === 'failed') showSnackbar({ text: getProblem(operation), action: viewAction });
     if (operation.state !== 'done') return;
-    const undoAction = { label: t('common:undo'), onPress: () => undoOperation(operation.id) };
     showSnackbar({
       text: operation.skippedFileCount > 0 ? `${getTitle(operation)}. ${getOutcome(operation)}` : getTitle(operation),
-      action: offersUndo && operation.canUndo ? undoAction : undefined,
+      action: offersAction ? getResultAction(operation) : undefined,
     });
   }
 
@@ -42,12 +56,12 @@ export function useOperationFeedback(): OperationFeedback {
     return work.finally(() => clearTimeout(timer));
   }
 
-  async function followOperation(operationId: string, offersUndo = true): Promise<FileOperation> {
+  async function followOperation(operationId: string, offersAction = true): Promise<FileOperation> {
     const operation = await showMessageWhenSlow(operationEngine.waitForOperation(operationId), () => ({
       text: getTitle(operationEngine.getOperation(operationId)),
       action: viewAction,
     }));
-    showResult(operation, offersUndo);
+    showResult(operation, offersAction);
     return operation;
   }
 
@@ -59,5 +73,6 @@ export function useOperationFeedback(): OperationFeedback {
     followOperation,
     followPreparation: (work) => showMessageWhenSlow(work, () => ({ text: t('preparing') })),
     undoOperation,
+    showOutput,
   };
 }

@@ -58,6 +58,11 @@ export function isOperationComplete({ state, skippedFileCount }: FileOperation):
   return state === 'done' && skippedFileCount === 0;
 }
 
+/** Returns whether the operation has put files somewhere that Browse can show. */
+export function hasOutput({ kind, destinationDirectory, doneFileCount }: FileOperation): boolean {
+  return (destinationDirectory !== null || kind === 'restore') && doneFileCount > 0;
+}
+
 export function canPauseOperation({ state, writesBytes, task }: FileOperation): boolean {
   return state === 'running' && writesBytes && task === null;
 }
