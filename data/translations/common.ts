@@ -90,7 +90,7 @@ export const COMMON_MESSAGES = {
   megabytes: { en: '{{value}}\u00a0MB', hi: '{{value}}\u00a0MB', de: '{{value}}\u00a0MB', fr: '{{value}}\u00a0Mo' },
   gigabytes: { en: '{{value}}\u00a0GB', hi: '{{value}}\u00a0GB', de: '{{value}}\u00a0GB', fr: '{{value}}\u00a0Go' },
   terabytes: { en: '{{value}}\u00a0TB', hi: '{{value}}\u00a0TB', de: '{{value}}\u00a0TB', fr: '{{value}}\u00a0To' },
-  hours: { en: '{{value}} h', hi: '{{value}} घं.', de: '{{value}} Std.', fr: '{{value}} h' },
-  minutes: { en: '{{value}} min', hi: '{{value}} मि.', de: '{{value}} Min.', fr: '{{value}} min' },
-  seconds: { en: '{{value}} s', hi: '{{value}} से.', de: '{{value}} Sek.', fr: '{{value}} s' },
+  hours: { en: '{{value}}\u00a0h', hi: '{{value}}\u00a0घं.', de: '{{value}}\u00a0Std.', fr: '{{value}}\u00a0h' },
+  minutes: { en: '{{value}}\u00a0min', hi: '{{value}}\u00a0मि.', de: '{{value}}\u00a0Min.', fr: '{{value}}\u00a0min' },
+  seconds: { en: '{{value}}\u00a0s', hi: '{{value}}\u00a0से.', de: '{{value}}\u00a0Sek.', fr: '{{value}}\u00a0s' },
 } as const satisfies Catalog;

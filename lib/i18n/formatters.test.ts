@@ -21,9 +21,9 @@ test.each([
 });
 
 test.each([
-  [0, '0 s'],
-  [80, '1 min 20 s'],
-  [15_130, '4 h 12 min'],
+  [0, '0\u00a0s'],
+  [80, '1\u00a0min 20\u00a0s'],
+  [15_130, '4\u00a0h 12\u00a0min'],
 ])('%d seconds are formatted as "%s"', (durationSeconds, expectedText) => {
   expect(getFormatters('en').formatDuration(durationSeconds)).toBe(expectedText);
 });
