@@ -2,7 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(path.dirname(module.filename));
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.watchFolders = [path.resolve(config.projectRoot, '..')];
 // Without this, every file that the simulated phone or a test writes would trigger a refresh.
 config.resolver.blockList = ['dev/.phone', '.cache', 'screenshots', 'test-results'].map(
