@@ -6,6 +6,7 @@ import { App } from '@/app/app';
 import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 
 import { connectToPhone } from './browser/connect-to-phone';
+import { keepHiddenScreensLaidOut } from './browser/keep-hidden-screens-laid-out';
 import { showSystemDialog } from './browser/show-system-dialog';
 import { browserViews } from './browser/views';
 
@@ -20,4 +21,5 @@ async function createPreviewRuntime(): Promise<Runtime> {
 
 const runtimePromise = createPreviewRuntime();
 
+keepHiddenScreensLaidOut();
 registerRootComponent(() => <App runtimePromise={runtimePromise} nativeViews={browserViews} />);
