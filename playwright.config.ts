@@ -1,9 +1,8 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
+import { getChromiumOptions } from './dev/host/chromium-options';
+
 const port = process.env.PREVIEW_PORT ?? '8099';
-const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   tsconfig: './tsconfig.json',
@@ -17,16 +16,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath,
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--font-render-hinting=none',
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'flows', testDir: 'tests/e2e', testMatch: '*.flow.ts' },

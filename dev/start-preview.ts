@@ -9,7 +9,7 @@ import { format } from 'date-fns/format';
 import { cloneSamplePhone } from './host/open-phone';
 import { startPhoneServer } from './host/phone-server';
 import { createSamplePhone } from './sample-phone/create-sample-phone';
-import type { SimulatedPhoneOptions } from './stand-ins/simulated-phone';
+import { createSimulatedPhone, type SimulatedPhoneOptions } from './stand-ins/simulated-phone';
 
 const PHONES_DIRECTORY = nodePath.join(__dirname, '.phone');
 
@@ -40,11 +40,12 @@ async function startPreview(): Promise<void> {
   const { values } = parseArgs({ options: { storage: { type: 'string' }, port: { type: 'string', default: '8081' } } });
   const customPhone = values.storage ? getCustomPhone(values.storage) : undefined;
   const sampleDirectory = await prepareSampleFiles();
+  const defaultPhone = customPhone ?? cloneSamplePhone(sampleDirectory, nodePath.join(PHONES_DIRECTORY, 'default'));
   const previewOrigin = `http://localhost:${values.port}`;
   const phoneServer = await startPhoneServer({
     previewOrigin,
     sampleDirectory,
-    defaultPhone: customPhone ?? cloneSamplePhone(sampleDirectory, nodePath.join(PHONES_DIRECTORY, 'default')),
+    openDefaultPhone: (getHostFileUrl) => createSimulatedPhone({ ...defaultPhone, getHostFileUrl }),
   });
 
   const expoArguments = ['start', __dirname, '--web', '--localhost', '--port', values.port];

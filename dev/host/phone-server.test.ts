@@ -4,6 +4,7 @@ import nodePath from 'node:path';
 import { WebSocket } from 'ws';
 
 import { RpcPeer } from '@/dev/bridge/rpc-peer';
+import { createSimulatedPhone } from '@/dev/stand-ins/simulated-phone';
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
 import { startPhoneServer } from './phone-server';
@@ -15,10 +16,11 @@ async function connectToServer(origin: string) {
   const { port, server } = await startPhoneServer({
     previewOrigin: PREVIEW_ORIGIN,
     sampleDirectory: rootDirectory,
-    defaultPhone: {
-      stateDirectory: nodePath.join(rootDirectory, 'preview'),
-      internalDirectory: nodePath.join(rootDirectory, 'internal'),
-    },
+    openDefaultPhone: () =>
+      createSimulatedPhone({
+        stateDirectory: nodePath.join(rootDirectory, 'preview'),
+        internalDirectory: nodePath.join(rootDirectory, 'internal'),
+      }),
   });
   const socket = new WebSocket(`ws://127.0.0.1:${port}/`, { origin });
   addDisposer(() => {

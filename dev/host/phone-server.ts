@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import { RpcPeer } from '@/dev/bridge/rpc-peer';
-import { createSimulatedPhone, type SimulatedPhone, type SimulatedPhoneOptions } from '@/dev/stand-ins/simulated-phone';
+import type { SimulatedPhone } from '@/dev/stand-ins/simulated-phone';
 
 import { HostFiles } from './host-files';
 import { openScenarioPhone } from './open-phone';
@@ -13,9 +13,11 @@ import { openScenarioPhone } from './open-phone';
 interface PhoneServerOptions {
   /** The only Origin that may connect. */
   previewOrigin: string;
+  /** The default is a free port. */
+  port?: number;
   sampleDirectory: string;
-  /** The phone that a page without a `scenario` parameter opens. It keeps its state. */
-  defaultPhone: SimulatedPhoneOptions;
+  /** Opens the phone of a page without a `scenario` parameter. It keeps its state. */
+  openDefaultPhone(getHostFileUrl: (hostPath: string) => string): SimulatedPhone;
 }
 
 export function callMethod(phone: SimulatedPhone, methodPath: string, args: unknown[]): unknown {
@@ -45,16 +47,16 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<{ p
     response.setHeader('Access-Control-Allow-Origin', options.previewOrigin);
     hostFiles.handleRequest(request, response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(options.port ?? 0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
   const getHostFileUrl = (hostPath: string): string => `http://127.0.0.1:${port}${hostFiles.publishFile(hostPath)}`;
 
   // The default phone has one database, so a new page replaces the previous one.
   let defaultSession: { socket: WebSocket; completion: Promise<void> } | undefined;
-  async function openDefaultPhone(): Promise<SimulatedPhone> {
+  async function replaceDefaultPhone(): Promise<SimulatedPhone> {
     defaultSession?.socket.terminate();
     await defaultSession?.completion;
-    return createSimulatedPhone({ ...options.defaultPhone, getHostFileUrl });
+    return options.openDefaultPhone(getHostFileUrl);
   }
 
   const verifyClient = ({ origin }: { origin: string }): boolean => origin === options.previewOrigin;
@@ -62,7 +64,7 @@ export async function startPhoneServer(options: PhoneServerOptions): Promise<{ p
     const scenarioNames = new URL(request.url ?? '/', options.previewOrigin).searchParams.get('scenario')?.split(',');
     const phonePromise = scenarioNames
       ? openScenarioPhone(options.sampleDirectory, scenarioNames, getHostFileUrl)
-      : openDefaultPhone();
+      : replaceDefaultPhone();
     const completion = servePhone(socket, phonePromise).catch(console.error);
     if (!scenarioNames) defaultSession = { socket, completion };
   });
