@@ -15,11 +15,30 @@ import { useRequestAllFilesAccess } from '@/hooks/use-storage';
 
 import { CupboardIllustration } from './cupboard-illustration';
 
-const PROMISES = [
+const ASSURANCES = [
   { key: 'access', icon: 'folder-open', accent: 'yellow' },
   { key: 'privacy', icon: 'lock', accent: 'green' },
   { key: 'safety', icon: 'touch-app', accent: 'cyan' },
 ] as const;
+
+function AssuranceList(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  return (
+    <>
+      {ASSURANCES.map(({ key, icon, accent }) => (
+        <Row key={key} gap="ms">
+          <IconTile icon={icon} accent={accent} />
+          <Column isFlexible>
+            <Text variant="labelStrong">{t(`${key}Title`)}</Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {t(`${key}Detail`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </>
+  );
+}
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
@@ -50,7 +69,6 @@ export function OnboardingScreen(): ReactElement {
     <Screen
       footer={
         <Column gap="ms" style={styles.footer}>
-          {isDenied && <Notice icon="lock" text={t('deniedNotice')} />}
           <Button size="large" label={t('allowAccess')} onPress={handleAllow} />
           <Button
             variant="text"
@@ -68,17 +86,7 @@ export function OnboardingScreen(): ReactElement {
           </Text>
           <Text variant="lead">{t('tagline')}</Text>
         </Column>
-        {PROMISES.map(({ key, icon, accent }) => (
-          <Row key={key} gap="ms">
-            <IconTile icon={icon} accent={accent} />
-            <Column isFlexible>
-              <Text variant="labelStrong">{t(`${key}Title`)}</Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {t(`${key}Detail`)}
-              </Text>
-            </Column>
-          </Row>
-        ))}
+        {isDenied ? <Notice icon="lock" text={t('deniedNotice')} /> : <AssuranceList />}
       </ScrollContent>
     </Screen>
   );

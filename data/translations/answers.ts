@@ -163,5 +163,5 @@ export const ANSWERS_MESSAGES = {
     de: 'Die Antwort erscheint hier, sobald der Download fertig ist.',
     fr: 'La réponse s’affichera ici à la fin du téléchargement.',
   },
-  browseFiles: { en: 'Browse files', hi: 'फ़ाइलें देखें', de: 'Dateien ansehen', fr: 'Parcourir les fichiers' },
+  browseFiles: { en: 'Browse files', hi: 'फ़ाइलें देखें', de: 'Dateien ansehen', fr: 'Voir les fichiers' },
 } as const satisfies Catalog;

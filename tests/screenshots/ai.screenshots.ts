@@ -68,7 +68,7 @@ test('replies', async ({ page }) => {
     ['zip the electricity bills and send them to Ravi', 'Start step 1', 'ai-plan'],
   ] as const) {
     await submitRequest(page, request);
-    await captureWhenShown(page, stateName, text);
+    await captureWhenShown(page, stateName, text, { userTexts: [request] });
     await pressControl(page, 'Back');
   }
   await pressControl(page, 'More', 'tab');
