@@ -28,7 +28,7 @@ export function ActionCard({
   action,
   isPending,
   isDone,
-  outputDirectory,
+  outputPath,
   error,
   openConfirmation,
   hasFiles,
@@ -43,12 +43,12 @@ export function ActionCard({
     <>
       {isErrorShown && <Notice icon="info" text={formatError(error)} />}
       {isDone && <Notice icon="check-circle" accent="green" text={t('actionDone')} />}
-      {outputDirectory && (
+      {outputPath && (
         <Button
           variant="outlined"
           icon="folder-open"
           label={t('fileActions:action_showInDirectory')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: outputDirectory } })}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Browse', params: { revealedPath: outputPath } })}
         />
       )}
       {hasFiles && !isDone && (

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useRunFileAction } from '@/components/requests/use-run-file-action';
 import { useHasAllFilesAccess, useVolumes } from '@/hooks/use-storage';
 import type { FileFilters } from '@/lib/files/file-filters';
-import { getParentPath } from '@/lib/files/paths';
 import type { Intent } from '@/lib/intent/intent';
 import { findAbsentVolumeError } from '@/lib/requests/destinations';
 import { getListAction, getOfferedAction, type ListAction } from '@/lib/requests/file-actions';
@@ -16,8 +15,8 @@ export interface RequestedAction {
   action: ListAction | null;
   isPending: boolean;
   isDone: boolean;
-  /** The directory that holds the first file that the action wrote. */
-  outputDirectory: string | null;
+  /** The first file that the action wrote. */
+  outputPath: string | undefined;
   error: Error | null;
   openConfirmation(): void;
 }
@@ -41,6 +40,5 @@ export function useRequestedAction(intent: Intent, filters: FileFilters): Reques
   }, [statedAction]);
   const isDone = Boolean(data) && action !== null && OWN_ACTIONS.includes(action);
   const outputPath = isDone && action !== 'trash' ? data?.outputPaths[0] : undefined;
-  const outputDirectory = outputPath ? getParentPath(outputPath) : null;
-  return { action, isPending, isDone, outputDirectory, error, openConfirmation };
+  return { action, isPending, isDone, outputPath, error, openConfirmation };
 }

@@ -76,7 +76,7 @@ export const ITALIAN: Lexicon = {
     convert: 'converti(re|)',
     compress: 'comprim(i|ere)',
     share: 'condivid(i|ere), invia(re|), manda(re|)',
-    play: 'riprodu(ci|rre), suona(re|mi|), ascolta(re|), sentire, ascoltiamo',
+    play: 'riprodu(ci|rre), suona(re|mi|), ascolta(re|), sentire, ascoltiamo, metti (su|un po di), metti su un po di',
     summarise: 'riassum(i|ere), riassunto',
     clean: 'libera(re|), puli(sci|re)',
     battery: 'batteria',

@@ -48,8 +48,9 @@ type FileConcept =
   | 'sd_card' | 'usb' | 'internal'
   | 'file' | 'directory' | 'everything' | 'duplicate' | 'nearby' | 'trashBin'
   | 'singular' // A word for files that names one of them: photo, bill.
+  | 'subtype' // A type word that means only some files of its type: voice notes, movies.
   | 'extension' // A type word that is also the start of its files' extension: png, xls.
-  | 'excel' | 'powerpoint'
+  | 'word' | 'excel' | 'powerpoint'
   | 'byName' | 'byDate' | 'bySize' | 'byType'
   | 'sort' // Adds nothing to the order that another word states: sorted, descending.
   | 'named' // Introduces name words: called, containing.

@@ -79,7 +79,7 @@ export const PORTUGUESE: Lexicon = {
     convert: 'convert(e|er|a)',
     compress: 'comprim(e|ir|a)',
     share: '(com|)partilh(a|ar|e), envi(a|ar|e), mand(a|ar|e)',
-    play: 'toc(a|ar), toque, reproduz(ir|a|), ouvir, escutar',
+    play: 'toc(a|ar), toque, reproduz(ir|a|), ouvir, escutar, (põe|pôr) um pouco de',
     summarise: 'resumo, resumir',
     clean: 'liber(a|ar|e|tar|ta), limp(a|ar|e)',
     battery: 'bateria',

@@ -81,7 +81,7 @@ export const SPANISH: Lexicon = {
     convert: 'convierte, convertir',
     compress: 'comprim(e|ir)',
     share: 'compart(e|ir), envía(r|le|me|), manda(r|le|)',
-    play: 'reproduc(e|ir), escucha(r|), oír, toca(r|)',
+    play: 'reproduc(e|ir), escucha(r|), oír, toca(r|), pon(me|) (algo|un poco) de',
     summarise: 'resumen, resumir',
     clean: 'libera(r|), limpia(r|)',
     battery: 'batería',

@@ -66,8 +66,7 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
   });
 }
 
-function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps, referral }: Reading): boolean {
-  if (referral === 'trash' || referral === 'recurrence') return true;
+function isDestructiveRejection(sentence: Sentence, { hasSeveralSteps }: Reading): boolean {
   // French "mets" means "move" only beside files.
   const isDestructiveTerm = (term: Term): boolean =>
     hasConcept(term, 'trash', 'move', 'destructiveMention') &&

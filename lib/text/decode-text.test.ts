@@ -19,6 +19,10 @@ test('decodes Windows-1252', () => {
   expect(decodeText(Uint8Array.from(Buffer.from('Été à 5 \x80 \x9c\x9f', 'latin1')))).toBe('Été à 5 € œŸ');
 });
 
+test('decodes Windows-1252 with a byte pair that is valid UTF-8', () => {
+  expect(decodeText(Uint8Array.from(Buffer.from('für \x84Gruß\x93', 'latin1')))).toBe('für „Gruß“');
+});
+
 test('keeps UTF-8 for a text that is cut inside a character', () => {
   expect(decodeText(Uint8Array.from(Buffer.from('बिल').subarray(0, 7)))).toBe('बि\ufffd');
 });

@@ -1,6 +1,7 @@
 // Expo's TextDecoder reads UTF-8 only, and the WHATWG encoding libraries need a complete one or Node's Buffer.
 
-const VALID_NON_ASCII_CHARACTER = /[\u0080-\ufffc]/;
+const VALID_NON_ASCII_CHARACTER = /[\u0080-\ufffc]/g;
+const REPLACEMENT_CHARACTER = /\ufffd/g;
 /** The characters of the bytes 0x80 to 0x9F. Every other byte of Windows-1252 is its own code point. */
 const WINDOWS_1252_CHARACTERS = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
 
@@ -21,12 +22,15 @@ function decodeBytes(bytes: Uint8Array): string {
   if (bytes[0] === 0xff && bytes[1] === 0xfe) return decodeUtf16(bytes, true);
   if (bytes[0] === 0xfe && bytes[1] === 0xff) return decodeUtf16(bytes, false);
   const text = new TextDecoder().decode(bytes);
-  return text.includes('\ufffd') && !VALID_NON_ASCII_CHARACTER.test(text) ? decodeWindows1252(bytes) : text;
+  const invalidCount = text.match(REPLACEMENT_CHARACTER)?.length ?? 0;
+  // Two bytes of Windows-1252 can be valid UTF-8 by chance, as in „Gruß“.
+  const isMostlyInvalid = invalidCount > 0 && invalidCount > (text.match(VALID_NON_ASCII_CHARACTER)?.length ?? 0);
+  return isMostlyInvalid ? decodeWindows1252(bytes) : text;
 }
 
 /**
- * Decodes a text file as UTF-8, as the UTF-16 that its byte order mark names, or as Windows-1252 when none of its
- * non-ASCII bytes is valid UTF-8. Line breaks become '\n'.
+ * Decodes a text file as UTF-8, as the UTF-16 that its byte order mark names, or as Windows-1252 when most of its
+ * non-ASCII characters are invalid in UTF-8. Line breaks become '\n'.
  */
 export function decodeText(bytes: Uint8Array): string {
   return decodeBytes(bytes).replace(/\r\n?/g, '\n');

@@ -22,8 +22,12 @@ export const FILE_WORDS: Vocabulary = {
   app: `
     apk(s|), installer(s|), app (installer|installers|package|packages|file|files), installation file(s|),
     setup file(s|)`,
+  subtype: `
+    voice (note|notes|memo|memos|message|messages|recording|recordings|clips), voicenote(s|), voice msg(s|),
+    recording(s|), mp3(s|), movie(s|), film(s|)`,
   extension: `
     png(s|), gif(s|), heic, webp, mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv, rar(s|)`,
+  word: 'word (file|files|document|documents|doc|docs)',
   excel: 'excel, excel sheet(s|)',
   powerpoint: 'powerpoint(s|)',
   id_card: `
@@ -79,7 +83,7 @@ export const FILE_WORDS: Vocabulary = {
     mark sheet(s|), prescription(s|), insurance, policy, report(s|), boarding pass, admit card, hall ticket,
     ration card, offer letter, cover letter, letter(s|), tax return(s|), itr, form, warranty, syllabus,
     assignment(s|), thesis, notes, ticket(s|), itinerary, visa, manual, rc, transcript, diploma, degree, timetable,
-    challan`,
+    challan, chat with`,
   find: `
     find, search, search for, look for, looking for, look up, locate, where, where (is|are|s),
     where did i (save|put|keep), wheres, dig up, fnd, serch, seach, (can't|cant|cannot|couldn't) find,
@@ -100,7 +104,7 @@ export const FILE_WORDS: Vocabulary = {
   convert: 'convert, change the format of, change format',
   compress: 'compress, shrink, downsize, reduce, reduce (the|) (size|file size), make smaller',
   share: 'share, send, forward, airdrop, beam, (email|mail|whatsapp|telegram) (my|the|these|them)',
-  play: 'play, ply, listen, listen to, hear, shuffle, stream, watch',
+  play: 'play, ply, listen, listen to, hear, shuffle, stream, watch, (put|throw) on some',
   summarise: 'summarise, summarize, summary, sum up, gist, tldr, tl dr, (key|main) points, overview, recap',
   put: 'put, back up, backup, save, make a (copy|backup) of, save a copy of',
   clean: `

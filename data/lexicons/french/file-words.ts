@@ -11,6 +11,8 @@ export const FILE_WORDS: Vocabulary = {
   pdf: 'pdf(s|)',
   archive: 'archive(s|), fichier(s|) (zip|compressé|compressés)',
   app: "fichier(s|) d'installation",
+  subtype: `
+    (message|messages|mémo|mémos) (vocal|vocaux|audio), note(s|) vocale(s|), vocaux, enregistrement(s|), film(s|)`,
   id_card: "(carte|cartes|pièce|pièces|papiers) (d'|d|)identité, carte nationale d'identité, cni",
   passport: 'passeport(s|)',
   licence: 'permis, permis de conduire',

@@ -12,6 +12,7 @@ export const FILE_WORDS: Vocabulary = {
     dokument(e|en|), *dokument(e|en|), unterlagen, *unterlagen, textdatei(en|), tabelle(n|), präsentation(en|)`,
   archive: 'archiv(e|en|), zip (datei|dateien|archiv|archive), zipdatei(en|)',
   app: 'installationsdatei(en|), installationspaket(e|)',
+  subtype: 'sprachnachricht(en|), sprachmemo(s|), sprachnotiz(en|), (ton|sprach|audio)aufnahme(n|), film(e|en|)',
   id_card: 'ausweis(e|es|), personalausweis(e|es|), perso, ausweiskopie, identitätskarte',
   passport: 'pass, passes, pässe, reisepass(es|), reisepässe',
   licence: 'führerschein(s|e|), fahrerlaubnis, führerausweis',

@@ -13,6 +13,7 @@ import {
   includesConcept,
   isVerbFinal,
   mentionsConcept,
+  trimTerms,
   type Sentence,
   type Term,
   type TermConcept,
@@ -123,16 +124,17 @@ const GUARDS = [
   isPlaybackControl,
 ];
 
-/** "Delete Goa photos" is exact if "Goa" is a name. An emoji may be one too. */
+/** "Delete Goa photos" is exact if "Goa" is a name. An emoji or a misspelt word may be one too. */
 const hasUnknownWord: Guard = ({ description }, { text }) =>
-  description.unexplainedTerms.length > 0 || containsEmoji(text);
+  description.unexplainedTerms.length > 0 ||
+  description.nameTerms.some((term) => term.correction) ||
+  containsEmoji(text);
 
 /** "We delete photos" and "delete the photos?" are no commands, unlike "can you delete the photos?". */
-const isStatementOrQuestion: Guard = ({ verbIndex }, sentence) => {
+const isStatementOrQuestion: Guard = (_command, sentence) => {
   const { terms, text } = sentence;
-  const leadingTerms = terms.slice(0, verbIndex);
-  const hasSubject =
-    includesConcept(leadingTerms, 'subject') && leadingTerms.every((term) => getConcept(term, BEFORE_LEADING_VERB));
+  const leadingCount = terms.length - trimTerms(terms, BEFORE_LEADING_VERB, []).length;
+  const hasSubject = includesConcept(terms.slice(0, leadingCount), 'subject');
   const isQuestion = text.includes('?') || mentionsConcept(sentence, 'tagQuestion');
   return (hasSubject || isQuestion) && !mentionsConcept(sentence, 'polite');
 };
@@ -145,6 +147,10 @@ const hasSingularObject: Guard = ({ action, description: { terms, filters } }, s
   // In Hindi the plural of these nouns has the same form, so only a bare one is in doubt: "bill hatao".
   return !isVerbFinal(sentence) || (action === 'trash' && countConditions(filters) === 1);
 };
+
+/** The filters of "delete the recordings" select all audio, music included. */
+const hasSubtypeOnly: Guard = ({ action, description: { terms, filters } }) =>
+  action === 'trash' && countConditions(filters) === 1 && filters.text === null && includesConcept(terms, 'subtype');
 
 /** In "large videos and photos from today" each condition may belong to the nearer type alone. */
 const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms } }) => {
@@ -160,7 +166,7 @@ const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms }
 };
 
 /** Doubts that the user settles by looking at the listed files. */
-const SOFT_GUARDS = [hasUnknownWord, isStatementOrQuestion, hasSingularObject, hasAmbiguousScope];
+const SOFT_GUARDS = [hasUnknownWord, isStatementOrQuestion, hasSingularObject, hasSubtypeOnly, hasAmbiguousScope];
 
 export function isDestructive(action: string | null | undefined): action is 'trash' | 'move' {
   return action === 'trash' || action === 'move';

@@ -4,6 +4,7 @@ import {
   createSpan,
   findConceptIndexes,
   hasConcept,
+  isUnknown,
   mentionsConcept,
   type Sentence,
 } from '@/lib/intent/sentence';
@@ -18,7 +19,10 @@ export function describeDocuments(sentence: Sentence): FileDescription {
 }
 
 function namesDocument(sentence: Sentence): boolean {
-  return mentionsConcept(sentence, ...DOC_KINDS, 'paperwork', 'pdf', 'document');
+  const { terms } = sentence;
+  // "The Umsätze file" is one document; "my files" are not.
+  const namesFile = findConceptIndexes(terms, 'file').some((termIndex) => isUnknown(terms[termIndex - 1]));
+  return namesFile || mentionsConcept(sentence, ...DOC_KINDS, 'paperwork', 'pdf', 'document');
 }
 
 /** "What is this PDF about?" */

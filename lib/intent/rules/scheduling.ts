@@ -124,7 +124,9 @@ export function parseTimerSeconds({ terms }: Sentence): number | null {
 /** Whether the request is "add 5 minutes to the timer" or "take 5 minutes off the timer". */
 function isAdjustment(sentence: Sentence, triggerIndex: number): boolean {
   const { terms } = sentence;
-  const isExisting = hasAdposition(terms, createSpan(triggerIndex), 'to', 'in', 'from', 'off');
+  const isExisting =
+    hasConcept(terms[triggerIndex - 1], 'this') ||
+    hasAdposition(terms, createSpan(triggerIndex), 'to', 'in', 'from', 'off');
   const isNew = includesConcept(terms, 'newer') || (terms[triggerIndex - 1]?.value === 1 && !isExisting);
   if (!mentionsConcept(sentence, 'hour', 'minute', 'second') || isNew) return false;
   return mentionsConcept(sentence, 'add') || (isExisting && !mentionsConcept(sentence, 'create'));

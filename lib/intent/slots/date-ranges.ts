@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import {
@@ -15,6 +14,7 @@ import {
 } from '@/lib/intent/sentence';
 
 import { readDayOfMonth } from './calendar-dates';
+import { formatDay } from './format-day';
 import { readPeriod, type Period } from './periods';
 
 export interface DateRangeSlot {
@@ -99,10 +99,6 @@ function applyBound(terms: Term[], period: Period): Period {
     default:
       return period;
   }
-}
-
-function formatDay(date: Date | null | undefined): string | null {
-  return date ? formatISO(date, { representation: 'date' }) : null;
 }
 
 export function parseDateRange(terms: Term[], now: Date): DateRangeSlot {

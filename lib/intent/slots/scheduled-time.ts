@@ -33,6 +33,7 @@ import {
   type ClockTime,
 } from './clock-times';
 import { findDurations, type DurationSlot } from './durations';
+import { formatDay } from './format-day';
 
 export interface ScheduledTimeSlot {
   /** YYYY-MM-DDTHH:mm, or `null` when the request states no time of day. */
@@ -124,7 +125,7 @@ function getCandidateMinutes(
 
 function includeAdpositions(terms: Term[], span: Span): Span {
   const relatedSpan = {
-    start: hasConcept(terms[span.start - 1], 'this', 'next') ? span.start - 1 : span.start,
+    start: hasConcept(terms[span.start - 1], 'this', 'next', 'article') ? span.start - 1 : span.start,
     end: hasConcept(terms[span.end], 'next') ? span.end + 1 : span.end,
   };
   return extendSpan(relatedSpan, findAdpositionIndex(terms, relatedSpan, 'at', 'in', 'for', 'to', 'of', 'dative'));
@@ -132,10 +133,6 @@ function includeAdpositions(terms: Term[], span: Span): Span {
 
 function formatTime(date: Date | undefined): string | null {
   return date ? lightFormat(date, "yyyy-MM-dd'T'HH:mm") : null;
-}
-
-function formatDay(date: Date | undefined): string | null {
-  return date ? lightFormat(date, 'yyyy-MM-dd') : null;
 }
 
 /** Parses the next occurrence of the time that an alarm or a reminder states. */
