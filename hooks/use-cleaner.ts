@@ -5,13 +5,12 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { ChatDirection } from '@/lib/cleaner/chat-media';
-import type { DuplicateScope } from '@/lib/cleaner/cleaner';
+import type { DuplicateScope, FindProtection } from '@/lib/cleaner/cleaner';
 import type { DuplicateChoices, ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import { createFreeSpacePlan, type FreeSpacePlan } from '@/lib/cleaner/free-space-plan';
 import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Suggestions } from '@/lib/cleaner/suggestions';
-import { sumBy } from '@/lib/collections';
-import type { InstalledApp } from '@/lib/device/phone-status';
+import { getAppBytes, type InstalledApp } from '@/lib/device/phone-status';
 import type { DuplicateScanState } from '@/lib/duplicates/duplicate-finder';
 import { hasErrorCode } from '@/lib/errors';
 import type { FileSearch } from '@/lib/file-index/file-search';
@@ -120,19 +119,16 @@ export function useStorageSegments(volume: Volume): StorageSegment[] | undefined
   const { data: totals } = useCleanerQuery('categoryTotals', volume.id, () => fileIndex.getCategoryTotals(volume.id));
   const appsQuery = useAppsBySize();
   const apps = volume.kind === 'internal' && appsQuery.isSuccess ? appsQuery.data : [];
-  return (
-    totals &&
-    listStorageSegments(
-      volume,
-      totals,
-      sumBy(apps, (app) => app.sizeBytes ?? 0),
-    )
-  );
+  return totals && listStorageSegments(volume, totals, getAppBytes(apps));
 }
 
 export function useChatSearches(volume: Volume): UseQueryResult<Record<ChatDirection, FileSearch>> {
   const { cleaner } = useRuntime();
   return useCleanerQuery('chatSearches', volume.id, () => cleaner.getChatSearches(volume));
+}
+
+export function useProtectionFinder(): FindProtection | undefined {
+  return useCleanerQuery('protectionFinder', null, useRuntime().cleaner.createProtectionFinder).data;
 }
 
 export function useExcludedDirectories(): UseQueryResult<string[]> {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTrashRemovals } from '@/components/clean/use-trash-removals';
 import { FileThumbnail } from '@/components/files/file-thumbnail';
 import { useFileActions } from '@/components/files/use-file-actions';
 import { Badge } from '@/components/ui/badge';
@@ -20,16 +21,15 @@ import type { ListedFile } from '@/lib/files/file-info';
 import { getParentPath } from '@/lib/files/paths';
 
 const THUMBNAIL_SIZE = 56;
-const NO_BREAK_SPACE = '\u00a0';
 
-/** Returns "Phone › … › Camera · 4 Jan": the volume and the nearest directories are what tell copies apart. */
+/** Returns "4 Jan · Phone › … › Camera": the volume and the nearest directories are what tell copies apart. */
 export function useDescribeCopy(): (file: ListedFile) => string {
   const { formatDirectory, formatDate } = useFormatters();
   const volumes = useVolumes();
   return (file) => {
     const names = formatDirectory(getParentPath(file.path), volumes).split(' › ');
     const shownNames = names.length > 3 ? [names[0], '…', ...names.slice(-2)] : names;
-    return `${shownNames.join(' › ')} · ${formatDate(file.modifiedAt).replaceAll(' ', NO_BREAK_SPACE)}`;
+    return `${formatDate(file.modifiedAt)} · ${shownNames.join(' › ')}`;
   };
 }
 
@@ -110,17 +110,13 @@ export function KeptFileRow({
   );
 }
 
-export function CopyRow({
-  copy: { file, protection, isSelected },
-  onToggle,
-}: {
-  copy: ReviewedCopy;
-  onToggle(): void;
-}): ReactElement {
+export function CopyRow({ copy, onToggle }: { copy: ReviewedCopy; onToggle(): void }): ReactElement {
+  const { file, protection, isSelected } = copy;
   const { t } = useTranslation('clean');
   const styles = useStyles();
   const describeCopy = useDescribeCopy();
-  const { showFileMenu } = useFileActions();
+  const trashRemovals = useTrashRemovals();
+  const { showFileMenu } = useFileActions({ onTrash: () => trashRemovals([copy]) });
   const protectionLabel = protection && t(`protection_${protection}`);
   return (
     <CopyRowFrame file={file} isSelected={isSelected}>

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessGate } from '@/components/access-gate';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { SUGGESTION_TILES } from '@/components/clean/suggestion-card';
+import { TrashButton } from '@/components/clean/trash-button';
+import { ListFooter } from '@/components/list-footer';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -32,7 +34,7 @@ import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 import { describeFilters } from '@/lib/filters/describe-filters';
 
 import { CopyRow, KeptFileRow, useDescribeCopy } from './duplicate-rows';
-import { TrashFooter } from './trash-footer';
+import { ListHeading } from './list-heading';
 
 /** The sheet is not virtualised, and a sticker can have thousands of copies. */
 const MAX_KEPT_FILE_OPTIONS = 50;
@@ -52,14 +54,10 @@ function Summary({
   const { formatBytes } = useFormatters();
   return (
     <Column gap="sm">
-      <Row gap="sm" align="baseline" wraps>
-        <Text role="heading" variant="title">
-          {t('groupCount', { count: groups.length })}
-        </Text>
-        <Text variant="label" color="onSurfaceVariant">
-          {t('sizeInCopies', { size: formatBytes(sumBy(groups, (group) => getRemovalBytes(group.copies))) })}
-        </Text>
-      </Row>
+      <ListHeading
+        countLabel={t('groupCount', { count: groups.length })}
+        sizeLabel={t('sizeInCopies', { size: formatBytes(sumBy(groups, (group) => getRemovalBytes(group.copies))) })}
+      />
       <Row gap="sm" wraps>
         <Text variant="captionStrong" color="onSurfaceVariant">
           {t('keep')}
@@ -164,7 +162,13 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   return (
     <Screen
       header={<Header title={t('duplicates')} controls={selectAllButton} />}
-      footer={copies.length > 0 && <TrashFooter removals={selectedCopies} isDisabled={isReviewStale} />}
+      footer={
+        copies.length > 0 && (
+          <ListFooter>
+            <TrashButton removals={selectedCopies} isDisabled={isReviewStale} />
+          </ListFooter>
+        )
+      }
     >
       <AccessGate>
         <FlashList<ListItem>

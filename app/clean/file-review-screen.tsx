@@ -12,12 +12,15 @@ import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Padded, Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useProtectionFinder } from '@/hooks/use-cleaner';
 import type { FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
+import { isWithheld } from '@/lib/cleaner/protection';
+import type { ListedFile } from '@/lib/files/file-info';
 import type { Settings } from '@/lib/settings/settings';
+
+import { ListHeading } from './list-heading';
 
 interface FileReviewScreenProps {
   title: string;
@@ -43,6 +46,7 @@ export function FileReviewScreen({
   const { t } = useTranslation(['clean', 'common', 'fileActions']);
   const { formatBytes } = useFormatters();
   const trashRemovals = useTrashRemovals();
+  const findProtection = useProtectionFinder();
   const { files, totals, isLoading, error } = source;
   const fileSelection = useFileSelection(files, { loadAllFiles: source.listAllFiles, listKey });
   const [isSelecting, setIsSelecting] = useState(false);
@@ -56,6 +60,11 @@ export function FileReviewScreen({
   };
 
   useBackHandler(isSelecting, selection.clearSelection);
+
+  function getProtectionLabel(file: ListedFile): string | undefined {
+    const protection = findProtection?.({ file }) ?? null;
+    return isWithheld(protection) ? t(`protection_${protection}`) : undefined;
+  }
 
   function renderFooter(): ReactElement | null {
     if (selection.isActive) {
@@ -91,19 +100,11 @@ export function FileReviewScreen({
     <Padded>
       {controls}
       {totals !== null && files.length > 0 && (
-        <Column>
-          <Row gap="sm" align="baseline" wraps>
-            <Text role="heading" variant="title">
-              {t('common:fileCount', { count: totals.fileCount })}
-            </Text>
-            <Text variant="label" color="onSurfaceVariant">
-              {formatBytes(totals.totalBytes)}
-            </Text>
-          </Row>
-          <Text variant="caption" color="onSurfaceVariant">
-            {message}
-          </Text>
-        </Column>
+        <ListHeading
+          countLabel={t('common:fileCount', { count: totals.fileCount })}
+          sizeLabel={formatBytes(totals.totalBytes)}
+          message={message}
+        />
       )}
     </Padded>
   );
@@ -119,6 +120,8 @@ export function FileReviewScreen({
         viewMode={viewMode}
         header={header}
         empty={renderEmpty()}
+        getBadgeLabel={getProtectionLabel}
+        onTrashFile={(file) => trashRemovals([{ file }])}
         onEndReached={source.loadNextPage}
       />
     </Screen>

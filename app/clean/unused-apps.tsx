@@ -6,13 +6,16 @@ import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { FullBleed, Screen, ScrollContent } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-locale';
 import { useSystemScreens, useUnusedApps } from '@/hooks/use-phone-status';
-import { UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
+import { getAppBytes, UNUSED_APP_DAY_COUNT } from '@/lib/device/phone-status';
 import { hasErrorCode } from '@/lib/errors';
+
+import { ListHeading } from './list-heading';
 
 function UnusedApps(): ReactElement {
   const { t } = useTranslation(['clean', 'common', 'phoneStatus']);
+  const { formatBytes } = useFormatters();
   const { openSetting } = useSystemScreens();
   const { data: apps, error, refetch } = useUnusedApps();
   if (hasErrorCode(error, 'usage_access_denied')) {
@@ -44,7 +47,11 @@ function UnusedApps(): ReactElement {
   }
   return (
     <ScrollContent>
-      <Text color="onSurfaceVariant">{t('unusedAppsMessage', { dayCount: UNUSED_APP_DAY_COUNT })}</Text>
+      <ListHeading
+        countLabel={t('appCount', { count: apps.length })}
+        sizeLabel={formatBytes(getAppBytes(apps))}
+        message={t('unusedAppsMessage', { dayCount: UNUSED_APP_DAY_COUNT })}
+      />
       <FullBleed>
         {apps.map((app) => (
           <UnusedAppRow key={app.packageName} app={app} />

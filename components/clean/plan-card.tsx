@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -17,7 +16,7 @@ import type { FreeSpacePlan, PlanStep } from '@/lib/cleaner/free-space-plan';
 import type { Volume } from '@/lib/volumes/volume';
 
 import { SUGGESTION_TILES } from './suggestion-card';
-import { useTrashRemovals } from './use-trash-removals';
+import { TrashButton } from './trash-button';
 
 const STEP_TILE_SIZE = 36;
 /** Free space varies by less than this without any cleaning. */
@@ -47,7 +46,6 @@ export function PlanCard({ volume, plan, targetBytes, freedBytes }: PlanCardProp
   const { t } = useTranslation('clean');
   const { formatBytes } = useFormatters();
   const openStep = useOpenStep(volume.id);
-  const trashRemovals = useTrashRemovals();
   const { steps, removals, safeBytes, shortfallBytes } = plan;
   return (
     <Card variant="primary">
@@ -85,9 +83,7 @@ export function PlanCard({ volume, plan, targetBytes, freedBytes }: PlanCardProp
           text={t('shortfall', { size: formatBytes(shortfallBytes), target: formatBytes(targetBytes) })}
         />
       )}
-      {removals.length > 0 && (
-        <Button label={t('trashFiles', { count: removals.length })} onPress={() => trashRemovals(removals)} />
-      )}
+      {removals.length > 0 && <TrashButton removals={removals} />}
     </Card>
   );
 }

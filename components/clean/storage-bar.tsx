@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
-import { ACCENT_COLORS, BORDER_WIDTH, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
+import { ACCENT_COLORS, BORDER_WIDTH, LIGHT_THEME, ON_ACCENT_COLOR, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { listStorageSegments, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Volume } from '@/lib/volumes/volume';
@@ -56,5 +56,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
-  segment: { flexBasis: MIN_SEGMENT_WIDTH, borderRightWidth: BORDER_WIDTH.control, borderColor: ON_ACCENT_COLOR },
+  // The highlight is translucent, and would be a shadow over the dark theme's surface.
+  segment: {
+    flexBasis: MIN_SEGMENT_WIDTH,
+    backgroundColor: LIGHT_THEME.colors.surface,
+    borderRightWidth: BORDER_WIDTH.control,
+    borderColor: ON_ACCENT_COLOR,
+  },
 }));

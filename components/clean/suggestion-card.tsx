@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile, type IconTileProps } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { CARD_THUMBNAIL_COUNT } from '@/lib/cleaner/cleaner';
 import type { FileInfo } from '@/lib/files/file-info';
@@ -15,12 +16,12 @@ import type { FileInfo } from '@/lib/files/file-info';
 export const SUGGESTION_TILES = {
   trash: { icon: 'delete', accent: 'orange' },
   duplicates: { icon: 'content-copy', accent: 'cyan' },
-  packages: { icon: 'inventory-2', accent: 'lime' },
+  packages: { icon: 'inventory-2', accent: 'yellow' },
   unusedApps: { icon: 'android', accent: 'lime' },
   largeFiles: { icon: 'movie', accent: 'violet' },
   chatMedia: { icon: 'chat', accent: 'green' },
   sdCard: { icon: 'sd-card', accent: 'pink' },
-  exclusions: { icon: 'folder-off', accent: 'yellow' },
+  exclusions: { icon: 'folder-off', accent: 'grey' },
 } as const satisfies Record<string, IconTileProps>;
 
 /** The EmptyState illustration of storage that has been cleaned. */
@@ -60,15 +61,19 @@ export function SuggestionCard({
       <Row gap="ms">
         {!hasThumbnails && <IconTile {...SUGGESTION_TILES[kind]} />}
         <Column isFlexible>
-          <Text variant="subheading">{title}</Text>
+          <Row justify="space-between" wraps style={styles.titleRow}>
+            <Text variant="subheading" style={styles.title}>
+              {title}
+            </Text>
+            {size && <Badge label={size} accent={isSafe ? 'green' : 'grey'} />}
+          </Row>
           <Text variant="caption" color="onSurfaceVariant">
             {subtitle}
           </Text>
         </Column>
-        <Row style={styles.trailing}>
-          {size && <Badge label={size} accent={isSafe ? 'green' : 'grey'} />}
+        <View style={styles.chevron}>
           <Icon name="chevron-right" color="onSurfaceVariant" />
-        </Row>
+        </View>
       </Row>
       {hasThumbnails && (
         <Row gap="sm">
@@ -83,4 +88,9 @@ export function SuggestionCard({
   );
 }
 
-const styles = StyleSheet.create({ cell: { flex: 1 }, trailing: { marginRight: -6, gap: 2 } });
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  titleRow: { columnGap: SPACING.sm },
+  title: { flexShrink: 1 },
+  chevron: { marginHorizontal: -SPACING.sm },
+});

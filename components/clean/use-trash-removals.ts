@@ -6,8 +6,9 @@ import { useRuntime } from '@/contexts/runtime';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { Removal } from '@/lib/cleaner/duplicate-review';
-import { WITHHELD_PROTECTIONS } from '@/lib/cleaner/protection';
+import { isWithheld, type Protection } from '@/lib/cleaner/protection';
 import type { FileInfo } from '@/lib/files/file-info';
+import { forEachInSlices } from '@/lib/time-slices';
 
 /** Returns the flow of every cleaning action: Confirm, the move to the trash, and the result screen. */
 export function useTrashRemovals(): (removals: readonly Removal[], onStart?: () => void) => void {
@@ -18,10 +19,12 @@ export function useTrashRemovals(): (removals: readonly Removal[], onStart?: () 
   const navigation = useStackNavigation();
 
   async function trashRemovals(removals: readonly Removal[], onStart?: () => void): Promise<void> {
-    const protections = await cleaner.findProtections(removals);
-    const withheldFiles = new Map(
-      [...protections].filter(([, protection]) => WITHHELD_PROTECTIONS.includes(protection)),
-    );
+    const findProtection = await cleaner.createProtectionFinder();
+    const withheldFiles = new Map<string, Protection>();
+    await forEachInSlices(removals, (removal) => {
+      const protection = findProtection(removal);
+      if (isWithheld(protection)) withheldFiles.set(removal.file.path, protection);
+    });
     const notes = [
       withheldFiles.size > 0 && t('withheldNote'),
       [...withheldFiles.values()].includes('kept_copy') && t('keptCopyNote'),

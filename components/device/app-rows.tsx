@@ -69,18 +69,19 @@ export function AppRanking({ apps, accent, formatAmount }: AppRankingProps): Rea
   return <CollapsibleRows rows={rows} />;
 }
 
-export function UnusedAppRow({ app }: { app: InstalledApp }): ReactElement {
+export function UnusedAppRow({ app, hasDivider }: { app: InstalledApp; hasDivider?: boolean }): ReactElement {
   const { t } = useTranslation('phoneStatus');
   const { formatBytes, formatDate } = useFormatters();
   const { openAppDetails, uninstallApp } = useSystemScreens();
   const { packageName, label, sizeBytes, lastUsedAt } = app;
+  const lastUse = lastUsedAt === null ? t('noRecordedUse') : t('lastUsed', { date: formatDate(lastUsedAt) });
   return (
     <ListRow
       title={label}
-      subtitle={lastUsedAt === null ? t('noRecordedUse') : t('lastUsed', { date: formatDate(lastUsedAt) })}
+      subtitle={sizeBytes === null ? lastUse : `${formatBytes(sizeBytes)} · ${lastUse}`}
+      hasDivider={hasDivider}
       lineCount={2}
       leading={<AppIcon packageName={packageName} size={ICON_SIZE} />}
-      trailing={sizeBytes !== null && <Text variant="captionStrong">{formatBytes(sizeBytes)}</Text>}
       control={
         <IconButton
           icon="delete-outline"

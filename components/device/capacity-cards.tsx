@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -23,22 +23,14 @@ interface CapacityCardProps {
   emphasisesFree?: boolean;
 }
 
-const MIN_CARD_WIDTH = 150;
-
-/** Two cards share a row on a phone, unless the user's font scale would wrap their figures. */
-function useCardStyle(): ViewStyle {
-  return { flexGrow: 1, flexBasis: MIN_CARD_WIDTH * useWindowDimensions().fontScale };
-}
-
 function CapacityCard({ title, totalBytes, freeBytes, accent, emphasisesFree }: CapacityCardProps): ReactElement {
   const { t } = useTranslation('phoneStatus');
   const { formatBytes } = useFormatters();
-  const cardStyle = useCardStyle();
   const usedBytes = totalBytes - freeBytes;
   const total = formatBytes(totalBytes);
   const [used, free] = [formatBytes(usedBytes), formatBytes(freeBytes)];
   return (
-    <Card style={cardStyle}>
+    <Card style={styles.card}>
       <Column accessible gap="xs">
         <Text variant="button" color="onSurfaceVariant">
           {title}
@@ -66,7 +58,6 @@ export function CapacityGrid({ children }: { children: ReactNode }): ReactElemen
 
 export function MemoryCard(): ReactElement {
   const { t } = useTranslation('phoneStatus');
-  const cardStyle = useCardStyle();
   const query = useMemoryInfo();
   if (query.isSuccess) {
     const { totalBytes, availableBytes } = query.data;
@@ -75,7 +66,7 @@ export function MemoryCard(): ReactElement {
     );
   }
   return (
-    <Column style={cardStyle}>
+    <Column style={styles.card}>
       <PendingTopicCard topic="memory" query={query} />
     </Column>
   );
@@ -100,3 +91,6 @@ export function StorageCards({ emphasisesFree }: Pick<CapacityCardProps, 'emphas
       />
     ));
 }
+
+// Two cards share a row, unless their texts need more width.
+const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' } });

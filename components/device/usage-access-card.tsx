@@ -35,12 +35,7 @@ export function UsageAccessCard({ topic }: { topic: UsageTopic }): ReactElement 
           </Text>
         </Column>
       </Row>
-      <Button
-        label={t('common:openSettings')}
-
-        variant="outlined"
-        onPress={() => openSetting('usageAccess')}
-      />
+      <Button label={t('common:openSettings')} variant="outlined" onPress={() => openSetting('usageAccess')} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import type { AccentName } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { useAppsBySize, useMobileData, useScreenTime, useUnusedApps } from '@/hooks/use-phone-status';
 import { sumBy } from '@/lib/collections';
-import type { InstalledApp, WeeklyUsage } from '@/lib/device/phone-status';
+import { getAppBytes, type WeeklyUsage } from '@/lib/device/phone-status';
 
 import { AppRanking, CollapsibleRows, UnusedAppRow } from './app-rows';
 import { UsageCard } from './topic-card';
@@ -74,10 +74,6 @@ export function MobileDataCard(): ReactElement {
   );
 }
 
-function getSizeBytes(app: InstalledApp): number {
-  return app.sizeBytes ?? 0;
-}
-
 export function AppSizesCard(): ReactElement {
   const { t } = useTranslation('phoneStatus');
   const { formatBytes } = useFormatters();
@@ -87,9 +83,9 @@ export function AppSizesCard(): ReactElement {
       query={useAppsBySize()}
       renderData={(apps) => {
         if (apps.length === 0) return null;
-        const rankedApps = apps.map((app) => ({ ...app, amount: getSizeBytes(app) }));
+        const rankedApps = apps.map((app) => ({ ...app, amount: app.sizeBytes ?? 0 }));
         return {
-          summary: t('appTotal', { amount: formatBytes(sumBy(apps, getSizeBytes)) }),
+          summary: t('appTotal', { amount: formatBytes(getAppBytes(apps)) }),
           content: <AppRanking apps={rankedApps} accent="lime" formatAmount={formatBytes} />,
         };
       }}
@@ -105,9 +101,11 @@ export function UnusedAppsCard(): ReactElement {
       query={useUnusedApps()}
       renderData={(apps) => {
         if (apps.length === 0) return null;
-        const rows = apps.map((app) => <UnusedAppRow key={app.packageName} app={app} />);
+        const rows = apps.map((app) => (
+          <UnusedAppRow key={app.packageName} app={app} hasDivider={app !== apps.at(-1)} />
+        ));
         return {
-          summary: formatBytes(sumBy(apps, getSizeBytes)),
+          summary: formatBytes(getAppBytes(apps)),
           content: (
             <FullBleed>
               <CollapsibleRows rows={rows} />

@@ -11,7 +11,7 @@ import { isSameOrDescendant } from '@/lib/files/paths';
 import type { RemovalRequest } from '@/lib/operations/operation-request';
 import { PathSet } from '@/lib/operations/path-set';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import { filterInSlices, forEachInSlices, mapInSlices } from '@/lib/time-slices';
+import { filterInSlices, mapInSlices } from '@/lib/time-slices';
 import type { Trash } from '@/lib/trash/trash';
 import type { Volume } from '@/lib/volumes/volume';
 
@@ -33,6 +33,8 @@ import { createTrashRequest } from './trash-request';
 export const LARGEST_FIRST: SearchSort = { field: 'size', isDescending: true };
 export const CARD_THUMBNAIL_COUNT = 5;
 
+export type FindProtection = (removal: Removal) => Protection | null;
+
 export interface DuplicateScope {
   rootPath?: string;
   filters?: FileFilters;
@@ -47,8 +49,7 @@ export interface Cleaner {
   getChatSearches(volume: Volume): Promise<Record<ChatDirection, FileSearch>>;
   /** Returns the duplicate groups that have a file in `scope`, the largest first. */
   reviewDuplicates(choices: DuplicateChoices, scope: DuplicateScope): Promise<ReviewedGroup[]>;
-  /** Returns, by path, the protection of each of `removals` that has one. */
-  findProtections(removals: readonly Removal[]): Promise<Map<string, Protection>>;
+  createProtectionFinder(): Promise<FindProtection>;
   /** At execution, a duplicate is skipped unless its kept copy stays and still has the same hash. */
   createTrashRequest(removals: readonly Removal[]): RemovalRequest;
   listExcludedDirectories(): Promise<string[]>;
@@ -76,17 +77,12 @@ export function createCleaner(
     return { volumes: storageMonitor.store.getState().volumes, favouritePaths };
   }
 
-  async function findProtections(removals: readonly Removal[]): Promise<Map<string, Protection>> {
-    const protections = new Map<string, Protection>();
-    if (removals.length === 0) return protections;
+  async function createProtectionFinder(): Promise<FindProtection> {
     const context = getProtectionContext();
     const keptCopyPaths = new Set(await listKeptCopies(database));
-    await forEachInSlices(removals, ({ file, keptPath }) => {
-      // A kept copy that has a duplicate again may go, because that one stays in its place.
-      const protection = !keptPath && keptCopyPaths.has(file.path) ? 'kept_copy' : findFileProtection(file, context);
-      if (protection) protections.set(file.path, protection);
-    });
-    return protections;
+    // A kept copy that has a duplicate again may go, because that one stays in its place.
+    return ({ file, keptPath }) =>
+      !keptPath && keptCopyPaths.has(file.path) ? 'kept_copy' : findFileProtection(file, context);
   }
 
   async function reviewDuplicates(
@@ -124,8 +120,8 @@ export function createCleaner(
       group.copies.some(({ file }) => isOnVolume(file.path)),
     );
     const copies = duplicateGroups.flatMap((group) => group.copies);
-    const packageProtections = await findProtections(installedPackages.map((file) => ({ file })));
-    const safePackages = installedPackages.filter((file) => !packageProtections.has(file.path));
+    const findProtection = await createProtectionFinder();
+    const safePackages = installedPackages.filter((file) => findProtection({ file }) === null);
     const packagePaths = new Set(getPaths(safePackages));
     const duplicates = copies.filter((copy) => copy.isSelected && !packagePaths.has(copy.file.path));
     const keptPaths = new Set(duplicates.map((copy) => copy.keptPath));
@@ -147,7 +143,7 @@ export function createCleaner(
     getSuggestions,
     getChatSearches,
     reviewDuplicates,
-    findProtections,
+    createProtectionFinder,
     createTrashRequest: (removals) => createTrashRequest(database, duplicateFinder, removals),
     listExcludedDirectories,
     async setDirectoryExcluded(path, isExcluded) {

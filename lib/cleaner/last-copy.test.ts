@@ -50,13 +50,17 @@ describe('after a duplicate cleanup', () => {
     await operationEngine.runOperation({ kind: 'rename', sourcePath: newFile.path, newName: 'c' });
     const file = { ...newFile, path: `${DIRECTORY}/c` };
 
-    expect([...(await cleaner.findProtections([{ file }])).values()]).toEqual(['kept_copy']);
+    const findProtection = await cleaner.createProtectionFinder();
+
+    expect(findProtection({ file })).toBe('kept_copy');
   });
 
   test('the kept copy is not protected as the duplicate of another file', async () => {
     const { cleaner, newFile } = await removeOlderCopy('a', 'b');
 
-    expect((await cleaner.findProtections([{ file: newFile, keptPath: `${DIRECTORY}/c` }])).size).toBe(0);
+    const findProtection = await cleaner.createProtectionFinder();
+
+    expect(findProtection({ file: newFile, keptPath: `${DIRECTORY}/c` })).toBeNull();
   });
 
   test('a kept installed package is not counted as safe', async () => {

@@ -12,8 +12,12 @@ const IDENTITY_KINDS: readonly ListedFile['docKind'][] = ['id_card', 'passport',
 export type Protection =
   'kept_copy' | 'identity' | 'favourite' | 'chat_backup' | 'read_only' | 'spans_volumes' | 'camera' | 'large';
 
-/** The protections whose files the Confirm sheet leaves out until the user selects them there. */
-export const WITHHELD_PROTECTIONS: readonly Protection[] = ['kept_copy', 'identity', 'favourite', 'chat_backup'];
+const WITHHELD_PROTECTIONS: readonly Protection[] = ['kept_copy', 'identity', 'favourite', 'chat_backup'];
+
+/** Returns whether the Confirm sheet leaves such a file out until the user selects it there. */
+export function isWithheld(protection: Protection | null): protection is Protection {
+  return protection !== null && WITHHELD_PROTECTIONS.includes(protection);
+}
 
 export interface ProtectionContext {
   volumes: readonly Volume[];

@@ -30,6 +30,11 @@ export interface PhoneStatus {
   getMobileData(now?: number): Promise<WeeklyUsage | null>;
 }
 
+/** An app whose size Android does not report counts as 0. */
+export function getAppBytes(apps: readonly InstalledApp[]): number {
+  return sumBy(apps, (app) => app.sizeBytes ?? 0);
+}
+
 function rankApps<Entry extends { packageName: string | null }>(
   apps: readonly LaunchableApp[],
   entries: readonly Entry[],

@@ -40,7 +40,7 @@ for (const [language, request] of REQUESTS) {
     const initialFreeBytes = await getFreeBytes(page);
 
     await submitRequest(page, request);
-    await pressControl(page, translate('Trash 2 files'));
+    await pressControl(page, translate('Trash 2 files · 1 MB'));
     await confirmAndDeleteForever();
     await page.getByText(translate('Large files')).click();
     await pressControl(page, translate('Select all'));

@@ -12,10 +12,10 @@ test('clean overview and its lists', async ({ page }) => {
   await page.getByRole('button', { name: /^Excluded folders/ }).scrollIntoViewIfNeeded();
   await captureState(page, 'clean-cards');
   await pressControl(page, /^Large files/);
-  await captureState(page, 'clean-large-files');
+  await captureState(page, 'clean-large-files', { userTexts: ['WhatsApp Video'] });
   await pressControl(page, 'Select');
   await pressControl(page, 'Himalaya documentary.mp4', 'checkbox');
-  await captureState(page, 'clean-selection');
+  await captureState(page, 'clean-selection', { userTexts: ['WhatsApp Video'] });
   await pressControl(page, 'Select all');
   await captureSheet(page, 'clean-confirm-protected', {
     open: (translate) => pressControl(page, translate('Trash')),
@@ -41,7 +41,7 @@ test('duplicates and the result', async ({ page }) => {
   await page.getByRole('button', { name: /^Trash \d+ files/ }).waitFor();
   await captureState(page, 'clean-duplicates');
   await captureSheet(page, 'clean-confirm', {
-    open: (translate) => page.getByRole('button', { name: translate('Trash 2 files') }).click(),
+    open: (translate) => pressControl(page, translate('Trash 2 files · 1 MB')),
   });
   await pressControl(page, 'Move to trash');
   await page.getByRole('heading', { name: /in the trash/ }).waitFor();
@@ -56,10 +56,10 @@ test('free-space plan', async ({ page }) => {
   await openApp(page, 'cluttered', 'usage-access');
   await submitRequest(page, 'free 2 GB');
   await page.getByText(/short of/).waitFor();
-  await captureState(page, 'clean-plan');
+  await captureState(page, 'clean-plan', { userTexts: ['free 2 GB'] });
   await callPhone(page, 'storage.updateVolume', INTERNAL_ROOT, { freeBytes: 40 * GIB });
   await page.getByRole('heading', { name: /freed$/ }).waitFor();
-  await captureState(page, 'clean-plan-reached');
+  await captureState(page, 'clean-plan-reached', { userTexts: ['free 2 GB'] });
 });
 
 test('scanning, paused and without usage access', async ({ page }) => {

@@ -51,5 +51,9 @@ test('device requests', async ({ page }) => {
   await captureWhenShown(page, 'reply-battery', 'Turn on Battery Saver');
   await pressControl(page, 'Back');
   await submitRequest(page, 'how much storage is left');
-  await captureWhenShown(page, 'reply-storage', /^free of /);
+  await page
+    .getByText(/^free of /)
+    .first()
+    .waitFor();
+  await captureState(page, 'reply-storage', { userTexts: ['how much storage is left'] });
 });

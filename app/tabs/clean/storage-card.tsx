@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getSegmentColor, StorageBar } from '@/components/clean/storage-bar';
 import { Card } from '@/components/ui/card';
@@ -15,8 +15,8 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import { getUsedBytes, type StorageSegment } from '@/lib/cleaner/storage-breakdown';
 import type { Volume } from '@/lib/volumes/volume';
 
-const LEGEND_ROW_HEIGHT = 36;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+const LEGEND_ROW_HEIGHT = 32;
+const LEGEND_PADDING = 6;
 const VERTICAL_SLOP = (TOUCH_TARGET_SIZE - LEGEND_ROW_HEIGHT) / 2;
 
 function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegment }): ReactElement {
@@ -24,7 +24,6 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   const styles = useStyles();
   const { formatBytes } = useFormatters();
   const navigation = useStackNavigation();
-  const entryStyle = [styles.entry, useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.wideEntry];
   const { type, sizeBytes } = segment;
   const label =
     type === 'other' || type === 'app' || type === 'installedApps' ? t(`segment_${type}`) : t(`common:type_${type}`);
@@ -39,7 +38,7 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
   if (type === 'other') {
     return (
-      <View accessible style={entryStyle}>
+      <View accessible style={[styles.entry, styles.fullRow]}>
         {content}
       </View>
     );
@@ -53,10 +52,23 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
           ? navigation.navigate('PhoneStatus')
           : navigation.navigate('FilesOfType', { volumeId: volume.id, type })
       }
-      style={entryStyle}
+      style={styles.entry}
     >
       {content}
     </Touchable>
+  );
+}
+
+/** Two columns, in which an entry that is too long takes a whole row. So does the last, `other`, which sums up the rest. */
+function Legend({ volume, segments }: { volume: Volume; segments: StorageSegment[] }): ReactElement {
+  const styles = useStyles();
+  const entries = segments.map((segment) => <LegendEntry key={segment.type} volume={volume} segment={segment} />);
+  return (
+    <Row wraps style={styles.legend}>
+      {entries.slice(0, -1)}
+      <View style={styles.emptyCell} />
+      {entries.at(-1)}
+    </Row>
   );
 }
 
@@ -72,11 +84,7 @@ export function StorageCard({ volume }: { volume: Volume }): ReactElement {
         <Text color="onSurfaceVariant">{t('ofTotalUsed', { total: formatBytes(volume.totalBytes) })}</Text>
       </Row>
       <StorageBar volume={volume} segments={segments} height={32} />
-      <Row wraps justify="space-between" style={styles.legend}>
-        {segments?.map((segment) => (
-          <LegendEntry key={segment.type} volume={volume} segment={segment} />
-        ))}
-      </Row>
+      {segments && <Legend volume={volume} segments={segments} />}
     </Card>
   );
 }
@@ -84,10 +92,18 @@ export function StorageCard({ volume }: { volume: Volume }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   figures: { columnGap: SPACING.sm },
-  legend: { columnGap: SPACING.ms },
-  // An entry that is too long for its column moves to the next row rather than wrapping.
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '47%', minHeight: LEGEND_ROW_HEIGHT },
-  wideEntry: { minWidth: '100%' },
+  legend: { marginHorizontal: -LEGEND_PADDING },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: LEGEND_PADDING,
+    flexGrow: 1,
+    minWidth: '50%',
+    minHeight: LEGEND_ROW_HEIGHT,
+    paddingHorizontal: LEGEND_PADDING,
+  },
+  emptyCell: { width: '50%' },
+  fullRow: { minWidth: '100%' },
   swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
   label: { flexGrow: 1 },
 }));

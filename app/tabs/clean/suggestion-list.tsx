@@ -15,7 +15,7 @@ import { useStackNavigation } from '@/hooks/use-navigation';
 import { getRemovalBytes } from '@/lib/cleaner/duplicate-review';
 import { hasFilesToClean, hasFilesToReview } from '@/lib/cleaner/suggestions';
 import { sumBy } from '@/lib/collections';
-import { UNUSED_APP_DAY_COUNT, type InstalledApp } from '@/lib/device/phone-status';
+import { getAppBytes, UNUSED_APP_DAY_COUNT, type InstalledApp } from '@/lib/device/phone-status';
 import type { Volume } from '@/lib/volumes/volume';
 
 /** `apps` is `null` without usage access. */
@@ -29,7 +29,7 @@ function UnusedAppsCard({ apps, onPress }: { apps: InstalledApp[] | null; onPres
       subtitle={
         apps ? t('unusedAppCount', { count: apps.length, dayCount: UNUSED_APP_DAY_COUNT }) : t('needsUsageAccess')
       }
-      sizeBytes={sumBy(apps ?? [], (app) => app.sizeBytes ?? 0)}
+      sizeBytes={getAppBytes(apps ?? [])}
       isSafe
       onPress={onPress}
     />
