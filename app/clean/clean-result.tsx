@@ -18,7 +18,7 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/contexts/runtime';
-import { useTrashedBatch } from '@/hooks/use-cleaner';
+import { useDuplicateScan, useTrashedBatch } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation, type StackScreenProps } from '@/hooks/use-navigation';
 import { useOperationDescriber, useOperations } from '@/hooks/use-operations';
@@ -36,10 +36,12 @@ function getBatchBytes(items: readonly TrashItem[]): number {
 function Running({ operation }: { operation: FileOperation }): ReactElement {
   const { t } = useTranslation(['clean', 'common']);
   const { operationEngine } = useRuntime();
+  const { verifiedRatio } = useDuplicateScan();
+  const title = t(verifiedRatio === null ? 'cleaningTitle' : 'comparingFiles');
   return (
-    <EmptyState icon="cleaning-services" accent="cyan" title={t('cleaningTitle')} message={t('cleaningMessage')}>
+    <EmptyState icon="cleaning-services" accent="cyan" title={title} message={t('cleaningMessage')}>
       <Column gap="md" style={styles.fullWidth}>
-        <ProgressBar ratio={getProgressRatio(operation)} label={t('cleaningTitle')} />
+        <ProgressBar ratio={verifiedRatio ?? getProgressRatio(operation)} label={title} />
         <Button
           label={t('common:cancel')}
           variant="outlined"

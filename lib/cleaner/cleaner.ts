@@ -123,7 +123,9 @@ export function createCleaner(
     const findProtection = await createProtectionFinder();
     const safePackages = installedPackages.filter((file) => findProtection({ file }) === null);
     const packagePaths = new Set(getPaths(safePackages));
-    const duplicates = copies.filter((copy) => copy.isSelected && !packagePaths.has(copy.file.path));
+    const duplicates = copies
+      .filter((copy) => copy.isSelected && !packagePaths.has(copy.file.path))
+      .sort((left, right) => right.file.sizeBytes - left.file.sizeBytes);
     const keptPaths = new Set(duplicates.map((copy) => copy.keptPath));
     const packages = safePackages.filter((file) => !keptPaths.has(file.path)).map((file) => ({ file }));
     return {

@@ -24,19 +24,18 @@ export interface FreeSpacePlan {
   shortfallBytes: number;
 }
 
-/** Returns the largest of `items` that it takes to reach `targetBytes`, or all of them. */
-function takeLargest<Item>(items: readonly Item[], getBytes: (item: Item) => number, targetBytes: number): Item[] {
-  const takenItems: Item[] = [];
-  let takenBytes = 0;
-  for (const item of [...items].sort((left, right) => getBytes(right) - getBytes(left))) {
-    if (takenBytes >= targetBytes) break;
-    takenItems.push(item);
-    takenBytes += getBytes(item);
-  }
-  return takenItems;
+/** Returns the first of `items` that it takes to reach `targetBytes`, or all of them, and their size. */
+function takeUntil<Item>(
+  items: readonly Item[],
+  getBytes: (item: Item) => number,
+  targetBytes: number,
+): { items: Item[]; sizeBytes: number } {
+  let [itemCount, sizeBytes] = [0, 0];
+  for (; itemCount < items.length && sizeBytes < targetBytes; itemCount += 1) sizeBytes += getBytes(items[itemCount]);
+  return { items: items.slice(0, itemCount), sizeBytes };
 }
 
-/** Plans no more than `targetBytes` needs. With `null` it plans everything that is safe. */
+/** Plans no more than `targetBytes` needs. With `null` it plans everything that is safe. `unusedApps` are largest first. */
 export function createFreeSpacePlan(
   { trash, safeRemovals }: Suggestions,
   unusedApps: readonly InstalledApp[],
@@ -50,8 +49,8 @@ export function createFreeSpacePlan(
     candidates: readonly Item[],
     getBytes: (item: Item) => number,
   ): Item[] {
-    const items = takeLargest(candidates, getBytes, (targetBytes ?? Infinity) - getPlannedBytes());
-    if (items.length > 0) steps.push({ kind, itemCount: items.length, sizeBytes: sumBy(items, getBytes) });
+    const { items, sizeBytes } = takeUntil(candidates, getBytes, (targetBytes ?? Infinity) - getPlannedBytes());
+    if (items.length > 0) steps.push({ kind, itemCount: items.length, sizeBytes });
     return items;
   }
 
@@ -78,5 +77,5 @@ export function chooseFilesToMove(
     fittingFiles.push(file);
     freeBytes -= file.sizeBytes;
   }
-  return takeLargest(fittingFiles, (file) => file.sizeBytes, targetBytes ?? Infinity);
+  return takeUntil(fittingFiles, (file) => file.sizeBytes, targetBytes ?? Infinity).items;
 }

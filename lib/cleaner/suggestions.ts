@@ -3,7 +3,7 @@ import type { ListedFile } from '@/lib/files/file-info';
 
 import type { Removal, ReviewedGroup } from './duplicate-review';
 
-/** What could be freed on one volume. Nothing here lies in an excluded directory. */
+/** What could be freed on one volume. Each list is largest first, and nothing in it lies in an excluded directory. */
 export interface Suggestions {
   /** Under the default choices, those with a copy on this volume. */
   duplicateGroups: ReviewedGroup[];

@@ -10,25 +10,25 @@ export function createTrashRequest(
   duplicateFinder: DuplicateFinder,
   removals: readonly Removal[],
 ): RemovalRequest {
-  const keptPathsBySource = new Map(removals.map(({ file, keptPath }) => [file.path, keptPath]));
+  const removalsByPath = new Map(removals.map((removal) => [removal.file.path, removal]));
 
   async function verifySources(sourcePaths: string[], signal: AbortSignal): Promise<string[]> {
     const removedPaths = new Set(sourcePaths);
-    const pairs = sourcePaths.flatMap((path) => {
-      const keptPath = keptPathsBySource.get(path);
-      return keptPath && !removedPaths.has(keptPath) ? { path, keptPath } : [];
-    });
+    const pendingRemovals = sourcePaths.flatMap((path) => removalsByPath.get(path) ?? []);
+    const pairs = pendingRemovals.flatMap(({ file: { path, sizeBytes }, keptPath }) =>
+      keptPath && !removedPaths.has(keptPath) ? { path, keptPath, sizeBytes } : [],
+    );
     const copyPaths = await duplicateFinder.verifyCopies(pairs, signal);
     await recordKeptCopies(
       database,
-      copyPaths.flatMap((path) => keptPathsBySource.get(path) ?? []),
+      copyPaths.flatMap((path) => removalsByPath.get(path)?.keptPath ?? []),
     );
-    return [...sourcePaths.filter((path) => !keptPathsBySource.get(path)), ...copyPaths];
+    return [...pendingRemovals.filter(({ keptPath }) => !keptPath).map(({ file }) => file.path), ...copyPaths];
   }
 
   return {
     kind: 'trash',
-    sourcePaths: [...keptPathsBySource.keys()],
+    sourcePaths: [...removalsByPath.keys()],
     keptPaths: removals.flatMap(({ keptPath }) => keptPath ?? []),
     verifySources,
   };

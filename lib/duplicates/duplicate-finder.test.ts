@@ -160,3 +160,12 @@ test('a paused scan shows the largest group and resumes without reading it again
   expect(await findGroups(indexedPhone)).toHaveLength(2);
   expect(hashFiles.mock.calls.flatMap(([paths]) => paths)).toHaveLength(2);
 });
+
+test('verifying copies reports the share of their bytes that has been read', async () => {
+  const { duplicateFinder } = (await createIndexedPhone({ a: 'same', b: 'same' })).cleaner;
+  const ratios: (number | null)[] = [];
+  duplicateFinder.store.subscribe((state) => ratios.push(state.verifiedRatio));
+  const pair = { path: `${INTERNAL_ROOT}/a`, keptPath: `${INTERNAL_ROOT}/b`, sizeBytes: 4 };
+  await duplicateFinder.verifyCopies([pair], new AbortController().signal);
+  expect(ratios).toEqual([0.5, 1, null]);
+});

@@ -21,6 +21,8 @@ export interface DuplicateScanState {
   doneBytes: number;
   totalBytes: number;
   error: ErrorDetails | null;
+  /** The progress of verifyCopies, from 0 to 1; `null` while it is not running. */
+  verifiedRatio: number | null;
   /** Changes when listGroups has new hashes to read. */
   revision: number;
 }
@@ -49,6 +51,7 @@ export function createDuplicateFinder(dependencies: Dependencies): DuplicateFind
     doneBytes: 0,
     totalBytes: 0,
     error: null,
+    verifiedRatio: null,
     revision: 0,
   }));
   let abortController = new AbortController();
@@ -108,7 +111,10 @@ export function createDuplicateFinder(dependencies: Dependencies): DuplicateFind
     },
     listGroups: async () => listGroups(database, await selectSkippedDirectories()),
     async verifyCopies(pairs, signal) {
-      const verifiedPaths = await verifyCopies({ database, services }, pairs, signal);
+      const setRatio = (verifiedRatio: number | null): void => store.setState({ verifiedRatio });
+      const verifiedPaths = await verifyCopies({ database, services }, pairs, signal, setRatio).finally(() =>
+        setRatio(null),
+      );
       if (verifiedPaths.length < pairs.length) incrementRevision();
       return verifiedPaths;
     },

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/lib/collections';
+import { splitIntoChunks, sumBy } from '@/lib/collections';
 import type { Database } from '@/lib/database/database';
 import type { FileIndexServices } from '@/lib/services/file-index';
 
@@ -10,11 +10,16 @@ const PAIRS_PER_BATCH = 200;
 export interface CopyPair {
   path: string;
   keptPath: string;
+  sizeBytes: number;
 }
 
 interface VerificationContext {
   database: Database;
   services: FileIndexServices;
+}
+
+function getPairBytes(pairs: readonly CopyPair[]): number {
+  return sumBy(pairs, (pair) => 2 * pair.sizeBytes);
 }
 
 /**
@@ -25,11 +30,18 @@ export async function verifyCopies(
   { database, services }: VerificationContext,
   pairs: readonly CopyPair[],
   signal: AbortSignal,
+  onProgress: (ratio: number) => void,
 ): Promise<string[]> {
   const verifiedPaths: string[] = [];
+  const totalBytes = getPairBytes(pairs);
+  let doneBytes = 0;
   for (const batch of splitIntoChunks(pairs, PAIRS_PER_BATCH)) {
     const paths = [...new Set(batch.flatMap((pair) => [pair.path, pair.keptPath]))];
-    const hashes = await services.fileHasher.hashFiles(paths, { signal });
+    const hashes = await services.fileHasher.hashFiles(paths, {
+      signal,
+      onProgress: (batchBytes) => onProgress((doneBytes + batchBytes) / totalBytes),
+    });
+    doneBytes += getPairBytes(batch);
     const stats = await services.directoryScanner.readStats(paths);
     const readings = new Map(
       paths.map((path, index) => [path, { hash: hashes[index], fileKey: stats[index]?.fileKey }]),

@@ -32,7 +32,7 @@ for (const [language, request] of REQUESTS) {
     async function confirmAndDeleteForever(): Promise<void> {
       for (const label of ['Move to trash', 'Delete these forever', 'Delete'])
         await pressControl(page, translate(label));
-      await expect(page.getByRole('heading', { name: translate('1 MB deleted') })).toBeVisible();
+      await expect(page.getByRole('heading', { name: translate('{{size}} deleted') })).toBeVisible();
       await pressControl(page, translate('Done'));
     }
 
@@ -40,7 +40,7 @@ for (const [language, request] of REQUESTS) {
     const initialFreeBytes = await getFreeBytes(page);
 
     await submitRequest(page, request);
-    await pressControl(page, translate('Trash 2 files · 1 MB'));
+    await pressControl(page, translate('Trash {{count, number}} files · {{size}}'));
     await confirmAndDeleteForever();
     await page.getByText(translate('Large files')).click();
     await pressControl(page, translate('Select all'));
@@ -48,7 +48,7 @@ for (const [language, request] of REQUESTS) {
     await confirmAndDeleteForever();
     await pressControl(page, translate('Back'));
 
-    await expect(page.getByRole('heading', { name: translate('2 GB freed') })).toBeVisible();
+    await expect(page.getByRole('heading', { name: translate('{{size}} freed') })).toBeVisible();
     expect((await getFreeBytes(page)) - initialFreeBytes).toBeGreaterThan(2 * GIB);
     expect(await listDirectory(page, 'Pictures/Goa')).toHaveLength(8);
     expect(await listDirectory(page, 'Download/From Ravi')).toEqual([]);

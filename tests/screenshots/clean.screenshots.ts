@@ -41,7 +41,7 @@ test('duplicates and the result', async ({ page }) => {
   await page.getByRole('button', { name: /^Trash \d+ files/ }).waitFor();
   await captureState(page, 'clean-duplicates');
   await captureSheet(page, 'clean-confirm', {
-    open: (translate) => pressControl(page, translate('Trash 2 files · 1 MB')),
+    open: (translate) => pressControl(page, translate('Trash {{count, number}} files · {{size}}')),
   });
   await pressControl(page, 'Move to trash');
   await page.getByRole('heading', { name: /in the trash/ }).waitFor();
