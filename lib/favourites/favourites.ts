@@ -5,11 +5,11 @@ import { createId } from '@/lib/create-id';
 import type { Database } from '@/lib/database/database';
 import { executeSql, selectRows, sql } from '@/lib/database/sql-fragment';
 import type { FileIndex } from '@/lib/file-index/file-index';
+import type { PathChanges } from '@/lib/file-index/path-changes';
 import type { FileInfo } from '@/lib/files/file-info';
+import { createPathFollower } from '@/lib/files/path-moves';
 import { getPathKey } from '@/lib/files/paths';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-
-import { followChanges } from './follow-changes';
 
 export interface Favourite {
   id: string;
@@ -47,6 +47,16 @@ function writeFavourites(database: Database, favourites: readonly Favourite[]): 
 
 function removeDuplicates(favourites: readonly Favourite[]): Favourite[] {
   return [...new Map(favourites.map((favourite) => [getPathKey(favourite.path), favourite])).values()];
+}
+
+/** A favourite that `changes` do not touch keeps its identity. */
+function followChanges(favourites: readonly Favourite[], changes: PathChanges): Favourite[] {
+  const followPath = createPathFollower(changes);
+  return favourites.flatMap((favourite) => {
+    const path = followPath(favourite.path);
+    if (path === null) return [];
+    return path === favourite.path ? favourite : { ...favourite, path };
+  });
 }
 
 export function createFavourites({

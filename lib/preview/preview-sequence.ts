@@ -1,6 +1,5 @@
 import type { PathChanges } from '@/lib/file-index/path-changes';
-import { findMovedPath } from '@/lib/files/path-moves';
-import { isSameOrDescendant } from '@/lib/files/paths';
+import { createPathFollower } from '@/lib/files/path-moves';
 import { isInTrash } from '@/lib/files/storage-locations';
 
 /** The files between which Preview can move, and the one on screen. */
@@ -9,19 +8,14 @@ export interface PreviewSequence {
   currentIndex: number;
 }
 
-function getPathAfterChanges(path: string, { removedPaths, moves }: PathChanges): string | null {
-  if (removedPaths.some((removedPath) => isSameOrDescendant(path, removedPath))) return null;
-  const movedPath = findMovedPath(path, moves);
-  if (movedPath === null) return path;
-  return isInTrash(movedPath) ? null : movedPath;
-}
-
 /**
  * Follows moves, and drops removed and trashed files. When the current file is dropped, the next one replaces it, or
  * the last one when there is no next.
  */
 export function applyPathChanges(sequence: PreviewSequence, changes: PathChanges): PreviewSequence {
-  const changedPaths = sequence.paths.map((path) => getPathAfterChanges(path, changes));
+  const changedPaths = sequence.paths
+    .map(createPathFollower(changes))
+    .map((path) => (path && isInTrash(path) ? null : path));
   if (changedPaths.every((path, pathIndex) => path === sequence.paths[pathIndex])) return sequence;
   const paths = changedPaths.filter((path) => path !== null);
   const precedingCount = changedPaths.slice(0, sequence.currentIndex).filter((path) => path !== null).length;
