@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { shallow } from 'zustand/shallow';
 
@@ -85,7 +85,7 @@ export function FileTouchable({
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onToggle && ignoreLongPress}
       onPress={() => (isSelecting ? onToggle?.(file) : onOpen(file))}
-      style={containerStyle}
+      style={[styles.touchable, containerStyle]}
     >
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View collapsable={false} style={style}>
@@ -95,3 +95,6 @@ export function FileTouchable({
     </Touchable>
   );
 }
+
+// It overrides the hover tint, which react-native-web never clears once the role has changed under the pointer.
+const styles = StyleSheet.create({ touchable: { backgroundColor: 'transparent' } });

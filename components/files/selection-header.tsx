@@ -17,18 +17,22 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
   const { t } = useTranslation('fileActions');
   const { formatBytes } = useFormatters();
   const { selectedFiles, clearSelection, selectAll } = selection;
-  const countLabel = t('selectedCount', { count: selectedFiles.length });
   // A listing does not know the size of a directory, so a total would be too small.
   const hasDirectory = selectedFiles.some((file) => file.isDirectory);
   return (
     <TopBar isHighlighted>
       <Row isFlexible style={styles.bar}>
         <IconButton icon="close" label={t('clearSelection')} onPress={clearSelection} />
-        <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2} style={styles.title}>
-          {hasDirectory
-            ? countLabel
-            : `${countLabel}\u00a0· ${formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}`}
-        </Text>
+        <Row isFlexible wraps align="baseline" aria-live="polite" style={styles.title}>
+          <Text role="heading" variant="heading">
+            {t('selectedCount', { count: selectedFiles.length })}
+          </Text>
+          {!hasDirectory && (
+            <Text variant="labelStrong" color="onSurfaceVariant">
+              {formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}
+            </Text>
+          )}
+        </Row>
         <IconButton icon="select-all" label={t('selectAll')} onPress={selectAll} />
       </Row>
     </TopBar>
@@ -37,5 +41,5 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.xs },
-  title: { flex: 1, padding: SPACING.xs },
+  title: { columnGap: SPACING.sm, padding: SPACING.xs },
 });

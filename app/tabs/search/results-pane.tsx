@@ -57,7 +57,6 @@ export function ResultsPane({
   const controls = (
     <Row>
       <SortButton
-        hasLabel
         sortOrder={sortOrder}
         onChange={onSort}
         onChooseRelevance={filters.text ? () => onSort(null) : undefined}
