@@ -19,7 +19,8 @@ jest.mock('expo-font', () => ({
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  // The rows start below a header, so a sticky row is not drawn a second time at the top.
+  measureFirstChildLayout: () => ({ x: 0, y: 100, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
