@@ -63,7 +63,6 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     function getGroup(file: FileInfo): GroupAssignment {
       if (firstPaths && !firstPaths.has(file.path)) return otherMatches;
       const { chatLocation, directoryName, isSelected } = getSourceGroup(file);
-      if (intent.fileLimit === 1) return { label: file.name, isSelected };
       return { label: chatLocation ? chatLabels[chatLocation] : directoryName, isSelected };
     }
     return { getGroup, filterLabels: describeFilters(intent.filters, labelContext).map((chip) => chip.label) };

@@ -9,7 +9,7 @@ import { parseRequestWithModel } from './parse-request-with-model';
 const OPTIONS = { now: new Date(2027, 0, 13, 10) };
 
 test.each([
-  ['put on some Nirvana', { kind: 'music', musicQuery: 'Nirvana' }],
+  ['put on Nirvana', { kind: 'music', musicQuery: 'Nirvana' }],
   ['mach Firefox auf', { kind: 'open_app', appQuery: 'Firefox' }],
   ['how much juice does this have', { kind: 'device_info', action: 'battery' }],
 ])('reads "%s", which the rules do not', (text, expectedFields) => {
