@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressTopControl, renderBrowse, selectFile } from '@/tests/utilities/file-lists';
 import { createTestPhone, INTERNAL_ROOT, type TestPhone } from '@/tests/utilities/test-phone';
@@ -57,11 +57,15 @@ test('a new file renders only its own row', async () => {
   expect(renderedNames).toEqual(['0.txt']);
 });
 
-test('a keystroke that changes no search term renders no row', async () => {
+test('a keystroke renders each remaining match once', async () => {
   await openDownloads();
   await pressTopControl('Search', 'tab');
   const field = screen.getByLabelText('Search your files');
   fireEvent.changeText(field, 'txt');
   await screen.findByRole('heading', { name: '3 files' });
-  expect(await listRenderedNames(() => act(async () => fireEvent.changeText(field, 'txt ')))).toEqual([]);
+  const renderedNames = await listRenderedNames(async () => {
+    fireEvent.changeText(field, 'txt b');
+    await screen.findByRole('heading', { name: '1 file' });
+  });
+  expect(renderedNames).toEqual(['b.txt']);
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { AccessGate } from '@/components/access-gate';
 import { SelectableTabScreen } from '@/components/files/selectable-tab-screen';
@@ -7,15 +7,15 @@ import { useFileSelection } from '@/components/files/use-file-selection';
 import { RECENT_WINDOW_MS } from '@/constants/limits';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useResolvedFavourites } from '@/hooks/use-favourites';
-import { useFileSearch, type FileSearchResult } from '@/hooks/use-file-search';
+import { useFileSearch } from '@/hooks/use-file-search';
 import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
-import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import type { FileType } from '@/lib/files/file-types';
 
 import { FavouritesPane } from './favourites-pane';
 import { RecentPane } from './recent-pane';
-import { ResultsPane } from './results-pane';
+import { ResultsPane, type SearchRequest } from './results-pane';
 import { SearchField, TypeChips } from './search-controls';
 import { SearchTabs, type SearchTabName } from './search-tabs';
 
@@ -33,11 +33,15 @@ function useRecentStart(): number {
   return readAt - RECENT_WINDOW_MS;
 }
 
-/** A result keeps its rows while the next one loads. Recent files must not pass for matches, nor the reverse. */
-function useResultOfMode(result: FileSearchResult, isSearching: boolean): FileSearchResult {
-  const [wasSearching, setWasSearching] = useState(isSearching);
-  if (!result.isStale && wasSearching !== isSearching) setWasSearching(isSearching);
-  return wasSearching === isSearching ? result : { ...result, files: [], totals: null };
+/** Returns the last `request` whose result has arrived: a result keeps its rows while the next one loads. */
+function useLoadedRequest(request: SearchRequest, isStale: boolean): SearchRequest {
+  const [loadedRequest, setLoadedRequest] = useState(request);
+  if (!isStale && JSON.stringify(request) !== JSON.stringify(loadedRequest)) setLoadedRequest(request);
+  return loadedRequest;
+}
+
+function hasFilters({ text, types }: FileFilters): boolean {
+  return text !== null || types.length > 0;
 }
 
 export function SearchScreen(): ReactElement {
@@ -47,15 +51,18 @@ export function SearchScreen(): ReactElement {
   const [tabName, setTabName] = useState<SearchTabName>('Recent');
   const recentStart = useRecentStart();
 
-  const filters = { ...EMPTY_FILTERS, types, text: useDeferredValue(text).trim() || null };
-  const isSearching = filters.text !== null || types.length > 0;
+  const filters = { ...EMPTY_FILTERS, types, text: text.trim() || null };
+  const isSearching = hasFilters(filters);
   const defaultOrder = filters.text ? null : NEWEST_FIRST;
   const sortOrder = isSearching ? (chosenOrder ?? defaultOrder) : NEWEST_FIRST;
   const latestResult = useFileSearch(
     isSearching ? { filters } : { filters, modifiedAfter: recentStart },
     sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT,
   );
-  const result = useResultOfMode(latestResult, isSearching);
+  const loadedRequest = useLoadedRequest({ filters, sortOrder }, latestResult.isStale);
+  // Recent files must not pass for matches, nor the reverse.
+  const result =
+    hasFilters(loadedRequest.filters) === isSearching ? latestResult : { ...latestResult, files: [], totals: null };
   const favourites = useResolvedFavourites();
 
   const showsFavourites = !isSearching && tabName === 'Favourites';
@@ -75,10 +82,9 @@ export function SearchScreen(): ReactElement {
         <TypeChips types={types} onChange={setTypes} />
         {isSearching ? (
           <ResultsPane
-            filters={filters}
+            request={loadedRequest}
             result={result}
             selection={selection}
-            sortOrder={sortOrder}
             onSort={setChosenOrder}
             onClearTypes={() => setTypes([])}
           />

@@ -16,17 +16,22 @@ import type { Settings } from '@/lib/settings/settings';
 
 import { MatchList } from './match-list';
 
-interface ResultsPaneProps {
+export interface SearchRequest {
   filters: FileFilters;
-  result: FileSearchResult;
-  selection: FileSelection;
   /** `null` is the order of relevance. */
   sortOrder: SortOrder | null;
+}
+
+interface ResultsPaneProps {
+  /** What `result` holds the files of. */
+  request: SearchRequest;
+  result: FileSearchResult;
+  selection: FileSelection;
   onSort(sortOrder: SortOrder | null): void;
   onClearTypes(): void;
 }
 
-function NoMatch({ filters, onClearTypes }: Pick<ResultsPaneProps, 'filters' | 'onClearTypes'>): ReactElement {
+function NoMatch({ filters, onClearTypes }: { filters: FileFilters; onClearTypes(): void }): ReactElement {
   const { t } = useTranslation('search');
   const navigation = useStackNavigation();
   const hasTypes = filters.types.length > 0;
@@ -45,10 +50,9 @@ function NoMatch({ filters, onClearTypes }: Pick<ResultsPaneProps, 'filters' | '
 }
 
 export function ResultsPane({
-  filters,
+  request: { filters, sortOrder },
   result,
   selection,
-  sortOrder,
   onSort,
   onClearTypes,
 }: ResultsPaneProps): ReactElement {
@@ -75,7 +79,7 @@ export function ResultsPane({
       selection={selection}
       viewMode={viewMode}
       listKey={JSON.stringify([filters, sortOrder])}
-      hasDateSections={sortOrder?.sortBy === 'date' && !result.isStale}
+      hasDateSections={sortOrder?.sortBy === 'date'}
       searchText={filters.text ?? undefined}
       header={summary}
       empty={<NoMatch filters={filters} onClearTypes={onClearTypes} />}
