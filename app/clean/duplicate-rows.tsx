@@ -62,7 +62,7 @@ function CopyText({ file, children }: { file: ListedFile; children?: ReactNode }
       <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
         {file.name}
       </Text>
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+      <Text variant="caption" color="onSurfaceVariant">
         {describeCopy(file)}
       </Text>
       {children}

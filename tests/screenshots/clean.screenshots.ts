@@ -41,6 +41,7 @@ test('duplicates and the result', async ({ page }) => {
   await page.getByRole('button', { name: /^Trash \d+ files/ }).waitFor();
   await captureState(page, 'clean-duplicates');
   await captureSheet(page, 'clean-confirm', {
+    userTexts: ['From Ravi · 8'],
     open: (translate) => pressControl(page, translate('Trash {{count, number}} files · {{size}}')),
   });
   await pressControl(page, 'Move to trash');
