@@ -108,6 +108,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
       <ResultNotices filters={filters} />
       <ActionCard {...requestedAction} hasFiles={files.length > 0} />
       <MatchingDirectories directories={directories} searchText={filters.text ?? undefined} />
+      {totals?.fileCount === 0 && <ContentSearchNotice filters={filters} />}
       {totals && totals.fileCount > 0 && (
         <ResultTotals
           totals={totals}
@@ -124,11 +125,12 @@ export function FileResult({ query }: { query: Query }): ReactElement {
     </Column>
   );
 
-  const listFooter = (
+  // The files come first. Without any, the header has this notice, because it may explain why.
+  const listFooter = totals?.fileCount ? (
     <View style={styles.listFooter}>
       <ContentSearchNotice filters={filters} />
     </View>
-  );
+  ) : undefined;
 
   function renderEmptyState(): ReactElement | undefined {
     if (requestedAction.isDone) return undefined;

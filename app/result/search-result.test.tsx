@@ -60,6 +60,12 @@ test('a follow-up sorts the result on screen', async () => {
   expect(await screen.findByText('Name, A to Z')).toBeOnTheScreen();
 });
 
+test('no match for a name says that contents were not searched', async () => {
+  await askOnTestPhone('dog photos');
+  await screen.findByText('No files match');
+  expect(await screen.findByText(/^Only names were searched/)).toBeOnTheScreen();
+});
+
 test('a format narrows its type', async () => {
   await askOnTestPhone('mkv files');
   expect(await screen.findByText('2 files match all filters but one: “mkv”')).toBeOnTheScreen();
