@@ -11,7 +11,7 @@ export const OPERATIONS_SCHEMA = `
     is_in_doubt INTEGER NOT NULL,
     step TEXT NOT NULL,
     PRIMARY KEY (operation_id, step_index)
-  );
+  ) WITHOUT ROWID;
   CREATE INDEX operation_steps_in_doubt ON operation_steps (operation_id) WHERE is_in_doubt;
 
   CREATE TABLE trash_items (
