@@ -114,7 +114,7 @@ describe('Large files after a duplicate cleanup', () => {
     await pressControl('Trash');
     expect(await screen.findByRole('button', { name: 'Move to trash' })).toBeDisabled();
 
-    await pressControl(/^Kept copy/, 'checkbox');
+    await pressControl('Kept copy · 1', 'checkbox');
     await pressControl('Move to trash');
 
     await screen.findByText('1 file is in the trash');
@@ -129,7 +129,7 @@ test('Confirm leaves out a chat backup that Select all took in', async () => {
   await pressControl('Select all');
   await pressControl('Trash');
 
-  expect(await screen.findByRole('checkbox', { name: /^Chat backup/ })).not.toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Chat backup · 1' })).not.toBeChecked();
 });
 
 test('a failed read shows its cause once', async () => {

@@ -2,15 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGate } from '@/components/access-gate';
+import { PendingSuggestions } from '@/components/clean/pending-suggestions';
 import { PlanCard } from '@/components/clean/plan-card';
 import { ReviewCards } from '@/components/clean/review-cards';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { CLEAN_ILLUSTRATION, SuggestionCard } from '@/components/clean/suggestion-card';
 import { useRunOperation } from '@/components/operations/use-run-operation';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
-import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { useFreeSpacePlan } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
@@ -76,16 +75,7 @@ function FreeSpacePlan({ targetBytes }: { targetBytes: number | null }): ReactEl
   if (targetBytes && freedBytes >= targetBytes) return <TargetReached volume={volume} freedBytes={freedBytes} />;
   if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
   // A plan that is still growing would state a shortfall that may not exist.
-  if (!suggestions || !plan || !isSettled) {
-    return (
-      <>
-        <ScanProgress />
-        <FullBleed>
-          <SkeletonRows rowCount={4} />
-        </FullBleed>
-      </>
-    );
-  }
+  if (!suggestions || !plan || !isSettled) return <PendingSuggestions />;
   return (
     <>
       <ScanProgress />

@@ -78,10 +78,18 @@ describe('excluded directories', () => {
     const indexedPhone = await createIndexedPhone(FILES);
     await indexedPhone.cleaner.setDirectoryExcluded(`${INTERNAL_ROOT}/Android`, true);
     expect(await getSuggestions(indexedPhone)).toMatchObject({
-      duplicateGroups: [],
+      safeRemovals: { duplicates: [] },
       largeFiles: [],
       chatMedia: { fileCount: 0 },
     });
+  });
+
+  test('an exclusion stays on the path of a trashed directory', async () => {
+    const { cleaner, operationEngine, lifecycle } = await createIndexedPhone({ 'a/b': '' });
+    await cleaner.setDirectoryExcluded(`${INTERNAL_ROOT}/a`, true);
+    await operationEngine.runOperation({ kind: 'trash', sourcePaths: [`${INTERNAL_ROOT}/a`] });
+    await lifecycle.waitUntilIdle();
+    expect(await cleaner.listExcludedDirectories()).toEqual([`${INTERNAL_ROOT}/a`]);
   });
 
   test('an exclusion follows a rename', async () => {

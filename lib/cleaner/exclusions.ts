@@ -1,7 +1,8 @@
 import type { Database } from '@/lib/database/database';
 import { executeSql, selectRows, sql } from '@/lib/database/sql-fragment';
-import type { PathMove } from '@/lib/file-index/path-changes';
-import { findMovedPath } from '@/lib/files/path-moves';
+import type { PathChanges } from '@/lib/file-index/path-changes';
+import { createPathFollower } from '@/lib/files/path-moves';
+import { isInTrash } from '@/lib/files/storage-locations';
 
 export async function listExclusions(database: Database): Promise<string[]> {
   const rows = await selectRows<{ path: string }>(database, sql`SELECT path FROM excluded_directories ORDER BY path`);
@@ -16,11 +17,15 @@ export async function removeExclusion(database: Database, path: string): Promise
   await executeSql(database, sql`DELETE FROM excluded_directories WHERE path = ${path}`);
 }
 
-/** Keeps a directory excluded when it, or one of its ancestors, is moved or renamed. */
-export async function moveExclusions(database: Database, moves: readonly PathMove[]): Promise<void> {
+/**
+ * Keeps a directory excluded when it, or one of its ancestors, is moved or renamed. The path of one that is trashed or
+ * deleted stays excluded, since it can be restored or created again.
+ */
+export async function moveExclusions(database: Database, changes: PathChanges): Promise<void> {
+  const followPath = createPathFollower(changes);
   for (const path of await listExclusions(database)) {
-    const newPath = findMovedPath(path, moves);
-    if (newPath === null) continue;
+    const newPath = followPath(path);
+    if (newPath === null || newPath === path || isInTrash(newPath)) continue;
     await executeSql(database, sql`UPDATE OR REPLACE excluded_directories SET path = ${newPath} WHERE path = ${path}`);
   }
 }

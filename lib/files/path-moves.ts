@@ -1,12 +1,6 @@
-import type { PathChanges, PathMove } from '@/lib/file-index/path-changes';
+import type { PathChanges } from '@/lib/file-index/path-changes';
 
-import { getParentPath, getPathKey, getRelativePath, isSameOrDescendant, joinPath } from './paths';
-
-/** Returns the new path of `path` when it or an ancestor is among `moves`, and otherwise `null`. */
-export function findMovedPath(path: string, moves: readonly PathMove[]): string | null {
-  const move = moves.find(({ fromPath }) => isSameOrDescendant(path, fromPath));
-  return move ? joinPath(move.toPath, getRelativePath(path, move.fromPath)) : null;
-}
+import { getParentPath, getPathKey } from './paths';
 
 /** Returns a function that gives the path of a file after `changes`, or `null` when it was removed. */
 export function createPathFollower({ removedPaths, moves }: PathChanges): (path: string) => string | null {

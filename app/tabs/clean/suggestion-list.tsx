@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingSuggestions } from '@/components/clean/pending-suggestions';
 import { useOpenStep } from '@/components/clean/plan-card';
 import { DuplicatesCard, ReviewCards } from '@/components/clean/review-cards';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { CLEAN_ILLUSTRATION, SuggestionCard } from '@/components/clean/suggestion-card';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
-import { FullBleed } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDuplicateScanStatus, useExcludedDirectories, useFreeSpacePlan } from '@/hooks/use-cleaner';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -59,16 +58,7 @@ export function SuggestionList({ volume }: { volume: Volume }): ReactElement {
   const suggestions = suggestionsQuery.data;
   if (suggestionsQuery.error) return <ErrorState error={suggestionsQuery.error} onRetry={suggestionsQuery.refetch} />;
   const isEmpty = !suggestions || (!hasFilesToClean(suggestions) && !unusedApps?.length);
-  if (!suggestions || !plan || (isEmpty && !isSettled)) {
-    return (
-      <>
-        <ScanProgress />
-        <FullBleed>
-          <SkeletonRows rowCount={4} />
-        </FullBleed>
-      </>
-    );
-  }
+  if (!suggestions || !plan || (isEmpty && !isSettled)) return <PendingSuggestions />;
 
   const { installedPackages, safeRemovals, trash } = suggestions;
   const safePackageBytes = getRemovalBytes(safeRemovals.packages);
