@@ -5,7 +5,7 @@ import type { FileIndex } from '@/lib/file-index/file-index';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { compensateClockChange } from '@/lib/trash/clock-changes';
 
-import { concludeSteps } from './execute-steps';
+import { concludeSteps } from './conclude-steps';
 import { collectLockedPaths, type Execution, type Session } from './execution';
 import type { Journal } from './journal';
 import { createJournalReserve } from './journal-reserve';

@@ -1,7 +1,8 @@
 import { getErrorDetails, type ErrorDetails } from '@/lib/errors';
 import { updateTrashRecords } from '@/lib/trash/update-trash-records';
 
-import { concludeSteps, executeSteps, removeEmptyDirectories } from './execute-steps';
+import { concludeSteps } from './conclude-steps';
+import { executeSteps, removeEmptyDirectories } from './execute-steps';
 import { removeStagingDirectory, stageTask } from './execute-task';
 import type { Execution } from './execution';
 import type { FileOperation, OperationKind } from './operation';
