@@ -13,12 +13,14 @@ test('a filter keeps the matching items', async () => {
   expect(await filterInSlices([1, 2, 3], (number) => number !== 2)).toEqual([1, 3]);
 });
 
-test('a slow loop yields before its next item', () => {
-  const visitItem = jest.fn(advanceClock);
+test('a loop that follows a slow one waits for the next task', async () => {
+  const visitItem = jest.fn();
+  await forEachInSlices([1], advanceClock);
 
-  void forEachInSlices([1, 2, 3], visitItem);
+  const completion = forEachInSlices([1], visitItem);
 
-  expect(visitItem).toHaveBeenCalledTimes(1);
+  expect(visitItem).not.toHaveBeenCalled();
+  await completion;
 });
 
 test('a slow loop visits each item once and in order while timers are paused', async () => {

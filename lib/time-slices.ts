@@ -12,6 +12,14 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => scheduleCallback(LowPriority, () => resolve()));
 }
 
+/** Shared by all loops, so that several in a row cannot add up to one long task. */
+let sliceStartMs = 0;
+
+function isSliceOver(): boolean {
+  // The absolute value covers a clock that is set back.
+  return Math.abs(Date.now() - sliceStartMs) >= SLICE_MS;
+}
+
 /** Calls `visitItem` for each item, and yields after every SLICE_MS. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
@@ -20,13 +28,13 @@ export async function forEachInSlices<Item>(
   let index = 0;
 
   function runSlice(): void {
-    const deadline = Date.now() + SLICE_MS;
-    for (; index < items.length && Date.now() < deadline; index += 1) visitItem(items[index], index);
+    for (; index < items.length && !isSliceOver(); index += 1) visitItem(items[index], index);
   }
 
   runSlice();
   while (index < items.length) {
     await yieldToEventLoop();
+    sliceStartMs = Date.now();
     runSlice();
   }
 }

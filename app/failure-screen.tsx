@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/theme';
+import { createI18n } from '@/lib/i18n/create-i18n';
+import { createFormatters } from '@/lib/i18n/formatters';
+
+/** Replaces the whole app, providers included, so it follows the system's locale and colour scheme. */
+export function FailureScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  const i18n = createI18n(locale);
+  return (
+    <ThemeContext value={theme}>
+      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <EmptyState
+          icon="inventory-2"
+          accent="orange"
+          cornerIcon="priority-high"
+          title={i18n.t('errorTitle')}
+          message={`${createFormatters(i18n, locale).formatError(error)} ${i18n.t('filesAreSafe')}`}
+          action={{ label: i18n.t('retry'), onPress: onRetry }}
+        />
+      </View>
+    </ThemeContext>
+  );
+}
