@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
@@ -14,7 +14,6 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const systemScheme = useColorScheme();
   const themeSetting = useSettings().theme;
   const theme = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark' ? DARK_THEME : LIGHT_THEME;
-  const paperTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
 
   useEffect(() => {
     void appEnvironment.applyColorScheme(themeSetting);
@@ -26,7 +25,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={{ ...paperTheme, colors: { ...paperTheme.colors, ...theme.colors } }}>
+      <PaperProvider theme={{ dark: theme.isDark, colors: theme.colors }}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         {children}
       </PaperProvider>

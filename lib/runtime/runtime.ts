@@ -12,6 +12,7 @@ import { createOperationEngine, type OperationEngine } from '@/lib/operations/op
 import { createRecorder, type Recorder } from '@/lib/recorder/recorder';
 import type { Services } from '@/lib/services';
 import { createSpeech, type Speech } from '@/lib/speech/speech';
+import { yieldToEventLoop } from '@/lib/time-slices';
 import { createTrash, type Trash } from '@/lib/trash/trash';
 
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
@@ -36,13 +37,15 @@ export interface Runtime extends CoreRuntime {
 
 export async function createRuntime(services: Services): Promise<Runtime> {
   const core = await createCoreRuntime(services);
+  // Each part evaluates its modules when it is created, so start-up is split into tasks.
+  await yieldToEventLoop();
   const fileIndex = createFileIndex(core);
   const favourites = createFavourites({ ...core, fileIndex });
   const operationEngine = createOperationEngine({ ...core, fileIndex });
   const trash = createTrash({ ...core, operationEngine });
   const archives = createArchives({ ...core, operationEngine });
-  const fileDependencies = { ...core, fileIndex, operationEngine };
-  const nearbyShare = createNearbyShare(fileDependencies);
+  const nearbyShare = createNearbyShare({ ...core, fileIndex, operationEngine });
+  await yieldToEventLoop();
   const phoneStatus = createPhoneStatus(core);
   const cleaner = createCleaner({ ...core, fileIndex, favourites, trash });
   const assistant = createAssistant({ ...core, fileIndex });
