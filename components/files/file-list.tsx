@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { DeferredMount } from '@/components/ui/deferred-mount';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonRow, SkeletonTile } from '@/components/ui/skeleton';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -28,6 +30,16 @@ type ListItem = ListedFile | DateSection | typeof STICKY_ITEM;
 
 function getItemKey(item: ListItem): string {
   return typeof item === 'string' ? item : item.path;
+}
+
+/**
+ * Returns the `listKey` under which `firstPath` last changed. With it as their key, rows that a new search or order
+ * replaces mount again in short tasks, while the rows of a refreshed list stay.
+ */
+function useMountKey(listKey: string, firstPath: string | undefined): string {
+  const [mounted, setMounted] = useState({ listKey, firstPath });
+  if (mounted.firstPath !== firstPath) setMounted({ listKey, firstPath });
+  return mounted.listKey;
 }
 
 interface FileListProps {
@@ -63,7 +75,7 @@ interface FileListProps {
 /** A list or grid whose files open, select and show their menu. */
 export function FileList({
   files,
-  selection,
+  selection: latestSelection,
   viewMode = 'list',
   listKey = '',
   hasDateSections,
@@ -81,6 +93,9 @@ export function FileList({
 }: FileListProps): ReactElement {
   const { t } = useTranslation('fileActions');
   const styles = useStyles();
+  // Starting or ending a selection changes every row. FlashList does not support deferred `data`.
+  const selection = useDeferredValue(latestSelection);
+  const mountKey = useMountKey(listKey, files.at(0)?.path);
   const runAction = useRunAction();
   const { openFile, showFileMenu } = useFileActions({
     canShowInDirectory: showsDirectory,
@@ -142,8 +157,15 @@ export function FileList({
       onShowMenu,
       onToggle: selection.toggleFile,
     };
-    if (isGrid) return <FileTile {...itemProps} />;
-    return <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />;
+    return (
+      <DeferredMount key={mountKey} placeholder={isGrid ? <SkeletonTile /> : <SkeletonRow />}>
+        {isGrid ? (
+          <FileTile {...itemProps} />
+        ) : (
+          <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />
+        )}
+      </DeferredMount>
+    );
   }
 
   return (

@@ -7,6 +7,8 @@ import { SPACING } from '@/constants/theme';
 import { FooterHeightContext } from '@/contexts/snackbar';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
+import { DeferredMount } from './deferred-mount';
+
 interface ScreenProps {
   /** A Header, the TabBar, or a bar that replaces them during a selection. */
   header?: ReactNode;
@@ -38,7 +40,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
           { paddingTop: header ? 0 : top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
         ]}
       >
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <DeferredMount>{children}</DeferredMount>
+        </View>
         <Footer>{footer}</Footer>
       </View>
     </View>
