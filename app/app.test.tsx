@@ -31,3 +31,18 @@ test('the chosen theme also applies to the views that Android draws', async () =
   await runtime.settings.updateSettings({ theme: 'dark' });
   await waitFor(() => expect(phone.services.appEnvironment.colorScheme).toBe('dark'));
 });
+
+test('a screen that fails to render can be opened again', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const phone = await createTestPhone();
+  const runtime = await phone.startTestRuntime();
+  const getState = jest.spyOn(runtime.localization.store, 'getState').mockImplementation(() => {
+    throw new Error('getState failed');
+  });
+  await renderApp(phone, undefined, runtime);
+  getState.mockRestore();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Ask' })).toBeOnTheScreen();
+});

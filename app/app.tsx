@@ -1,18 +1,25 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { InitialState } from '@react-navigation/native';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { FONT_ASSETS } from '@/constants/typography';
 import type { NativeViews } from '@/contexts/native-views';
 import type { Runtime } from '@/lib/runtime/runtime';
 
+import { FailureScreen } from './failure-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import { Providers } from './providers';
-import { StartupFailure } from './startup-failure';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** An uncaught rendering error would end the process, and with it a running transfer. */
+function renderFailure({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return <FailureScreen error={error} onRetry={resetErrorBoundary} />;
+}
 
 interface AppProps {
   runtimePromise: Promise<Runtime>;
@@ -23,7 +30,8 @@ interface AppProps {
 export function App({ runtimePromise, nativeViews, initialNavigationState }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialIcons.font });
   const [startup, setStartup] = useState<{ runtime: Runtime } | { error: unknown }>();
-  const isReady = startup !== undefined && (areFontsLoaded || fontError !== null);
+  // Deferred, so that React splits the first render into short tasks.
+  const isReady = useDeferredValue(startup !== undefined && (areFontsLoaded || fontError !== null));
 
   useEffect(() => {
     runtimePromise.then(
@@ -36,11 +44,14 @@ export function App({ runtimePromise, nativeViews, initialNavigationState }: App
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);
 
-  if (!isReady) return null;
-  if ('error' in startup) return <StartupFailure error={startup.error} />;
+  if (!isReady || !startup) return null;
+  // The runtime is created once per JavaScript instance, so another attempt needs a new instance.
+  if ('error' in startup) return <FailureScreen error={startup.error} onRetry={() => void reloadAppAsync()} />;
   return (
-    <Providers runtime={startup.runtime} nativeViews={nativeViews}>
-      <RootNavigator initialState={initialNavigationState} />
-    </Providers>
+    <ErrorBoundary fallbackRender={renderFailure}>
+      <Providers runtime={startup.runtime} nativeViews={nativeViews}>
+        <RootNavigator initialState={initialNavigationState} />
+      </Providers>
+    </ErrorBoundary>
   );
 }
