@@ -61,6 +61,7 @@ async function tidyDownloads(page: Page, t: Translate): Promise<void> {
 async function createZip(page: Page, t: Translate): Promise<void> {
   await chooseCommand(page, t, 'Bills', 'Make a ZIP');
   await pressControl(page, t('Create ZIP'));
+  await pressControl(page, t('Show folder'));
   await pressControl(page, 'Bills.zip');
   await pressControl(page, 'Bills');
   await expect(page.getByRole('checkbox', { name: 'Stromrechnung.pdf' })).toBeVisible();
