@@ -16,7 +16,7 @@ import { useIndexQuery, useRefetchOnRevision } from './use-file-index';
 export interface FileSearchResult {
   /** The pages loaded so far. They stay on show while a changed search loads. */
   files: ListedFile[];
-  /** Of all matches; `null` until first counted. */
+  /** Of all matches; `null` until the first page arrives. */
   totals: FileTotals | null;
   /** True until the first page of the first search arrives. */
   isLoading: boolean;
@@ -40,10 +40,11 @@ export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_S
   useRefetchOnRevision('fileSearch');
   const pages = useInfiniteQuery({
     queryKey: ['fileSearch', search, sort],
-    queryFn: ({ pageParam }) => fileIndex.searchFiles(search, { sort, cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      fileIndex.searchFiles(search, { sort, cursor: pageParam, includesTotals: pageParam === null }),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.files),
+    select: (data) => ({ files: data.pages.flatMap((page) => page.files), totals: data.pages[0].totals }),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
     // Only a change of the index makes the loaded pages stale, not a return to the screen.
@@ -51,8 +52,8 @@ export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_S
     gcTime: 0,
   });
   return {
-    files: pages.data ?? [],
-    totals: useFileTotals(search),
+    files: pages.data?.files ?? [],
+    totals: pages.data?.totals ?? null,
     isLoading: pages.isPending,
     isStale: pages.isPlaceholderData,
     error: pages.error,

@@ -86,13 +86,7 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     fileRevision: 0,
   }));
   const getVolumes = (): Volume[] => getReadableVolumes(storageMonitor.store.getState());
-  const context: IndexContext = {
-    database,
-    services,
-    stopSignal: lifecycle.stopSignal,
-    getVolumes,
-    pendingTerms: new Map(),
-  };
+  const context: IndexContext = { database, services, stopSignal: lifecycle.stopSignal, getVolumes };
   const scheduler = createScanScheduler(context, store);
   const changeEmitter = createEmitter<PathChanges>();
   let contentPublishedAt = 0;

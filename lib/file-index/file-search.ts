@@ -28,11 +28,15 @@ export interface PageOptions {
   sort?: SearchSort;
   limit?: number;
   cursor?: PageCursor | null;
+  /** Quicker than a call of countFiles beside this one. */
+  includesTotals?: boolean;
 }
 
 export interface FilePage {
   files: ListedFile[];
   nextCursor: PageCursor | null;
+  /** Of all matches. `null` without `includesTotals`. */
+  totals: FileTotals | null;
 }
 
 export interface FileTotals {

@@ -3,8 +3,6 @@ import type { FileIndexServices } from '@/lib/services/file-index';
 import type { StorageState } from '@/lib/volumes/storage-monitor';
 import { isVolumeReadable, type Volume } from '@/lib/volumes/volume';
 
-import type { SearchTerm } from './text-conditions';
-
 /** What the parts of the index share. */
 export interface IndexContext {
   database: Database;
@@ -12,8 +10,6 @@ export interface IndexContext {
   stopSignal: AbortSignal;
   /** Returns the volumes that can be read now. */
   getVolumes(): Volume[];
-  /** The search terms that are being created, by their words. */
-  pendingTerms: Map<string, Promise<SearchTerm[]>>;
 }
 
 export function getReadableVolumes({ hasAllFilesAccess, volumes }: StorageState): Volume[] {

@@ -9,11 +9,13 @@ import { matchSubtrees, type DirectoryRow } from './directory-rows';
 import type { IndexContext } from './index-context';
 
 const PAGE_SIZE = 1000;
+/** Searches wait for a transaction, and each commit costs an fsync. */
+const TRANSACTION_ENTRY_COUNT = 2000;
 const DIRECTORY_BATCH_SIZE = 100;
 
 export type OnPagesApplied = (fileCount: number, hasChangedRows: boolean) => void;
 
-/** Gathers the pages of small directories into one transaction, since each commit costs an fsync. */
+/** Gathers pages into transactions of at least TRANSACTION_ENTRY_COUNT entries. */
 class PageWriter {
   private pages: ListingPage[] = [];
 
@@ -24,7 +26,7 @@ class PageWriter {
 
   async addPage(page: ListingPage): Promise<void> {
     this.pages.push(page);
-    if (sumBy(this.pages, ({ entries }) => entries.length) >= PAGE_SIZE) await this.flushPages();
+    if (sumBy(this.pages, ({ entries }) => entries.length) >= TRANSACTION_ENTRY_COUNT) await this.flushPages();
   }
 
   async flushPages(): Promise<void> {

@@ -37,7 +37,7 @@ async function ensurePatterns(transaction: SqlExecutor, patterns: readonly strin
 
 /** Returns the values of NAME_COLUMNS for each of `names`. */
 export async function createNameRows(transaction: SqlExecutor, names: readonly string[]): Promise<SqlValue[][]> {
-  const foldedNames = names.map(foldName);
+  const foldedNames = await mapInSlices(names, foldName);
   const patterns = foldedNames.map(getNamePattern);
   const patternIds = await ensurePatterns(transaction, [...new Set(patterns)]);
   const findPatternDocKind = memoizeFunction(findDocKind);

@@ -156,6 +156,13 @@ describe('filters', () => {
     });
   });
 
+  test.each([1, 2, 3])('a page of at most %d files has the totals of all matches', async (limit) => {
+    const { fileIndex } = await createIndexedPhone({ 'note 1': '12', 'note 2': '345', other: '6' });
+    const search = { filters: { ...EMPTY_FILTERS, text: 'note' } };
+    const { totals } = await fileIndex.searchFiles(search, { limit, includesTotals: true });
+    expect(totals).toEqual({ fileCount: 2, totalBytes: 5 });
+  });
+
   test('countFiles includes a file that matches a word by its content', async () => {
     const { fileIndex } = await createIndexedPhone(createFiles('Lease.pdf', 'scan.jpg'));
     await fileIndex.setRecognizedContent(`${INTERNAL_ROOT}/scan.jpg`, { text: 'lease', labels: [], docKind: null });

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/lib/collections';
+import { splitIntoChunks, sumBy } from '@/lib/collections';
 import {
   bindValues,
   joinFragments,
@@ -100,6 +100,15 @@ export function readFiles(
   );
 }
 
+async function selectTotals({ database }: IndexContext, { clauses, totalsClauses }: SearchQuery): Promise<FileTotals> {
+  const fileCount = totalsClauses ? sql`total(file_count)` : sql`count(*)`;
+  const [totals] = await selectRows<FileTotals>(
+    database,
+    sql`SELECT ${fileCount} AS fileCount, total(size_bytes) AS totalBytes ${totalsClauses ?? clauses}`,
+  );
+  return totals;
+}
+
 export async function searchFiles(
   context: IndexContext,
   search: FileSearch,
@@ -109,22 +118,20 @@ export async function searchFiles(
   const query = await createSearchQuery(context, search, options.sort);
   const keyRows = await selectKeys(context, search, query, { ...options, limit: limit + 1 });
   const ids = keyRows.slice(0, limit).map((keys) => Number(keys.at(-1)));
-  const files = await readFiles(context, ids);
-  const snippets = await readSnippets(context, files, query.terms);
-  return {
-    files: files.map(({ id, file }) => ({ ...file, snippet: snippets.get(id) ?? null })),
-    nextCursor: keyRows.length > limit ? keyRows[limit - 1] : null,
-  };
+  const rows = await readFiles(context, ids);
+  const snippets = await readSnippets(context, rows, query.terms);
+  const files = rows.map(({ id, file }) => ({ ...file, snippet: snippets.get(id) ?? null }));
+  const nextCursor = keyRows.length > limit ? keyRows[limit - 1] : null;
+  if (!options.includesTotals) return { files, nextCursor, totals: null };
+  const hasAllMatches = !options.cursor && !nextCursor;
+  const totals = hasAllMatches
+    ? { fileCount: files.length, totalBytes: sumBy(files, (file) => file.sizeBytes) }
+    : await selectTotals(context, query);
+  return { files, nextCursor, totals };
 }
 
 export async function countFiles(context: IndexContext, search: FileSearch): Promise<FileTotals> {
-  const { clauses, totalsClauses } = await createSearchQuery(context, search);
-  const fileCount = totalsClauses ? sql`total(file_count)` : sql`count(*)`;
-  const [totals] = await selectRows<FileTotals>(
-    context.database,
-    sql`SELECT ${fileCount} AS fileCount, total(size_bytes) AS totalBytes ${totalsClauses ?? clauses}`,
-  );
-  return totals;
+  return selectTotals(context, await createSearchQuery(context, search));
 }
 
 export async function countFilesByMonth(context: IndexContext, search: FileSearch): Promise<MonthTotals[]> {

@@ -98,21 +98,13 @@ function matchNewestOfPattern(condition: SqlFragment, rowCount: number): SqlFrag
     ${Number.MIN_SAFE_INTEGER})`;
 }
 
-/** Calls with equal words share one result while it is pending: a screen asks for a page and a count together. */
-function getSearchTerms({ database, pendingTerms }: IndexContext, { filters }: FileSearch): Promise<SearchTerm[]> {
-  const words = parseSearchTerms(filters.text ?? '', { includesSynonyms: filters.docKind !== null });
-  const key = JSON.stringify(words);
-  const terms = pendingTerms.get(key) ?? createSearchTerms(database, words).finally(() => pendingTerms.delete(key));
-  pendingTerms.set(key, terms);
-  return terms;
-}
-
 export async function createSearchQuery(
   context: IndexContext,
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<SearchQuery> {
-  const terms = await getSearchTerms(context, search);
+  const words = parseSearchTerms(search.filters.text ?? '', { includesSynonyms: search.filters.docKind !== null });
+  const terms = await createSearchTerms(context.database, words);
   const fileConditions = matchFileAttributes(search);
   const condition = matchAll([
     ...fileConditions,
