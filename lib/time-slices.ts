@@ -3,6 +3,9 @@
 import { unstable_LowPriority as LowPriority, unstable_scheduleCallback as scheduleCallback } from 'scheduler';
 
 const SLICE_MS = 12;
+/** The visits of a list this long are cheap, and reading the clock before each would cost more than they do. */
+const LONG_LIST_LENGTH = 10_000;
+const LONG_LIST_CLOCK_INTERVAL = 16;
 
 /**
  * Resolves in a later task, after pending touches and rendering. React's scheduler is used because on Android a timer
@@ -25,10 +28,14 @@ export async function forEachInSlices<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
 ): Promise<void> {
+  const clockInterval = items.length < LONG_LIST_LENGTH ? 1 : LONG_LIST_CLOCK_INTERVAL;
   let index = 0;
 
   function runSlice(): void {
-    for (; index < items.length && !isSliceOver(); index += 1) visitItem(items[index], index);
+    for (; index < items.length; index += 1) {
+      if (index % clockInterval === 0 && isSliceOver()) return;
+      visitItem(items[index], index);
+    }
   }
 
   runSlice();

@@ -6,8 +6,10 @@ import { getBaseName, getParentPath } from '@/lib/files/paths';
 import { findNameError } from '@/lib/operations/names';
 import { findCapacityError, measureRequiredSpace, type OperationPlan } from '@/lib/operations/operation-plan';
 import { listDescendants } from '@/lib/operations/plan-items';
-import { collectInSlices, forEachInSlices } from '@/lib/time-slices';
+import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
+
+import type { GroupedFiles } from './file-groups';
 
 /** What the chosen files amount to, where the caller knows more than their stats. */
 export interface SelectionFacts {
@@ -27,15 +29,23 @@ export interface ChosenFiles {
   totalBytes: number;
   sourceDirectories: Set<string>;
   categories: Set<EntryCategory>;
+  /** The number of chosen files in each group. */
+  groupCounts: number[];
   facts?: SelectionFacts;
 }
 
 export async function collectChosenFiles(
   files: readonly FileInfo[],
-  deselectedPaths: ReadonlySet<string>,
+  { groups, deselectedPaths }: GroupedFiles,
   getFacts?: (chosenFiles: FileInfo[]) => Promise<SelectionFacts>,
 ): Promise<ChosenFiles> {
-  const chosen: ChosenFiles = { files: [], totalBytes: 0, sourceDirectories: new Set(), categories: new Set() };
+  const chosen: ChosenFiles = {
+    files: [],
+    totalBytes: 0,
+    sourceDirectories: new Set(),
+    categories: new Set(),
+    groupCounts: [],
+  };
   await forEachInSlices(files, (file) => {
     if (deselectedPaths.has(file.path)) return;
     chosen.files.push(file);
@@ -43,6 +53,9 @@ export async function collectChosenFiles(
     chosen.sourceDirectories.add(getParentPath(file.path));
     chosen.categories.add(getEntryCategory(file));
   });
+  for (const group of groups) {
+    chosen.groupCounts.push((await filterInSlices(group.files, (file) => !deselectedPaths.has(file.path))).length);
+  }
   return { ...chosen, facts: await getFacts?.(chosen.files) };
 }
 

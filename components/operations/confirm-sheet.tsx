@@ -61,9 +61,11 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
     setDeselectedPaths(paths);
     latestPaths.current = paths;
     // With many files the summary follows a moment later, and an earlier one can finish last.
-    void collectChosenFiles(files, paths, confirmation.getFacts).then((nextChoice) => {
-      if (latestPaths.current === paths) setChosen(nextChoice);
-    });
+    void collectChosenFiles(files, { ...grouping, deselectedPaths: paths }, confirmation.getFacts).then(
+      (nextChoice) => {
+        if (latestPaths.current === paths) setChosen(nextChoice);
+      },
+    );
   }
 
   if (isListOpen) {
@@ -124,7 +126,7 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
         </Row>
       )}
       {(grouping.groups.length > 1 || grouping.deselectedPaths.size > 0) && (
-        <GroupChips groups={grouping.groups} deselectedPaths={deselectedPaths} onChange={changeSelection} />
+        <GroupChips groups={grouping.groups} selectedCounts={chosen.groupCounts} onChange={changeSelection} />
       )}
       {files.length === 1 ? (
         <SingleFile file={files[0]} />

@@ -9,16 +9,17 @@ import type { FileGroup } from './file-groups';
 
 interface GroupChipsProps {
   groups: FileGroup[];
-  deselectedPaths: ReadonlySet<string>;
+  /** One for each group. */
+  selectedCounts: number[];
   onChange(files: readonly FileInfo[], isSelected: boolean): void;
 }
 
-export function GroupChips({ groups, deselectedPaths, onChange }: GroupChipsProps): ReactElement {
+export function GroupChips({ groups, selectedCounts, onChange }: GroupChipsProps): ReactElement {
   const { formatNumber } = useFormatters();
   return (
     <Row gap="sm" wraps>
-      {groups.map(({ label, files }) => {
-        const selectedCount = files.filter((file) => !deselectedPaths.has(file.path)).length;
+      {groups.map(({ label, files }, groupIndex) => {
+        const selectedCount = selectedCounts[groupIndex];
         const selectedIcon = selectedCount === files.length ? 'check-box' : 'indeterminate-check-box';
         return (
           <Chip

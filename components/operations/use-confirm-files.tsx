@@ -18,7 +18,7 @@ export function useConfirmFiles(): (confirmation: Confirmation) => Promise<FileI
   return async (confirmation) => {
     const { files, getGroup, getFacts } = confirmation;
     const grouping = await groupFiles(files, getGroup ?? getDirectoryGroup, t('otherDirectories'));
-    const initialChoice = await collectChosenFiles(files, grouping.deselectedPaths, getFacts);
+    const initialChoice = await collectChosenFiles(files, grouping, getFacts);
     return openSheet<FileInfo[]>((closeSheet) => (
       <ConfirmSheet {...confirmation} grouping={grouping} initialChoice={initialChoice} onClose={closeSheet} />
     ));

@@ -68,20 +68,22 @@ async function throwIfEjected(execution: Execution, batch: Step[]): Promise<void
 }
 
 async function performBatch(execution: Execution, batch: Step[], reservedKeys: Set<string>): Promise<void> {
-  await prepareBatch(execution, batch, reservedKeys);
-  await execution.saveSteps(batch);
+  execution.runningBatchCount += 1;
   try {
-    await runBatch(execution, batch.filter(isStepInDoubt));
+    await prepareBatch(execution, batch, reservedKeys);
+    await execution.saveSteps(batch);
+    await runBatch(execution, batch.filter(isStepInDoubt)).finally(() => throwIfEjected(execution, batch));
   } finally {
-    await throwIfEjected(execution, batch);
+    // Together, because the totals replace the reported progress whenever no batch is running.
+    execution.runningBatchCount -= 1;
+    for (const step of batch) execution.stepCounter.countStep(step);
   }
 }
 
 async function executeBatch(execution: Execution, batch: Step[], reservedKeys: Set<string>): Promise<void> {
   if (batch.length === 0) return;
-  execution.runningBatchCount += 1;
   try {
-    await performBatch(execution, batch, reservedKeys).finally(() => (execution.runningBatchCount -= 1));
+    await performBatch(execution, batch, reservedKeys);
   } catch (error) {
     if (await keepPausedPartial(execution, batch)) throw error;
     await concludeSteps(execution, batch);

@@ -12,14 +12,16 @@ export class StepCounter {
   private readonly countedStates: (StepState | undefined)[] = [];
   private readonly countedSizes: number[] = [];
 
+  countStep({ index, state, source, fileCount }: Step): void {
+    const countedState = this.countedStates[index];
+    if (countedState) this.addShare(countedState, -this.countedSizes[index], -fileCount);
+    this.addShare(state, source.sizeBytes, fileCount);
+    this.countedStates[index] = state;
+    this.countedSizes[index] = source.sizeBytes;
+  }
+
   async countSteps(steps: readonly Step[]): Promise<StepTotals> {
-    await forEachInSlices(steps, ({ index, state, source, fileCount }) => {
-      const countedState = this.countedStates[index];
-      if (countedState) this.addShare(countedState, -this.countedSizes[index], -fileCount);
-      this.addShare(state, source.sizeBytes, fileCount);
-      this.countedStates[index] = state;
-      this.countedSizes[index] = source.sizeBytes;
-    });
+    await forEachInSlices(steps, (step) => this.countStep(step));
     return this.totals;
   }
 
