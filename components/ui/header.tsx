@@ -11,6 +11,9 @@ import { IconButton } from './icon-button';
 import { Row } from './stack';
 import { Text } from './text';
 
+/** At 360 dp, a larger one-word title would not fit beside three controls. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 /** The band under the status bar, closed by the blue rule. Headers and the tab bar share it. */
 export function TopBar({ isHighlighted, children }: { isHighlighted?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -45,7 +48,14 @@ export function Header({ title, isFileName, controls, onBack }: HeaderProps): Re
     <TopBar>
       <Row isFlexible style={styles.header}>
         <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? navigation.goBack} />
-        <Text role="heading" variant={isFileName ? 'labelStrong' : 'heading'} numberOfLines={2} style={styles.title}>
+        <Text
+          testID="header-title"
+          role="heading"
+          variant={isFileName ? 'labelStrong' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {controls}

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { translateMessage } from './messages';
-import { findTextFaults } from './text-faults';
+import { findScreenFaults } from './screen-faults';
 import { applyVariant, VARIANTS, type Variant } from './variants';
 
 const THUMBNAIL_TIMEOUT_MS = 1000;
@@ -43,12 +43,12 @@ async function captureVariant(page: Page, name: string, variant: Variant, option
   await waitForLayout(page);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await page.screenshot({ path: `screenshots/${fileName}`, animations: 'disabled' });
-  const faults = await findTextFaults(page, variant.language, options.userTexts ?? []);
+  const faults = await findScreenFaults(page, variant.language, options.userTexts ?? []);
   expect.soft(faults, fileName).toEqual([]);
 }
 
 /**
- * Saves the current screen as screenshots/NAME.VARIANT.png in each variant, and fails on its text faults. A snackbar
+ * Saves the current screen as screenshots/NAME.VARIANT.png in each variant, and fails on its faults. A snackbar
  * keeps the language in which it opened, so it is left out: captureSheet shows it.
  */
 export async function captureState(page: Page, name: string, options: CaptureOptions = {}): Promise<void> {

@@ -29,6 +29,7 @@ export const VARIANTS: Variant[] = [
 function createFontScaleRules(fontScale: number): string {
   return `
     [dir=auto] { zoom: ${fontScale} }
+    [data-testid=header-title] { zoom: ${Math.min(fontScale, 1.1)} }
     [role=toolbar] [dir=auto] { zoom: ${Math.min(fontScale, 1.15)} }
     [dir=auto][aria-hidden], [role=tablist] [dir=auto], [role=img] [dir=auto] { zoom: 1 }`;
 }

@@ -39,13 +39,23 @@ function measureTexts(): RenderedText[] {
     }));
 }
 
-/** Runs in the page. */
-function findUnlabelledControls(): string[] {
+/** Runs in the page. Lists the controls that have no label, or that pass the window's edge and cannot be scrolled to. */
+function findControlFaults(): string[] {
   const CONTROLS = 'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+  function scrollsHorizontally(element: Element | null): boolean {
+    if (!element) return false;
+    return (
+      ['auto', 'scroll'].includes(getComputedStyle(element).overflowX) || scrollsHorizontally(element.parentElement)
+    );
+  }
   return [...document.querySelectorAll(CONTROLS)]
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
-    .filter((control) => !control.ariaLabel && !/[\p{L}\p{N}]/u.test(control.textContent))
-    .map((control) => control.outerHTML.slice(0, 120));
+    .flatMap((control) => {
+      const label = control.ariaLabel || control.textContent;
+      if (!/[\p{L}\p{N}]/u.test(label)) return [`unlabelled: ${control.outerHTML.slice(0, 120)}`];
+      const isOutside = control.getBoundingClientRect().right > window.innerWidth + 1 && !scrollsHorizontally(control);
+      return isOutside ? [`outside the window: ${label}`] : [];
+    });
 }
 
 function describeFault({ text, isUppercase, isClipped, hasBrokenWord }: RenderedText, language: UiLanguage): string[] {
@@ -59,13 +69,12 @@ function describeFault({ text, isUppercase, isClipped, hasBrokenWord }: Rendered
 
 /**
  * Lists the interface messages on screen that are in English rather than `language`, cut off, or wrapped inside a
- * word, and the controls without a label. `userTexts` are names and requests that read like a message.
+ * word, and the faulty controls. `userTexts` are names and requests that read like a message.
  */
-export async function findTextFaults(page: Page, language: UiLanguage, userTexts: string[]): Promise<string[]> {
+export async function findScreenFaults(page: Page, language: UiLanguage, userTexts: string[]): Promise<string[]> {
   const renderedTexts = (await page.evaluate(measureTexts)).filter(({ text }) => !userTexts.includes(text));
-  const unlabelledControls = await page.evaluate(findUnlabelledControls);
   return [
     ...new Set(renderedTexts.flatMap((renderedText) => describeFault(renderedText, language))),
-    ...unlabelledControls.map((html) => `unlabelled: ${html}`),
+    ...(await page.evaluate(findControlFaults)),
   ];
 }
