@@ -113,5 +113,6 @@ test('favourites', async ({ page }) => {
   await callPhone(page, 'storage.updateVolume', SD_ROOT, { mounted: false });
   await pressControl(page, 'Search', 'tab');
   await pressControl(page, 'Favourites', 'tab');
+  await page.getByRole('button', { name: 'More actions for Download' }).waitFor();
   await captureWhenShown(page, 'search-favourites', 'Not available now');
 });
