@@ -22,7 +22,8 @@ export interface TextPreview {
 /** Reads the first MAX_TEXT_PREVIEW_BYTES of `file`. Rejects with `not_plain_text` for binary content. */
 export async function readTextPreview(fileSystem: FileSystem, { path, sizeBytes }: FileInfo): Promise<TextPreview> {
   const isTruncated = sizeBytes > MAX_TEXT_PREVIEW_BYTES;
-  const decodedText = decodeText(await fileSystem.readBytes(path, 0, Math.min(sizeBytes, MAX_TEXT_PREVIEW_BYTES)));
+  const bytes = await fileSystem.readBytes(path, 0, Math.min(sizeBytes, MAX_TEXT_PREVIEW_BYTES));
+  const decodedText = await decodeText(bytes);
   const pieces = decodedText.split(CONTROL_CHARACTER_RUN);
   const printableText = pieces.join('');
   const controlRunCount = pieces.length - 1;

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { LANGUAGE_NAMES, type RequestLanguage } from '@/constants/languages';
+import { forEachInSlices } from '@/lib/time-slices';
 
 const ASCII_WORD_CHARACTERS = /[A-Za-z ]+/g;
 // A lone surrogate, as a cut through UTF-16 text leaves, is not valid in the JSON that carries a prompt to llama.cpp.
@@ -32,12 +33,16 @@ export function estimateTokenCount(text: string): number {
 }
 
 /** Splits `text` into parts of at most `maxTokenCount`, at line ends or else at spaces where it has any. */
-export function splitText(text: string, maxTokenCount: number): string[] {
+export async function splitText(text: string, maxTokenCount: number): Promise<string[]> {
   const maxPieceLength = Math.floor(maxTokenCount / 1.2) - 2;
-  const pieces = text.match(new RegExp(`.{1,${maxPieceLength}}(?:\\s|$)|.{1,${maxPieceLength}}`, 'gmu')) ?? [];
+  const piecePattern = new RegExp(`.{1,${maxPieceLength}}\\s|.{1,${maxPieceLength}}`, 'gu');
+  const pieces: string[] = [];
+  await forEachInSlices(text.split('\n'), (line) =>
+    `${line}\n`.match(piecePattern)?.forEach((piece) => pieces.push(piece)),
+  );
   const parts: string[] = [];
   let tokenCount = Infinity;
-  for (const piece of pieces) {
+  await forEachInSlices(pieces, (piece) => {
     const pieceTokenCount = estimateTokenCount(piece);
     if (tokenCount + pieceTokenCount > maxTokenCount) {
       parts.push('');
@@ -45,7 +50,7 @@ export function splitText(text: string, maxTokenCount: number): string[] {
     }
     parts[parts.length - 1] += piece;
     tokenCount += pieceTokenCount;
-  }
+  });
   return parts.map((part) => part.trim()).filter((part) => part !== '');
 }
 
@@ -55,12 +60,12 @@ function countTextCells(row: string): number {
 }
 
 /** Like splitText for a CSV. Each part starts with the header row, without which its values could not be told apart. */
-export function splitTable(text: string, maxTokenCount: number): string[] {
+export async function splitTable(text: string, maxTokenCount: number): Promise<string[]> {
   const rows = text.slice(0, HEADER_SEARCH_LENGTH).split('\n');
   const header = rows.reduce((bestRow, row) => (countTextCells(row) > countTextCells(bestRow) ? row : bestRow)).trim();
   const headerTokenCount = estimateTokenCount(`${header}\n`);
   if (headerTokenCount > MAX_HEADER_SHARE * maxTokenCount) return splitText(text, maxTokenCount);
-  const parts = splitText(text, maxTokenCount - headerTokenCount);
+  const parts = await splitText(text, maxTokenCount - headerTokenCount);
   return parts.map((part) => (part.includes(header) ? part : `${header}\n${part}`));
 }
 

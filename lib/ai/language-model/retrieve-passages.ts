@@ -72,16 +72,15 @@ async function getFileText(sources: RetrievalSources, file: ListedFile, signal: 
   }
 }
 
-function splitIntoPassages(file: ListedFile, text: string): Passage[] {
+async function splitIntoPassages(file: ListedFile, text: string): Promise<Passage[]> {
   const hasPages = getContentFormat(file.name) === 'pdf';
   const splitPage = getExtension(file.name) === 'csv' ? splitTable : splitText;
-  return text.split(PAGE_SEPARATOR).flatMap((pageText, pageIndex) =>
-    splitPage(pageText, PASSAGE_TOKEN_COUNT).map((part) => ({
-      file,
-      pageNumber: hasPages ? pageIndex + 1 : null,
-      text: part,
-    })),
-  );
+  const passages: Passage[] = [];
+  for (const [pageIndex, pageText] of text.split(PAGE_SEPARATOR).entries()) {
+    const parts = await splitPage(pageText, PASSAGE_TOKEN_COUNT);
+    passages.push(...parts.map((part) => ({ file, pageNumber: hasPages ? pageIndex + 1 : null, text: part })));
+  }
+  return passages;
 }
 
 /** Returns the passages most likely to answer `question`. Ties keep the order of the search and of the pages. */
@@ -93,7 +92,7 @@ export async function retrievePassages(
   const searchFilters = matchesEveryFile(filters) ? { ...filters, text: question } : filters;
   for (const file of await findDocuments(sources.fileIndex, searchFilters, MAX_FILE_COUNT)) {
     throwIfCancelled(signal);
-    passages.push(...splitIntoPassages(file, await getFileText(sources, file, signal)));
+    passages.push(...(await splitIntoPassages(file, await getFileText(sources, file, signal))));
   }
   const scores = await scoreTexts(
     passages.map(({ file, text }) => `${file.name} ${text}`),

@@ -33,7 +33,7 @@ async function reducePartsToNotes(
     };
     const note = await completeChat(prompt, { signal: options.signal });
     // The bound makes each round shorter than the last, whatever the model writes.
-    notes.push(...splitText(note, MIN_PART_TOKEN_COUNT / 3).slice(0, 1));
+    notes.push(...(await splitText(note, MIN_PART_TOKEN_COUNT / 3)).slice(0, 1));
   }
   return notes.join('\n');
 }
@@ -44,8 +44,9 @@ async function summariseInParts(
   partTokenCount: number,
   options: SummaryOptions,
 ): Promise<string> {
-  let parts = splitText(text, partTokenCount);
-  while (parts.length > 1) parts = splitText(await reducePartsToNotes(completeChat, parts, options), partTokenCount);
+  let parts = await splitText(text, partTokenCount);
+  while (parts.length > 1)
+    parts = await splitText(await reducePartsToNotes(completeChat, parts, options), partTokenCount);
   if (parts.length === 0) throw new AppError('reply_invalid');
   const prompt = {
     systemPrompt:

@@ -68,7 +68,8 @@ async function readDocx(sources: TextSources, path: string, options: ReadOptions
 }
 
 async function readPlainText(sources: TextSources, file: FileInfo, maxBytes: number): Promise<DocumentText> {
-  const text = decodeText(await readFileRange(sources.fileSystem, file.path, 0, Math.min(file.sizeBytes, maxBytes)));
+  const bytes = await readFileRange(sources.fileSystem, file.path, 0, Math.min(file.sizeBytes, maxBytes));
+  const text = await decodeText(bytes);
   const segments = text.split('\u0000');
   const isBinary = segments.length - 1 > MAX_NUL_SHARE * text.length;
   if (isBinary) throw new AppError('content_unreadable', { path: file.path });
