@@ -79,4 +79,11 @@ const PDF_CLOSE_PATCH: SourcePatch = {
 ${PAGE_COUNT_SIGNATURE}`,
 };
 
-export const LIBRARY_PATCHES: SourcePatch[] = [...LOGGING_PATCHES, SPEECH_CACHE_PATCH, PDF_CLOSE_PATCH];
+/** react-native-pdf parses a file's path as a URI, and Uri.parse takes everything before a colon for the scheme. */
+const PDF_PATH_PATCH: SourcePatch = {
+  sourcePath: PDF_VIEW_PATH,
+  original: 'if (parsed.getScheme() == null ||',
+  replacement: 'if (uri.startsWith("/") /* Almari: a path can hold a colon. */ || parsed.getScheme() == null ||',
+};
+
+export const LIBRARY_PATCHES: SourcePatch[] = [...LOGGING_PATCHES, SPEECH_CACHE_PATCH, PDF_CLOSE_PATCH, PDF_PATH_PATCH];
