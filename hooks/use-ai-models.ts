@@ -43,3 +43,12 @@ export function useDocuments(filters: FileFilters): UseQueryResult<ListedFile[]>
     gcTime: 0,
   });
 }
+
+/** Returns a function that erases what Basic has read. The transcripts of recordings stay searchable. */
+export function useEraseRecognizedText(): () => Promise<void> {
+  const { recognition, recorder } = useRuntime();
+  return async () => {
+    await recognition.eraseContent();
+    await recorder.transcriber.restoreIndexedTranscripts();
+  };
+}

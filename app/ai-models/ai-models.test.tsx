@@ -61,3 +61,16 @@ test.each([
 
   await waitFor(async () => expect(await findNames(runtime, { text: 'saffron' })).toEqual(expectedNames));
 });
+
+test('text that was kept without Basic can be erased from Privacy', async () => {
+  const phone = await createPhoneWithTiers(['basic'], { [`${INTERNAL_ROOT}/note.txt`]: 'saffron' });
+  const runtime = await renderApp(phone, { name: 'Privacy' });
+  await runtime.modelManager.deleteTier('basic');
+  expect(await findNames(runtime, { text: 'saffron' })).toEqual(['note.txt']);
+
+  await pressControl('Erase recognised text');
+  await pressControl('Erase');
+  await screen.findByText('Recognised text erased');
+
+  expect(await findNames(runtime, { text: 'saffron' })).toEqual([]);
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '@/components/ui/prompts';
 import { useRuntime } from '@/contexts/runtime';
+import { useEraseRecognizedText } from '@/hooks/use-ai-models';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { AiModel } from '@/lib/ai/models/ai-model';
@@ -16,8 +17,9 @@ export interface TierActions {
 export function useTierActions({ tier, state, downloadedBytes, siblingAppNames }: AiModel): TierActions {
   const { t } = useTranslation(['models', 'common']);
   const { formatBytes } = useFormatters();
-  const { services, lifecycle, modelManager, recognition, recorder } = useRuntime();
+  const { services, lifecycle, modelManager } = useRuntime();
   const { chooseOption, requestConfirmation } = usePrompts();
+  const eraseRecognizedText = useEraseRecognizedText();
   const runAction = useRunAction();
 
   async function installTier(): Promise<void> {
@@ -58,9 +60,7 @@ export function useTierActions({ tier, state, downloadedBytes, siblingAppNames }
   async function deleteTier(): Promise<void> {
     const deletion = await chooseDeletion();
     if (deletion) await modelManager.deleteTier(tier);
-    if (deletion !== 'eraseText') return;
-    await recognition.eraseContent();
-    await recorder.transcriber.restoreIndexedTranscripts();
+    if (deletion === 'eraseText') await eraseRecognizedText();
   }
 
   return {

@@ -251,4 +251,35 @@ export const SETTINGS_MESSAGES = {
     de: 'Halte das Almari-Symbol gedrückt, um zu sprechen, zu suchen, Platz zu schaffen oder den Rekorder zu öffnen.',
     fr: 'Appuyez longuement sur l’icône d’Almari pour parler, chercher, faire de la place ou ouvrir le dictaphone.',
   },
+  eraseText: {
+    en: 'Erase recognised text',
+    hi: 'पढ़ा हुआ टेक्स्ट मिटाएँ',
+    de: 'Erkannten Text löschen',
+    fr: 'Effacer le texte reconnu',
+  },
+  eraseTextTitle: {
+    en: 'Erase recognised text?',
+    hi: 'पढ़ा हुआ टेक्स्ट मिटाएँ?',
+    de: 'Erkannten Text löschen?',
+    fr: 'Effacer le texte reconnu ?',
+  },
+  eraseTextMessage: {
+    en: 'Almari forgets what it has read in your photos and documents. Your files stay as they are.',
+    hi: 'Almari आपकी फ़ोटो और दस्तावेज़ों में पढ़ा हुआ सब भूल जाएगा। आपकी फ़ाइलें वैसी ही रहेंगी।',
+    de: 'Almari vergisst, was es in deinen Fotos und Dokumenten gelesen hat. Deine Dateien bleiben, wie sie sind.',
+    fr: 'Almari oublie ce qu’il a lu dans vos photos et documents. Vos fichiers restent intacts.',
+  },
+  eraseTextReadAgain: {
+    en: 'While Basic is installed, it reads them again.',
+    hi: 'बेसिक इंस्टॉल रहने पर वह उन्हें फिर से पढ़ेगा।',
+    de: 'Solange Basis installiert ist, werden sie erneut gelesen.',
+    fr: 'Tant qu’Essentiel est installé, il les relit.',
+  },
+  erase: { en: 'Erase', hi: 'मिटाएँ', de: 'Löschen', fr: 'Effacer' },
+  textErased: {
+    en: 'Recognised text erased',
+    hi: 'पढ़ा हुआ टेक्स्ट मिटा दिया गया',
+    de: 'Erkannter Text gelöscht',
+    fr: 'Texte reconnu effacé',
+  },
 } as const satisfies Catalog;
