@@ -12,6 +12,7 @@ import type { Runtime } from '@/lib/runtime/runtime';
 
 import { FailureScreen } from './failure-screen';
 import { RootNavigator } from './navigation/root-navigator';
+import { parseNavigationState } from './navigation/saved-state';
 import { Providers } from './providers';
 
 void SplashScreen.preventAutoHideAsync();
@@ -19,6 +20,17 @@ void SplashScreen.preventAutoHideAsync();
 /** An uncaught rendering error would end the process, and with it a running transfer. */
 function renderFailure({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return <FailureScreen error={error} onRetry={resetErrorBoundary} />;
+}
+
+interface Startup {
+  runtime: Runtime;
+  /** Set when Android has recreated the activity. */
+  restoredState?: InitialState;
+}
+
+async function loadStartup(runtimePromise: Promise<Runtime>): Promise<Startup> {
+  const runtime = await runtimePromise;
+  return { runtime, restoredState: parseNavigationState(await runtime.services.instanceState.readState()) };
 }
 
 interface AppProps {
@@ -29,15 +41,12 @@ interface AppProps {
 
 export function App({ runtimePromise, nativeViews, initialNavigationState }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialIcons.font });
-  const [startup, setStartup] = useState<{ runtime: Runtime } | { error: unknown }>();
+  const [startup, setStartup] = useState<Startup | { error: unknown }>();
   // Deferred, so that React splits the first render into short tasks.
   const isReady = useDeferredValue(startup !== undefined && (areFontsLoaded || fontError !== null));
 
   useEffect(() => {
-    runtimePromise.then(
-      (runtime) => setStartup({ runtime }),
-      (error: unknown) => setStartup({ error }),
-    );
+    loadStartup(runtimePromise).then(setStartup, (error: unknown) => setStartup({ error }));
   }, [runtimePromise]);
 
   useEffect(() => {
@@ -47,10 +56,12 @@ export function App({ runtimePromise, nativeViews, initialNavigationState }: App
   if (!isReady || !startup) return null;
   // The runtime is created once per JavaScript instance, so another attempt needs a new instance.
   if ('error' in startup) return <FailureScreen error={startup.error} onRetry={() => void reloadAppAsync()} />;
+  const { runtime, restoredState } = startup;
   return (
-    <ErrorBoundary fallbackRender={renderFailure}>
-      <Providers runtime={startup.runtime} nativeViews={nativeViews}>
-        <RootNavigator initialState={initialNavigationState} />
+    // The restored screen may be the one that failed, so a retry starts on Ask.
+    <ErrorBoundary fallbackRender={renderFailure} onError={() => setStartup({ runtime })}>
+      <Providers runtime={runtime} nativeViews={nativeViews}>
+        <RootNavigator initialState={restoredState ?? initialNavigationState} />
       </Providers>
     </ErrorBoundary>
   );

@@ -28,7 +28,8 @@ export function TabBar(): ReactElement {
         icons={TAB_ICONS}
         getLabel={(name) => t(`tab_${name}`)}
         selectedName={useRoute().name}
-        onSelect={(name) => navigation.navigate(name)}
+        // `merge` keeps the restored params of a tab that has not mounted yet.
+        onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
       />
     </TopBar>
   );

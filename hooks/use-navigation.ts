@@ -12,8 +12,8 @@ import type { RequestRoutes } from './routes/request';
 export type TabRoutes = {
   /** `text` prefills the composer and `listen` starts voice input. */
   Ask: { text?: string; listen?: boolean } | undefined;
-  /** `revealedPath` opens its parent directory, scrolled to it. */
-  Browse: { directoryPath?: string; revealedPath?: string } | undefined;
+  /** `revealedPath` opens its parent directory, scrolled to it. The screen reports its directory in `shownPath`. */
+  Browse: { directoryPath?: string; revealedPath?: string; shownPath?: string } | undefined;
   Search: undefined;
   Clean: undefined;
   More: undefined;

@@ -1,4 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type NavigationState,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AiModelsScreen } from '@/app/ai-models';
@@ -20,19 +26,26 @@ import { useTheme } from '@/contexts/theme';
 import { useSettings } from '@/hooks/use-settings';
 
 import { AppEvents } from './app-events';
+import { serializeNavigationState } from './saved-state';
 import { Stack } from './stack';
 import { TabNavigator } from './tab-navigator';
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
-  const { lifecycle } = useRuntime();
+  const { services, lifecycle } = useRuntime();
   const { isDark, colors } = useTheme();
   const { isOnboarded } = useSettings();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  function saveState(state: NavigationState | undefined): void {
+    if (state) lifecycle.runInBackground(() => services.instanceState.writeState(serializeNavigationState(state)));
+  }
+
   return (
     <NavigationContainer
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
+      onStateChange={saveState}
       onReady={lifecycle.startRuntime}
     >
       <SheetHost>

@@ -67,6 +67,7 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
     return { paths, currentIndex: paths.indexOf(path) };
   });
   const isEmpty = sequence.paths.length === 0;
+  const currentPath = sequence.paths[sequence.currentIndex];
 
   useEffect(
     () => fileIndex.subscribeToChanges((changes) => setSequence((current) => applyPathChanges(current, changes))),
@@ -74,7 +75,9 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
   );
   useEffect(() => {
     if (isEmpty) navigation.goBack();
-  }, [isEmpty, navigation]);
+    // The navigation state is what outlives the process.
+    else navigation.setParams({ path: currentPath });
+  }, [currentPath, isEmpty, navigation]);
 
   if (isEmpty) return null;
   return (

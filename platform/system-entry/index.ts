@@ -8,6 +8,8 @@ import type { LinkSource } from '@/lib/services/system-entry/link-source';
 import type { TileRequestResult } from '@/lib/services/system-entry/system-shortcuts';
 
 declare class SystemEntryModule extends NativeModule {
+  readInstanceState(): Promise<string | null>;
+  writeInstanceState(state: string): Promise<void>;
   isDefaultAssistant(): Promise<boolean>;
   openDefaultAppsSetting(): Promise<void>;
   requestAddTile(): Promise<TileRequestResult>;
@@ -33,6 +35,10 @@ const linkSource: LinkSource = {
 
 export function createSystemEntryAdapters(): SystemEntryServices {
   return {
+    instanceState: {
+      readState: () => systemEntryModule.readInstanceState(),
+      writeState: (state) => systemEntryModule.writeInstanceState(state),
+    },
     linkSource,
     systemShortcuts: {
       isDefaultAssistant: () => systemEntryModule.isDefaultAssistant(),

@@ -1,5 +1,6 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import type { TabRoutes } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
@@ -27,9 +28,10 @@ function resolveLocation(volumes: Volume[], params: TabRoutes['Browse'] = {}): B
 /** Holds the directory on screen. It follows the route's parameters, and leaves a volume that is ejected. */
 export function useBrowseLocation(): BrowseLocation & { openDirectory(directoryPath: string): void } {
   const { params } = useRoute<RouteProp<TabRoutes, 'Browse'>>();
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Browse'>>();
   const volumes = useVolumes();
   const [location, setLocation] = useState(() => resolveLocation(volumes, params));
-  // Switching tabs resets the route's parameters, so they cannot hold the location themselves.
+  // Navigating to the tab can reset the route's parameters, so they cannot hold the location themselves.
   const [handledParams, setHandledParams] = useState(params);
   const volume = volumes.find(({ id }) => id === location.volume.id);
   if (params !== handledParams) {
@@ -38,6 +40,11 @@ export function useBrowseLocation(): BrowseLocation & { openDirectory(directoryP
   } else if (!volume) {
     setLocation({ ...resolveLocation(volumes), removedVolume: location.volume });
   }
+
+  // The navigation state is what outlives the process.
+  useEffect(() => {
+    if (params?.shownPath !== location.directoryPath) navigation.replaceParams({ shownPath: location.directoryPath });
+  }, [location.directoryPath, navigation, params]);
 
   const isRemounted = volumes.some(({ id }) => id === location.removedVolume?.id);
   return {
