@@ -21,11 +21,14 @@ interface SheetOptions extends CaptureOptions {
   close?(translate: Translate): Promise<unknown>;
 }
 
-/** FlashList measures in one frame and positions its rows in the next. */
+/** The page is idle once deferred rows have mounted. FlashList then measures in one frame and positions in the next. */
 async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) await new Promise(requestAnimationFrame);
+    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+      await new Promise(requestAnimationFrame);
+    }
   });
 }
 
