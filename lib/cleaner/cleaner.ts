@@ -103,14 +103,15 @@ export function createCleaner(
 
   async function getSuggestions(volume: Volume): Promise<Suggestions> {
     const scope = { directoryPaths: [volume.rootPath], excludedDirectoryPaths: await listExcludedDirectories() };
-    const listFiles = (filters: Partial<FileFilters>) =>
-      fileIndex.listMatches({ ...scope, filters: { ...EMPTY_FILTERS, ...filters } }, LARGEST_FIRST);
+    const listFiles = (filters: Partial<FileFilters>, sort?: SearchSort) =>
+      fileIndex.listMatches({ ...scope, filters: { ...EMPTY_FILTERS, ...filters } }, sort);
     const isOnVolume = (path: string): boolean => isSameOrDescendant(path, volume.rootPath);
     const chatSearch = (await getChatSearches(volume)).all;
     const [groups, installedPackages, largeFiles, chatTotals, chatPage, trashSummary] = await Promise.all([
       reviewDuplicates(DEFAULT_CHOICES, { rootPath: volume.rootPath }),
+      // In order of size, the index would read every file to find the few packages.
       listFiles({ types: ['app'] }).then(filterInstalledPackages),
-      listFiles({ minBytes: LARGE_FILE_BYTES }),
+      listFiles({ minBytes: LARGE_FILE_BYTES }, LARGEST_FIRST),
       fileIndex.countFiles(chatSearch),
       fileIndex.searchFiles(chatSearch, { sort: LARGEST_FIRST, limit: CARD_THUMBNAIL_COUNT }),
       trash.getSummary(volume),

@@ -1,7 +1,7 @@
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Services } from '@/lib/services';
 
-/** Returns a filter for the packages whose very version is installed. An older one may be kept to go back to. */
+/** Returns a filter for the packages whose exact version is installed, largest first. An older one may be kept to go back to. */
 export function createInstalledPackageFilter(
   services: Pick<Services, 'appEnvironment' | 'filePreviews'>,
 ): (files: readonly ListedFile[]) => Promise<ListedFile[]> {
@@ -22,6 +22,6 @@ export function createInstalledPackageFilter(
   return async (files) => {
     const installedFiles: ListedFile[] = [];
     for (const file of files) if (await isInstalled(file)) installedFiles.push(file);
-    return installedFiles;
+    return installedFiles.sort((left, right) => right.sizeBytes - left.sizeBytes);
   };
 }

@@ -93,9 +93,11 @@ export async function createSearchTerms(executor: SqlExecutor, words: string[][]
   const terms = await Promise.all(words.map((spellings) => createSearchTerm(executor, spellings)));
   if (terms.length === 0 || !terms.every((term) => term.hasDigits)) return terms;
   const [longestTerm] = [...terms].sort((left, right) => right.spellings[0].length - left.spellings[0].length);
+  // The index holds the names in fewer bytes than the table.
   const fileIds = await selectJsonRows<number>(
     executor,
-    sql`SELECT id AS row FROM files WHERE ${matchTerm(longestTerm)} LIMIT ${MAX_LISTED_MATCH_COUNT + 1}`,
+    sql`SELECT id AS row FROM files INDEXED BY files_by_pattern
+      WHERE ${matchTerm(longestTerm)} LIMIT ${MAX_LISTED_MATCH_COUNT + 1}`,
   );
   if (fileIds.length > MAX_LISTED_MATCH_COUNT) return terms;
   return terms.map((term) => (term === longestTerm ? { ...term, fileIds } : term));
