@@ -3,22 +3,29 @@ import { useMutation } from '@tanstack/react-query';
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
 import { useRuntime } from '@/contexts/runtime';
 import { useShowSnackbar } from '@/contexts/snackbar';
+import type { SortOrder } from '@/lib/browse/sort-files';
 import { createId } from '@/lib/create-id';
 import { AppError } from '@/lib/errors';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Query } from '@/lib/history/query';
 import { parseFollowUp } from '@/lib/intent/parse-follow-up';
+import { resolveSourceDirectory } from '@/lib/requests/source-directories';
 
 import { useSaveQuery } from './use-history';
 import { useFormatters, useRequestLanguage } from './use-locale';
 import { useStackNavigation } from './use-navigation';
 import { useRunAction } from './use-run-action';
 
+export interface ShownResult {
+  filters: FileFilters;
+  sortOrder: SortOrder | null;
+}
+
 export interface RequestInput {
   text: string;
   viaVoice?: boolean;
-  /** The filters of the result on screen, which `text` may refine or act on. */
-  previousFilters?: FileFilters;
+  /** The result on screen, which `text` may refine or act on. */
+  shownResult?: ShownResult;
   /** Set for a rerun from the history. A reply does not open another app twice for one id. */
   id?: Query['id'];
   createdAt?: Query['createdAt'];
@@ -31,7 +38,7 @@ interface RequestSubmitter {
 }
 
 export function useSubmitRequest(): RequestSubmitter {
-  const { languageAssistant } = useRuntime();
+  const { fileIndex, languageAssistant } = useRuntime();
   const navigation = useStackNavigation();
   const language = useRequestLanguage();
   const saveQuery = useSaveQuery();
@@ -40,12 +47,14 @@ export function useSubmitRequest(): RequestSubmitter {
   const { formatError } = useFormatters();
 
   async function openResult(input: RequestInput): Promise<void> {
-    const { text, viaVoice = false, previousFilters, id = createId(), createdAt = Date.now() } = input;
+    const { text, viaVoice = false, shownResult, id = createId(), createdAt = Date.now() } = input;
     if (text.length > MAX_REQUEST_LENGTH) throw new AppError('request_too_long', { maxLength: MAX_REQUEST_LENGTH });
     const options = { now: new Date(), language };
-    const followUp = previousFilters && parseFollowUp(text, previousFilters, options);
-    const intent = followUp ?? (await languageAssistant.parseRequest(text, options));
+    const followUp = shownResult && parseFollowUp(text, shownResult.filters, options);
+    const intent =
+      followUp ?? (await resolveSourceDirectory(fileIndex, await languageAssistant.parseRequest(text, options)));
     const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
+    if (followUp?.kind === 'file_action' && followUp.order === null) query.sortOrder = shownResult?.sortOrder;
     if (intent.action === 'duplicates') navigation.push('Duplicates', { filters: intent.filters });
     else if (intent.referral === 'trash') navigation.push('Trash');
     else navigation.push('Result', { query });

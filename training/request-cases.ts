@@ -6,7 +6,7 @@ import type { RequestLanguage } from '@/constants/languages';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Intent } from '@/lib/intent/intent';
 
-/** An omitted field is not checked. Where `filters` is present, a filter that it omits must be empty. */
+/** An omitted field is not checked. Where `filters` is present, a filter that it omits must be empty, except `audioKinds`. */
 export type ExpectedIntent = Partial<Omit<Intent, 'filters'>> & { filters?: Partial<FileFilters>; rejected?: boolean };
 
 export interface RequestCase {

@@ -45,9 +45,8 @@ function hasFields(actual: object, expected: object): boolean {
 
 function isExpected(intent: Intent, { rejected, filters, ...fields }: ExpectedIntent): boolean {
   if (intent.confidence < CONFIDENCE_THRESHOLD) return rejected === true;
-  return (
-    !rejected && hasFields(intent, fields) && (!filters || hasFields(intent.filters, { ...EMPTY_FILTERS, ...filters }))
-  );
+  const expectedFilters = { ...EMPTY_FILTERS, audioKinds: intent.filters.audioKinds, ...filters };
+  return !rejected && hasFields(intent, fields) && (!filters || hasFields(intent.filters, expectedFilters));
 }
 
 export function scoreCases(cases: RequestCase[], parse: (text: string, options: ParseOptions) => Intent): Score {

@@ -145,3 +145,47 @@ test.each(['Play', 'Convert', 'Compress'])('"%s" hands the confirmed file to ano
     expect(phone.services.fileIntents.startedIntents).toMatchObject([{ paths: [`${INTERNAL_ROOT}/Music/Manali.mp3`] }]),
   );
 });
+
+describe('a named directory', () => {
+  beforeEach(() => {
+    phone.writeFiles({
+      [`${INTERNAL_ROOT}/Pictures/Goa/Day 1/d.jpg`]: 'photo',
+      [`${INTERNAL_ROOT}/Movies/Goa/e.mp4`]: 'video',
+      [`${INTERNAL_ROOT}/Download/Goa.jpg`]: 'other photo',
+    });
+  });
+
+  test('limits the action to its files', async () => {
+    await submitOnPhone('move the photos in the Goa folder to the SD card');
+    await confirmAction('Move');
+    expect(phone.listFiles(SD_ROOT)).toEqual(['Pictures/Goa/Day 1/d.jpg']);
+  });
+
+  test('is asked for when several have the name', async () => {
+    await submitOnPhone('move the files in the Goa folder to the SD card');
+    await pressControl(/Movies/);
+    await confirmAction('Move');
+    expect(phone.listFiles(SD_ROOT)).toEqual(['Movies/Goa/e.mp4']);
+  });
+
+  test('is moved as a whole when the request names no files', async () => {
+    await submitOnPhone('move the Goa folder to Taxes');
+    await pressControl(/Pictures/);
+    await confirmAction('Move');
+    expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['Goa/Day 1/d.jpg']);
+  });
+
+  test('is reported when it does not exist', async () => {
+    await submitOnPhone('delete the photos in the Kerala folder');
+    expect(await screen.findByText('No folder on this phone is called “Kerala”.')).toBeOnTheScreen();
+  });
+});
+
+test('"the first one" is the first in the order of the previous result', async () => {
+  phone.writeFiles({ [`${INTERNAL_ROOT}/Music/Manali.mp3`]: { ageDays: 9 } });
+  await submitOnPhone('songs sorted by name');
+  await screen.findByRole('heading', { name: '2 files' });
+  await submitRequest('copy the first one to Taxes');
+  await confirmAction('Copy');
+  expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['Manali.mp3']);
+});

@@ -25,7 +25,6 @@ import { useFileSearch } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useSaveFileCount } from '@/hooks/use-history';
 import { useRunAction } from '@/hooks/use-run-action';
-import type { SortOrder } from '@/lib/browse/sort-files';
 import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
@@ -54,11 +53,11 @@ function useRecordFileCount(query: Query, fileCount: number | undefined): void {
 
 /** The files that a search finds, or that a file action would apply to. */
 export function FileResult({ query }: { query: Query }): ReactElement {
-  const { intent } = query;
+  const { intent, sortOrder: initialSortOrder = getDefaultSortOrder(intent) } = query;
   const { t } = useTranslation(['result', 'filters', 'common']);
   const [requestedFilters] = useState(() => getRequestedFilters(intent));
   const [filters, setFilters] = useState(requestedFilters);
-  const [sortOrder, setSortOrder] = useState<SortOrder | null>(getDefaultSortOrder(intent));
+  const [sortOrder, setSortOrder] = useState(initialSortOrder);
   const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
   const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
   const { files, totals, isLoading, isStale, error, retry, loadNextPage, listAllFiles } = useFileSearch(
@@ -67,11 +66,11 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   );
   const listKey = JSON.stringify(filters);
   const selection = useFileSelection(files, { loadAllFiles: listAllFiles, listKey });
-  const { composerProps, editRequest } = useComposer(filters);
-  const directories = useMatchingDirectories(filters.text);
+  const { composerProps, editRequest } = useComposer({ filters, sortOrder });
+  const { directories, missingDirectoryName } = useMatchingDirectories(filters);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
-  const requestedAction = useRequestedAction(intent, filters);
+  const requestedAction = useRequestedAction(intent, filters, sort);
   const isAsRequested = filters === requestedFilters;
   useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
 
@@ -105,9 +104,9 @@ export function FileResult({ query }: { query: Query }): ReactElement {
       {!requestedAction.isDone && (
         <NextStep intent={intent} filters={filters} hasFiles={files.length > 0} onChangeFilters={setFilters} />
       )}
-      <ResultNotices filters={filters} />
+      <ResultNotices filters={filters} missingDirectoryName={requestedAction.isDone ? null : missingDirectoryName} />
       <ActionCard {...requestedAction} hasFiles={files.length > 0} />
-      <MatchingDirectories directories={directories} searchText={filters.text ?? undefined} />
+      <MatchingDirectories directories={directories} searchText={filters.directoryName ?? filters.text ?? undefined} />
       {totals?.fileCount === 0 && <ContentSearchNotice filters={filters} />}
       {totals && totals.fileCount > 0 && (
         <ResultTotals

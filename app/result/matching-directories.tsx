@@ -9,16 +9,31 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { useRuntime } from '@/contexts/runtime';
 import { useIndexQuery } from '@/hooks/use-file-index';
+import type { FileFilters } from '@/lib/files/file-filters';
 import type { FileInfo } from '@/lib/files/file-info';
+import { selectNamedDirectories } from '@/lib/requests/source-directories';
 
 const MAX_DIRECTORY_COUNT = 3;
 
-/** Filters match the names of files only, so "files in the Taxes folder" is answered with the directory itself. */
-export function useMatchingDirectories(name: string | null): FileInfo[] {
+interface DirectoryMatches {
+  directories: FileInfo[];
+  /** `filters.directoryName`, when no directory has that name. */
+  missingDirectoryName: string | null;
+}
+
+/** Finds the directories whose names hold the requested directory name, or else the name words. */
+export function useMatchingDirectories({ directoryName, text }: FileFilters): DirectoryMatches {
   const { fileIndex } = useRuntime();
+  const name = directoryName ?? text;
   const findDirectories = async (): Promise<FileInfo[]> => (name ? fileIndex.findDirectories(name) : []);
   const { data } = useIndexQuery(['matchingDirectories', name], findDirectories, useIsFocused());
-  return data?.slice(0, MAX_DIRECTORY_COUNT) ?? [];
+  if (!data) return { directories: [], missingDirectoryName: null };
+  const namedDirectories = directoryName === null ? [] : selectNamedDirectories(data, directoryName);
+  const isNameFound = namedDirectories.length > 0;
+  return {
+    directories: (isNameFound ? namedDirectories : data).slice(0, MAX_DIRECTORY_COUNT),
+    missingDirectoryName: isNameFound ? null : directoryName,
+  };
 }
 
 interface MatchingDirectoriesProps {

@@ -8,8 +8,13 @@ import { useVolumes } from '@/hooks/use-storage';
 import type { FileFilters } from '@/lib/files/file-filters';
 import { findAbsentVolumeError } from '@/lib/requests/destinations';
 
+interface ResultNoticesProps {
+  filters: FileFilters;
+  missingDirectoryName: string | null;
+}
+
 /** The reasons why a result may be incomplete. */
-export function ResultNotices({ filters }: { filters: FileFilters }): ReactElement {
+export function ResultNotices({ filters, missingDirectoryName }: ResultNoticesProps): ReactElement {
   const { t } = useTranslation('result');
   const { formatErrorDetails } = useFormatters();
   const { isScanning, isFirstScan } = useFileIndexState();
@@ -17,6 +22,9 @@ export function ResultNotices({ filters }: { filters: FileFilters }): ReactEleme
   return (
     <>
       {volumeError && <Notice icon="sd-card-alert" text={formatErrorDetails(volumeError)} />}
+      {missingDirectoryName && (
+        <Notice icon="folder-off" text={t('missingDirectory', { name: missingDirectoryName })} />
+      )}
       {isScanning && isFirstScan && <Notice icon="manage-search" accent="yellow" text={t('stillIndexing')} />}
     </>
   );

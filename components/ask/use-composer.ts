@@ -3,8 +3,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { useVoiceInput } from '@/components/voice/use-voice-input';
 import { useRunAction } from '@/hooks/use-run-action';
-import { useSubmitRequest, type RequestInput } from '@/hooks/use-submit-request';
-import type { FileFilters } from '@/lib/files/file-filters';
+import { useSubmitRequest, type RequestInput, type ShownResult } from '@/hooks/use-submit-request';
 
 import type { ComposerProps } from './composer';
 
@@ -17,8 +16,8 @@ export interface ComposerController {
   startListening(): void;
 }
 
-/** With `resultFilters`, what the user enters can be a follow-up to that result. */
-export function useComposer(resultFilters?: FileFilters): ComposerController {
+/** With `shownResult`, what the user enters can be a follow-up to that result. */
+export function useComposer(shownResult?: ShownResult): ComposerController {
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState({ text: '', isNewRequest: false });
   const { isSubmitting, submitRequest } = useSubmitRequest();
@@ -30,7 +29,7 @@ export function useComposer(resultFilters?: FileFilters): ComposerController {
     if (text === '' || isSubmitting) return;
     Keyboard.dismiss();
     submitRequest(
-      { text, previousFilters: draft.isNewRequest ? undefined : resultFilters },
+      { text, shownResult: draft.isNewRequest ? undefined : shownResult },
       { onSuccess: () => setDraft({ text: '', isNewRequest: false }) },
     );
   }
@@ -38,7 +37,7 @@ export function useComposer(resultFilters?: FileFilters): ComposerController {
   function startListening(): void {
     runAction(async () => {
       const text = await listenForText();
-      if (text) submitRequest({ text, viaVoice: true, previousFilters: resultFilters });
+      if (text) submitRequest({ text, viaVoice: true, shownResult });
     });
   }
 

@@ -10,23 +10,22 @@ import { useRuntime } from '@/contexts/runtime';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useStackNavigation } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
-import { sortFiles } from '@/lib/browse/sort-files';
 import { AppError } from '@/lib/errors';
+import type { SearchSort } from '@/lib/file-index/file-search';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import type { FileOperation } from '@/lib/operations/operation';
-import { SORT_ORDERS } from '@/lib/requests/default-presentation';
 import {
   createSourceGrouper,
   createTransferRequest,
   getListAction,
-  matchesEveryFile,
   type ListAction,
 } from '@/lib/requests/file-actions';
 import { filterInSlices } from '@/lib/time-slices';
 
 import { useChooseDestination } from './use-choose-destination';
+import { useFindSources } from './use-find-sources';
 
 /** The files that were acted on and those that resulted. `null` when the user backed out or the operation stopped. */
 type FileActionResult = { sourcePaths: string[]; outputPaths: string[] } | null;
@@ -39,17 +38,23 @@ interface ActionRun {
 
 /**
  * Returns a function that shows the Confirm sheet for a `file_action` and runs it on a tap. It acts on `files`, or
- * else on what the filters of `intent` match now. It rejects with an AppError: call it through useRunAction.
+ * else on what the filters of `intent` match now, in the order `sort`.
+ * It rejects with an AppError: call it through useRunAction.
  */
-export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Promise<FileActionResult> {
+export function useRunFileAction(): (
+  intent: Intent,
+  files?: FileInfo[],
+  sort?: SearchSort,
+) => Promise<FileActionResult> {
   const { t } = useTranslation(['result', 'filters', 'common']);
-  const { fileIndex, operationEngine } = useRuntime();
+  const { operationEngine } = useRuntime();
   const navigation = useStackNavigation();
   const volumes = useVolumes();
   const labelContext = useLabelContext();
   const runOperation = useRunOperation();
   const confirmFiles = useConfirmFiles();
   const chooseDestination = useChooseDestination();
+  const findSources = useFindSources();
   const shareWithContact = useShareWithContact();
   const { sendToCompanion } = useFileHandOff();
   const { createZip, extractFiles } = useArchiveActions();
@@ -123,18 +128,13 @@ export function useRunFileAction(): (intent: Intent, files?: FileInfo[]) => Prom
     return true;
   }
 
-  async function findFiles({ filters, order }: Intent): Promise<FileInfo[]> {
-    if (matchesEveryFile(filters)) throw new AppError('filter_required');
-    await fileIndex.waitForScan();
-    const files = await fileIndex.listVerifiedMatches({ filters });
-    return order ? sortFiles(files, SORT_ORDERS[order]) : files;
-  }
-
-  return async (intent, givenFiles) => {
+  return async (intent, givenFiles, sort) => {
     const action = getListAction(intent);
     if (!action) throw new Error(`Expected a file action, got kind ${intent.kind} and action ${intent.action}`);
-    const run = { intent, action, files: givenFiles ?? (await findFiles(intent)) };
-    if (run.files.length === 0) throw new AppError('no_matching_files');
+    const sources = givenFiles ?? (await findSources(intent, sort));
+    if (!sources) return null;
+    if (sources.length === 0) throw new AppError('no_matching_files');
+    const run = { intent, action, files: sources };
     switch (action) {
       case 'copy':
       case 'move':

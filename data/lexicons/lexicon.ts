@@ -27,6 +27,7 @@ type QuantityConcept =
   | 'less'
   | 'large'
   | 'small'
+  | 'first' // The start of a result: the first one.
   | 'superlative'; // Makes `large`, `small`, `older` or `newer` an order: biggest, oldest.
 
 // prettier-ignore
@@ -48,7 +49,8 @@ type FileConcept =
   | 'sd_card' | 'usb' | 'internal'
   | 'file' | 'directory' | 'everything' | 'duplicate' | 'nearby' | 'trashBin'
   | 'singular' // A word for files that names one of them: photo, bill.
-  | 'subtype' // A type word that means only some files of its type: voice notes, movies.
+  | 'subtype' // A type word that means only some files of its type, which no filter selects: movies.
+  | 'voice_note' | 'voice_memo' | 'call_recording' // With `music`, the AudioKinds of an `audio` word.
   | 'extension' // A type word that is also the start of its files' extension: png, xls.
   | 'word' | 'excel' | 'powerpoint'
   | 'byName' | 'byDate' | 'bySize' | 'byType'

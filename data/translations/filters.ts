@@ -36,4 +36,9 @@ export const FILTERS_MESSAGES = {
   group_docKind: { en: 'Document', hi: 'दस्तावेज़', de: 'Dokument', fr: 'Document' },
   nameWords: { en: 'Words in the name', hi: 'नाम में शब्द', de: 'Wörter im Namen', fr: 'Mots dans le nom' },
   showFiles: { en: 'Show files', hi: 'फ़ाइलें दिखाएँ', de: 'Dateien zeigen', fr: 'Afficher les fichiers' },
+  audio_music: { en: 'Music', hi: 'संगीत', de: 'Musik', fr: 'Musique' },
+  audio_voice_note: { en: 'Voice notes', hi: 'वॉइस नोट', de: 'Sprachnachrichten', fr: 'Messages vocaux' },
+  audio_voice_memo: { en: 'Voice recordings', hi: 'वॉइस रिकॉर्डिंग', de: 'Sprachaufnahmen', fr: 'Mémos vocaux' },
+  audio_call_recording: { en: 'Call recordings', hi: 'कॉल रिकॉर्डिंग', de: 'Anrufaufnahmen', fr: 'Appels enregistrés' },
+  namedDirectory: { en: '{{name}} folder', hi: '{{name}} फ़ोल्डर', de: 'Ordner {{name}}', fr: 'Dossier {{name}}' },
 } as const satisfies Catalog;

@@ -165,4 +165,12 @@ export const RESULT_MESSAGES = {
   },
   actionDone: { en: 'Done.', hi: 'हो गया।', de: 'Erledigt.', fr: 'C’est fait.' },
   matchingDirectories: { en: 'Folders', hi: 'फ़ोल्डर', de: 'Ordner', fr: 'Dossiers' },
+  whichDirectory: { en: 'Which folder?', hi: 'कौन-सा फ़ोल्डर?', de: 'Welcher Ordner?', fr: 'Quel dossier\u00a0?' },
+  allDirectories: { en: 'All of these folders', hi: 'ये सभी फ़ोल्डर', de: 'Alle diese Ordner', fr: 'Tous ces dossiers' },
+  missingDirectory: {
+    en: 'No folder on this phone is called “{{name}}”.',
+    hi: 'इस फ़ोन में “{{name}}” नाम का कोई फ़ोल्डर नहीं है।',
+    de: 'Auf diesem Handy heißt kein Ordner „{{name}}“.',
+    fr: 'Aucun dossier de ce téléphone ne s’appelle «\u00a0{{name}}\u00a0».',
+  },
 } as const satisfies Catalog;

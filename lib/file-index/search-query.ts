@@ -9,6 +9,7 @@ import { getLocationDirectories } from '@/lib/files/storage-locations';
 import { matchSubtrees, matchVisibleDirectories } from './directory-rows';
 import type { FileSearch, SearchSort } from './file-search';
 import type { IndexContext } from './index-context';
+import { matchAudioKinds, matchNamedSubtrees } from './scope-conditions';
 import { parseSearchTerms } from './search-terms';
 import {
   createSearchTerms,
@@ -35,12 +36,13 @@ async function matchSearchedDirectories(
   { database, getVolumes }: IndexContext,
   search: FileSearch,
 ): Promise<SqlFragment> {
-  const { storageLocation } = search.filters;
+  const { storageLocation, directoryName } = search.filters;
   const conditions = [matchVisibleDirectories(getVolumes())];
   if (storageLocation) conditions.push(matchSubtrees(getLocationDirectories(storageLocation, getVolumes())));
+  if (directoryName) conditions.push(matchNamedSubtrees(directoryName));
   if (search.directoryPaths) conditions.push(matchSubtrees(search.directoryPaths));
   if (search.excludedDirectoryPaths) conditions.push(sql`NOT ${matchSubtrees(search.excludedDirectoryPaths)}`);
-  if (storageLocation || search.directoryPaths) {
+  if (storageLocation || directoryName || search.directoryPaths) {
     // The unary plus keeps SQLite from walking files_by_directory, which covers no filter.
     return sql`+files.directory_id IN (SELECT id FROM directories WHERE ${matchAll(conditions)})`;
   }
@@ -87,6 +89,7 @@ function matchFileAttributes({ filters, modifiedAfter }: FileSearch): SqlFragmen
   if (filters.minBytes !== null) conditions.push(sql`files.size_bytes > ${filters.minBytes}`);
   if (filters.maxBytes !== null) conditions.push(sql`files.size_bytes <= ${filters.maxBytes}`);
   if (filters.docKind) conditions.push(sql`files.doc_kind = ${filters.docKind}`);
+  if (filters.audioKinds.length > 0) conditions.push(matchAudioKinds(filters.audioKinds));
   if (modifiedAfter !== undefined) conditions.push(sql`files.modified_at >= ${modifiedAfter}`);
   return conditions;
 }

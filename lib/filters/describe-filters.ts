@@ -53,16 +53,22 @@ function describeDateRange({ after, before }: FileFilters, context: LabelContext
 
 export function describeFilters(filters: FileFilters, context: LabelContext): FilterChip[] {
   const { t, formatters } = context;
-  const { types, docKind, text, storageLocation, minBytes, maxBytes } = filters;
+  const { types, audioKinds, docKind, text, storageLocation, directoryName, minBytes, maxBytes } = filters;
   const chips: FilterChip[] = [];
   function addChip(label: string | null, removal: Partial<FileFilters>): void {
     if (label) chips.push({ label, remainingFilters: { ...filters, ...removal } });
   }
 
-  for (const type of types) addChip(t(`common:type_${type}`), { types: types.filter((other) => other !== type) });
+  for (const type of types) {
+    const remainingTypes = types.filter((other) => other !== type);
+    if (type !== 'audio' || audioKinds.length === 0) addChip(t(`common:type_${type}`), { types: remainingTypes });
+  }
+  for (const kind of audioKinds)
+    addChip(t(`audio_${kind}`), { audioKinds: audioKinds.filter((other) => other !== kind) });
   addChip(docKind && t(`common:docKind_${docKind}`), { docKind: null });
   addChip(text && t('quotedText', { text }), { text: null });
   addChip(storageLocation && t(`location_${storageLocation}`), { storageLocation: null });
+  addChip(directoryName && t('namedDirectory', { name: directoryName }), { directoryName: null });
   addChip(describeDateRange(filters, context), { after: null, before: null });
   addChip(minBytes === null ? null : t('overSize', { size: formatters.formatBytes(minBytes) }), { minBytes: null });
   addChip(maxBytes === null ? null : t('underSize', { size: formatters.formatBytes(maxBytes) }), { maxBytes: null });

@@ -49,7 +49,8 @@ export function listFilterOptions(filters: FileFilters, context: LabelContext): 
   const typeOptions = FILE_TYPES.map((type) => {
     const isSelected = filters.types.includes(type);
     const types = isSelected ? filters.types.filter((other) => other !== type) : [...filters.types, type];
-    return { label: getLabel({ types: [type] }), isSelected, toggledFilters: { ...filters, types } };
+    const audioKinds = types.includes('audio') ? filters.audioKinds : [];
+    return { label: getLabel({ types: [type] }), isSelected, toggledFilters: { ...filters, types, audioKinds } };
   });
 
   function createOption(preset: Partial<FileFilters>): FilterOption {

@@ -1,4 +1,5 @@
 import type { RequestLanguage } from '@/constants/languages';
+import type { SortOrder } from '@/lib/browse/sort-files';
 import type { Intent } from '@/lib/intent/intent';
 
 export interface Query {
@@ -7,6 +8,8 @@ export interface Query {
   language: RequestLanguage;
   viaVoice: boolean;
   intent: Intent;
+  /** For a follow-up such as "send the first one", the order of the result that it follows. `null` is best match. */
+  sortOrder?: SortOrder | null;
   /** Epoch milliseconds. */
   createdAt: number;
 }

@@ -62,8 +62,10 @@ export interface Intent {
   action: FileAction | DeviceTopic | 'duplicates' | null;
   /** The files that come first in the result. */
   order: ResultOrder | null;
-  /** How many files, from the first in `order`, an action applies to. */
+  /** How many files, from the first of the result, an action applies to. */
   fileLimit: number | null;
+  /** The request names the directory `filters.directoryName` itself, not files in it. */
+  isWholeDirectory: boolean;
   /** The start of the extension that narrows `filters.types`: png, xls. */
   extension: string | null;
   /** A StorageLocation, or a directory name as typed. `nearby` for a share with a nearby phone. */
@@ -108,6 +110,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     action: null,
     order: null,
     fileLimit: null,
+    isWholeDirectory: false,
     extension: null,
     destination: null,
     targetBytes: null,

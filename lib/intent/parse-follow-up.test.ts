@@ -88,3 +88,22 @@ test.each([
 ])('"%s" is a new request', (text) => {
   expect(parseText(text)).toBeNull();
 });
+
+test.each(['send the first video', 'play the first one', 'pehla wala bhejo', 'schick das erste', 'envoie la première'])(
+  '"%s" applies to the first file of the result',
+  (text) => {
+    expect(parseText(text)).toMatchObject({
+      kind: 'file_action',
+      order: null,
+      fileLimit: 1,
+      filters: PREVIOUS_FILTERS,
+    });
+  },
+);
+
+test.each<[string, Partial<FileFilters>]>([
+  ['zip only the ones in the Work folder', { directoryName: 'Goa' }],
+  ['zip only the songs', { types: ['audio'], audioKinds: ['voice_note'] }],
+])('"%s" does not act outside the result', (text, filters) => {
+  expect(parseFollowUp(text, { ...EMPTY_FILTERS, ...filters }, { now: new Date(2027, 0, 13) })?.action).toBeNull();
+});

@@ -17,11 +17,13 @@ import { tagSentence } from './tagging/tag-sentence';
 const FOLLOW_UP_KINDS = ['search', 'file_action', 'summarise'];
 const MAX_UNEXPLAINED_TERMS = 2;
 
-/** "Them" and "only" refer to the previous result, and so does a request that names no files of its own. */
-function refersToResult({ terms, hasFileNoun, nameTerms, unexplainedTerms }: FileDescription): boolean {
+/** "Them", "only" and "the first" refer to the previous result, and so does a request that names no files of its own. */
+function refersToResult(description: FileDescription): boolean {
+  const { terms, hasFileNoun, nameTerms, unexplainedTerms, order, fileLimit } = description;
   if (includesConcept(nameTerms, 'unserved', 'manage') || unexplainedTerms.length > MAX_UNEXPLAINED_TERMS) return false;
   const namesOwnFiles = hasFileNoun || (nameTerms.length > 0 && !includesConcept(terms, 'named'));
-  return includesConcept(terms, 'anaphor', 'only') || !namesOwnFiles;
+  const isPosition = order === null && fileLimit !== null && nameTerms.length === 0;
+  return isPosition || includesConcept(terms, 'anaphor', 'only') || !namesOwnFiles;
 }
 
 function readAction(sentence: Sentence, command: FileCommand, previousFilters: FileFilters): Reading | null {
@@ -37,7 +39,7 @@ function readAction(sentence: Sentence, command: FileCommand, previousFilters: F
   if (!filters || !description.isRepresentable || rating === REJECTED || mentionsConcept(sentence, 'duplicate')) {
     return { ...REJECTED, filters: previousFilters };
   }
-  return { ...createCommandReading(command), ...rating, filters };
+  return { ...createCommandReading(command, sentence), ...rating, filters };
 }
 
 function readRefinement(sentence: Sentence, previousFilters: FileFilters): Reading | null {
@@ -67,8 +69,10 @@ function readRefinement(sentence: Sentence, previousFilters: FileFilters): Readi
 export function parseFollowUp(text: string, previousFilters: FileFilters, options: ParseOptions): Intent | null {
   if (text.length > MAX_REQUEST_LENGTH) return null;
   const { kind, confidence } = parseRequest(text, options);
-  if (confidence >= CONFIDENCE_THRESHOLD && !FOLLOW_UP_KINDS.includes(kind)) return null;
   const sentence = tagSentence(text, options.now, options.language);
+  // "Play the first one" names no song.
+  const canFollowUp = FOLLOW_UP_KINDS.includes(kind) || (kind === 'music' && mentionsConcept(sentence, 'first'));
+  if (confidence >= CONFIDENCE_THRESHOLD && !canFollowUp) return null;
   const command = parseFileCommand(sentence);
   const reading = command ? readAction(sentence, command, previousFilters) : readRefinement(sentence, previousFilters);
   return reading && completeReading(sentence, reading);

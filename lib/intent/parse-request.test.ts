@@ -75,7 +75,8 @@ test.each([
   ['a singular noun', 'delete the photo from yesterday'],
   ['a bare noun without a plural form', 'bill hatao'],
   ['conditions on both sides of two types', 'delete large videos and photos from today'],
-  ['a word for part of a type', 'delete the recordings'],
+  ['a word for part of a type', 'delete the movies from last month'],
+  ['a whole directory', 'delete the Goa folder'],
   ['a misspelt name word', 'delete insurence pdfs'],
   ['an emoji', 'delete photos of 🐶'],
 ])('only offers the trash for %s', (_doubt, text) => {

@@ -56,6 +56,7 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
     language: sentence.language,
     filters: isEmpty ? { ...filters, text: sentence.text.trim() || null } : filters,
     order: reading.order ?? null,
+    isWholeDirectory: reading.isWholeDirectory ?? false,
     extension: reading.extension ?? null,
     destination: reading.unconfirmedAction ? (reading.destination ?? null) : null,
     unconfirmedAction: reading.unconfirmedAction ?? null,

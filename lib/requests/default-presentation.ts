@@ -3,7 +3,7 @@ import type { FileFilters } from '@/lib/files/file-filters';
 import type { Intent, ResultOrder } from '@/lib/intent/intent';
 import type { Settings } from '@/lib/settings/settings';
 
-export const SORT_ORDERS: Record<ResultOrder, SortOrder> = {
+const SORT_ORDERS: Record<ResultOrder, SortOrder> = {
   largest: { sortBy: 'size', sortDesc: true },
   smallest: { sortBy: 'size', sortDesc: false },
   newest: { sortBy: 'date', sortDesc: true },

@@ -1,10 +1,12 @@
 import { memoizeFunction } from '@/lib/collections';
-import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
+import type { FileFilters } from '@/lib/files/file-filters';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
 import type { FileType } from '@/lib/files/file-types';
 import { getBaseName, getParentPath, getPathKey, isSameOrDescendant } from '@/lib/files/paths';
 import { isInLocation } from '@/lib/files/storage-locations';
 import { FILE_ACTIONS, type FileAction, type Intent } from '@/lib/intent/intent';
+import { VOLUME_LOCATIONS } from '@/lib/intent/slots/destinations';
+import { countConditions } from '@/lib/intent/slots/file-description';
 import type { TransferRequest } from '@/lib/operations/operation-request';
 import { filterInSlices } from '@/lib/time-slices';
 import type { Volume } from '@/lib/volumes/volume';
@@ -36,8 +38,17 @@ export function getRequestedFilters(intent: Intent): FileFilters {
 }
 
 export function matchesEveryFile(filters: FileFilters): boolean {
-  const fields = Object.keys(EMPTY_FILTERS) as (keyof FileFilters)[];
-  return filters.types.length === 0 && fields.every((field) => field === 'types' || filters[field] === null);
+  return filters.text === null && countConditions(filters) === 0;
+}
+
+/** Whether the action takes the named directory as one item, as it does in Browse, rather than the files in it. */
+export function actsOnDirectory({ action, filters, isWholeDirectory }: Intent): boolean {
+  const takesDirectory = action === 'move' || action === 'copy' || action === 'trash';
+  // A volume holds all of a directory or none of it.
+  const storageLocation = VOLUME_LOCATIONS.some((other) => other === filters.storageLocation)
+    ? null
+    : filters.storageLocation;
+  return isWholeDirectory && takesDirectory && matchesEveryFile({ ...filters, storageLocation, directoryName: null });
 }
 
 /** A `free_space` request that names files lists them, because the plan for internal storage would ignore its filters. */
@@ -49,7 +60,8 @@ export function isFilteredCleanUp({ action, filters }: Intent): boolean {
 /** Returns the action that a result offers with a button, where the request is too unclear to open its Confirm sheet. */
 export function getOfferedAction(intent: Intent): ListAction | null {
   // "Clean up the SD card" and "free 2 GB of videos" mean only some of the files that match.
-  const namesFiles = intent.targetBytes === null && !matchesEveryFile({ ...intent.filters, storageLocation: null });
+  const namesFiles =
+    intent.targetBytes === null && !matchesEveryFile({ ...intent.filters, storageLocation: null, directoryName: null });
   return isFilteredCleanUp(intent) && namesFiles ? 'trash' : intent.unconfirmedAction;
 }
 

@@ -7,7 +7,8 @@ import { captureSheet, captureState } from './capture-state';
 const SEARCH_STATES = [
   ['result-grid', 'camera photos', /^\d+ files$/],
   ['result-document', 'bijli ka bill', /^\d+ files?$/],
-  ['result-directories', 'Ladakh photos', 'Folders'],
+  ['result-directories', 'Goa photos', 'Folders'],
+  ['result-missing-directory', 'photos in the Manali folder', /^No folder on this phone/],
   ['result-offered-action', 'bill hatao', /^Are these the files/],
   ['result-unsure', 'goa', 'Is this what you meant?'],
   ['result-no-match', 'large pdfs in Downloads', 'No files match'],
@@ -58,6 +59,11 @@ test('file actions', async ({ page }) => {
   await page.getByRole('dialog').waitFor();
   await page.keyboard.press('Escape');
   await captureSheet(page, 'result-destination', { open: () => reopenAction(page) });
+  await page.keyboard.press('Escape');
+  await submitRequest(page, 'zip the files in the Ladakh folder');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.press('Escape');
+  await captureSheet(page, 'result-source', { open: () => reopenAction(page) });
 });
 
 test('absent SD card', async ({ page }) => {

@@ -11,7 +11,7 @@ export const FILE_WORDS: Vocabulary = {
   audio: `
     audio(s|), song(s|), music, track(s|), voice (note|notes|memo|memos|message|messages|recording|recordings|clips),
     voicenote(s|), audio (note|notes|message|messages|clip|clips|recording|recordings), recording(s|),
-    call recording(s|), sound file(s|), mp3(s|), m4a, wav, flac, voice msg(s|)`,
+    (phone|) call recording(s|), recorded calls, sound file(s|), mp3(s|), m4a, wav, flac, voice msg(s|)`,
   document: `
     document(s|), doc(s|), docx, word (file|files|document|documents|doc|docs), text file(s|), txt, excel,
     excel sheet(s|), xls, xlsx, spreadsheet(s|), ppt(s|), pptx, powerpoint(s|), presentation(s|), ebook(s|), csv`,
@@ -22,11 +22,12 @@ export const FILE_WORDS: Vocabulary = {
   app: `
     apk(s|), installer(s|), app (installer|installers|package|packages|file|files), installation file(s|),
     setup file(s|)`,
-  subtype: `
-    voice (note|notes|memo|memos|message|messages|recording|recordings|clips), voicenote(s|), voice msg(s|),
-    recording(s|), mp3(s|), movie(s|), film(s|)`,
+  voice_note: '(voice|audio) (note|notes|message|messages), voice clips, voicenote(s|), voice msg(s|)',
+  voice_memo: 'voice (memo|memos), (voice|audio|) (recording|recordings)',
+  call_recording: '(call|phone call|) (recording|recordings), recorded calls',
+  subtype: 'movie(s|), film(s|)',
   extension: `
-    png(s|), gif(s|), heic, webp, mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv, rar(s|)`,
+    png(s|), gif(s|), heic, webp, mp3(s|), mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv, rar(s|)`,
   word: 'word (file|files|document|documents|doc|docs)',
   excel: 'excel, excel sheet(s|)',
   powerpoint: 'powerpoint(s|)',

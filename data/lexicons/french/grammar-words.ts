@@ -52,6 +52,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     gros(se|ses|), grand(e|s|es|), lourd(e|s|es|), volumineu(x|se|ses), énorme(s|),
     plus (gros|grosses|lourds|lourdes|volumineux|volumineuses)`,
   small: 'petit(e|s|es|), léger(s|)',
+  first: 'premi(er|ers|ère|ères)',
   superlative: `
     plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), plus (vieux|vieille|vieilles),
     plus ancien(s|ne|nes|), plus récent(e|s|es|)`,
@@ -98,6 +99,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     vid(e|er|es), restaur(e|er), récupèr(e|er)`,
   restore: 'restaur(e|er), récupèr(e|er)',
   imprecise: `
+    (document|documents|fichier|fichiers) word,
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
     envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
     puis je, très, sauvegardé(s|es)`,

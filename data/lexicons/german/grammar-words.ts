@@ -41,6 +41,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   less: 'weniger, unter, kleiner, höchstens, maximal, bis zu',
   large: 'groß(e|en|er|es|), riesig(e|en|), größt(e|en), schwer(e|en), speicherfresser, größte(r|s)',
   small: 'klein(e|en|er|es|), kleinst(e|en), kleinste(r|s)',
+  first: 'erste(n|s|r|), oberste(n|s|)',
   superlative: '(größt|kleinst|ältest|neuest|neust)(e|en|er|es)',
   second: 'sekunde(n|), sek, sekündigen',
   minute: 'minute(n|), minütige(n|r)',
@@ -86,6 +87,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
     schon, bereits, wenn, falls, sobald, sofern, endgültig, ähnlich(e|en), wiederherstellen, leer(e|en|)`,
   restore: 'wiederherstellen',
   imprecise: `
+    word (dokument|dokumente|datei|dateien),
     ein(e|en|em|er|es|), einige(n|), paar, ein paar, manche, etwas, ein bisschen, irgendwas, irgendein(e|en|),
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
     hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand, geschickt(e|en|), gesichert(e|en)`,

@@ -44,6 +44,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   less: 'kam, neeche, niche',
   large: 'bad(a|e|i), badd(a|e|i), bhaari, bhari, sabse bad(a|e|i), sabse bh(a|aa)ri',
   small: 'chhot(a|e|i), chot(a|e|i), sabse (chhot|chot)(a|e|i)',
+  first: '(pehl|pahl)(a|i), (pehle|pahle) wale',
   superlative: `
     sabse bad(a|e|i), sabse bh(a|aa)ri, sabse (chhot|chot)(a|e|i), sabse puran(a|e|i), sabse (naya|naye|nayi|nai)`,
   second: 'sekand',

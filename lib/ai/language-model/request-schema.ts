@@ -52,6 +52,7 @@ export function describeFileFields(now: Date): string {
 export function convertToFilters(files: z.infer<typeof filesSchema> | undefined): FileFilters {
   if (!files) return EMPTY_FILTERS;
   return {
+    ...EMPTY_FILTERS,
     types: [...new Set(files.types)],
     docKind: files.docKind ?? null,
     text: files.words?.trim() || null,

@@ -62,7 +62,7 @@ function readFiles(
 function readFileAction(sentence: Sentence, taggedTerms: TaggedTerms): Reading | null {
   const command = parseFileCommand(sentence);
   if (!command || isDestructive(command.action)) return null;
-  return readFiles(sentence, createCommandReading(command), command.description, taggedTerms);
+  return readFiles(sentence, createCommandReading(command, sentence), command.description, taggedTerms);
 }
 
 /** Sizes, dates and times come from the same slot parsers as in the rules; free text comes from the tagger. */

@@ -1,4 +1,3 @@
-import { SENTENCE_LANGUAGES } from '@/constants/languages';
 import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
 import { FILE_TYPES } from '@/lib/files/file-types';
 import {
@@ -20,7 +19,7 @@ import {
 } from '@/lib/intent/sentence';
 import { VOLUME_LOCATIONS } from '@/lib/intent/slots/destinations';
 import type { FileCommand } from '@/lib/intent/slots/file-command';
-import { countConditions, FILE_NOUNS } from '@/lib/intent/slots/file-description';
+import { countConditions } from '@/lib/intent/slots/file-description';
 import { containsEmoji } from '@/lib/text/tokenize';
 
 /** Returns true when the command may mean something other than its reading. */
@@ -69,13 +68,12 @@ const hasDestinationOfTrash: Guard = ({ action, objectTerms }) =>
 const isPlaybackControl: Guard = ({ targets, description }, sentence) =>
   !targets.fields.destination && mentionsConcept(sentence, 'music') && countConditions(description.filters) === 1;
 
-/** "Remove the picture from the PDF" and "delete the photos folder" use a type as a container. */
-const hasContainerType: Guard = ({ objectTerms }) =>
-  findConceptIndexes(objectTerms, ...FILE_TYPES).some((termIndex) => {
-    if (hasConcept(objectTerms[termIndex], 'screenshots', 'documents')) return false;
-    const adposition = objectTerms[findAdpositionIndex(objectTerms, createSpan(termIndex), 'from')];
-    const isSource = adposition !== undefined && !hasConcept(adposition, 'article');
-    return isSource || hasConcept(objectTerms[termIndex + 1], 'directory');
+/** "Remove the picture from the PDF" uses a type as a container. */
+const hasContainerType: Guard = ({ description: { terms } }) =>
+  findConceptIndexes(terms, ...FILE_TYPES).some((termIndex) => {
+    if (hasConcept(terms[termIndex], 'screenshots', 'documents')) return false;
+    const adposition = terms[findAdpositionIndex(terms, createSpan(termIndex), 'from')];
+    return adposition !== undefined && !hasConcept(adposition, 'article');
   });
 
 /** "Photos of me". */
@@ -140,17 +138,18 @@ const isStatementOrQuestion: Guard = (_command, sentence) => {
 };
 
 /** "Delete the photo" means one file, and filters select every match. */
-const hasSingularObject: Guard = ({ action, description: { terms, filters } }, sentence) => {
-  const lastNoun = terms[findConceptIndexes(terms, ...FILE_NOUNS).pop() ?? -1];
-  const hasFullGrammar = SENTENCE_LANGUAGES.some((language) => language === sentence.language);
-  if (!hasFullGrammar || !hasConcept(lastNoun, 'singular') || mentionsConcept(sentence, 'all')) return false;
+const hasSingularObject: Guard = ({ action, description: { isSingular, filters } }, sentence) => {
+  if (!isSingular) return false;
   // In Hindi the plural of these nouns has the same form, so only a bare one is in doubt: "bill hatao".
   return !isVerbFinal(sentence) || (action === 'trash' && countConditions(filters) === 1);
 };
 
-/** The filters of "delete the recordings" select all audio, music included. */
+/** The filters of "delete the movies" select all videos, the camera's included. */
 const hasSubtypeOnly: Guard = ({ action, description: { terms, filters } }) =>
-  action === 'trash' && countConditions(filters) === 1 && filters.text === null && includesConcept(terms, 'subtype');
+  action === 'trash' && filters.text === null && filters.directoryName === null && includesConcept(terms, 'subtype');
+
+/** "Delete the Goa folder" removes whatever is in it, so its files are listed first. */
+const deletesWholeDirectory: Guard = ({ action, description }) => action === 'trash' && description.isWholeDirectory;
 
 /** In "large videos and photos from today" each condition may belong to the nearer type alone. */
 const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms } }) => {
@@ -166,7 +165,14 @@ const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms }
 };
 
 /** Doubts that the user settles by looking at the listed files. */
-const SOFT_GUARDS = [hasUnknownWord, isStatementOrQuestion, hasSingularObject, hasSubtypeOnly, hasAmbiguousScope];
+const SOFT_GUARDS = [
+  hasUnknownWord,
+  isStatementOrQuestion,
+  hasSingularObject,
+  hasSubtypeOnly,
+  deletesWholeDirectory,
+  hasAmbiguousScope,
+];
 
 export function isDestructive(action: string | null | undefined): action is 'trash' | 'move' {
   return action === 'trash' || action === 'move';

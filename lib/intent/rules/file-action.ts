@@ -1,5 +1,5 @@
 import { NEARBY_DESTINATION } from '@/lib/intent/intent';
-import { includesConcept, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
+import { includesConcept, isVerbFinal, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
 
@@ -7,12 +7,19 @@ import { checkDestructiveCommand, isDestructive } from './destructive-guards';
 import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
 import { rateDescription } from './search';
 
-export function createCommandReading({ action, targets, description }: FileCommand): Reading {
+export function createCommandReading({ action, targets, description }: FileCommand, sentence: Sentence): Reading {
   // The other words of "free up some space, it is full" are not names.
   const hasNames = action !== 'free_space' || description.filters.types.length > 0;
   const filters = hasNames ? description.filters : { ...description.filters, text: null };
-  const { order, fileLimit, extension } = description;
-  return { kind: 'file_action', action, filters, order, fileLimit, extension, ...targets.fields };
+  const { order, extension, isWholeDirectory } = description;
+  // "Send the bill" means one of the matches. In Hindi the plural has the same form.
+  const isOneFileShared =
+    action === 'share' &&
+    description.isSingular &&
+    !isVerbFinal(sentence) &&
+    !includesConcept(description.terms, 'and');
+  const fileLimit = description.fileLimit ?? (isOneFileShared ? 1 : null);
+  return { kind: 'file_action', action, filters, order, fileLimit, isWholeDirectory, extension, ...targets.fields };
 }
 
 /** Whether a destructive command names files. "Delete WhatsApp" does not, and "delete my files" names all of them. */
@@ -71,5 +78,5 @@ export const readFileAction: Rule = (sentence) => {
   }
   const isJunkRemoval = command.action === 'trash' && mentionsConcept(sentence, 'junk');
   if (isJunkRemoval || mentionsConcept(sentence, 'duplicate')) return readCleanUp(command, sentence);
-  return { ...createCommandReading(command), ...rateCommand(command, sentence) };
+  return { ...createCommandReading(command, sentence), ...rateCommand(command, sentence) };
 };

@@ -45,7 +45,7 @@ function namesLocalFiles(sentence: Sentence): boolean {
     mentionsConcept(sentence, 'audio') &&
     mentionsConcept(sentence, 'yesterday', 'today', 'week', 'month', 'recent') &&
     !sentence.terms.some(isUnknown);
-  return hasRecording || isDatedMusic || mentionsConcept(sentence, 'video', 'file', ...STORAGE_LOCATIONS);
+  return hasRecording || isDatedMusic || mentionsConcept(sentence, 'video', 'file', 'directory', ...STORAGE_LOCATIONS);
 }
 
 /** A title can hold any word, so only the words before the verb, or a query without a title, can reject. */

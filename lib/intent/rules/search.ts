@@ -60,6 +60,7 @@ export function readSearch(sentence: Sentence): Reading {
     action: mentionsConcept(sentence, 'duplicate') ? 'duplicates' : null,
     filters: description.filters,
     order: description.order,
+    isWholeDirectory: description.isWholeDirectory,
     extension: description.extension,
     confidence: rateDescription(sentence, description),
   };

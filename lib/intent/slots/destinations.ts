@@ -1,22 +1,20 @@
-import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
 import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
-import { FILE_TYPES } from '@/lib/files/file-types';
 import {
   createSpan,
+  extendSpan,
   findConceptIndexes,
   findNearbyIndex,
   getConcept,
-  getTypedText,
   hasAdposition,
   hasConcept,
-  isCapitalised,
-  isUnknown,
   mentionsConcept,
   type Sentence,
   type Span,
   type Term,
   type TermConcept,
 } from '@/lib/intent/sentence';
+
+import { readDirectoryName } from './directory-names';
 
 export interface DestinationSlot extends Span {
   /** A StorageLocation, or a directory name as typed. */
@@ -28,41 +26,6 @@ export interface DestinationSlot extends Span {
 
 export const VOLUME_LOCATIONS = ['sd_card', 'usb', 'internal'] as const;
 const SOURCE_LOCATIONS = ['downloads', 'camera', 'screenshots', 'whatsapp', 'telegram', 'bluetooth'];
-const MAX_DIRECTORY_NAME_TERMS = 3;
-// prettier-ignore
-const NAME_BOUNDARIES: TermConcept[] = [
-  ...FUNCTION_CONCEPTS, ...STORAGE_LOCATIONS, 'consumed', 'directory', 'negation', 'qualifier', 'file', 'polite', 'now',
-];
-
-/** Reads name words from `termIndex` outwards. Only the first may be a word of the lexicon, such as "Photos". */
-function readDirectoryName(
-  sentence: Sentence,
-  terms: Term[],
-  termIndex: number,
-  direction: 1 | -1,
-): DestinationSlot | null {
-  if (termIndex < 0 || termIndex >= terms.length || getConcept(terms[termIndex], NAME_BOUNDARIES)) return null;
-  const continuesName = (term: Term | undefined): boolean =>
-    isUnknown(term) ||
-    (hasConcept(term, 'topic', 'paperwork', 'number') && !hasConcept(term, 'article', 'imprecise')) ||
-    (direction === 1 && hasConcept(term, ...FILE_TYPES, 'bill'));
-  let lastIndex = termIndex;
-  while (
-    Math.abs(lastIndex - termIndex) + 1 < MAX_DIRECTORY_NAME_TERMS &&
-    continuesName(terms[lastIndex + direction])
-  ) {
-    lastIndex += direction;
-  }
-  const span = { start: Math.min(termIndex, lastIndex), end: Math.max(termIndex, lastIndex) + 1 };
-  const nameTerms = terms.slice(span.start, span.end);
-  const isLabelled =
-    hasConcept(terms[span.end], 'directory') || hasConcept(terms[span.start - 1], 'directory', 'named');
-  const isDelimited = direction === 1 && hasConcept(terms[span.end], 'directory');
-  const isNameLike = (term: Term): boolean =>
-    isCapitalised(sentence, term) || term.isLiteral || hasConcept(term, 'topic', 'number');
-  const isExact = isDelimited || nameTerms.every(isNameLike) || (isLabelled && nameTerms.length === 1);
-  return { ...span, destination: getTypedText(sentence, nameTerms) ?? '', isExact, isLocation: false };
-}
 
 function readDestinationAt(sentence: Sentence, terms: Term[], adpositionIndex: number): DestinationSlot | null {
   const direction = terms[adpositionIndex].isPostposition ? -1 : 1;
@@ -75,7 +38,8 @@ function readDestinationAt(sentence: Sentence, terms: Term[], adpositionIndex: n
   }
   let nameIndex = adpositionIndex + direction;
   while (getConcept(terms[nameIndex], skipped)) nameIndex += direction;
-  return readDirectoryName(sentence, terms, nameIndex, direction);
+  const slot = readDirectoryName(sentence, terms, nameIndex, direction);
+  return slot && { ...slot, destination: slot.name, isLocation: false };
 }
 
 function isTimeOrSize(term: Term | undefined): boolean {
@@ -83,11 +47,12 @@ function isTimeOrSize(term: Term | undefined): boolean {
 }
 
 /** "Make a copy of the PDFs in Downloads" names their source, and "on the SD card" their destination. */
-function isSourceOfCopy(sentence: Sentence, adposition: Term, { destination }: DestinationSlot): boolean {
-  return mentionsConcept(sentence, 'copy') && !hasConcept(adposition, 'to') && SOURCE_LOCATIONS.includes(destination);
+function isSourceOfCopy(sentence: Sentence, adposition: Term, slot: DestinationSlot): boolean {
+  const canBeSource = !slot.isLocation || SOURCE_LOCATIONS.includes(slot.destination);
+  return canBeSource && mentionsConcept(sentence, 'copy') && !hasConcept(adposition, 'to');
 }
 
-/** Finds the last place that "to" marks. The span includes the adposition. */
+/** Finds the last place that "to" marks. The span includes the adposition and the word for a directory. */
 export function parseDestination(sentence: Sentence, terms: Term[]): DestinationSlot | null {
   const markers: TermConcept[] = mentionsConcept(sentence, 'put') ? ['to', 'in'] : ['to'];
   for (const adpositionIndex of findConceptIndexes(terms, ...markers).reverse()) {
@@ -96,7 +61,8 @@ export function parseDestination(sentence: Sentence, terms: Term[]): Destination
     const isDirectory =
       hasConcept(terms[slot.end], 'directory') || hasConcept(terms[slot.start - 1], 'directory', 'named');
     if (isTimeOrSize(terms[slot.start]) && !isDirectory) continue;
-    return { ...slot, start: Math.min(slot.start, adpositionIndex), end: Math.max(slot.end, adpositionIndex + 1) };
+    const directoryIndex = [slot.end, slot.start - 1].find((index) => hasConcept(terms[index], 'directory')) ?? -1;
+    return { ...slot, ...extendSpan(extendSpan(slot, adpositionIndex), directoryIndex) };
   }
   return null;
 }

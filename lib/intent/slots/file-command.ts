@@ -3,7 +3,7 @@ import {
   consumeSpans,
   createSpan,
   findConceptIndexes,
-  hasConcept,
+  includesConcept,
   type Sentence,
   type Span,
   type Term,
@@ -54,12 +54,12 @@ function parseSpaceTarget(terms: Term[]): Targets {
   return { fields: { targetBytes: amounts[0]?.bytes ?? null }, spans: [...amounts, ...junkSpans] };
 }
 
-function parseDirectoryTarget(sentence: Sentence, terms: Term[], isOptional: boolean): Targets {
+function parseDirectoryTarget(sentence: Sentence, terms: Term[], action: FileAction): Targets {
   const slot = parseDestination(sentence, terms);
   if (!slot) return NO_TARGETS;
   // Where one word means both "in" and "into", "extract the archive in Downloads" names the source.
-  const isSource =
-    isOptional && slot.isLocation && terms.slice(slot.start, slot.end).some((term) => hasConcept(term, 'in'));
+  const canBeSource = action === 'zip' || (action === 'extract' && slot.isLocation);
+  const isSource = canBeSource && includesConcept(terms.slice(slot.start, slot.end), 'in');
   return isSource
     ? NO_TARGETS
     : { fields: { destination: slot.destination }, spans: [slot], isUncertain: !slot.isExact };
@@ -73,10 +73,9 @@ function parseTargets(sentence: Sentence, terms: Term[], action: FileAction): Ta
       return parseSpaceTarget(terms);
     case 'move':
     case 'copy':
-      return parseDirectoryTarget(sentence, terms, false);
     case 'zip':
     case 'extract':
-      return parseDirectoryTarget(sentence, terms, true);
+      return parseDirectoryTarget(sentence, terms, action);
     default:
       return NO_TARGETS;
   }

@@ -1,5 +1,12 @@
+import { SENTENCE_LANGUAGES } from '@/constants/languages';
 import { FUNCTION_CONCEPTS } from '@/data/lexicons/lexicon';
-import { STORAGE_LOCATIONS, type FileFilters, type StorageLocation } from '@/lib/files/file-filters';
+import {
+  AUDIO_KINDS,
+  STORAGE_LOCATIONS,
+  type AudioKind,
+  type FileFilters,
+  type StorageLocation,
+} from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES, type FileType } from '@/lib/files/file-types';
 import type { ResultOrder } from '@/lib/intent/intent';
 import {
@@ -14,6 +21,7 @@ import {
   includesConcept,
   isFileName,
   isUnknown,
+  mentionsConcept,
   type Sentence,
   type Span,
   type Term,
@@ -24,6 +32,7 @@ import { parseDateRange } from './date-ranges';
 import { parseOrder } from './order';
 import { statesInterval } from './recurrence';
 import { parseSizes } from './sizes';
+import { parseSourceDirectory } from './source-directory';
 
 /** The files that a request describes, and how completely the filters express that description. */
 export interface FileDescription {
@@ -31,10 +40,14 @@ export interface FileDescription {
   order: ResultOrder | null;
   fileLimit: number | null;
   extension: string | null;
-  /** The request's terms, with its sizes and dates consumed. */
+  /** The request's terms, with its directory, sizes and dates consumed. */
   terms: Term[];
-  /** The request has a word for files: a type, a document kind, a file name, or "files". */
+  /** The request has a word for files: a type, a document kind, a file name, a directory, or "files". */
   hasFileNoun: boolean;
+  /** The last word for files is in the singular: "the photo". */
+  isSingular: boolean;
+  /** The request names the directory `filters.directoryName` itself, not files in it. */
+  isWholeDirectory: boolean;
   /** The words of `filters.text`. */
   nameTerms: Term[];
   /** The name words that may be an unknown condition instead of a name. */
@@ -103,6 +116,10 @@ function parseTypes(terms: Term[]): { types: FileType[]; isExact: boolean } {
   return { types, isExact: types.length <= 1 || isList };
 }
 
+function parseAudioKinds(terms: Term[]): AudioKind[] {
+  return AUDIO_KINDS.filter((kind) => terms.some((term) => hasConcept(term, kind) && hasConcept(term, 'audio')));
+}
+
 function hasAdjacentAnd(terms: Term[], termIndex: number): boolean {
   return hasConcept(terms[termIndex - (hasConcept(terms[termIndex - 1], 'article') ? 2 : 1)], 'and');
 }
@@ -126,6 +143,12 @@ function isInexact(terms: Term[], termIndex: number): boolean {
   // German "aus" is also "from", and "diese" also refers to the previous result.
   const hasExactMeaning = hasConcept(term, 'from', 'to', 'anaphor');
   return isDemonstrative || (getConcept(term, INEXACT_CONCEPTS) !== undefined && !hasExactMeaning);
+}
+
+function hasSingularNoun(sentence: Sentence, terms: Term[]): boolean {
+  const lastNoun = terms[findConceptIndexes(terms, ...FILE_NOUNS).pop() ?? -1];
+  const hasFullGrammar = SENTENCE_LANGUAGES.some((language) => language === sentence.language);
+  return hasFullGrammar && hasConcept(lastNoun, 'singular') && !mentionsConcept(sentence, 'all');
 }
 
 /** "PAN card" keeps "PAN" as a name word beside its document kind. */
@@ -155,8 +178,10 @@ function findNegatedSpans(terms: Term[]): Span[] {
 /** `requestTerms` are the terms of `sentence` with its verb, destination and recipient consumed. */
 export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): FileDescription {
   const affirmedTerms = consumeSpans(requestTerms, findNegatedSpans(requestTerms));
-  const sizes = parseSizes(affirmedTerms);
-  const termsWithoutSizes = consumeSpans(affirmedTerms, sizes.spans);
+  const directory = parseSourceDirectory(sentence, affirmedTerms);
+  const termsWithoutDirectory = consumeSpans(affirmedTerms, directory.spans);
+  const sizes = parseSizes(termsWithoutDirectory);
+  const termsWithoutSizes = consumeSpans(termsWithoutDirectory, sizes.spans);
   const dates = parseDateRange(termsWithoutSizes, sentence.now);
   // In "old videos from before 2024" the date says how old.
   const ageSpans =
@@ -176,6 +201,7 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
   const isScreenshotsAndOtherType = locations[0] === 'screenshots' && types.length > 1;
   const isRepresentable =
     dates.isRepresentable &&
+    directory.isRepresentable &&
     locations.length <= 1 &&
     docKinds.length <= 1 &&
     !isScreenshotsAndOtherType &&
@@ -190,11 +216,13 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
   return {
     filters: {
       types,
+      audioKinds: parseAudioKinds(terms),
       minBytes: sizes.minBytes,
       maxBytes: sizes.maxBytes,
       after: dates.after,
       before: dates.before,
       storageLocation: locations[0] ?? null,
+      directoryName: directory.directoryName,
       text: getNameText(sentence, nameTerms),
       docKind: docKinds[0] ?? null,
     },
@@ -202,7 +230,9 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     fileLimit,
     extension: parseExtension(terms),
     terms,
-    hasFileNoun: terms.some(isFileName) || includesConcept(terms, ...FILE_NOUNS),
+    hasFileNoun: directory.directoryName !== null || terms.some(isFileName) || includesConcept(terms, ...FILE_NOUNS),
+    isSingular: hasSingularNoun(sentence, terms),
+    isWholeDirectory: directory.isObject && !includesConcept(terms, ...FILE_NOUNS, 'everything'),
     nameTerms,
     unexplainedTerms,
     isRepresentable,
@@ -210,7 +240,7 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
   };
 }
 
-/** The number of filters other than `text` that are set. */
-export function countConditions({ types, text: _text, ...filters }: FileFilters): number {
+/** The number of filters other than `text` that are set. `audioKinds` counts as part of `types`. */
+export function countConditions({ types, audioKinds: _audioKinds, text: _text, ...filters }: FileFilters): number {
   return Object.values(filters).filter((value) => value !== null).length + Math.min(types.length, 1);
 }

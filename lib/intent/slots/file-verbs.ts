@@ -58,11 +58,17 @@ function isCopyNoun(terms: Term[], termIndex: number): boolean {
   return hasConcept(terms[termIndex - 1], ...DOC_KINDS) || includesConcept(terms.slice(0, termIndex), 'find');
 }
 
-/** "trash", "copy" and "zip" are also nouns, and any verb can be a name: "files named convert". */
+/** "trash", "copy" and "zip" are also nouns, and any verb can be a name: "files named convert", "the Backup folder". */
 function isNoun(terms: Term[], termIndex: number): boolean {
   const term = terms[termIndex];
   const previousTerm = terms[termIndex - 1];
   if (hasConcept(previousTerm, 'named') && !previousTerm.isPostposition) return true;
+  if (
+    hasConcept(previousTerm, 'article', 'in', 'from', 'to') &&
+    !previousTerm.isPostposition &&
+    hasConcept(terms[termIndex + 1], 'directory')
+  )
+    return true;
   if (hasConcept(term, 'trashBin')) {
     return hasConcept(previousTerm, 'article') || hasAdposition(terms, createSpan(termIndex), 'in', 'from', 'to');
   }

@@ -1,10 +1,12 @@
 import type { ResultOrder } from '@/lib/intent/intent';
 import {
   createSpan,
+  extendSpan,
   findConceptIndex,
   findConceptIndexes,
   getConcept,
   hasConcept,
+  isUnknown,
   type Span,
   type Term,
 } from '@/lib/intent/sentence';
@@ -40,13 +42,28 @@ function findCountIndex(terms: Term[], adjectiveIndex: number): number {
   return [adjectiveIndex - 1, adjectiveIndex + 1].find((termIndex) => isCount(terms[termIndex])) ?? -1;
 }
 
+/** Reads "the first one" and "the first 3 photos", which keep the order of the result. "First birthday" is a name. */
+function parsePosition(terms: Term[]): OrderSlot {
+  const firstIndex = findConceptIndex(terms, 'first');
+  const nextTerm = terms[firstIndex + 1];
+  if (firstIndex < 0 || isUnknown(nextTerm) || hasConcept(nextTerm, 'topic')) {
+    return { order: null, fileLimit: null, spans: [] };
+  }
+  const countIndex = findCountIndex(terms, firstIndex);
+  return {
+    order: null,
+    fileLimit: terms[countIndex]?.value ?? 1,
+    spans: [extendSpan(createSpan(firstIndex), countIndex)],
+  };
+}
+
 /** Reads "sorted by size", or an adjective that no size or date has consumed: "5 biggest videos", "my last bill". */
 export function parseOrder(terms: Term[]): OrderSlot {
   const adjectiveIndex = findConceptIndex(terms, ...ADJECTIVES);
   const adjective = getConcept(terms[adjectiveIndex], ADJECTIVES);
   const sortKey = getConcept(terms[findConceptIndex(terms, ...SORT_KEYS)], SORT_KEYS);
   const concept = adjective ?? sortKey;
-  if (!concept) return { order: null, fileLimit: null, spans: [] };
+  if (!concept) return parsePosition(terms);
   const countIndex = adjective ? findCountIndex(terms, adjectiveIndex) : -1;
   const indexes = [...findConceptIndexes(terms, 'superlative', 'sort', ...SORT_KEYS), countIndex];
   return {
