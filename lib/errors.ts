@@ -1,5 +1,7 @@
 import { ERROR_MESSAGES } from '@/data/translations/errors';
 
+const MAX_DETAIL_LENGTH = 160;
+
 export type ErrorCode = keyof typeof ERROR_MESSAGES;
 export type ErrorParameters = Record<string, string | number>;
 
@@ -30,10 +32,16 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
   return error instanceof AppError && codes.includes(error.code);
 }
 
+/** Returns the last line of the message, which is where an Expo module reports the root cause. */
+function describeCause(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  return message.slice(message.trimEnd().lastIndexOf('\n') + 1).slice(0, MAX_DETAIL_LENGTH);
+}
+
 export function getErrorDetails(error: unknown): ErrorDetails {
   return error instanceof AppError
     ? { code: error.code, parameters: error.parameters }
-    : { code: 'unexpected', parameters: { detail: String(error) } };
+    : { code: 'unexpected', parameters: { detail: describeCause(error) } };
 }
 
 /** Replaces AbortSignal.throwIfAborted, which React Native's AbortSignal lacks. */

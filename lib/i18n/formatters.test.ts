@@ -33,6 +33,11 @@ test('an error message names the file of its path', () => {
   expect(getFormatters('en').formatError(error)).toBe('“a.pdf” is no longer there.');
 });
 
+test('an unexpected error names its root cause', () => {
+  const error = new Error('Call to runAsync has been rejected.\ndisk I/O error');
+  expect(getFormatters('en').formatError(error)).toBe('Something went wrong (disk I/O error).');
+});
+
 test('Hindi counts use Indian digit grouping', () => {
   expect(createI18n('hi-IN').t('fileCount', { count: 100_000 })).toBe('1,00,000 फ़ाइलें');
 });

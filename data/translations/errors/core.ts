@@ -2,10 +2,10 @@ import type { Catalog } from '@/data/translations/catalog';
 
 export const CORE_ERRORS = {
   unexpected: {
-    en: 'Something went wrong. Please try again.',
-    hi: 'कुछ गड़बड़ हो गई। कृपया फिर कोशिश करें।',
-    de: 'Etwas ist schiefgelaufen. Bitte versuche es noch einmal.',
-    fr: 'Un problème est survenu. Veuillez réessayer.',
+    en: 'Something went wrong ({{detail}}).',
+    hi: 'कुछ गड़बड़ हो गई ({{detail}})।',
+    de: 'Etwas ist schiefgelaufen ({{detail}}).',
+    fr: 'Un problème est survenu ({{detail}}).',
   },
   cancelled: { en: 'Cancelled.', hi: 'रद्द कर दिया गया।', de: 'Abgebrochen.', fr: 'Annulé.' },
   not_found: {
