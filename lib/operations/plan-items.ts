@@ -1,6 +1,5 @@
-import { sumBy } from '@/lib/collections';
 import type { FileInfo } from '@/lib/files/file-info';
-import { mapInSlices } from '@/lib/time-slices';
+import { forEachInSlices, mapInSlices } from '@/lib/time-slices';
 
 import type { Disk } from './disk';
 import type { PlanItem } from './operation-plan';
@@ -13,9 +12,12 @@ const NO_DESCENDANTS: readonly FileInfo[] = [];
 export async function readContent({ fileWriter }: Disk, source: FileInfo): Promise<Content> {
   if (!source.isDirectory) return { source, descendants: NO_DESCENDANTS, fileCount: 1 };
   const descendants = await fileWriter.listTree(source.path);
-  const files = descendants.filter((file) => !file.isDirectory);
-  const sizeBytes = sumBy(files, (file) => file.sizeBytes);
-  return { source: { ...source, sizeBytes }, descendants, fileCount: files.length };
+  let [sizeBytes, fileCount] = [0, 0];
+  await forEachInSlices(descendants, (file) => {
+    sizeBytes += file.sizeBytes;
+    if (!file.isDirectory) fileCount += 1;
+  });
+  return { source: { ...source, sizeBytes }, descendants, fileCount };
 }
 
 /** Returns the content of every directory among `items`. */

@@ -51,8 +51,11 @@ async function readSources(disk: Disk, paths: readonly string[]): Promise<[FileI
   );
   const outerPaths = await filterInSlices([...pathsByKey.values()], (path) => !isCovered(getParentPath(path)));
   const stats = await statFiles(disk, outerPaths);
-  const sources = stats.filter((stat) => stat !== null);
-  const missingPaths = outerPaths.filter((_, pathIndex) => !stats[pathIndex]);
+  const sources: FileInfo[] = [];
+  const missingPaths: string[] = [];
+  await forEachInSlices(stats, (stat, pathIndex) =>
+    stat ? sources.push(stat) : missingPaths.push(outerPaths[pathIndex]),
+  );
   if (sources.length === 0 && missingPaths.length > 0) throw new AppError('not_found', { path: missingPaths[0] });
   return [sources, missingPaths];
 }
@@ -62,10 +65,7 @@ async function findConflicts(
   disk: Disk,
   items: readonly Pick<PlanItem, 'source' | 'targetPath'>[],
 ): Promise<Conflict[]> {
-  const existingFiles = await findExistingTargets(
-    disk,
-    items.map((item) => item.targetPath),
-  );
+  const existingFiles = await findExistingTargets(disk, await mapInSlices(items, (item) => item.targetPath));
   if (existingFiles.size === 0) return [];
   const conflictsByKey = new Map<string, Conflict>();
   await forEachInSlices(items, ({ source, targetPath }) => {
@@ -94,7 +94,8 @@ async function planTransfer(disk: Disk, request: TransferRequest): Promise<PlanC
   const { kind, destinationDirectory } = request;
   const [allSources, missingPaths] = await readSources(disk, request.sourcePaths);
   const destination = new PathSet([destinationDirectory]);
-  const container = allSources.find(
+  const [container] = await filterInSlices(
+    allSources,
     ({ path }) => path.length <= destinationDirectory.length && destination.hasMemberWithin(path),
   );
   if (container) {

@@ -45,7 +45,11 @@ export function createScheduler(): Scheduler {
           const endWait = (): void => reject(new AppError('cancelled'));
           if (signal?.aborted) return endWait();
           signal?.addEventListener('abort', endWait);
-          job.startJob = resolve;
+          job.startJob = () => {
+            // The signal outlives a failed operation, and its listener would keep all of that run in memory.
+            signal?.removeEventListener('abort', endWait);
+            resolve();
+          };
           jobs.push(job);
           startReadyJobs();
         });
