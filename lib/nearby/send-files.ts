@@ -74,7 +74,15 @@ export async function sendFiles(
   const { files } = await channel.readMessage(['accept'], ANSWER_TIMEOUT_MS + SILENCE_TIMEOUT_MS);
   const plan = planTransfer(buildOfferTree(message.items), files);
   updateSession({ phase: 'transferring', rows: plan.rows, totalBytes: plan.totalBytes, fileCount: plan.fileCount });
-  await Promise.all([sendBatches(channel, plan, sources), waitForCompletion(channel, updateSession)]);
+  const sending = sendBatches(channel, plan, sources);
+  try {
+    await Promise.all([sending, waitForCompletion(channel, updateSession)]);
+  } catch (error) {
+    // Closing ends a blocked write, so that this attempt has stopped before a retry can start.
+    await channel.close(error);
+    await Promise.allSettled([sending]);
+    throw error;
+  }
   updateSession({ doneBytes: plan.totalBytes, savedCount: plan.fileCount });
   // Leaving the group before the receiver has closed could lose `finish`, which lets it drop its record early.
   await Promise.allSettled([
