@@ -260,7 +260,18 @@ describe('planSteps', () => {
     ]);
   });
 
+  test('a step keeps the audio kind and the directory that narrow its files', async () => {
+    const { assistant } = await startAssistant({
+      steps: [{ action: 'zip', files: { audioKinds: ['voice_note'], folder: 'Goa' } }],
+    });
+
+    expect(
+      await assistant.planSteps(createQuery('zip the voice notes in Goa and send them'), CALLBACKS.signal),
+    ).toMatchObject([{ intent: { filters: { types: ['audio'], audioKinds: ['voice_note'], directoryName: 'Goa' } } }]);
+  });
+
   test.each([
+    ['invents a directory', 'zip the bills and send them', [{ action: 'zip', files: { folder: 'Goa' } }]],
     ['starts from no files', 'zip the bills and send them', [{ action: 'zip', files: 'result' }]],
     ['selects every file', 'zip the bills and delete them', [ZIP_STEP, { action: 'trash', files: {} }]],
     ['overrides a rejection', "don't delete photos and zip them", [{ action: 'trash', files: { types: ['image'] } }]],

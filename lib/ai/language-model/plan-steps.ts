@@ -11,8 +11,8 @@ import { areNamesGrounded, convertToFilters, describeFileFields, filesSchema, ph
 
 const STEP_ACTIONS = ['zip', 'extract', 'move', 'copy', 'trash', 'share'] as const;
 const MAX_STEP_COUNT = 4;
-/** A step with every field at its longest has about 450 characters, and an Indic letter is a token of its own. */
-const REPLY_TOKEN_COUNT = MAX_STEP_COUNT * 450;
+/** A step with every field at its longest has about 570 characters, and an Indic letter is a token of its own. */
+const REPLY_TOKEN_COUNT = MAX_STEP_COUNT * 570;
 
 const stepSchema = z.strictObject({
   action: z.enum(STEP_ACTIONS),

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { MIB } from '@/constants/limits';
-import { EMPTY_FILTERS, STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
+import { AUDIO_KINDS, EMPTY_FILTERS, STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import { foldText } from '@/lib/text/fold-text';
@@ -28,9 +28,11 @@ const megabytesSchema = z.int().min(1).max(999_999);
 export const filesSchema = z
   .strictObject({
     types: z.array(z.enum(FILE_TYPES)).max(3),
+    audioKinds: z.array(z.enum(AUDIO_KINDS)).max(2),
     docKind: z.enum(DOC_KINDS),
     words: phraseSchema,
     location: z.enum(STORAGE_LOCATIONS),
+    folder: phraseSchema,
     after: createDateSchema(DATE_PATTERN),
     before: createDateSchema(DATE_PATTERN),
     minMegabytes: megabytesSchema,
@@ -42,8 +44,9 @@ export const filesSchema = z
 export function describeFileFields(now: Date): string {
   return (
     `Today is ${format(now, "EEEE yyyy-MM-dd, 'time' HH:mm")}. Leave out every field that the request does not state. ` +
-    `"files" selects files by types (${FILE_TYPES.join(', ')}), docKind (${DOC_KINDS.join(', ')}), ` +
-    `words (of the name or content), location (${STORAGE_LOCATIONS.join(', ')}), after (first day, YYYY-MM-DD), ` +
+    `"files" selects files by types (${FILE_TYPES.join(', ')}), audioKinds (${AUDIO_KINDS.join(', ')}), ` +
+    `docKind (${DOC_KINDS.join(', ')}), words (of the name or content), location (${STORAGE_LOCATIONS.join(', ')}), ` +
+    'folder (the name of another folder that holds them), after (first day, YYYY-MM-DD), ' +
     'before (the day after the last), minMegabytes and maxMegabytes. "destination" is a location, a folder name or ' +
     `"${NEARBY_DESTINATION}". "contact" is a person. Copy names exactly as the request spells them.`
   );
@@ -51,12 +54,17 @@ export function describeFileFields(now: Date): string {
 
 export function convertToFilters(files: z.infer<typeof filesSchema> | undefined): FileFilters {
   if (!files) return EMPTY_FILTERS;
+  const types = new Set(files.types);
+  // An audio kind only narrows the type `audio`, so without that type it would select every file.
+  if (files.audioKinds?.length) types.add('audio');
   return {
     ...EMPTY_FILTERS,
-    types: [...new Set(files.types)],
+    types: [...types],
+    audioKinds: [...new Set(files.audioKinds)],
     docKind: files.docKind ?? null,
     text: files.words?.trim() || null,
     storageLocation: files.location ?? null,
+    directoryName: files.folder?.trim() || null,
     after: files.after ?? null,
     before: files.before ?? null,
     minBytes: files.minMegabytes ? files.minMegabytes * MIB : null,
@@ -65,7 +73,9 @@ export function convertToFilters(files: z.infer<typeof filesSchema> | undefined)
 }
 
 /** False when the model invented a person or a directory that `requestText` does not name. */
-export function areNamesGrounded({ contactQuery, destination }: Intent, requestText: string): boolean {
-  const directoryName = KNOWN_DESTINATIONS.includes(destination ?? '') ? null : destination;
-  return [contactQuery, directoryName].every((name) => name === null || foldText(requestText).includes(foldText(name)));
+export function areNamesGrounded({ contactQuery, destination, filters }: Intent, requestText: string): boolean {
+  const destinationName = KNOWN_DESTINATIONS.includes(destination ?? '') ? null : destination;
+  return [contactQuery, destinationName, filters.directoryName].every(
+    (name) => name === null || foldText(requestText).includes(foldText(name)),
+  );
 }
