@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ import { FadeIn, SlideIn } from './motion';
 import { ScrollContent } from './screen';
 import { Column } from './stack';
 import { Text } from './text';
+
+/** With less height than this above the keyboard, a subtitle would push a field or its error out of view. */
+const COMPACT_HEIGHT = 400;
 
 interface SheetProps {
   title: string;
@@ -40,11 +43,15 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
-  const insetPadding = { paddingBottom: useBottomInset(), paddingLeft: left, paddingRight: right };
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const availableHeight = useWindowDimensions().height - top - bottomInset;
+  const isKeyboardOpen = bottomInset > bottom;
+  const isCompact = isKeyboardOpen && availableHeight < COMPACT_HEIGHT;
+  const insetPadding = { paddingBottom: bottomInset, paddingLeft: left, paddingRight: right };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onBack()}>
-      <GestureHandlerRootView style={[styles.window, { paddingTop: top + SPACING.xxl }]}>
+      <GestureHandlerRootView style={[styles.window, { paddingTop: top + (isCompact ? SPACING.sm : SPACING.xxl) }]}>
         <FadeIn style={[StyleSheet.absoluteFill, styles.scrim]} />
         <Pressable role="button" aria-label={t('close')} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
         <SlideIn style={[styles.sheet, isFullHeight && styles.fill, insetPadding]}>
@@ -52,7 +59,7 @@ export function Sheet({
             <Text role="heading" variant={isFileName ? 'leadStrong' : 'title'} numberOfLines={3}>
               {title}
             </Text>
-            {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
+            {Boolean(subtitle) && !isCompact && <Text color="onSurfaceVariant">{subtitle}</Text>}
           </Column>
           {isFullHeight && <View style={styles.fill}>{children}</View>}
           {!isFullHeight && children && <ScrollContent style={styles.scrollView}>{children}</ScrollContent>}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getHardShadow, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useRuntime } from '@/contexts/runtime';
@@ -25,6 +26,7 @@ function Snackbar({ message, footerHeight, onDismiss }: SnackbarProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useBottomInset();
+  const { left, right } = useSafeAreaInsets();
   const { appEnvironment } = useRuntime().services;
   const { data: hasScreenReader } = useQuery({
     queryKey: ['screenReader'],
@@ -45,7 +47,7 @@ function Snackbar({ message, footerHeight, onDismiss }: SnackbarProps): ReactEle
       testID="snackbar"
       role="alert"
       aria-live="polite"
-      style={[styles.snackbar, { bottom: bottom + footerHeight + SPACING.md }]}
+      style={[styles.snackbar, { bottom: bottom + footerHeight + SPACING.md, marginLeft: left, marginRight: right }]}
     >
       <Text variant="label" color="background" style={styles.text}>
         {text}
