@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AccessGate } from '@/components/access-gate';
 import { useFileActions } from '@/components/files/use-file-actions';
@@ -20,6 +21,9 @@ import { FileContent } from './file-content';
 import { MediaGallery } from './media-gallery';
 import { PreviewFooter } from './preview-footer';
 
+/** In a lower window, such as a phone in landscape, the file gets the footer's room. The menu has the same actions. */
+const MIN_WINDOW_HEIGHT_FOR_FOOTER = 480;
+
 interface PreviewProps {
   sequence: PreviewSequence;
   onIndexChange(index: number): void;
@@ -34,6 +38,7 @@ function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   const { data: file } = useFileInfo(path);
   // A file from the media picker is a copy in the app's cache, on no volume. It has no menu.
   const volume = findVolumeOfPath(useVolumes(), path);
+  const hasFooter = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_FOOTER || !volume;
   const isMedia = ['image', 'video'].includes(getPreviewKind(name));
   const menuButton = file && volume && (
     <IconButton icon="more-vert" label={t('moreActionsFor', { name })} onPress={() => showFileMenu(file)} />
@@ -51,7 +56,7 @@ function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   return (
     <Screen
       header={<Header title={name} isFileName controls={menuButton} />}
-      footer={file === null ? backButton : <PreviewFooter file={file} volume={volume} />}
+      footer={file === null ? backButton : hasFooter && <PreviewFooter file={file} volume={volume} />}
     >
       {volume ? <AccessGate>{content}</AccessGate> : content}
     </Screen>
