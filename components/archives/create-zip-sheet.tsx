@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePickDirectory } from '@/components/files/directory-picker';
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
+import { useConfirmedDismiss } from '@/components/files/use-confirmed-dismiss';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -34,12 +35,14 @@ export function CreateZipSheet({ files, initialDirectory, closeSheet }: CreateZi
   const { formatBytes, formatDirectory, formatErrorDetails } = useFormatters();
   const volumes = useVolumes();
   const pickDirectory = usePickDirectory();
-  const [stem, setStem] = useState(() => suggestZipStem(files, volumes) ?? t('defaultZipName'));
+  const [initialStem] = useState(() => suggestZipStem(files, volumes) ?? t('defaultZipName'));
+  const [stem, setStem] = useState(initialStem);
   const [destinationDirectory, setDestinationDirectory] = useState(
     initialDirectory ?? getDefaultOutputDirectory(files[0].path, volumes),
   );
   const [isProtected, setIsProtected] = useState(false);
   const [password, setPassword] = useState('');
+  const dismissSheet = useConfirmedDismiss(stem !== initialStem || password !== '', closeSheet);
   const name = getZipName(stem);
   const nameError = findNameError(stem.trim() === '' ? '' : name);
   const totals = useTreeTotals(files).data;
@@ -60,7 +63,7 @@ export function CreateZipSheet({ files, initialDirectory, closeSheet }: CreateZi
     <Sheet
       title={t('createZip')}
       subtitle={summary}
-      onDismiss={closeSheet}
+      onDismiss={dismissSheet}
       footer={
         <ButtonRow
           buttons={[

@@ -13,6 +13,8 @@ import type { FileInfo } from '@/lib/files/file-info';
 import { getExtension, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
 import { findNameError } from '@/lib/operations/names';
 
+import { useConfirmedDismiss } from './use-confirmed-dismiss';
+
 interface NamePromptProps {
   /** The entry that is being renamed. Without it, the prompt names a new directory. */
   file?: FileInfo;
@@ -34,6 +36,7 @@ function NamePrompt({ file, submitName, closeSheet }: NamePromptProps): ReactEle
   const name = text.trim();
   const nameError = name === '' ? null : findNameError(name);
   const canSubmit = name !== '' && name !== file?.name && !nameError && !submission.isPending;
+  const dismissSheet = useConfirmedDismiss(name !== '' && text !== file?.name, closeSheet);
 
   function submitText(): void {
     if (canSubmit) submission.mutate(name);
@@ -42,7 +45,7 @@ function NamePrompt({ file, submitName, closeSheet }: NamePromptProps): ReactEle
   return (
     <Sheet
       title={t(file ? 'action_rename' : 'newDirectory')}
-      onDismiss={closeSheet}
+      onDismiss={dismissSheet}
       footer={
         <ButtonRow
           buttons={[

@@ -90,6 +90,25 @@ test('a name that is taken is refused beside the field, which keeps its text', a
   expect(screen.getByDisplayValue('B.txt')).toBeOnTheScreen();
 });
 
+test('Back keeps a typed name unless the user agrees to discard it', async () => {
+  await openDownloads();
+  await pressTopControl('New folder');
+  await enterName('Bills');
+  await pressBackInSheet();
+  await screen.findByText('Discard what you typed?');
+  await pressTopControl('Cancel');
+  expect(screen.getByDisplayValue('Bills')).toBeOnTheScreen();
+});
+
+test('discarding a typed name closes its sheet', async () => {
+  await openDownloads();
+  await pressTopControl('New folder');
+  await enterName('Bills');
+  await pressBackInSheet();
+  await pressTopControl('Discard');
+  await waitFor(() => expect(screen.queryByDisplayValue('Bills')).toBeNull());
+});
+
 test('a name with an illegal character cannot be submitted', async () => {
   await openDownloads();
   await pressTopControl('New folder');

@@ -197,4 +197,17 @@ export const FILE_ACTIONS_MESSAGES = {
     de: 'Datei ohne Endung',
     fr: 'Fichier sans extension',
   },
+  discardTitle: {
+    en: 'Discard what you typed?',
+    hi: 'जो लिखा है उसे छोड़ दें?',
+    de: 'Eingabe verwerfen?',
+    fr: 'Abandonner la saisie\u00a0?',
+  },
+  discardMessage: {
+    en: 'Your files stay as they are.',
+    hi: 'आपकी फ़ाइलें जैसी हैं वैसी ही रहेंगी।',
+    de: 'Deine Dateien bleiben, wie sie sind.',
+    fr: 'Vos fichiers restent tels quels.',
+  },
+  discard: { en: 'Discard', hi: 'छोड़ दें', de: 'Verwerfen', fr: 'Abandonner' },
 } as const satisfies Catalog;
