@@ -15,14 +15,14 @@ interface NoMatchProps {
 }
 
 export function NoMatch({ chips, onChangeFilters, onEditFilters }: NoMatchProps): ReactElement | null {
-  const { t } = useTranslation(['result', 'common']);
+  const { t } = useTranslation('result');
   const { fileIndex } = useRuntime();
   const { data: removal, isPending } = useIndexQuery(['chipToRemove', chips], () => findChipToRemove(fileIndex, chips));
   if (isPending) return null;
   const suggestion = removal && {
     message: t('noMatchDropFilter', { label: removal.label, count: removal.fileCount }),
     action: {
-      label: t('common:removeItem', { label: removal.label }),
+      label: t('dropFilter'),
       onPress: () => onChangeFilters(removal.remainingFilters),
     },
   };

@@ -52,7 +52,7 @@ type FileConcept =
   | 'subtype' // A type word that means only some files of its type, which no filter selects: movies.
   | 'voice_note' | 'voice_memo' | 'call_recording' // With `music`, the AudioKinds of an `audio` word.
   | 'extension' // A type word that is also the start of its files' extension: png, xls.
-  | 'word' | 'excel' | 'powerpoint'
+  | 'word' | 'excel' | 'powerpoint' | 'zipFormat'
   | 'byName' | 'byDate' | 'bySize' | 'byType'
   | 'sort' // Adds nothing to the order that another word states: sorted, descending.
   | 'named' // Introduces name words: called, containing.

@@ -173,4 +173,5 @@ export const RESULT_MESSAGES = {
     de: 'Auf diesem Handy heißt kein Ordner „{{name}}“.',
     fr: 'Aucun dossier de ce téléphone ne s’appelle «\u00a0{{name}}\u00a0».',
   },
+  dropFilter: { en: 'Drop this filter', hi: 'यह फ़िल्टर हटाएँ', de: 'Filter weglassen', fr: 'Retirer ce filtre' },
 } as const satisfies Catalog;

@@ -30,3 +30,7 @@ test('a search for a directory that does not exist finds a file of that name', a
 test('a confident trash is left as it was stated', async () => {
   expect(await resolveFilters('delete photos named Ladakh')).toMatchObject({ directoryName: null, text: 'Ladakh' });
 });
+
+test('the trash of a directory that does not exist is not offered for files of that name', async () => {
+  expect(await resolveFilters('supprime le dossier médical')).toMatchObject({ directoryName: 'médical', text: null });
+});

@@ -31,6 +31,7 @@ export const FILE_WORDS: Vocabulary = {
   word: 'word (file|files|document|documents|doc|docs)',
   excel: 'excel, excel sheet(s|)',
   powerpoint: 'powerpoint(s|)',
+  zipFormat: 'zip(s|), zip (archive|archives|folder|folders)',
   id_card: `
     id, ids, id (card|cards|proof|proofs), identity (card|cards|proof|document), identification, photo id,
     national id, aadhaar, aadhar, adhar, adhaar, pan, pan card, voter (id|card), voter id card`,

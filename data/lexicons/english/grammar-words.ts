@@ -106,7 +106,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
   qualifier: `
     blurry, blurred, useless, unwanted, unnecessary, bad, ugly, already, watched, seen, backed up, if, when i, once,
     similar, empty, permanently, forever, hidden, corrupt, corrupted, broken, unimportant, longer than, shorter than,
-    restore, recover, undo, undelete, weekly, monthly, automatically, bring back, get back`,
+    restore, recover, undo, undelete, weekly, monthly, automatically, bring back, get back, i (have|) sent,
+    sent by me`,
   restore: 'restore, recover, undelete, bring back, get back',
   imprecise: `
     a, an, some, some of, few, a few, several, most, other, sent, first, latest, newest, largest, biggest, heaviest,

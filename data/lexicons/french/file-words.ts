@@ -17,6 +17,7 @@ export const FILE_WORDS: Vocabulary = {
   call_recording: "enregistrement(s|), enregistrement(s|) d'appel(s|), appels enregistrés",
   subtype: 'film(s|)',
   word: '(document|documents|fichier|fichiers) word',
+  zipFormat: 'fichier(s|) zip',
   id_card: "(carte|cartes|pièce|pièces|papiers) (d'|d|)identité, carte nationale d'identité, cni",
   passport: 'passeport(s|)',
   licence: 'permis, permis de conduire',

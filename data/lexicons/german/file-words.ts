@@ -19,6 +19,7 @@ export const FILE_WORDS: Vocabulary = {
   call_recording: '(anruf|gesprächs)(aufnahme|aufnahmen|aufzeichnung|aufzeichnungen)',
   subtype: 'film(e|en|), hörbuch, hörbücher',
   word: 'word (dokument|dokumente|datei|dateien)',
+  zipFormat: 'zip (datei|dateien|archiv|archive), zipdatei(en|)',
   id_card: 'ausweis(e|es|), personalausweis(e|es|), perso, ausweiskopie, identitätskarte',
   passport: 'pass, passes, pässe, reisepass(es|), reisepässe',
   licence: 'führerschein(s|e|), fahrerlaubnis, führerausweis',

@@ -128,6 +128,12 @@ const hasUnknownWord: Guard = ({ description }, { text }) =>
   description.nameTerms.some((term) => term.correction) ||
   containsEmoji(text);
 
+/** The "Work" of "the files in Work" may be a directory rather than a word of their names. */
+const hasTopicAsContainer: Guard = ({ description: { terms } }) =>
+  findConceptIndexes(terms, 'topic', 'paperwork').some((termIndex) =>
+    hasAdposition(terms, createSpan(termIndex), 'in'),
+  );
+
 /** "We delete photos" and "delete the photos?" are no commands, unlike "can you delete the photos?". */
 const isStatementOrQuestion: Guard = (_command, sentence) => {
   const { terms, text } = sentence;
@@ -167,6 +173,7 @@ const hasAmbiguousScope: Guard = ({ objectTerms, description: { filters, terms }
 /** Doubts that the user settles by looking at the listed files. */
 const SOFT_GUARDS = [
   hasUnknownWord,
+  hasTopicAsContainer,
   isStatementOrQuestion,
   hasSingularObject,
   hasSubtypeOnly,

@@ -73,15 +73,15 @@ const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
 ];
 const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
 const MAX_INTRODUCED_NAME_TERMS = 3;
-const OFFICE_FORMATS = ['word', 'excel', 'powerpoint'] as const;
-const FORMAT_EXTENSIONS = { word: 'docx', excel: 'xls', powerpoint: 'ppt' } as const;
+const FORMATS = ['word', 'excel', 'powerpoint', 'zipFormat'] as const;
+const FORMAT_EXTENSIONS = { word: 'docx', excel: 'xls', powerpoint: 'ppt', zipFormat: 'zip' } as const;
 
 /** A request with a second type word, such as "PNG and JPG", has no single extension. */
 function parseExtension(terms: Term[]): string | null {
   const typeTerms = terms.filter((term) => hasConcept(term, ...FILE_TYPES));
   if (typeTerms.length > 1 && includesConcept(terms, 'and')) return null;
-  const term = typeTerms.find((typeTerm) => hasConcept(typeTerm, 'extension', ...OFFICE_FORMATS));
-  const format = getConcept(term, OFFICE_FORMATS);
+  const term = typeTerms.find((typeTerm) => hasConcept(typeTerm, 'extension', ...FORMATS));
+  const format = getConcept(term, FORMATS);
   return format ? FORMAT_EXTENSIONS[format] : (term?.folded.replace(/(...)s$/, '$1') ?? null);
 }
 

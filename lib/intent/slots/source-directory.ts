@@ -1,8 +1,11 @@
 import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
-import { FILE_TYPES } from '@/lib/files/file-types';
+import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import {
+  createSpan,
   extendSpan,
+  findAdpositionIndex,
   findConceptIndexes,
+  getTypedText,
   hasAdposition,
   hasConcept,
   type Sentence,
@@ -44,13 +47,37 @@ function readSourceAt(sentence: Sentence, terms: Term[], directoryIndex: number)
   return slot ? { ...slot, ...extendSpan(slot, directoryIndex) } : null;
 }
 
+/** Finds the "Pictures" of "photos in Pictures". As a second word for files, it would select more, not fewer. */
+function findContainerNoun(terms: Term[]): number {
+  const nounIndexes = findConceptIndexes(terms, 'image', 'video', 'audio', ...DOC_KINDS);
+  const containerIndex = nounIndexes.find((index) => {
+    const adpositionIndex = findAdpositionIndex(terms, createSpan(index), 'in', 'from');
+    const isMarked =
+      adpositionIndex >= 0 &&
+      Math.abs(adpositionIndex - index) === 1 &&
+      !hasConcept(terms[adpositionIndex], 'of', 'article');
+    return isMarked && !hasConcept(terms[index], ...STORAGE_LOCATIONS, 'extension', 'imprecise', 'singular');
+  });
+  const hasOtherNoun = findConceptIndexes(terms, ...FILE_TYPES, 'file', 'everything').some(
+    (index) => index !== containerIndex,
+  );
+  return containerIndex !== undefined && hasOtherNoun ? containerIndex : -1;
+}
+
+function parseUnlabelledDirectory(sentence: Sentence, terms: Term[]): SourceDirectorySlot {
+  const nounIndex = findContainerNoun(terms);
+  if (nounIndex < 0) return { directoryName: null, spans: [], isObject: false, isRepresentable: true };
+  const directoryName = getTypedText(sentence, [terms[nounIndex]]);
+  return { directoryName, spans: [createSpan(nounIndex)], isObject: false, isRepresentable: true };
+}
+
 /** Finds the directory that holds the files. `terms` have their destination consumed. */
 export function parseSourceDirectory(sentence: Sentence, terms: Term[]): SourceDirectorySlot {
   // "The Downloads folder" is a storage location.
   const directoryIndexes = findConceptIndexes(terms, 'directory').filter(
     (index) => ![terms[index - 1], terms[index + 1]].some((term) => hasConcept(term, ...STORAGE_LOCATIONS)),
   );
-  if (directoryIndexes.length === 0) return { directoryName: null, spans: [], isObject: false, isRepresentable: true };
+  if (directoryIndexes.length === 0) return parseUnlabelledDirectory(sentence, terms);
   const slot = readSourceAt(sentence, terms, directoryIndexes[0]);
   const isUnnamedDestination = terms.some((term) => hasConcept(term, 'to') && !hasConcept(term, 'in'));
   return {
