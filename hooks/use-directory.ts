@@ -52,7 +52,7 @@ export function useDirectory(directoryPath: string, order: SortOrder, isWatched:
   const { sortBy, sortDesc } = order;
   const diskOptions = queryOptions({
     queryKey: ['directory', directoryPath, 'disk'],
-    queryFn: ({ signal }) => readDirectory(services.directoryScanner, directoryPath, signal),
+    queryFn: ({ signal }) => readDirectory(services, directoryPath, signal),
     // Comparing two large listings takes longer than comparing the files of the rows on screen.
     structuralSharing: false,
   });

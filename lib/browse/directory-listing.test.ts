@@ -1,6 +1,6 @@
 import { createTestPhone, INTERNAL_ROOT } from '@/tests/utilities/test-phone';
 
-import { FIRST_FILE_COUNT, listFirstEntries, readDirectory } from './directory-listing';
+import { FIRST_FILE_COUNT, listFirstEntries, PAGE_SIZE, readDirectory } from './directory-listing';
 import { sortFiles, type SortOrder } from './sort-files';
 
 const DIRECTORY = `${INTERNAL_ROOT}/Download`;
@@ -16,7 +16,7 @@ async function listLargeDirectory(order: SortOrder) {
     sortFiles(entries, order).map(({ name }) => name);
   return {
     firstNames: listSortedNames((await listFirstEntries(fileIndex, DIRECTORY, order)).entries),
-    allNames: listSortedNames(await readDirectory(services.directoryScanner, DIRECTORY)),
+    allNames: listSortedNames(await readDirectory(services, DIRECTORY)),
   };
 }
 
@@ -31,4 +31,12 @@ test.each([
 
 test('a large directory that is sorted by type starts with its subdirectories alone', async () => {
   expect((await listLargeDirectory({ sortBy: 'type', sortDesc: false })).firstNames).toEqual(['Tax']);
+});
+
+test('a directory that is read in pages gives the same entries as one listing', async () => {
+  const files = Array.from({ length: PAGE_SIZE }, (_, index) => [`${DIRECTORY}/File ${index}.txt`, 'text']);
+  const { services } = await createTestPhone({ ...Object.fromEntries(files), [`${DIRECTORY}/Tax/`]: '' });
+  const order = { sortBy: 'name', sortDesc: false } as const;
+  const expectedEntries = sortFiles(await services.fileSystem.listDirectory(DIRECTORY), order);
+  expect(sortFiles(await readDirectory(services, DIRECTORY), order)).toMatchObject(expectedEntries);
 });

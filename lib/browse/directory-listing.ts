@@ -1,6 +1,7 @@
 import type { ChildDocKind } from '@/lib/file-index/directory-queries';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { convertStatToFileInfo, type FileInfo, type ListedFile } from '@/lib/files/file-info';
+import type { Services } from '@/lib/services';
 import type { DirectoryPage, DirectoryScanner } from '@/lib/services/file-index/directory-scanner';
 
 import { getNameKey, type SortOrder } from './sort-files';
@@ -8,7 +9,7 @@ import { getNameKey, type SortOrder } from './sort-files';
 /** About twenty screens of rows. */
 export const FIRST_FILE_COUNT = 200;
 /** The entries of a page are converted in one JavaScript task. */
-const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 1000;
 
 export interface FirstEntries {
   entries: ListedFile[];
@@ -32,8 +33,8 @@ export async function listFirstEntries(
   return { entries: isPartial && sortBy === 'type' ? subdirectories : [...subdirectories, ...files], isPartial };
 }
 
-/** Lists `directoryPath` from the disk. Name keys are computed page by page, which keeps the later sort short. */
-export async function readDirectory(
+/** Name keys are computed page by page, which keeps the later sort short. */
+async function readDirectoryInPages(
   directoryScanner: DirectoryScanner,
   directoryPath: string,
   signal?: AbortSignal,
@@ -49,6 +50,19 @@ export async function readDirectory(
 
   await directoryScanner.scanDirectory(directoryPath, PAGE_SIZE, addPage, { signal });
   return files;
+}
+
+/** Lists `directoryPath` from the disk. listDirectory answers in one piece, so a large directory is read in pages. */
+export async function readDirectory(
+  { directoryObserver, directoryScanner, fileSystem }: Services,
+  directoryPath: string,
+  signal?: AbortSignal,
+): Promise<FileInfo[]> {
+  // When the directory cannot be read, listDirectory names the cause.
+  const entryCount = await directoryObserver.countEntries(directoryPath, true).catch(() => 0);
+  return entryCount > PAGE_SIZE
+    ? readDirectoryInPages(directoryScanner, directoryPath, signal)
+    : fileSystem.listDirectory(directoryPath);
 }
 
 export function addDocKinds(files: FileInfo[], docKinds: readonly ChildDocKind[] = []): ListedFile[] {
