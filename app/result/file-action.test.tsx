@@ -163,14 +163,14 @@ describe('a named directory', () => {
 
   test('is asked for when several have the name', async () => {
     await submitOnPhone('move the files in the Goa folder to the SD card');
-    await pressControl(/Movies/);
+    await pressControl(/Movies › Goa/);
     await confirmAction('Move');
     expect(phone.listFiles(SD_ROOT)).toEqual(['Movies/Goa/e.mp4']);
   });
 
   test('is moved as a whole when the request names no files', async () => {
     await submitOnPhone('move the Goa folder to Taxes');
-    await pressControl(/Pictures/);
+    await pressControl(/Pictures › Goa/);
     await confirmAction('Move');
     expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['Goa/Day 1/d.jpg']);
   });
