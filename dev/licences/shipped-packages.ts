@@ -11,7 +11,7 @@ export function listSourcePackages(sourcePaths: string[]): string[] {
 }
 
 /** Returns the packages that have Android code. Some of them have no JavaScript in the bundle. */
-export function listNativePackages(): string[] {
+function listNativePackages(): string[] {
   const packages: Record<string, { dev?: boolean }> = JSON.parse(fs.readFileSync('package-lock.json', 'utf8')).packages;
   return Object.keys(packages)
     .filter((directory) => directory.startsWith('node_modules/') && !packages[directory].dev)
