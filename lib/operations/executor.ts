@@ -51,6 +51,8 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   const sessions = new Map<string, Session>();
   const recoveryMutex = new Mutex();
   const loadMutex = new Mutex();
+  /** Operations reach the scheduler in the order in which they were queued, however long their steps take to load. */
+  const admissionMutex = new Mutex();
   const interruptedIds = new Set<string>();
   let indexUpdates: Promise<unknown> = Promise.resolve();
 
@@ -155,14 +157,18 @@ export function createExecutor(dependencies: ExecutorDependencies): Executor {
   async function prepareRun(): Promise<void> {
     await prepareJournal();
     await recoverOperations();
-    await compensateClockChange(dependencies);
+    await database.runTransaction((transaction) => compensateClockChange(transaction, services.uptimeClock));
+  }
+
+  async function prepareExecution(operationId: string): Promise<{ execution: Execution; paths: PathSet }> {
+    await prepareRun();
+    const execution = await loadExecution(operationId);
+    return { execution, paths: await collectLockedPaths(execution) };
   }
 
   async function runWhenScheduled(operationId: string): Promise<Outcome> {
     const { kind, writesBytes } = getOperation(operationId);
-    await prepareRun();
-    const execution = await loadExecution(operationId);
-    const paths = await collectLockedPaths(execution);
+    const { execution, paths } = await admissionMutex.runExclusive(() => prepareExecution(operationId));
     const isBulkWriter = writesBytes && !runners.get(kind)?.startsAtOnce;
     const { signal } = execution.session.controller;
     try {

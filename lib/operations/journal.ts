@@ -2,6 +2,7 @@ import { groupBy, splitIntoChunks } from '@/lib/collections';
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import { selectJsonPages } from '@/lib/database/select-json-pages';
 import { sql } from '@/lib/database/sql-fragment';
+import { alignExpiryWithClock } from '@/lib/trash/clock-changes';
 import { saveTrashItems } from '@/lib/trash/trash-records';
 
 import type { FileOperation } from './operation';
@@ -37,7 +38,7 @@ async function saveSteps(transaction: SqlExecutor, operationId: string, steps: S
     );
   }
   const trashItems = steps.flatMap((step) => (step.trashItem && !isStepInDoubt(step) ? [step.trashItem] : []));
-  await saveTrashItems(transaction, trashItems, operationId);
+  await saveTrashItems(transaction, await alignExpiryWithClock(transaction, trashItems), operationId);
 }
 
 async function saveOperation(

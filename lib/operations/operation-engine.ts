@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { AppError } from '@/lib/errors';
@@ -77,6 +78,8 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
   const runners = new Map<OperationKind, TaskRunner>([['write', createTextFileRunner(fileWriter)]]);
   const executor = createExecutor({ ...dependencies, journal, operationStore, scheduler, runners });
   const { store, getOperation, updateOperation, waitForOperation } = operationStore;
+  /** Operations are queued in the order in which they were confirmed, however long their steps take to build. */
+  const submissionMutex = new Mutex();
 
   async function deleteSettledOperations(operationIds: string[]): Promise<void> {
     if (operationIds.length === 0) return;
@@ -93,7 +96,7 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     return operation.id;
   }
 
-  async function executePlan(plan: OperationPlan): Promise<string> {
+  async function submitPlan(plan: OperationPlan): Promise<string> {
     if (plan.items.length === 0 && !plan.task) throw new AppError('nothing_selected');
     await executor.prepareJournal();
     const volume = findVolumeOfPath(storageMonitor.store.getState().volumes, plan.destinationDirectory ?? '');
@@ -105,6 +108,10 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     await journal.saveOperation(operation, steps);
     const { verifySources, keptPaths, task } = plan;
     return startOperation(operation, { verifySources, keptPaths, secret: task?.secret });
+  }
+
+  function executePlan(plan: OperationPlan): Promise<string> {
+    return submissionMutex.runExclusive(() => submitPlan(plan));
   }
 
   async function runOperation(request: OperationRequest): Promise<FileOperation> {
@@ -130,20 +137,24 @@ export function createOperationEngine(dependencies: CoreRuntime & { fileIndex: F
     if (operation.state === 'failed') lifecycle.runInBackground(() => abandonFailure(operationId));
   }
 
+  async function submitUndo(operation: FileOperation): Promise<string> {
+    const { id, rootPaths } = operation;
+    await executor.prepareJournal();
+    executor.requireFileAccess(id);
+    await executor.recoverOperations();
+    const steps = await buildUndoSteps({ fileWriter, rootPaths }, database, id, await journal.loadSteps(id));
+    if (steps.length === 0) throw new AppError('nothing_to_undo');
+    const undo = await createUndoOperation(operation, steps);
+    await journal.saveUndo(getOperation(id), undo, steps);
+    return startOperation(undo);
+  }
+
   async function undoOperation(operationId: string): Promise<string> {
     const operation = getOperation(operationId);
     if (!operation.canUndo || isOperationActive(operation)) throw new AppError('nothing_to_undo');
     updateOperation(operationId, { canUndo: false, canRetry: false });
     try {
-      await executor.prepareJournal();
-      executor.requireFileAccess(operationId);
-      await executor.recoverOperations();
-      const disk = { fileWriter, rootPaths: operation.rootPaths };
-      const steps = await buildUndoSteps(disk, database, operationId, await journal.loadSteps(operationId));
-      if (steps.length === 0) throw new AppError('nothing_to_undo');
-      const undo = await createUndoOperation(operation, steps);
-      await journal.saveUndo(getOperation(operationId), undo, steps);
-      return startOperation(undo);
+      return await submissionMutex.runExclusive(() => submitUndo(operation));
     } catch (error) {
       updateOperation(operationId, { canUndo: true, canRetry: operation.canRetry });
       throw error;

@@ -1,8 +1,9 @@
-import { DAY_MS } from '@/constants/limits';
+import { DAY_MS, TRASH_RETENTION_MS } from '@/constants/limits';
 import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, selectRow, sql } from '@/lib/database/sql-fragment';
-import type { CoreRuntime } from '@/lib/runtime/core-runtime';
-import type { Uptime } from '@/lib/services/operations/uptime-clock';
+import type { Uptime, UptimeClock } from '@/lib/services/operations/uptime-clock';
+
+import type { TrashItem } from './trash-item';
 
 /** The two clocks are not read at the same instant, and the date drifts by seconds. */
 const TOLERANCE_MS = 60_000;
@@ -22,11 +23,15 @@ function measureClockChange(previous: ClockReading, current: ClockReading): numb
   return unmeasuredMs < 0 ? unmeasuredMs : Math.max(unmeasuredMs - MAX_UNMEASURED_MS, 0);
 }
 
-async function applyReading(transaction: SqlExecutor, current: ClockReading): Promise<void> {
-  const previous = await selectRow<ClockReading>(
+function loadReading(transaction: SqlExecutor): Promise<ClockReading | undefined> {
+  return selectRow(
     transaction,
     sql`SELECT timestamp, boot_count AS bootCount, uptime_ms AS uptimeMs FROM clock_reading`,
   );
+}
+
+async function applyReading(transaction: SqlExecutor, current: ClockReading): Promise<void> {
+  const previous = await loadReading(transaction);
   const changeMs = previous ? Math.round(measureClockChange(previous, current)) : 0;
   if (Math.abs(changeMs) > TOLERANCE_MS) {
     await executeSql(
@@ -43,12 +48,22 @@ async function applyReading(transaction: SqlExecutor, current: ClockReading): Pr
 }
 
 /**
- * Moves every `expiresAt` along with a change of the phone's date, so that each item keeps its remaining time. It must
- * run before items are added or purged.
+ * Moves every `expiresAt` along with a change of the phone's date, so that each item keeps its remaining time. Returns
+ * the timestamp with which they can be compared: a later `Date.now()` may already include another change.
  */
-export function compensateClockChange({ services, database }: CoreRuntime): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const uptime = await services.uptimeClock.readUptime();
-    await applyReading(transaction, { ...uptime, timestamp: Date.now() });
-  });
+export async function compensateClockChange(transaction: SqlExecutor, uptimeClock: UptimeClock): Promise<number> {
+  const reading = { ...(await uptimeClock.readUptime()), timestamp: Date.now() };
+  await applyReading(transaction, reading);
+  return reading.timestamp;
+}
+
+/**
+ * Gives newly trashed `items` at least the retention period from the last clock reading. An item that was dated after
+ * the date was set back would otherwise be moved back a second time by compensateClockChange.
+ */
+export async function alignExpiryWithClock(transaction: SqlExecutor, items: TrashItem[]): Promise<TrashItem[]> {
+  const reading = items.length > 0 && (await loadReading(transaction));
+  if (!reading) return items;
+  const minExpiresAt = reading.timestamp + TRASH_RETENTION_MS;
+  return items.map((item) => ({ ...item, expiresAt: Math.max(item.expiresAt, minExpiresAt) }));
 }

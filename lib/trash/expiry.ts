@@ -1,24 +1,35 @@
 import { DAY_MS, TRASH_RETENTION_MS } from '@/constants/limits';
-import type { Database } from '@/lib/database/database';
+import type { SqlExecutor } from '@/lib/database/database';
 import { executeSql, sql } from '@/lib/database/sql-fragment';
 import { isOperationActive, type FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import { PathSet } from '@/lib/operations/path-set';
+import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { filterInSlices, forEachInSlices } from '@/lib/time-slices';
 
+import { compensateClockChange } from './clock-changes';
 import type { TrashItem } from './trash-item';
+import { listTrashItems } from './trash-records';
 
 /** An `expiresAt` farther than this from the present comes from a wrong clock, such as that of another phone. */
 const MAX_EXPIRY_OFFSET_MS = 180 * DAY_MS;
 
 /** Restarts the retention period of each item whose `expiresAt` is implausible. */
-export async function resetImplausibleExpiry(database: Database): Promise<void> {
-  const now = Date.now();
+async function resetImplausibleExpiry(transaction: SqlExecutor, now: number): Promise<void> {
   await executeSql(
-    database,
+    transaction,
     sql`UPDATE trash_items SET item = json_set(item, '$.expiresAt', ${now + TRASH_RETENTION_MS})
       WHERE abs(item ->> 'expiresAt' - ${now}) > ${MAX_EXPIRY_OFFSET_MS}`,
   );
+}
+
+/** Uses one clock reading in one transaction, so that no change of the date can make an item expire early. */
+export function findExpiredItems({ database, services }: CoreRuntime, rootPaths: string[]): Promise<TrashItem[]> {
+  return database.runTransaction(async (transaction) => {
+    const now = await compensateClockChange(transaction, services.uptimeClock);
+    await resetImplausibleExpiry(transaction, now);
+    return listTrashItems(transaction, { rootPaths, maxExpiresAt: now });
+  });
 }
 
 function isUnfinishedRestore(operation: FileOperation): boolean {

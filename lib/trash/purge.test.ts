@@ -78,6 +78,51 @@ describe('when the date is changed', () => {
     expect(await countItemsAfterPurge(NOW)).toBe(2);
   });
 
+  test.each([45, -200])('by %d days during a purge, an item stays', async (dayCount) => {
+    const { phone, trash, changeDate, countItemsAfterPurge } = await trashBeforeChange();
+    const { directoryScanner } = phone.services;
+    const { scanDirectory } = directoryScanner;
+    jest.spyOn(directoryScanner, 'scanDirectory').mockImplementationOnce((...scanArguments) => {
+      changeDate(dayCount);
+      return scanDirectory(...scanArguments);
+    });
+
+    await trash.purgeExpiredItems();
+
+    expect(await countItemsAfterPurge(Date.now())).toBe(1);
+  });
+
+  test('by -45 days while a trash operation waits, its item stays', async () => {
+    const { phone, engine, changeDate, countItemsAfterPurge } = await trashBeforeChange();
+    phone.writeFiles({ [`${DOWNLOAD}/b.jpg`]: 'b' });
+    async function verifySources(sourcePaths: string[]): Promise<string[]> {
+      changeDate(-45);
+      return sourcePaths;
+    }
+
+    await engine.runOperation({ kind: 'trash', sourcePaths: [`${DOWNLOAD}/b.jpg`], verifySources });
+
+    expect(await countItemsAfterPurge(Date.now())).toBe(2);
+  });
+
+  test('by 45 days while a trashed directory is measured again, it stays', async () => {
+    const { phone, engine, trash, runRequest, changeDate, countItemsAfterPurge } = await trashBeforeChange();
+    phone.writeFiles({ [`${DOWNLOAD}/Trip/b.jpg`]: 'b', [`${DOWNLOAD}/Trip/c.jpg`]: 'c' });
+    const { id } = await runRequest({ kind: 'trash', sourcePaths: [`${DOWNLOAD}/Trip`] });
+    const [{ trashPath }] = await trash.listItems(id);
+    const { fileWriter } = phone.services;
+    const { listTree } = fileWriter;
+    jest.spyOn(fileWriter, 'listTree').mockImplementationOnce(async (path) => {
+      changeDate(45);
+      await engine.prepareRun();
+      return listTree(path);
+    });
+
+    await runRequest({ kind: 'delete', sourcePaths: [`${trashPath}/b.jpg`] });
+
+    expect(await countItemsAfterPurge(Date.now())).toBe(2);
+  });
+
   test('an item outlasts a restart with the date 45 days ahead', async () => {
     const { restartPhone, countItemsAfterPurge } = await trashBeforeChange();
     restartPhone(NOW + 45 * DAY_MS);

@@ -52,8 +52,15 @@ export async function saveTrashItems(
   }
 }
 
-export async function updateTrashItem(executor: SqlExecutor, item: TrashItem): Promise<void> {
-  await executeSql(executor, sql`UPDATE trash_items SET item = ${JSON.stringify(item)} WHERE id = ${item.id}`);
+export async function updateTrashItemSize(
+  executor: SqlExecutor,
+  itemId: string,
+  size: Pick<TrashItem, 'sizeBytes' | 'fileCount'>,
+): Promise<void> {
+  await executeSql(
+    executor,
+    sql`UPDATE trash_items SET item = json_patch(item, ${JSON.stringify(size)}) WHERE id = ${itemId}`,
+  );
 }
 
 export async function deleteTrashRecords(executor: SqlExecutor, itemIds: readonly string[]): Promise<void> {

@@ -9,7 +9,7 @@ import type { CoreRuntime } from '@/lib/runtime/core-runtime';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 import { isVolumeReadable, type Volume } from '@/lib/volumes/volume';
 
-import { excludeRestoringItems, resetImplausibleExpiry } from './expiry';
+import { excludeRestoringItems, findExpiredItems } from './expiry';
 import { remindOfExpiry } from './expiry-reminder';
 import { reconcileTrash } from './reconcile-trash';
 import { getTrashDirectory, type TrashItem } from './trash-item';
@@ -65,13 +65,9 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     await operationEngine.prepareRun();
     // One failing drive must not stop the purge of the others.
     const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
-    await resetImplausibleExpiry(database);
-    markChanged();
     const rootPaths = getRootPaths(getVolumes().filter((volume) => !volume.readOnly));
-    const expiredItems = await excludeRestoringItems(
-      operationEngine,
-      await listTrashItems(database, { rootPaths, maxExpiresAt: Date.now() }),
-    );
+    const expiredItems = await excludeRestoringItems(operationEngine, await findExpiredItems(dependencies, rootPaths));
+    markChanged();
     if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
     await remindOfExpiry(dependencies, getRootPaths(getVolumes()));
     for (const result of results) if (result.status === 'rejected') throw result.reason;

@@ -7,7 +7,7 @@ import type { Step } from '@/lib/operations/step';
 import { forEachInSlices } from '@/lib/time-slices';
 
 import { getMetadataPath, getTrashDirectory, getTrashedFile, parseEntryName } from './trash-item';
-import { deleteTrashRecords, listTrashItems, updateTrashItem } from './trash-records';
+import { deleteTrashRecords, listTrashItems, updateTrashItemSize } from './trash-records';
 
 const ITEMS_PER_UPDATE = 1000;
 
@@ -25,7 +25,7 @@ async function updateRecords(disk: Disk, database: Database, itemIds: string[]):
   );
   for (const item of items.filter(({ isDirectory, trashPath }) => isDirectory && entries.has(trashPath))) {
     const { source, fileCount } = await readContent(disk, getTrashedFile(item));
-    await updateTrashItem(database, { ...item, sizeBytes: source.sizeBytes, fileCount });
+    await updateTrashItemSize(database, item.id, { sizeBytes: source.sizeBytes, fileCount });
   }
 }
 
