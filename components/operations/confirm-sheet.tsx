@@ -48,7 +48,9 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
   const volumes = useVolumes();
   const [deselectedPaths, setDeselectedPaths] = useState(grouping.deselectedPaths);
   const [isListOpen, setIsListOpen] = useState(false);
-  const [chosen, setChosen] = useState(initialChoice);
+  const [summary, setSummary] = useState({ chosen: initialChoice, deselectedPaths });
+  const { chosen } = summary;
+  const isSummaryStale = summary.deselectedPaths !== deselectedPaths;
   const latestPaths = useRef(deselectedPaths);
   const chosenCount = files.length - deselectedPaths.size;
 
@@ -63,7 +65,7 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
     // With many files the summary follows a moment later, and an earlier one can finish last.
     void collectChosenFiles(files, { ...grouping, deselectedPaths: paths }, confirmation.getFacts).then(
       (nextChoice) => {
-        if (latestPaths.current === paths) setChosen(nextChoice);
+        if (latestPaths.current === paths) setSummary({ chosen: nextChoice, deselectedPaths: paths });
       },
     );
   }
@@ -107,7 +109,7 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
               {
                 label: confirmLabel,
                 variant: confirmation.isDestructive ? 'danger' : 'primary',
-                isDisabled: chosenCount === 0 || Boolean(error),
+                isDisabled: isSummaryStale || chosenCount === 0 || Boolean(error),
                 onPress: () => onClose(files.filter((file) => !deselectedPaths.has(file.path))),
               },
             ]}

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { Providers } from '@/app/providers';
 import { Button } from '@/components/ui/button';
@@ -68,6 +68,20 @@ test('a group can start deselected and be added with its chip', async () => {
   await pressControl('Chat · 1', 'checkbox');
 
   expect(await screen.findByText('5 B')).toBeOnTheScreen();
+});
+
+test('an added group cannot be confirmed before the sheet counts it', async () => {
+  const { readFiles, runtime } = await startFlow(FILES, MOVE, {
+    getGroup: ({ path }) => ({ label: path === B ? 'Chat' : 'Own', isSelected: path !== B }),
+  });
+  await screen.findByText('Move 1 file?');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Chat · 1' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Move' }));
+  await screen.findByText(/^(Move 2 files\?|Moved 2 files)$/);
+  await act(runtime.lifecycle.waitUntilIdle);
+
+  expect(readFiles(SD_ROOT)).toEqual({});
 });
 
 test('a selection that does not fit cannot be confirmed', async () => {
