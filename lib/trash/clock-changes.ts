@@ -23,6 +23,11 @@ function measureClockChange(previous: ClockReading, current: ClockReading): numb
   return unmeasuredMs < 0 ? unmeasuredMs : Math.max(unmeasuredMs - MAX_UNMEASURED_MS, 0);
 }
 
+function isRecentReading(previous: ClockReading, current: ClockReading): boolean {
+  const ageMs = current.uptimeMs - previous.uptimeMs;
+  return current.bootCount === previous.bootCount && ageMs >= 0 && ageMs < READING_INTERVAL_MS;
+}
+
 function loadReading(transaction: SqlExecutor): Promise<ClockReading | undefined> {
   return selectRow(
     transaction,
@@ -38,7 +43,7 @@ async function applyReading(transaction: SqlExecutor, current: ClockReading): Pr
       transaction,
       sql`UPDATE trash_items SET item = json_set(item, '$.expiresAt', (item ->> 'expiresAt') + ${changeMs})`,
     );
-  } else if (previous?.bootCount === current.bootCount && current.uptimeMs - previous.uptimeMs < READING_INTERVAL_MS) {
+  } else if (previous && isRecentReading(previous, current)) {
     return;
   }
   await executeSql(
