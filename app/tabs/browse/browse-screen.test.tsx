@@ -104,7 +104,7 @@ test('the entry count of a directory follows a change that keeps its modificatio
 test('indexed rows appear while the disk has not answered', async () => {
   const phone = await createTestPhone(FILES);
   const runtime = await phone.startTestRuntime();
-  jest.spyOn(phone.services.directoryScanner, 'scanDirectory').mockReturnValue(new Promise(() => undefined));
+  jest.spyOn(phone.services.fileSystem, 'listDirectory').mockReturnValue(new Promise(() => undefined));
   await renderBrowse(phone, DOWNLOAD, runtime);
   expect(await screen.findByText('a.txt')).toBeOnTheScreen();
 });
@@ -113,15 +113,15 @@ test('Select all waits for the files that the first rows leave out', async () =>
   const fileCount = FIRST_FILE_COUNT + 1;
   const phone = await createTestPhone(createEmptyFiles(fileCount, 'txt'));
   const runtime = await phone.startTestRuntime();
-  const { directoryScanner } = phone.services;
-  const { scanDirectory } = directoryScanner;
-  let resumeScan = (): void => undefined;
-  const resumption = new Promise<void>((resolve) => (resumeScan = resolve));
-  directoryScanner.scanDirectory = (...scanArguments) => resumption.then(() => scanDirectory(...scanArguments));
+  const { fileSystem } = phone.services;
+  const { listDirectory } = fileSystem;
+  let resumeListing = (): void => undefined;
+  const resumption = new Promise<void>((resolve) => (resumeListing = resolve));
+  fileSystem.listDirectory = (path) => resumption.then(() => listDirectory(path));
   await renderBrowse(phone, DOWNLOAD, runtime);
   await selectFile('0.txt');
   await pressTopControl('Select all');
-  resumeScan();
+  resumeListing();
   expect(await screen.findByText(new RegExp(`^${fileCount} selected`))).toBeOnTheScreen();
 });
 

@@ -27,16 +27,13 @@ function createUsbScenario(overrides: Partial<Volume>): Scenario {
 }
 
 export const SCENARIOS: Record<string, Scenario> = {
-  // After the first scan of the index, Alarms never finishes loading and Podcasts fails to load.
-  'directory-faults': ({ services: { directoryScanner } }) => {
-    const { scanDirectory } = directoryScanner;
-    const scannedPaths = new Set<string>();
-    directoryScanner.scanDirectory = async (path, ...otherArguments) => {
-      const wasScanned = scannedPaths.has(path);
-      scannedPaths.add(path);
-      if (wasScanned && path === `${INTERNAL_ROOT}/Alarms`) await new Promise(() => undefined);
-      if (wasScanned && path === `${INTERNAL_ROOT}/Podcasts`) throw new Error(`Simulated I/O error in ${path}`);
-      return scanDirectory(path, ...otherArguments);
+  // In Browse, Alarms never finishes loading and Podcasts fails to load.
+  'directory-faults': ({ services: { fileSystem } }) => {
+    const { listDirectory } = fileSystem;
+    fileSystem.listDirectory = async (path) => {
+      if (path === `${INTERNAL_ROOT}/Alarms`) await new Promise(() => undefined);
+      if (path === `${INTERNAL_ROOT}/Podcasts`) throw new Error(`Simulated I/O error in ${path}`);
+      return listDirectory(path);
     };
   },
   usb: createUsbScenario({}),
