@@ -54,6 +54,13 @@ test('an unknown destination name is offered as a new folder', async () => {
   expect(phone.listFiles(`${INTERNAL_ROOT}/Trips`)).toEqual(['c.pdf']);
 });
 
+test('a destination name with a volume is looked for on that volume alone', async () => {
+  await submitOnPhone('copy pdfs to the Taxes folder on the SD card');
+  await pressControl('New folder “Taxes”');
+  await confirmAction('Copy');
+  expect(phone.listFiles(SD_ROOT)).toEqual(['Taxes/c.pdf']);
+});
+
 test('a missing destination is asked for', async () => {
   await submitOnPhone('move pdfs');
   expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();

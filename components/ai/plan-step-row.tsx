@@ -10,9 +10,10 @@ import { useFileTotals } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useFormatters } from '@/hooks/use-locale';
 import type { PlanStep } from '@/lib/ai/language-model/plan-steps';
-import { STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
+import { type FileFilters } from '@/lib/files/file-filters';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import { NEARBY_DESTINATION } from '@/lib/intent/intent';
+import { splitDestination } from '@/lib/requests/destinations';
 
 export interface StepDescription {
   title: string;
@@ -25,9 +26,10 @@ export function useDescribeStep(): (step: PlanStep, stepIndex: number) => StepDe
   const labelContext = useLabelContext();
 
   function describeDestination(destination: string | null): string | null {
-    const location = STORAGE_LOCATIONS.find((other) => other === destination);
-    if (location) return t(`filters:location_${location}`);
-    return destination === NEARBY_DESTINATION ? t('nearbyPhone') : destination;
+    if (destination === null) return null;
+    if (destination === NEARBY_DESTINATION) return t('nearbyPhone');
+    const { location, directoryName } = splitDestination(destination);
+    return [location && t(`filters:location_${location}`), directoryName].filter(Boolean).join(' › ');
   }
 
   return ({ intent, input }, stepIndex) => {

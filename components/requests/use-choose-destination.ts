@@ -7,7 +7,12 @@ import { useFormatters } from '@/hooks/use-locale';
 import { useVolumes } from '@/hooks/use-storage';
 import { AppError } from '@/lib/errors';
 import { getBaseName } from '@/lib/files/paths';
-import { findAbsentVolumeError, findDestinations } from '@/lib/requests/destinations';
+import {
+  findAbsentVolumeError,
+  findDestinations,
+  listDestinationRoots,
+  splitDestination,
+} from '@/lib/requests/destinations';
 
 type ResolveDirectory = () => Promise<string | undefined>;
 
@@ -36,10 +41,11 @@ export function useChooseDestination(): (destination: string | null) => Promise<
       description: formatDirectory(path, volumes),
       icon: 'folder',
     }));
-    if (directoryPaths.length === 0) {
+    const { directoryName } = splitDestination(destination);
+    if (directoryName && directoryPaths.length === 0) {
       options.push({
-        value: () => operationEngine.createDirectory(volumes[0].rootPath, destination),
-        label: t('createDirectory', { name: destination }),
+        value: () => operationEngine.createDirectory(listDestinationRoots(destination, volumes)[0], directoryName),
+        label: t('createDirectory', { name: directoryName }),
         icon: 'create-new-folder',
       });
     }

@@ -68,7 +68,10 @@ export interface Intent {
   isWholeDirectory: boolean;
   /** The start of the extension that narrows `filters.types`: png, xls. */
   extension: string | null;
-  /** A StorageLocation, or a directory name as typed. `nearby` for a share with a nearby phone. */
+  /**
+   * A StorageLocation, a directory name as typed, or a volume and a name: `sd_card/Goa`. `nearby` for a share with a
+   * nearby phone.
+   */
   destination: string | null;
   /** The amount that a `free_space` request names. */
   targetBytes: number | null;

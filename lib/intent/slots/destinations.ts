@@ -17,7 +17,7 @@ import {
 import { readDirectoryName } from './directory-names';
 
 export interface DestinationSlot extends Span {
-  /** A StorageLocation, or a directory name as typed. */
+  /** As in Intent. */
   destination: string;
   /** False when the name may include words that are not part of it. */
   isExact: boolean;
@@ -52,7 +52,22 @@ function isSourceOfCopy(sentence: Sentence, adposition: Term, slot: DestinationS
   return canBeSource && mentionsConcept(sentence, 'copy') && !hasConcept(adposition, 'to');
 }
 
-/** Finds the last place that "to" marks. The span includes the adposition and the word for a directory. */
+/** Adds the volume of "to the Goa folder on the SD card" and "SD card ke Goa folder mein" to a named directory. */
+function addVolume(terms: Term[], slot: DestinationSlot, direction: 1 | -1): DestinationSlot {
+  const linkIndex = direction === 1 ? slot.end : slot.start - 1;
+  const link = terms[linkIndex];
+  const isLink = hasConcept(link, 'in', 'of') && link.isPostposition === (direction === -1);
+  if (slot.isLocation || !isLink || (direction === 1 && hasConcept(link, 'from'))) return slot;
+  const volumeIndex = findNearbyIndex(terms, linkIndex + direction, direction, {
+    target: VOLUME_LOCATIONS,
+    skipped: ['article'],
+  });
+  if (volumeIndex < 0) return slot;
+  const destination = `${getConcept(terms[volumeIndex], VOLUME_LOCATIONS)}/${slot.destination}`;
+  return { ...slot, ...extendSpan(slot, volumeIndex), destination };
+}
+
+/** Finds the last location that "to" marks. The span includes the adposition and the word for a directory. */
 export function parseDestination(sentence: Sentence, terms: Term[]): DestinationSlot | null {
   const markers: TermConcept[] = mentionsConcept(sentence, 'put') ? ['to', 'in'] : ['to'];
   for (const adpositionIndex of findConceptIndexes(terms, ...markers).reverse()) {
@@ -62,7 +77,8 @@ export function parseDestination(sentence: Sentence, terms: Term[]): Destination
       hasConcept(terms[slot.end], 'directory') || hasConcept(terms[slot.start - 1], 'directory', 'named');
     if (isTimeOrSize(terms[slot.start]) && !isDirectory) continue;
     const directoryIndex = [slot.end, slot.start - 1].find((index) => hasConcept(terms[index], 'directory')) ?? -1;
-    return { ...slot, ...extendSpan(extendSpan(slot, adpositionIndex), directoryIndex) };
+    const span = extendSpan(extendSpan(slot, adpositionIndex), directoryIndex);
+    return addVolume(terms, { ...slot, ...span }, terms[adpositionIndex].isPostposition ? -1 : 1);
   }
   return null;
 }
