@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import { createTestPhone } from '@/tests/utilities/test-phone';
 
+import { MIGRATIONS } from './migrations';
 import { openDatabase } from './open-database';
 
 const VERSION_1 = 'CREATE TABLE notes (text TEXT)';
@@ -7,6 +10,13 @@ const VERSION_1 = 'CREATE TABLE notes (text TEXT)';
 async function createDriver() {
   return (await createTestPhone()).services.databaseDriver;
 }
+
+test('the migration of schema version 1 is unchanged', () => {
+  // Phones that have run it never run it again. To change the schema, append a migration.
+  expect(createHash('sha256').update(MIGRATIONS[0]).digest('hex')).toBe(
+    '2728c3539028642ed706f65db57e4a4c0c0cb3c2f2009b18dc36c8aa9a289b35',
+  );
+});
 
 test('a later migration keeps the rows of an earlier version', async () => {
   const driver = await createDriver();
