@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TopBar } from '@/components/ui/header';
+import { MAX_TITLE_FONT_SCALE, TopBar } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -24,11 +24,16 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
       <Row isFlexible style={styles.bar}>
         <IconButton icon="close" label={t('clearSelection')} onPress={clearSelection} />
         <Row isFlexible wraps align="baseline" aria-live="polite" style={styles.title}>
-          <Text role="heading" variant="heading">
+          <Text testID="header-title" role="heading" variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {t('selectedCount', { count: selectedFiles.length })}
           </Text>
           {!hasDirectory && (
-            <Text variant="labelStrong" color="onSurfaceVariant">
+            <Text
+              testID="header-title"
+              variant="labelStrong"
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {formatBytes(sumBy(selectedFiles, (file) => file.sizeBytes))}
             </Text>
           )}

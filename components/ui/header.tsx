@@ -12,7 +12,7 @@ import { Row } from './stack';
 import { Text } from './text';
 
 /** At 360 dp, a larger one-word title would not fit beside three controls. */
-const MAX_TITLE_FONT_SCALE = 1.1;
+export const MAX_TITLE_FONT_SCALE = 1.1;
 
 /** The band under the status bar, closed by the blue rule. Headers and the tab bar share it. */
 export function TopBar({ isHighlighted, children }: { isHighlighted?: boolean; children: ReactNode }): ReactElement {

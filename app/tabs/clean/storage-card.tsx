@@ -30,10 +30,10 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   const content = (
     <>
       <View style={[styles.swatch, { backgroundColor: getSegmentColor(segment) }]} />
-      <Text variant="caption" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="captionStrong">{formatBytes(sizeBytes)}</Text>
+      <Row isFlexible wraps justify="space-between" style={styles.texts}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="captionStrong">{formatBytes(sizeBytes)}</Text>
+      </Row>
     </>
   );
   if (type === 'other') {
@@ -59,15 +59,14 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
 }
 
-/** Two columns, in which an entry that is too long takes a whole row. So does the last, `other`, which sums up the rest. */
+/** Two columns. The last entry, `other`, sums up the rest and takes a whole row. */
 function Legend({ volume, segments }: { volume: Volume; segments: StorageSegment[] }): ReactElement {
   const styles = useStyles();
-  const entries = segments.map((segment) => <LegendEntry key={segment.type} volume={volume} segment={segment} />);
   return (
     <Row wraps style={styles.legend}>
-      {entries.slice(0, -1)}
-      <View style={styles.emptyCell} />
-      {entries.at(-1)}
+      {segments.map((segment) => (
+        <LegendEntry key={segment.type} volume={volume} segment={segment} />
+      ))}
     </Row>
   );
 }
@@ -97,13 +96,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: LEGEND_PADDING,
-    flexGrow: 1,
-    minWidth: '50%',
+    width: '50%',
     minHeight: LEGEND_ROW_HEIGHT,
     paddingHorizontal: LEGEND_PADDING,
   },
-  emptyCell: { width: '50%' },
-  fullRow: { minWidth: '100%' },
+  fullRow: { width: '100%' },
   swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
-  label: { flexGrow: 1 },
+  texts: { columnGap: SPACING.xs, paddingVertical: 2 },
 }));
