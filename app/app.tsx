@@ -3,9 +3,10 @@ import type { InitialState } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { DeferredMount } from '@/components/ui/deferred-mount';
 import { FONT_ASSETS } from '@/constants/typography';
 import type { NativeViews } from '@/contexts/native-views';
 import type { Runtime } from '@/lib/runtime/runtime';
@@ -15,6 +16,7 @@ import { RootNavigator } from './navigation/root-navigator';
 import { parseNavigationState } from './navigation/saved-state';
 import { Providers } from './providers';
 
+// RootNavigator or FailureScreen hides it.
 void SplashScreen.preventAutoHideAsync();
 
 /** An uncaught rendering error would end the process, and with it a running transfer. */
@@ -42,18 +44,12 @@ interface AppProps {
 export function App({ runtimePromise, nativeViews, initialNavigationState }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialIcons.font });
   const [startup, setStartup] = useState<Startup | { error: unknown }>();
-  // Deferred, so that React splits the first render into short tasks.
-  const isReady = useDeferredValue(startup !== undefined && (areFontsLoaded || fontError !== null));
 
   useEffect(() => {
     loadStartup(runtimePromise).then(setStartup, (error: unknown) => setStartup({ error }));
   }, [runtimePromise]);
 
-  useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
-  }, [isReady]);
-
-  if (!isReady || !startup) return null;
+  if (!startup || !(areFontsLoaded || fontError)) return null;
   // The runtime is created once per JavaScript instance, so another attempt needs a new instance.
   if ('error' in startup) return <FailureScreen error={startup.error} onRetry={() => void reloadAppAsync()} />;
   const { runtime, restoredState } = startup;
@@ -61,7 +57,9 @@ export function App({ runtimePromise, nativeViews, initialNavigationState }: App
     // The restored screen may be the one that failed, so a retry starts on Ask.
     <ErrorBoundary fallbackRender={renderFailure} onError={() => setStartup({ runtime })}>
       <Providers runtime={runtime} nativeViews={nativeViews}>
-        <RootNavigator initialState={restoredState ?? initialNavigationState} />
+        <DeferredMount>
+          <RootNavigator initialState={restoredState ?? initialNavigationState} />
+        </DeferredMount>
       </Providers>
     </ErrorBoundary>
   );

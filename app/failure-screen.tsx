@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,6 +13,9 @@ export function FailureScreen({ error, onRetry }: { error: unknown; onRetry(): v
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const { locale } = new Intl.DateTimeFormat().resolvedOptions();
   const i18n = createI18n(locale);
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
   return (
     <ThemeContext value={theme}>
       <View style={{ flex: 1, backgroundColor: theme.colors.background }}>

@@ -5,6 +5,7 @@ import {
   type InitialState,
   type NavigationState,
 } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AiModelsScreen } from '@/app/ai-models';
@@ -46,7 +47,10 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
       onStateChange={saveState}
-      onReady={lifecycle.startRuntime}
+      onReady={() => {
+        SplashScreen.hide();
+        lifecycle.startRuntime();
+      }}
     >
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
