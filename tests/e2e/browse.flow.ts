@@ -9,6 +9,7 @@ test('a refresh keeps the scroll offset', async ({ page }) => {
   await openApp(page);
   await openDirectory(page, 'Download');
   const row = page.getByRole('button', { name: 'Lab report.pdf', exact: true });
+  await page.getByRole('button', { name: 'Asha CV final.pdf', exact: true }).waitFor();
   await page.getByRole('heading', { name: 'Download' }).hover();
   await page.mouse.wheel(0, 500);
   await row.hover();
@@ -23,6 +24,7 @@ test('going up returns to the scroll offset of the parent', async ({ page }) => 
   await openApp(page);
   await openDirectory(page);
   const row = page.getByRole('button', { name: 'Download', exact: true });
+  await row.waitFor();
   await page.getByRole('heading', { name: 'Phone' }).hover();
   await page.mouse.wheel(0, 200);
   await expect(page.getByRole('radio', { name: 'Phone' })).not.toBeInViewport();
