@@ -33,7 +33,7 @@ async function sendDocument(page: Page, t: Translate): Promise<void> {
   await pressControl(page, t('Back'));
 }
 
-async function tidyDownloads(page: Page, t: Translate): Promise<void> {
+async function organizeDownloads(page: Page, t: Translate): Promise<void> {
   await pressControl(page, t('Browse'), 'tab');
   await pressControl(page, 'Download');
   await longPressFile(page, 'Stromrechnung.pdf');
@@ -88,7 +88,7 @@ for (const language of ['en', 'hi', 'de'] as const) {
   test(`the everyday file journeys, in ${language}`, async ({ page }) => {
     await page.setViewportSize({ width: 390, height: 1800 });
     await openApp(page, ...(language === 'en' ? [] : [language]));
-    for (const runJourney of [sendDocument, tidyDownloads, createZip, extractProtectedArchive]) {
+    for (const runJourney of [sendDocument, organizeDownloads, createZip, extractProtectedArchive]) {
       await test.step(runJourney.name, () => runJourney(page, (text) => translateMessage(text, language)));
     }
   });
