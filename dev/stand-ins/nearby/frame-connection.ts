@@ -47,6 +47,8 @@ export class FrameConnection {
   }
 
   async writeFrame(type: number, payload: Uint8Array): Promise<void> {
+    // A filter that waits for the socket's `close` event would never return once that event has passed.
+    if (this.socket.destroyed) throw new AppError('nearby_link_lost');
     const bytes = await this.filterFrame(encodeFrame(type, payload), this.socket);
     const error = await new Promise((resolve) => this.socket.write(bytes, resolve));
     if (error) throw new AppError('nearby_link_lost');

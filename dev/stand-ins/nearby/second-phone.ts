@@ -78,8 +78,7 @@ export async function startSecondPhone(
       let writtenBytes = 0;
       services.peerSockets.filterFrame = async (frame, socket) => {
         writtenBytes += frame.length;
-        if (writtenBytes > byteCount && !socket.destroyed)
-          await new Promise((resolve) => socket.once('close', resolve));
+        if (writtenBytes > byteCount) await new Promise((resolve) => socket.once('close', resolve));
         return frame;
       };
     },
