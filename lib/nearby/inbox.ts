@@ -53,18 +53,18 @@ export class Inbox {
 
   /** Returns the name in the receiving directory of an accepted top-level node. */
   getSavedName(topNode: TreeNode): string {
-    const savedPath = this.record.savedPaths.get(getFileKey(topNode));
+    const savedPath = this.record.renames.get(getFileKey(topNode))?.targetPath;
     return savedPath ? getBaseName(savedPath) : (this.record.topNames.get(topNode.name) ?? topNode.name);
   }
 
   /** Describes each file below `topNodes` by what earlier attempts left of it, and forgets what is no longer on disk. */
   async describeFiles(topNodes: readonly TreeNode[]): Promise<AcceptedFile[]> {
-    const { savedPaths, verifiedOffsets } = this.record;
+    const { renames, verifiedOffsets } = this.record;
     const files = listFiles(topNodes);
-    const getSavedPath = (file: TreeNode): string => savedPaths.get(getFileKey(file)) ?? '';
+    const renamePaths = [...renames.values()].flatMap(({ sourcePath, targetPath }) => [sourcePath, targetPath]);
     const partialPaths = [...verifiedOffsets.keys()].map((name) => joinPath(this.stagingDirectory, name));
     const disk = { fileWriter: this.services.fileWriter, rootPaths: [] };
-    const stats = await findExistingFiles(disk, [...savedPaths.values(), ...partialPaths]);
+    const stats = await findExistingFiles(disk, [...renamePaths, ...partialPaths]);
     return mapInSlices(files, (file) => {
       const partialName = getPartialFileName(file);
       const verified = verifiedOffsets.get(partialName);
@@ -72,7 +72,10 @@ export class Inbox {
       // When the offer changed between attempts, a partial file of this name can hold another source.
       const canResume = verified?.fileKey === getFileKey(file) && partialBytes >= verified.offsetBytes;
       if (!canResume) verifiedOffsets.delete(partialName);
-      const isSaved = isCopyOf(stats.get(getSavedPath(file)), file);
+      const rename = renames.get(getFileKey(file));
+      // Before the rename, a file at its target is an unrelated one, whatever its size and mtime.
+      const isSaved =
+        rename !== undefined && !stats.has(rename.sourcePath) && isCopyOf(stats.get(rename.targetPath), file);
       return { itemIndex: file.itemIndex, offsetBytes: canResume ? verified.offsetBytes : 0, isSaved };
     });
   }
@@ -124,16 +127,20 @@ export class Inbox {
     );
   }
 
-  /** After a failure: removes the partial files, except those with a verified start when `keepsVerifiedRanges`. */
+  /**
+   * After a failure: removes the partial files, except those with a verified start when `keepsVerifiedRanges`. The
+   * source of a recorded rename always stays, because describeFiles reads its absence as a completed rename.
+   */
   async suspendTransfer(keepsVerifiedRanges: boolean): Promise<void> {
     const { fileSystem, fileWriter } = this.services;
-    const { verifiedOffsets } = this.record;
+    const { renames, verifiedOffsets } = this.record;
     await Promise.allSettled([this.pendingFlush]);
     if (!keepsVerifiedRanges) verifiedOffsets.clear();
-    const partialFiles = (await fileSystem.listDirectory(this.stagingDirectory)).filter(({ name }) =>
-      name.endsWith('.partial'),
+    const renameSources = new Set([...renames.values()].map((rename) => rename.sourcePath));
+    const discardedFiles = (await fileSystem.listDirectory(this.stagingDirectory)).filter(
+      ({ name, path }) => name.endsWith('.partial') && !verifiedOffsets.has(name) && !renameSources.has(path),
     );
-    await fileWriter.deletePaths(partialFiles.filter(({ name }) => !verifiedOffsets.has(name)).map(({ path }) => path));
+    await fileWriter.deletePaths(discardedFiles.map(({ path }) => path));
     await this.saveRecord();
   }
 
@@ -180,7 +187,7 @@ export class Inbox {
       targetPath: this.getTargetPath(file, number),
     }));
     // Recorded first, so that a retry after a crash does not save a second copy.
-    files.forEach((file, index) => this.record.savedPaths.set(getFileKey(file), renames[index].targetPath));
+    files.forEach((file, index) => this.record.renames.set(getFileKey(file), renames[index]));
     await this.saveRecord();
     const errors = await this.services.fileWriter.renamePaths(renames);
     const addedPaths = renames.filter((_rename, index) => !errors[index]).map((rename) => rename.targetPath);

@@ -4,6 +4,7 @@ import { DAY_MS } from '@/constants/limits';
 import { joinPath } from '@/lib/files/paths';
 import type { TreeNode } from '@/lib/files/untrusted-tree';
 import type { Services } from '@/lib/services';
+import type { PathPair } from '@/lib/services/operations/file-writer';
 
 const STAGING_DIRECTORY_NAME = '.almari-receive';
 /** Written in turn, so that a crash during one write leaves the other whole. */
@@ -15,8 +16,8 @@ export interface ReceiveRecord {
   revision: number;
   /** The name chosen in the receiving directory for each offered top-level name. */
   topNames: Map<string, string>;
-  /** By file key: the path to which the file is being, or has been, renamed. */
-  savedPaths: Map<string, string>;
+  /** By file key: the rename that saves the file. It has not happened while its partial file exists. */
+  renames: Map<string, PathPair>;
   /** By partial name: the file that it holds, and the length that is verified and synced. */
   verifiedOffsets: Map<string, { fileKey: string; offsetBytes: number }>;
 }
@@ -28,7 +29,7 @@ function createMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Map<st
 const recordSchema = z.object({
   revision: z.int(),
   topNames: createMapSchema(z.string()),
-  savedPaths: createMapSchema(z.string()),
+  renames: createMapSchema(z.object({ sourcePath: z.string(), targetPath: z.string() })),
   verifiedOffsets: createMapSchema(z.object({ fileKey: z.string(), offsetBytes: z.int().nonnegative() })),
 });
 
@@ -47,7 +48,7 @@ export function getStagingDirectory(rootPath: string, transferId: string): strin
 
 /** Returns the newest whole record. Without one, the record is empty and every file is sent again. */
 export async function readRecord({ fileSystem }: Services, stagingDirectory: string): Promise<ReceiveRecord> {
-  let newest: ReceiveRecord = { revision: 0, topNames: new Map(), savedPaths: new Map(), verifiedOffsets: new Map() };
+  let newest: ReceiveRecord = { revision: 0, topNames: new Map(), renames: new Map(), verifiedOffsets: new Map() };
   for (const name of RECORD_NAMES) {
     const record = await fileSystem
       .readTextFile(joinPath(stagingDirectory, name))
@@ -63,14 +64,14 @@ export async function writeRecord(
   stagingDirectory: string,
   record: ReceiveRecord,
 ): Promise<void> {
-  const { topNames, savedPaths, verifiedOffsets } = record;
+  const { topNames, renames, verifiedOffsets } = record;
   const revision = record.revision + 1;
   await fileSystem.writeTextFile(
     joinPath(stagingDirectory, RECORD_NAMES[revision % RECORD_NAMES.length]),
     JSON.stringify({
       revision,
       topNames: [...topNames],
-      savedPaths: [...savedPaths],
+      renames: [...renames],
       verifiedOffsets: [...verifiedOffsets],
     }),
   );

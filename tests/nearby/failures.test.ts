@@ -20,6 +20,7 @@ import {
 const TWO_FILES = { 'a.txt': 'first', 'Trip/b.txt': 'second' };
 const FIVE_FILES = Object.fromEntries([1, 2, 3, 4, 5].map((number) => [`${number}.txt`, `content ${number}`]));
 const LARGE_FILE = { 'film.mp4': { content: 'start', sizeBytes: RANGE_BYTES + 2 * MIB } };
+const DATED_FILE = { 'a.txt': { content: 'first', modifiedAt: new Date(2026, 0, 1) } };
 const NO_BYTES = Buffer.alloc(0);
 
 /** Writes the first `keptRatio` of the first frame that `isTarget` matches, and then ends the connection. */
@@ -32,6 +33,11 @@ function cutLinkAt(side: Side, isTarget: (frame: Buffer) => boolean, keptRatio =
 
 function cutLinkAfterFirstRange({ sender }: PhonePair): void {
   cutLinkAt(sender, () => countDataBytes(sender.frames) > RANGE_BYTES + MIB);
+}
+
+/** Saves other content under the name, size and mtime of DATED_FILE. */
+function writeUnrelatedFile({ receiver }: PhonePair): void {
+  receiver.writeFiles({ [`${RECEIVED}/a.txt`]: { ...DATED_FILE['a.txt'], content: 'other' } });
 }
 
 function listPartialFiles({ receiver }: PhonePair): string[] {
@@ -146,6 +152,29 @@ describe('after the receiver is killed', () => {
     await retryAfterRestart(pair, await pair.runTransfer());
     expect(pair.readReceived()).toEqual(TWO_FILES);
   });
+
+  test('a retry does not take an unrelated file for one that was about to be renamed', async () => {
+    const pair = await createPhonePair(DATED_FILE);
+    jest.spyOn(pair.receiver.services.fileWriter, 'renamePaths').mockImplementation(async () => {
+      killReceiver(pair);
+      throw new Error('The process has stopped');
+    });
+    const operationId = await pair.runTransfer();
+    writeUnrelatedFile(pair);
+    await retryAfterRestart(pair, operationId);
+    expect(pair.readReceived()).toEqual({ 'a.txt': 'other', 'a (1).txt': 'first' });
+  });
+});
+
+test('a retry does not take an unrelated file for one whose rename failed', async () => {
+  const pair = await createPhonePair(DATED_FILE);
+  jest
+    .spyOn(pair.receiver.services.fileWriter, 'renamePaths')
+    .mockResolvedValueOnce([{ code: 'io_error', parameters: {} }]);
+  const operationId = await pair.runTransfer();
+  writeUnrelatedFile(pair);
+  await pair.retryTransfer(operationId);
+  expect(pair.readReceived()).toEqual({ 'a.txt': 'other', 'a (1).txt': 'first' });
 });
 
 test('starts again when the source changed between attempts', async () => {
