@@ -54,7 +54,7 @@ export function TrashScreen(): ReactElement {
           {
             label: t('deleteForever'),
             variant: 'outlined',
-            onPress: () => void actions.deleteItems(getSelectedItems(), t('deleteTitle')),
+            onPress: () => actions.deleteItems(getSelectedItems(), t('deleteTitle')),
           },
           { label: t('restore'), onPress: () => void actions.restoreItems(getSelectedItems()) },
         ]}

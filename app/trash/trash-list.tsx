@@ -46,7 +46,7 @@ function SummaryCard({ listing: { items, sizeBytes }, selection, actions }: Tras
           icon="delete-forever"
           isDisabled={selection.isActive}
           variant="outlined"
-          onPress={() => void actions.deleteItems(items, t('emptyTrashTitle'))}
+          onPress={() => actions.deleteItems(items, t('emptyTrashTitle'))}
         />
       </Card>
       <NotificationNotice text={t('remindersOff')} />

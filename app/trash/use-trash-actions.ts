@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunOperation } from '@/components/operations/use-run-operation';
 import { usePrompts } from '@/components/ui/prompts';
+import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
+import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import { sumBy } from '@/lib/collections';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
@@ -10,8 +12,8 @@ import type { TrashItem } from '@/lib/trash/trash-item';
 
 export interface TrashActions {
   restoreItems(items: readonly TrashItem[]): Promise<void>;
-  /** Asks first, under `title`. */
-  deleteItems(items: readonly TrashItem[], title: string): Promise<void>;
+  /** Asks first, under `title`. Items that are being restored are left out. */
+  deleteItems(items: readonly TrashItem[], title: string): void;
   showItemMenu(item: TrashItem): Promise<void>;
 }
 
@@ -19,14 +21,16 @@ export function useTrashActions(): TrashActions {
   const { t } = useTranslation('trash');
   const { formatBytes, formatDateTime, formatDirectory } = useFormatters();
   const { chooseOption, requestConfirmation } = usePrompts();
+  const { trash } = useRuntime();
+  const runAction = useRunAction();
   const runOperation = useRunOperation();
   const volumes = useVolumes();
 
   async function restoreItems(items: readonly TrashItem[]): Promise<void> {
-    await runOperation({ kind: 'restore', items });
+    await trash.reserveItems(items, () => runOperation({ kind: 'restore', items }));
   }
 
-  async function deleteItems(items: readonly TrashItem[], title: string): Promise<void> {
+  async function confirmDeletion(items: readonly TrashItem[], title: string): Promise<void> {
     const count = sumBy(items, (item) => item.fileCount);
     const message = t('deleteMessage', { count, size: formatBytes(sumBy(items, (item) => item.sizeBytes)) });
     if (await requestConfirmation({ title, message, confirmLabel: t('deleteForever'), isDestructive: true })) {
@@ -35,6 +39,10 @@ export function useTrashActions(): TrashActions {
         { skipsConfirmation: true },
       );
     }
+  }
+
+  function deleteItems(items: readonly TrashItem[], title: string): void {
+    runAction(async () => confirmDeletion(await trash.selectDeletableItems(items), title));
   }
 
   async function showItemMenu(item: TrashItem): Promise<void> {
@@ -49,7 +57,7 @@ export function useTrashActions(): TrashActions {
       ],
     });
     if (command === 'restore') await restoreItems([item]);
-    if (command === 'delete') await deleteItems([item], t('deleteTitle'));
+    if (command === 'delete') deleteItems([item], t('deleteTitle'));
   }
 
   return { restoreItems, deleteItems, showItemMenu };

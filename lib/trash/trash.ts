@@ -2,10 +2,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DAY_MS } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
 import type { FileOperation } from '@/lib/operations/operation';
 import type { OperationEngine } from '@/lib/operations/operation-engine';
 import { PathSet } from '@/lib/operations/path-set';
 import type { CoreRuntime } from '@/lib/runtime/core-runtime';
+import { collectInSlices, filterInSlices } from '@/lib/time-slices';
 import { subscribeToMounts } from '@/lib/volumes/subscribe-to-mounts';
 import { isVolumeReadable, type Volume } from '@/lib/volumes/volume';
 
@@ -26,7 +28,11 @@ export interface Trash {
   listItems(operationId?: string): Promise<TrashItem[]>;
   /** Counts the items on `volume`, or on all mounted volumes. */
   getSummary(volume?: Volume): Promise<TrashSummary>;
-  /** Deletes `items` permanently. */
+  /** Protects `items` from deletion until `restore` settles: the engine knows of a restore only once it is planned. */
+  reserveItems<Result>(items: readonly TrashItem[], restore: () => Promise<Result>): Promise<Result>;
+  /** Returns `items` without the reserved ones. Rejects with `items_restoring` when that leaves none. */
+  selectDeletableItems(items: readonly TrashItem[]): Promise<TrashItem[]>;
+  /** Deletes the deletable ones of `items` permanently. */
   deleteItems(items: readonly TrashItem[]): Promise<FileOperation>;
   /** Matches the records to the trash directories, then deletes the expired items. One that fails stays for the next run. */
   purgeExpiredItems(): Promise<void>;
@@ -40,6 +46,7 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
   const { services, lifecycle, database, storageMonitor, operationEngine } = dependencies;
   const store = createStore(() => ({ revision: 0 }));
   const purgeMutex = new Mutex();
+  const reservations = new Set<{ items: readonly TrashItem[] }>();
   let purgedAt = Date.now();
 
   function markChanged(): void {
@@ -50,7 +57,27 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     return storageMonitor.store.getState().volumes.filter(isVolumeReadable);
   }
 
-  function deleteItems(items: readonly TrashItem[]): Promise<FileOperation> {
+  function reserveItems<Result>(items: readonly TrashItem[], restore: () => Promise<Result>): Promise<Result> {
+    const reservation = { items };
+    reservations.add(reservation);
+    return restore().finally(() => reservations.delete(reservation));
+  }
+
+  async function excludeReservedItems(items: readonly TrashItem[]): Promise<TrashItem[]> {
+    const reservedIds = await collectInSlices(
+      [...reservations].flatMap((reservation) => reservation.items),
+      (item) => item.id,
+    );
+    return filterInSlices(items, (item) => !reservedIds.has(item.id));
+  }
+
+  async function selectDeletableItems(items: readonly TrashItem[]): Promise<TrashItem[]> {
+    const deletableItems = await excludeReservedItems(items);
+    if (deletableItems.length === 0) throw new AppError('items_restoring');
+    return deletableItems;
+  }
+
+  function runDeletion(items: readonly TrashItem[]): Promise<FileOperation> {
     return operationEngine.runOperation({ kind: 'delete', sourcePaths: items.map((item) => item.trashPath) });
   }
 
@@ -66,9 +93,10 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     // One failing drive must not stop the purge of the others.
     const results = await Promise.allSettled(getVolumes().map(reconcileVolume));
     const rootPaths = getRootPaths(getVolumes().filter((volume) => !volume.readOnly));
-    const expiredItems = await excludeRestoringItems(operationEngine, await findExpiredItems(dependencies, rootPaths));
+    const unreservedItems = await excludeReservedItems(await findExpiredItems(dependencies, rootPaths));
+    const expiredItems = await excludeRestoringItems(operationEngine, unreservedItems);
     markChanged();
-    if (expiredItems.length > 0) await operationEngine.dismissOperation((await deleteItems(expiredItems)).id);
+    if (expiredItems.length > 0) await operationEngine.dismissOperation((await runDeletion(expiredItems)).id);
     await remindOfExpiry(dependencies, getRootPaths(getVolumes()));
     for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
@@ -96,7 +124,9 @@ export function createTrash(dependencies: CoreRuntime & { operationEngine: Opera
     listItems: (operationId) => listTrashItems(database, { operationId, rootPaths: getRootPaths(getVolumes()) }),
     getSummary: (volume) =>
       summarizeTrashItems(database, { rootPaths: getRootPaths(volume ? [volume] : getVolumes()) }),
-    deleteItems,
+    reserveItems,
+    selectDeletableItems,
+    deleteItems: async (items) => runDeletion(await selectDeletableItems(items)),
     purgeExpiredItems: purgeExclusively,
   };
 }

@@ -56,4 +56,10 @@ export const OPERATIONS_ERRORS = {
     de: 'Das lässt sich nicht mehr rückgängig machen.',
     fr: 'Il n’est plus possible d’annuler.',
   },
+  items_restoring: {
+    en: 'These files are being restored, so they were not deleted.',
+    hi: 'ये फ़ाइलें वापस लाई जा रही हैं, इसलिए मिटाई नहीं गईं।',
+    de: 'Diese Dateien werden gerade wiederhergestellt und wurden daher nicht gelöscht.',
+    fr: 'Ces fichiers sont en cours de restauration et n’ont donc pas été supprimés.',
+  },
 } as const satisfies Catalog;
