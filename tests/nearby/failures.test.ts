@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import fs from 'node:fs';
 
 import { DAY_MS, MIB } from '@/constants/limits';
@@ -33,6 +32,18 @@ function cutLinkAt(side: Side, isTarget: (frame: Buffer) => boolean, keptRatio =
 
 function cutLinkAfterFirstRange({ sender }: PhonePair): void {
   cutLinkAt(sender, () => countDataBytes(sender.frames) > RANGE_BYTES + MIB);
+}
+
+/** Resolves to the sender's operation id once part of the second range has arrived. The rest is never written. */
+async function stallDuringSecondRange({ sender, receiver, startSending }: PhonePair): Promise<string> {
+  sender.interceptFrames(async (frame, socket) => {
+    const isStalled = frame[0] === DATA_FRAME && countDataBytes(sender.frames) > RANGE_BYTES + MIB;
+    if (isStalled) await new Promise((resolve) => socket.once('close', resolve));
+    return frame;
+  });
+  const operationId = await startSending();
+  await waitUntil(() => (receiver.getSession()?.doneBytes ?? 0) > RANGE_BYTES);
+  return operationId;
 }
 
 /** Saves other content under the name, size and mtime of DATED_FILE. */
@@ -119,12 +130,20 @@ describe('after the receiver is killed', () => {
     await pair.retryTransfer(operationId);
   }
 
+  function findRecordWithOffset({ receiver }: PhonePair): string | undefined {
+    return receiver
+      .listFiles(STAGING)
+      .map((path) => `${STAGING}/${path}`)
+      .find((path) => path.endsWith('.json') && receiver.readText(path).includes('offsetBytes'));
+  }
+
   async function killDuringSecondRange(pair: PhonePair): Promise<string> {
-    pair.receiver.interceptFrames((frame) => {
-      if ((pair.receiver.getSession()?.doneBytes ?? 0) > RANGE_BYTES + MIB) killReceiver(pair);
-      return frame;
-    });
-    return pair.runTransfer();
+    const operationId = await stallDuringSecondRange(pair);
+    // The first range is flushed and recorded while the second one arrives.
+    await waitUntil(() => findRecordWithOffset(pair));
+    killReceiver(pair);
+    await pair.waitForEnd(operationId);
+    return operationId;
   }
 
   test('a retry resumes a large file from its verified offset', async () => {
@@ -137,11 +156,7 @@ describe('after the receiver is killed', () => {
   test('a retry falls back on the previous record when the last one is torn', async () => {
     const pair = await createPhonePair({ 'a.txt': 'first', ...LARGE_FILE });
     const operationId = await killDuringSecondRange(pair);
-    const recordPaths = pair.receiver.listFiles(STAGING).map((path) => `${STAGING}/${path}`);
-    const lastPath = recordPaths.find(
-      (path) => path.endsWith('.json') && /offsetBytes/.test(pair.receiver.readText(path)),
-    );
-    fs.truncateSync(pair.receiver.storage.resolveHostPath(lastPath as string), 10);
+    fs.truncateSync(pair.receiver.storage.resolveHostPath(findRecordWithOffset(pair) as string), 10);
     await retryAfterRestart(pair, operationId);
     expect(pair.receiver.listFiles(RECEIVED)).toEqual(['a.txt', 'film.mp4']);
   });
@@ -259,12 +274,7 @@ test.each([
   ['receiver', ['nearby_peer_cancelled', 'cancelled']],
 ] as const)('leaves no partial file when the %s cancels during a file', async (role, expectedOutcomes) => {
   const pair = await createPhonePair(LARGE_FILE);
-  pair.sender.interceptFrames(async (frame, socket) => {
-    if (frame[0] === DATA_FRAME && countDataBytes(pair.sender.frames) > RANGE_BYTES + MIB) await once(socket, 'close');
-    return frame;
-  });
-  const operationId = await pair.startSending();
-  await waitUntil(() => (pair.receiver.getSession()?.doneBytes ?? 0) > RANGE_BYTES);
+  const operationId = await stallDuringSecondRange(pair);
   pair[role].runtime.operationEngine.cancelOperation(pair[role].getSession()?.operationId ?? '');
   await pair.waitForEnd(operationId);
   expect(getOutcomes(pair)).toEqual(expectedOutcomes);

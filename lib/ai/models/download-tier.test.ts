@@ -100,9 +100,10 @@ test.each([403, 404, 503])('status %d fails the download and keeps the partial f
 });
 
 test('a stalled server fails the download and keeps the partial file', async () => {
-  const { phone, server, installBasic } = await startDownloadPhone();
-  phone.services.modelSource.stallTimeoutMs = 1000;
-  server.respond = sendHalfAndStall;
+  const { phone, server, installBasic, partialPath } = await startDownloadPhone();
+  phone.writeFiles({ [partialPath]: { content: MODEL_BYTES.subarray(0, HALF_BYTE_COUNT) } });
+  phone.services.modelSource.stallTimeoutMs = 50;
+  server.respond = (response) => response.writeHead(206).flushHeaders();
 
   expect(await installBasic()).toMatchObject({
     state: 'failed',
