@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { AccessGate } from '@/components/access-gate';
 import { useFileActions } from '@/components/files/use-file-actions';
@@ -9,6 +8,7 @@ import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Padded, Screen } from '@/components/ui/screen';
 import { useRuntime } from '@/contexts/runtime';
+import { useHasCompactHeight } from '@/hooks/use-compact-height';
 import { useFileInfo } from '@/hooks/use-file-previews';
 import { useStackNavigation, type StackScreenProps } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
@@ -20,9 +20,6 @@ import { findVolumeOfPath } from '@/lib/volumes/volume';
 import { FileContent } from './file-content';
 import { MediaGallery } from './media-gallery';
 import { PreviewFooter } from './preview-footer';
-
-/** In a lower window, such as a phone in landscape, the file gets the footer's room. The menu has the same actions. */
-const MIN_WINDOW_HEIGHT_FOR_FOOTER = 480;
 
 interface PreviewProps {
   sequence: PreviewSequence;
@@ -38,7 +35,8 @@ function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   const { data: file } = useFileInfo(path);
   // A file from the media picker is a copy in the app's cache, on no volume. It has no menu.
   const volume = findVolumeOfPath(useVolumes(), path);
-  const hasFooter = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_FOOTER || !volume;
+  // In a short window the file gets the footer's room. The menu has the same actions.
+  const hasFooter = !useHasCompactHeight() || !volume;
   const isMedia = ['image', 'video'].includes(getPreviewKind(name));
   const menuButton = file && volume && (
     <IconButton icon="more-vert" label={t('moreActionsFor', { name })} onPress={() => showFileMenu(file)} />
@@ -56,7 +54,7 @@ function Preview({ sequence, onIndexChange }: PreviewProps): ReactElement {
   return (
     <Screen
       header={<Header title={name} isFileName controls={menuButton} />}
-      footer={file === null ? backButton : hasFooter && <PreviewFooter file={file} volume={volume} />}
+      footer={file === null ? backButton : hasFooter && <PreviewFooter path={path} file={file} volume={volume} />}
     >
       {volume ? <AccessGate>{content}</AccessGate> : content}
     </Screen>

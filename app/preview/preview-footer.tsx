@@ -9,27 +9,40 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
+import { useRuntime } from '@/contexts/runtime';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
+import { useRunAction } from '@/hooks/use-run-action';
 import type { FileCommand } from '@/lib/browse/file-commands';
+import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import type { Volume } from '@/lib/volumes/volume';
 
 interface PreviewFooterProps {
+  path: string;
   /** `undefined` while it is being read, so that the footer keeps its height during a swipe. */
   file: FileInfo | undefined;
   /** The volume of the file, or `undefined` for a picked copy, which can only be shared. */
   volume: Volume | undefined;
 }
 
-export function PreviewFooter({ file, volume }: PreviewFooterProps): ReactElement {
+export function PreviewFooter({ path, file, volume }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation('fileActions');
   const styles = useStyles();
   const { formatBytes, formatDateTime } = useFormatters();
   const formatParentName = useFormatParentName();
   const { runCommand } = useFileActions();
-  const runOnFile = (command: FileCommand): void => file && runCommand(command, [file]);
+  const { fileSystem } = useRuntime().services;
+  const runAction = useRunAction();
   const facts = file ? [formatBytes(file.sizeBytes), volume && formatDateTime(file.modifiedAt)] : ['\u00a0'];
+
+  function runOnFile(command: FileCommand): void {
+    runAction(async () => {
+      const currentFile = file ?? (await fileSystem.getFileInfo(path));
+      if (!currentFile) throw new AppError('not_found', { path });
+      runCommand(command, [currentFile]);
+    });
+  }
 
   return (
     <Column gap="sm" style={styles.footer}>

@@ -138,6 +138,21 @@ test('a renamed file stays on screen under its new name', async () => {
   expect(await screen.findByText('Buy milk')).toBeOnTheScreen();
 });
 
+test('Share works while the file is still being read', async () => {
+  const phone = await createTestPhone({ [NOTES]: 'Buy milk' });
+  const runtime = await phone.startTestRuntime();
+  const { fileSystem, fileIntents } = phone.services;
+  const startIntent = jest.spyOn(fileIntents, 'startIntent').mockResolvedValue();
+  const getFileInfo = jest.spyOn(fileSystem, 'getFileInfo').mockReturnValue(new Promise(() => undefined));
+  await renderApp(phone, { name: 'Preview', params: { path: NOTES } }, runtime);
+  await waitFor(() => expect(getFileInfo).toHaveBeenCalledWith(NOTES));
+  getFileInfo.mockRestore();
+
+  await pressControl('Share');
+
+  await waitFor(() => expect(startIntent).toHaveBeenCalledWith(expect.objectContaining({ paths: [NOTES] })));
+});
+
 test('trashing the only file closes Preview', async () => {
   await openPreview(NOTES, 'Buy milk');
   await pressControl('Trash');
