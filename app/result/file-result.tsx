@@ -6,7 +6,6 @@ import { AccessGate } from '@/components/access-gate';
 import { ContentSearchNotice } from '@/components/ai/content-search-notice';
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
-import { useComposer } from '@/components/ask/use-composer';
 import { FileList } from '@/components/files/file-list';
 import { SelectionHeader } from '@/components/files/selection-header';
 import { SelectionToolbar } from '@/components/files/selection-toolbar';
@@ -40,6 +39,7 @@ import { RequestBox } from './request-box';
 import { ResultNotices } from './result-notices';
 import { ResultTotals } from './result-totals';
 import { useRequestedAction } from './use-requested-action';
+import { useResultComposer } from './use-result-composer';
 
 /** Keeps the history entry of `query` up to date with the number of files that it finds. */
 function useRecordFileCount(query: Query, fileCount: number | undefined): void {
@@ -66,7 +66,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   );
   const listKey = JSON.stringify(filters);
   const selection = useFileSelection(files, { loadAllFiles: listAllFiles, listKey });
-  const { composerProps, editRequest } = useComposer({ filters, sortOrder });
+  const { composerProps, editRequest } = useResultComposer(query, { filters, sortOrder });
   const { directories, missingDirectoryName } = useMatchingDirectories(filters);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ModelParsedNotice } from '@/components/ai/model-parsed-notice';
 import { Composer } from '@/components/ask/composer';
-import { useComposer } from '@/components/ask/use-composer';
 import { useFormatIntent } from '@/components/requests/use-format-intent';
 import { Header } from '@/components/ui/header';
 import { Screen, ScrollContent } from '@/components/ui/screen';
@@ -11,6 +10,7 @@ import type { Query } from '@/lib/history/query';
 
 import { ReportButton } from './report-button';
 import { RequestBox } from './request-box';
+import { useResultComposer } from './use-result-composer';
 
 /** What a reply shows of its request, and so what a report has to keep. */
 const REPORTED_FIELDS = [
@@ -33,7 +33,7 @@ interface ReplyResultProps {
 /** The frame of a reply that is not a list of files. */
 export function ReplyResult({ query, isAiReply, children }: ReplyResultProps): ReactElement {
   const { t } = useTranslation('result');
-  const { composerProps, editRequest } = useComposer();
+  const { composerProps, editRequest } = useResultComposer(query);
   const title = useFormatIntent()(query.intent);
   const replyText = [title, ...REPORTED_FIELDS.map((field) => query.intent[field])].filter(Boolean).join(' · ');
   return (

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
+import { RESULT_MESSAGES } from '@/data/translations/result';
 import { listReports } from '@/lib/history/reported-replies';
 import { pressControl, renderApp } from '@/tests/utilities/render-app';
 import { submitRequest } from '@/tests/utilities/submit-request';
@@ -44,6 +45,34 @@ test('adding a filter narrows the result', async () => {
 test('no match names the filter to drop', async () => {
   await askOnTestPhone('large pdfs in Downloads');
   expect(await screen.findByText('1 file matches all filters but one: Over 50 MB')).toBeOnTheScreen();
+});
+
+describe('Back with a half-typed follow-up', () => {
+  async function pressBackWhileTyping(): Promise<void> {
+    await askOnTestPhone('videos');
+    await findTotal('2 files');
+    fireEvent.changeText(screen.getByPlaceholderText(RESULT_MESSAGES.followUpPlaceholder.en), 'only the lar');
+    await pressControl('Back');
+  }
+
+  test('keeps the text on Cancel', async () => {
+    await pressBackWhileTyping();
+    await pressControl('Cancel');
+    expect(await screen.findByDisplayValue('only the lar')).toBeOnTheScreen();
+  });
+
+  test('leaves on Discard', async () => {
+    await pressBackWhileTyping();
+    await pressControl('Discard');
+    expect(await screen.findByRole('tab', { name: 'Ask' })).toBeOnTheScreen();
+  });
+});
+
+test('Back does not ask about a request that was opened for editing and not changed', async () => {
+  await askOnTestPhone('videos');
+  await pressControl(/^Edit/);
+  await pressControl('Back');
+  expect(await screen.findByRole('tab', { name: 'Ask' })).toBeOnTheScreen();
 });
 
 test('a follow-up refines the result on screen', async () => {
