@@ -10,7 +10,7 @@ export const CLEAN_MESSAGES = {
   exclusions: { en: 'Excluded folders', hi: 'छोड़े गए फ़ोल्डर', de: 'Ausgenommene Ordner', fr: 'Dossiers exclus' },
   segment_app: { en: 'Installers', hi: 'इंस्टॉलर', de: 'APKs', fr: 'APK' },
   segment_installedApps: { en: 'Apps', hi: 'ऐप', de: 'Apps', fr: 'Applis' },
-  segment_other: { en: 'System, other', hi: 'सिस्टम, अन्य', de: 'Sonstiges', fr: 'Système, autres' },
+  segment_other: { en: 'Other', hi: 'अन्य', de: 'Sonstiges', fr: 'Autres' },
   ofTotalUsed: {
     en: 'of {{total}} used',
     hi: 'इस्तेमाल हुआ, कुल {{total}}',

@@ -38,7 +38,7 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
   if (type === 'other') {
     return (
-      <View accessible style={[styles.entry, styles.fullRow]}>
+      <View accessible style={styles.entry}>
         {content}
       </View>
     );
@@ -59,7 +59,6 @@ function LegendEntry({ volume, segment }: { volume: Volume; segment: StorageSegm
   );
 }
 
-/** Two columns. The last entry, `other`, sums up the rest and takes a whole row. */
 function Legend({ volume, segments }: { volume: Volume; segments: StorageSegment[] }): ReactElement {
   const styles = useStyles();
   return (
@@ -100,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: LEGEND_ROW_HEIGHT,
     paddingHorizontal: LEGEND_PADDING,
   },
-  fullRow: { width: '100%' },
   swatch: { width: 12, height: 12, borderWidth: BORDER_WIDTH.control, borderColor: colors.onSurface, borderRadius: 2 },
   texts: { columnGap: SPACING.xs, paddingVertical: 2 },
 }));
