@@ -16,7 +16,7 @@ import type { FileType } from '@/lib/files/file-types';
 import { FavouritesPane } from './favourites-pane';
 import { RecentPane } from './recent-pane';
 import { ResultsPane, type SearchRequest } from './results-pane';
-import { SearchField, TypeChips } from './search-controls';
+import { SearchControls } from './search-controls';
 import { SearchTabs, type SearchTabName } from './search-tabs';
 
 const NEWEST_FIRST: SortOrder = { sortBy: 'date', sortDesc: true };
@@ -78,8 +78,7 @@ export function SearchScreen(): ReactElement {
   return (
     <SelectableTabScreen selection={selection}>
       <AccessGate>
-        <SearchField text={text} onChange={setText} />
-        <TypeChips types={types} onChange={setTypes} />
+        <SearchControls text={text} types={types} onChangeText={setText} onChangeTypes={setTypes} />
         {isSearching ? (
           <ResultsPane
             request={loadedRequest}

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { useHasCompactHeight } from '@/hooks/use-compact-height';
 import { useFileTotals, type FileSearchResult } from '@/hooks/use-file-search';
 import { useFormatters } from '@/hooks/use-locale';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -47,12 +48,14 @@ interface RecentPaneProps {
 export function RecentPane({ result, selection, onFindPdfs }: RecentPaneProps): ReactElement {
   const { t } = useTranslation('search');
   const navigation = useStackNavigation();
+  // The PDF chip does the same as the card, without taking the height of a row.
+  const hasCompactHeight = useHasCompactHeight();
   return (
     <MatchList
       result={result}
       selection={selection}
       hasDateSections
-      header={<PdfFinderCard onPress={onFindPdfs} />}
+      header={hasCompactHeight ? undefined : <PdfFinderCard onPress={onFindPdfs} />}
       empty={
         <EmptyState
           icon="schedule"

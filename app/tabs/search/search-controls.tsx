@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { FILE_APPEARANCES } from '@/components/files/file-appearance';
 import { Chip } from '@/components/ui/chip';
@@ -11,11 +11,36 @@ import { BareTextInput } from '@/components/ui/text-field';
 import { MAX_REQUEST_LENGTH } from '@/constants/limits';
 import { BORDER_WIDTH, getHardShadow, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
+import { useHasCompactHeight } from '@/hooks/use-compact-height';
 import type { FileType } from '@/lib/files/file-types';
 
 const CHIP_TYPES: FileType[] = ['pdf', 'image', 'video', 'audio', 'document', 'archive', 'app'];
+const MIN_FIELD_WIDTH = 220;
 
-export function SearchField({ text, onChange }: { text: string; onChange(text: string): void }): ReactElement {
+interface SearchControlsProps {
+  text: string;
+  types: FileType[];
+  onChangeText(text: string): void;
+  onChangeTypes(types: FileType[]): void;
+}
+
+/** In a short window the field and the chips share a row, which leaves the height to the list. */
+export function SearchControls({ text, types, onChangeText, onChangeTypes }: SearchControlsProps): ReactElement {
+  const styles = useStyles();
+  const isRow = useHasCompactHeight();
+  return (
+    <View style={isRow && styles.row}>
+      <View style={isRow ? styles.fieldInRow : styles.fieldInColumn}>
+        <SearchField text={text} onChange={onChangeText} />
+      </View>
+      <View style={isRow && styles.chipsInRow}>
+        <TypeChips types={types} onChange={onChangeTypes} />
+      </View>
+    </View>
+  );
+}
+
+function SearchField({ text, onChange }: { text: string; onChange(text: string): void }): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
   return (
@@ -36,7 +61,7 @@ export function SearchField({ text, onChange }: { text: string; onChange(text: s
   );
 }
 
-export function TypeChips({ types, onChange }: { types: FileType[]; onChange(types: FileType[]): void }): ReactElement {
+function TypeChips({ types, onChange }: { types: FileType[]; onChange(types: FileType[]): void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -44,7 +69,6 @@ export function TypeChips({ types, onChange }: { types: FileType[]; onChange(typ
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.chipScroller}
       contentContainerStyle={styles.chips}
     >
       {CHIP_TYPES.map((type) => (
@@ -61,10 +85,11 @@ export function TypeChips({ types, onChange }: { types: FileType[]; onChange(typ
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fieldInColumn: { padding: SPACING.md, paddingBottom: SPACING.sm },
+  fieldInRow: { flex: 1, minWidth: MIN_FIELD_WIDTH, paddingLeft: SPACING.md, paddingVertical: SPACING.sm },
+  chipsInRow: { flex: 1 },
   field: {
-    marginHorizontal: SPACING.md,
-    marginTop: SPACING.md,
-    marginBottom: SPACING.sm,
     paddingLeft: SPACING.ms,
     borderWidth: BORDER_WIDTH.card,
     borderColor: colors.outline,
@@ -72,6 +97,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: getHardShadow(colors.outline),
   },
-  chipScroller: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));
