@@ -1,6 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
@@ -18,16 +20,19 @@ export function FailureScreen({ error, onRetry }: { error: unknown; onRetry(): v
   }, []);
   return (
     <ThemeContext value={theme}>
-      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-        <EmptyState
-          icon="inventory-2"
-          accent="orange"
-          cornerIcon="priority-high"
-          title={i18n.t('errorTitle')}
-          message={`${createFormatters(i18n, locale).formatError(error)} ${i18n.t('filesAreSafe')}`}
-          action={{ label: i18n.t('retry'), onPress: onRetry }}
-        />
-      </View>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+          <EmptyState
+            icon="inventory-2"
+            accent="orange"
+            cornerIcon="priority-high"
+            title={i18n.t('errorTitle')}
+            message={`${createFormatters(i18n, locale).formatError(error)} ${i18n.t('filesAreSafe')}`}
+            action={{ label: i18n.t('retry'), onPress: onRetry }}
+          />
+        </SafeAreaView>
+      </SafeAreaProvider>
     </ThemeContext>
   );
 }
