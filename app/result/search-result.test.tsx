@@ -55,9 +55,9 @@ describe('Back with a half-typed follow-up', () => {
     await pressControl('Back');
   }
 
-  test('keeps the text on Cancel', async () => {
+  test('keeps the text on Keep typing', async () => {
     await pressBackWhileTyping();
-    await pressControl('Cancel');
+    await pressControl('Keep typing');
     expect(await screen.findByDisplayValue('only the lar')).toBeOnTheScreen();
   });
 

@@ -9,7 +9,12 @@ function useConfirmDiscard(): (discardText: () => void) => Promise<void> {
   const { t } = useTranslation('fileActions');
   const { requestConfirmation } = usePrompts();
   return async (discardText) => {
-    const confirmation = { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: t('discard') };
+    const confirmation = {
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepTyping'),
+    };
     if (await requestConfirmation(confirmation)) discardText();
   };
 }

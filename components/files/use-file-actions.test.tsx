@@ -96,7 +96,7 @@ test('Back keeps a typed name unless the user agrees to discard it', async () =>
   await enterName('Bills');
   await pressBackInSheet();
   await screen.findByText('Discard what you typed?');
-  await pressTopControl('Cancel');
+  await pressTopControl('Keep typing');
   expect(screen.getByDisplayValue('Bills')).toBeOnTheScreen();
 });
 

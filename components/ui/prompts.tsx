@@ -31,6 +31,8 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel". */
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -69,7 +71,8 @@ export function usePrompts(): Prompts {
     ));
   }
 
-  async function requestConfirmation({ title, message, confirmLabel, isDestructive }: Confirmation): Promise<boolean> {
+  async function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+    const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
     const isConfirmed = await openSheet<boolean>((closeSheet) => (
       <Sheet
         title={title}
@@ -78,7 +81,7 @@ export function usePrompts(): Prompts {
         footer={
           <ButtonRow
             buttons={[
-              { label: t('cancel'), variant: 'outlined', onPress: () => closeSheet(false) },
+              { label: cancelLabel ?? t('cancel'), variant: 'outlined', onPress: () => closeSheet(false) },
               { label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', onPress: () => closeSheet(true) },
             ]}
           />

@@ -210,4 +210,5 @@ export const FILE_ACTIONS_MESSAGES = {
     fr: 'Vos fichiers restent tels quels.',
   },
   discard: { en: 'Discard', hi: 'छोड़ दें', de: 'Verwerfen', fr: 'Abandonner' },
+  keepTyping: { en: 'Keep typing', hi: 'लिखते रहें', de: 'Weitertippen', fr: 'Continuer à écrire' },
 } as const satisfies Catalog;
