@@ -2,8 +2,9 @@ import { SD_ROOT, USB_ROOT } from '@/dev/stand-ins/storage/simulated-storage';
 import { chooseFileCommand, longPressFile, openDirectory } from '@/tests/e2e/file-lists';
 import { callPhone, openApp, pressControl, test } from '@/tests/e2e/preview-page';
 
-import { captureSheet } from './capture-state';
+import { captureSheet, captureState } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
+import { rotateViewport, subtractKeyboard } from './variants';
 
 test('browse', async ({ page }) => {
   await openApp(page);
@@ -27,6 +28,14 @@ test('browse', async ({ page }) => {
   await pressControl(page, 'New folder');
   await page.getByRole('textbox', { name: 'Name' }).fill('Bills: 2027');
   await captureWhenShown(page, 'browse-new-folder', 'cannot contain');
+  await captureState(page, 'browse-new-folder-keyboard', { getViewport: subtractKeyboard });
+  await captureSheet(page, 'discard-text', {
+    async open(translate) {
+      await page.keyboard.press('Escape');
+      await page.getByRole('button', { name: translate('Discard') }).waitFor();
+    },
+    close: (translate) => pressControl(page, translate('Keep typing')),
+  });
 });
 
 test('browse menus', async ({ page }) => {
@@ -83,12 +92,14 @@ test('search', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Search', 'tab');
   await captureWhenShown(page, 'search-recent', 'Electricity bill Dec.pdf');
+  await captureState(page, 'search-recent-landscape', { getViewport: rotateViewport });
   await pressControl(page, 'Favourites', 'tab');
   await captureWhenShown(page, 'search-no-favourites', 'No favourites yet');
   const field = page.getByRole('textbox', { name: 'Search your files' });
   await field.fill('goa');
   await page.getByRole('button', { name: 'Sort by' }).waitFor();
   await captureWhenShown(page, 'search-results', 'Goa packing list.txt');
+  await captureState(page, 'search-results-landscape', { getViewport: rotateViewport });
   await pressControl(page, 'PDF', 'checkbox');
   await field.fill('zebra');
   await captureWhenShown(page, 'search-no-match', 'No match');

@@ -9,6 +9,8 @@ const THUMBNAIL_TIMEOUT_MS = 1000;
 export interface CaptureOptions {
   /** Names and requests on screen that read like an interface message, and may stay English or be cut off. */
   userTexts?: string[];
+  /** Replaces the window of each variant. The page keeps the last one. */
+  getViewport?(viewport: Variant['viewport']): Variant['viewport'];
 }
 
 /** Returns a pattern for the interface message `englishText` in the current language. */
@@ -16,9 +18,13 @@ export type Translate = (englishText: string) => RegExp;
 
 interface SheetOptions extends CaptureOptions {
   /** Opens the sheet or snackbar, and waits until it is shown. */
-  open(translate: Translate): Promise<unknown>;
+  open(translate: Translate, variant: Variant): Promise<unknown>;
   /** Returns to the state from which `open` starts. The default presses Escape, which dismisses a sheet. */
   close?(translate: Translate): Promise<unknown>;
+}
+
+function listVariants({ getViewport = (viewport) => viewport }: CaptureOptions): Variant[] {
+  return VARIANTS.map((variant) => ({ ...variant, viewport: getViewport(variant.viewport) }));
 }
 
 /** The page is idle once deferred rows have mounted. FlashList then measures in one frame and positions in the next. */
@@ -57,7 +63,7 @@ async function captureVariant(page: Page, name: string, variant: Variant, option
 export async function captureState(page: Page, name: string, options: CaptureOptions = {}): Promise<void> {
   await waitForThumbnails(page);
   const snackbarStyle = await page.addStyleTag({ content: '[data-testid=snackbar] { display: none }' });
-  for (const variant of VARIANTS) {
+  for (const variant of listVariants(options)) {
     await applyVariant(page, variant);
     await captureVariant(page, name, variant, options);
   }
@@ -70,12 +76,13 @@ export async function captureState(page: Page, name: string, options: CaptureOpt
  */
 export async function captureSheet(page: Page, name: string, options: SheetOptions): Promise<void> {
   const { open, close = () => page.keyboard.press('Escape') } = options;
-  for (const variant of VARIANTS) {
+  const variants = listVariants(options);
+  for (const variant of variants) {
     const translate: Translate = (englishText) => translateMessage(englishText, variant.language);
     await applyVariant(page, variant);
-    await open(translate);
+    await open(translate, variant);
     await waitForThumbnails(page);
     await captureVariant(page, name, variant, options);
-    if (variant !== VARIANTS.at(-1)) await close(translate);
+    if (variant !== variants.at(-1)) await close(translate);
   }
 }

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { openApp, openFromMore, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
+import { captureSheet } from './capture-state';
 import { captureWhenShown } from './capture-when-shown';
 
 /** The screens whose content comes from the database, and how each is opened, the first from Ask. */
@@ -30,6 +31,43 @@ async function captureEachScreen(page: Page, stateName: string, expected: string
   }
 }
 
+/** Playwright fixes the locale of a page when it opens it. */
+function setSystemLocale(page: Page, locale: string): Promise<void> {
+  return page.evaluate((systemLocale) => {
+    const options = { ...new Intl.DateTimeFormat().resolvedOptions(), locale: systemLocale };
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => options;
+  }, locale);
+}
+
+/** FailureScreen follows the system's language and colour scheme, not the app's settings. */
+async function captureFailureScreen(page: Page): Promise<void> {
+  // React logs each error that the boundary catches.
+  page.removeAllListeners('console');
+  await captureSheet(page, 'failure', {
+    async open(translate, { language, theme }) {
+      await setSystemLocale(page, language);
+      await page.emulateMedia({ colorScheme: theme });
+      await page.getByRole('tab', { name: translate('Ask') }).waitFor();
+      await page.evaluate(async () => {
+        const { store } = globalThis.almari.runtime.settings;
+        const state = store.getState();
+        const faultyState = {
+          ...state,
+          get theme(): never {
+            throw new Error('theme cannot be read');
+          },
+        };
+        store.setState(faultyState, true);
+        // React renders a store change before the next task.
+        await new Promise((resolve) => setTimeout(resolve));
+        store.setState(state, true);
+      });
+      await page.getByRole('tab').first().waitFor({ state: 'detached' });
+    },
+    close: (translate) => pressControl(page, translate('Retry')),
+  });
+}
+
 test('screens while loading', async ({ page }) => {
   await openApp(page);
   await breakDatabaseReads(page, 'stall');
@@ -40,4 +78,5 @@ test('screens after a failed read', async ({ page }) => {
   await openApp(page);
   await breakDatabaseReads(page, 'reject');
   await captureEachScreen(page, 'error', page.getByRole('heading', { name: 'That didn’t work' }));
+  await captureFailureScreen(page);
 });

@@ -22,6 +22,17 @@ export const VARIANTS: Variant[] = [
   { name: 'light', viewport: WIDE, theme: 'light', language: 'en', fontScale: 1 },
 ];
 
+const KEYBOARD_HEIGHT = 340;
+
+/** A browser shows no keyboard, so the window ends where one would begin. */
+export function subtractKeyboard({ width, height }: Variant['viewport']): Variant['viewport'] {
+  return { width, height: height - KEYBOARD_HEIGHT };
+}
+
+export function rotateViewport({ width, height }: Variant['viewport']): Variant['viewport'] {
+  return { width: height, height: width };
+}
+
 /**
  * A browser has no font scale, so texts are zoomed. The exceptions repeat what Android does for icons and for the
  * texts that set `maxFontSizeMultiplier` or `allowFontScaling`.
