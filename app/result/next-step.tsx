@@ -27,7 +27,5 @@ export function NextStep({ intent, filters, hasFiles, onChangeFilters }: NextSte
     return hasFiles ? <Notice icon="touch-app" accent="yellow" text={t('cleanUpHint')} /> : null;
   }
   if (intent.confidence >= CONFIDENCE_THRESHOLD) return null;
-  return (
-    <RefineCard filters={filters} isRejectedAction={intent.isDestructiveRejection} onChangeFilters={onChangeFilters} />
-  );
+  return <RefineCard filters={filters} isRejectedAction={intent.isActionRejected} onChangeFilters={onChangeFilters} />;
 }

@@ -51,8 +51,10 @@ type FileConcept =
   | 'singular' // A word for files that names one of them: photo, bill.
   | 'subtype' // A type word that means only some files of its type, which no filter selects: movies.
   | 'voice_note' | 'voice_memo' | 'call_recording' // With `music`, the AudioKinds of an `audio` word.
+  | 'screen_recording' // The VideoKind of a `video` word.
+  | 'selfie' // An `image` word that is matched as a name word or a photo label.
   | 'extension' // A type word that is also the start of its files' extension: png, xls.
-  | 'word' | 'excel' | 'powerpoint' | 'zipFormat'
+  | 'word' | 'excel' | 'powerpoint' | 'zipFormat' | 'jpeg' | 'plainText'
   | 'byName' | 'byDate' | 'bySize' | 'byType'
   | 'sort' // Adds nothing to the order that another word states: sorted, descending.
   | 'named' // Introduces name words: called, containing.
@@ -86,6 +88,8 @@ type ModifierConcept =
   | 'subject' // A pronoun that makes the verb after it a statement: we delete.
   | 'tagQuestion' // A `negation` that only softens a request when it ends one: "dikhao na".
   | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
+  | 'subset' // An `imprecise` word that means only some of the matches: other, edited.
+  | 'origin' // How the files came to the phone, which only a location approximates: received, taken.
   | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
   | 'deleted' // The `destructiveMention` of files that are in the trash.
   | 'restore' // The `qualifier` that asks for them back.

@@ -41,4 +41,10 @@ export const FILTERS_MESSAGES = {
   audio_voice_memo: { en: 'Voice recordings', hi: 'वॉइस रिकॉर्डिंग', de: 'Sprachaufnahmen', fr: 'Mémos vocaux' },
   audio_call_recording: { en: 'Call recordings', hi: 'कॉल रिकॉर्डिंग', de: 'Anrufaufnahmen', fr: 'Appels enregistrés' },
   namedDirectory: { en: '{{name}} folder', hi: '{{name}} फ़ोल्डर', de: 'Ordner {{name}}', fr: 'Dossier {{name}}' },
+  video_screen_recording: {
+    en: 'Screen recordings',
+    hi: 'स्क्रीन रिकॉर्डिंग',
+    de: 'Bildschirmaufnahmen',
+    fr: 'Enregistrements d’écran',
+  },
 } as const satisfies Catalog;

@@ -120,10 +120,10 @@ export const RESULT_MESSAGES = {
     fr: 'Rien n’a été modifié',
   },
   rejectedMessage: {
-    en: 'Almari only moves or deletes when it is sure which files you mean. Narrow the list, then long-press to select.',
-    hi: 'Almari तभी हटाता या ले जाता है जब उसे पक्का पता हो कि कौन-सी फ़ाइलें। सूची छाँटें, फिर देर तक दबाकर चुनें।',
-    de: 'Almari verschiebt oder löscht nur, wenn klar ist, welche Dateien du meinst. Grenze die Liste ein und wähle durch langes Drücken aus.',
-    fr: 'Almari ne déplace ou ne supprime que s’il sait de quels fichiers vous parlez. Affinez la liste, puis sélectionnez par un appui long.',
+    en: 'Almari only acts when it is sure which files you mean. Narrow the list, then long-press to select.',
+    hi: 'Almari तभी कुछ करता है जब उसे पक्का पता हो कि कौन-सी फ़ाइलें। सूची छाँटें, फिर देर तक दबाकर चुनें।',
+    de: 'Almari handelt nur, wenn klar ist, welche Dateien du meinst. Grenze die Liste ein und wähle durch langes Drücken aus.',
+    fr: 'Almari n’agit que s’il sait de quels fichiers vous parlez. Affinez la liste, puis sélectionnez par un appui long.',
   },
   checkFilesHint: {
     en: 'Are these the files you mean? Nothing changes until you confirm.',

@@ -33,6 +33,19 @@ test('an audio kind does not narrow another type', async () => {
   expect(await findNames({ types: ['audio', 'video'], audioKinds: ['voice_memo'] })).toContain('clip.mp4');
 });
 
+test.each([
+  ['DCIM/Screen recordings/renamed.mp4', true],
+  ['DCIM/ScreenRecorder/renamed.mp4', true],
+  ['Download/Screen_Recording_20261201_101500.mp4', true],
+  ['Movies/screen-20261201-101500.mp4', true],
+  ['Pictures/Screenshots/Record_2026-12-01-10-15-00.mp4', true],
+  ['DCIM/Camera/VID_20261201_101500.mp4', false],
+  ['Movies/Sunscreen 2026.mp4', false],
+])('%s is a screen recording: %s', async (path, isMatch) => {
+  const { findNames } = await createIndexedPhone(createFiles(path));
+  expect(await findNames({ types: ['video'], videoKind: 'screen_recording' })).toHaveLength(Number(isMatch));
+});
+
 test('directoryName matches in and below the directories of exactly that name', async () => {
   const { findNames } = await createIndexedPhone(
     createFiles('Pictures/Goa/a.jpg', 'Movies/GOA/Day 1/b.mp4', 'Pictures/Goa 2025/c.jpg', 'Download/Goa.jpg'),

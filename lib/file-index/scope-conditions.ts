@@ -10,7 +10,11 @@ const PATH_MARKERS = {
   recorders: ['/recordings/', '/record/', 'recorder/', '/voicerecordings/', '/voicememos/', '/sounds/'],
   chatApps: ['whatsapp', 'telegram'],
   otherAudio: ['/ringtones/', '/notifications/', '/alarms/', '/podcasts/', '/audiobook/', '/audiobooks/'],
+  screenRecorders: ['screenrecord'],
 };
+
+/** How the screen recorders of Android and of the phone makers start a folded file name. */
+const SCREEN_RECORDING_PREFIXES = ['screen record', 'screenrecord', 'screen 20', 'record 20', 'svid 20'];
 
 function matchPathMarkers(markers: string[]): SqlFragment {
   const compactKey = sql`replace(replace(replace(path_key, ' ', ''), '-', ''), '_', '')`;
@@ -32,6 +36,12 @@ export function matchAudioKinds(audioKinds: AudioKind[]): SqlFragment {
     WHEN ${matchPathMarkers(PATH_MARKERS.otherAudio)} THEN 'other'
     ELSE 'music' END`;
   return sql`(files.category != 'audio' OR ${audioKind} IN (${bindValues(audioKinds)}))`;
+}
+
+/** Returns the condition on `files` that holds for screen recordings, and for every category other than video. */
+export function matchScreenRecordings(): SqlFragment {
+  const hasPrefix = matchAny(SCREEN_RECORDING_PREFIXES.map((prefix) => sql`files.folded_name LIKE ${` ${prefix}%`}`));
+  return sql`(files.category != 'video' OR ${hasPrefix} OR ${matchPathMarkers(PATH_MARKERS.screenRecorders)})`;
 }
 
 /** Returns the condition on `directories` that holds in and below each directory whose name is `directoryName`. */

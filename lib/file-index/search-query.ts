@@ -9,7 +9,7 @@ import { getLocationDirectories } from '@/lib/files/storage-locations';
 import { matchSubtrees, matchVisibleDirectories } from './directory-rows';
 import type { FileSearch, SearchSort } from './file-search';
 import type { IndexContext } from './index-context';
-import { matchAudioKinds, matchNamedSubtrees } from './scope-conditions';
+import { matchAudioKinds, matchNamedSubtrees, matchScreenRecordings } from './scope-conditions';
 import { parseSearchTerms } from './search-terms';
 import {
   createSearchTerms,
@@ -90,6 +90,7 @@ function matchFileAttributes({ filters, modifiedAfter }: FileSearch): SqlFragmen
   if (filters.maxBytes !== null) conditions.push(sql`files.size_bytes <= ${filters.maxBytes}`);
   if (filters.docKind) conditions.push(sql`files.doc_kind = ${filters.docKind}`);
   if (filters.audioKinds.length > 0) conditions.push(matchAudioKinds(filters.audioKinds));
+  if (filters.videoKind === 'screen_recording') conditions.push(matchScreenRecordings());
   if (modifiedAfter !== undefined) conditions.push(sql`files.modified_at >= ${modifiedAfter}`);
   return conditions;
 }

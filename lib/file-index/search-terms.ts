@@ -19,6 +19,7 @@ function listSpellings(word: string, includesSynonyms: boolean): string[] {
   if (foldedWord.length >= MIN_SHORTENED_LENGTH) {
     spellings.push(foldedWord.replace(/([aou])e/g, '$1'), foldedWord.replace(/([^s])s$/, '$1'));
   }
+  if (foldedWord === 'jpg') spellings.push('jpeg');
   // The space makes a synonym match only at the start of a word, so that "eau" misses "bureau".
   if (includesSynonyms) spellings.push(...(SYNONYMS_BY_WORD.get(foldedWord) ?? []).map((synonym) => ` ${synonym}`));
   return [...new Set(spellings)].filter((spelling) => spelling !== '');

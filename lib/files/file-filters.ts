@@ -18,11 +18,15 @@ export type StorageLocation = (typeof STORAGE_LOCATIONS)[number];
 export const AUDIO_KINDS = ['music', 'voice_note', 'voice_memo', 'call_recording'] as const;
 export type AudioKind = (typeof AUDIO_KINDS)[number];
 
+export type VideoKind = 'screen_recording';
+
 /** A conjunction of conditions on files. `null` and `[]` match every file. */
 export interface FileFilters {
   types: FileType[];
   /** Narrows the `audio` of `types`. */
   audioKinds: AudioKind[];
+  /** Narrows the `video` of `types`. */
+  videoKind: VideoKind | null;
   minBytes: number | null;
   maxBytes: number | null;
   /** Local date as YYYY-MM-DD, inclusive. */
@@ -40,6 +44,7 @@ export interface FileFilters {
 export const EMPTY_FILTERS: FileFilters = {
   types: [],
   audioKinds: [],
+  videoKind: null,
   minBytes: null,
   maxBytes: null,
   after: null,

@@ -53,7 +53,7 @@ function describeDateRange({ after, before }: FileFilters, context: LabelContext
 
 export function describeFilters(filters: FileFilters, context: LabelContext): FilterChip[] {
   const { t, formatters } = context;
-  const { types, audioKinds, docKind, text, storageLocation, directoryName, minBytes, maxBytes } = filters;
+  const { types, audioKinds, videoKind, docKind, text, storageLocation, directoryName, minBytes, maxBytes } = filters;
   const chips: FilterChip[] = [];
   function addChip(label: string | null, removal: Partial<FileFilters>): void {
     if (label) chips.push({ label, remainingFilters: { ...filters, ...removal } });
@@ -61,10 +61,12 @@ export function describeFilters(filters: FileFilters, context: LabelContext): Fi
 
   for (const type of types) {
     const remainingTypes = types.filter((other) => other !== type);
-    if (type !== 'audio' || audioKinds.length === 0) addChip(t(`common:type_${type}`), { types: remainingTypes });
+    const hasKind = (type === 'audio' && audioKinds.length > 0) || (type === 'video' && videoKind);
+    if (!hasKind) addChip(t(`common:type_${type}`), { types: remainingTypes });
   }
   for (const kind of audioKinds)
     addChip(t(`audio_${kind}`), { audioKinds: audioKinds.filter((other) => other !== kind) });
+  addChip(videoKind && t(`video_${videoKind}`), { videoKind: null });
   addChip(docKind && t(`common:docKind_${docKind}`), { docKind: null });
   addChip(text && t('quotedText', { text }), { text: null });
   addChip(storageLocation && t(`location_${storageLocation}`), { storageLocation: null });

@@ -50,7 +50,9 @@ export function listFilterOptions(filters: FileFilters, context: LabelContext): 
     const isSelected = filters.types.includes(type);
     const types = isSelected ? filters.types.filter((other) => other !== type) : [...filters.types, type];
     const audioKinds = types.includes('audio') ? filters.audioKinds : [];
-    return { label: getLabel({ types: [type] }), isSelected, toggledFilters: { ...filters, types, audioKinds } };
+    const videoKind = types.includes('video') ? filters.videoKind : null;
+    const toggledFilters = { ...filters, types, audioKinds, videoKind };
+    return { label: getLabel({ types: [type] }), isSelected, toggledFilters };
   });
 
   function createOption(preset: Partial<FileFilters>): FilterOption {

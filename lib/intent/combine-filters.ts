@@ -4,13 +4,14 @@ import type { FileType } from '@/lib/files/file-types';
 /** A stated filter replaces the previous one of its kind, the two dates counting as one. Name words add up. */
 export function mergeFilters(previous: FileFilters, stated: FileFilters): FileFilters {
   const dates = stated.after !== null || stated.before !== null ? stated : previous;
-  const { types, audioKinds } = stated.types.length > 0 ? stated : previous;
+  const { types, audioKinds, videoKind } = stated.types.length > 0 ? stated : previous;
   const minBytes = stated.minBytes ?? previous.minBytes;
   const maxBytes = stated.maxBytes ?? previous.maxBytes;
   const sizes = minBytes !== null && maxBytes !== null && minBytes >= maxBytes ? stated : { minBytes, maxBytes };
   return {
     types,
     audioKinds,
+    videoKind,
     minBytes: sizes.minBytes,
     maxBytes: sizes.maxBytes,
     after: dates.after,
@@ -50,6 +51,7 @@ export function intersectFilters(previous: FileFilters, stated: FileFilters): Fi
   return {
     ...merged,
     audioKinds,
+    videoKind: merged.videoKind ?? previous.videoKind,
     minBytes: getMaximum(previous.minBytes, stated.minBytes),
     maxBytes: getMinimum(previous.maxBytes, stated.maxBytes),
     after: getMaximum(previous.after, stated.after),

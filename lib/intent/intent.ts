@@ -92,8 +92,8 @@ export interface Intent {
   confidence: number;
   /** The request asks for several operations, which the rules do not combine. */
   hasSeveralSteps: boolean;
-  /** A trash or move request is negated or has a qualifier that was not understood. No model may override this. */
-  isDestructiveRejection: boolean;
+  /** A file action is negated or has a qualifier that was not understood. No model may override this. */
+  isActionRejected: boolean;
   /** The action of a request that was rejected only for a doubt that the listed files settle. The result offers it. */
   unconfirmedAction: 'move' | 'trash' | null;
   referral: Referral | null;
@@ -130,7 +130,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     reminderText: null,
     confidence: 1,
     hasSeveralSteps: false,
-    isDestructiveRejection: false,
+    isActionRejected: false,
     unconfirmedAction: null,
     referral: null,
     isModelParsed: false,
@@ -139,7 +139,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
 }
 
 /** Whether a model may read the request again. No model knows about the trash or repeats an alarm. */
-export function canReparse({ confidence, isDestructiveRejection, hasSeveralSteps, referral }: Intent): boolean {
-  const isSettled = isDestructiveRejection || hasSeveralSteps || referral === 'trash' || referral === 'recurrence';
+export function canReparse({ confidence, isActionRejected, hasSeveralSteps, referral }: Intent): boolean {
+  const isSettled = isActionRejected || hasSeveralSteps || referral === 'trash' || referral === 'recurrence';
   return confidence < CONFIDENCE_THRESHOLD && !isSettled;
 }

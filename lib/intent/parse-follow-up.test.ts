@@ -72,7 +72,7 @@ test('an action with a wider date stays inside the result', () => {
 test.each(["don't delete them", 'delete them except the last one', 'delete the ones from Telegram', 'इन्हें मत हटाओ'])(
   '"%s" is rejected and keeps the result',
   (text) => {
-    expect(parseText(text)).toMatchObject({ action: null, isDestructiveRejection: true, filters: PREVIOUS_FILTERS });
+    expect(parseText(text)).toMatchObject({ action: null, isActionRejected: true, filters: PREVIOUS_FILTERS });
   },
 );
 

@@ -7,8 +7,9 @@ import { completeReading, parseRequest, type ParseOptions } from './parse-reques
 import { isDestructive } from './rules/destructive-guards';
 import { describeDocuments } from './rules/document-question';
 import { createCommandReading, rateDestructiveCommand } from './rules/file-action';
-import { REJECTED, UNSURE, type Reading } from './rules/rule';
+import { REJECTED, REJECTED_ACTION, UNSURE, type Reading } from './rules/rule';
 import { describeSearch } from './rules/search';
+import { widensSelection } from './rules/selection-guards';
 import { hasConcept, includesConcept, mentionsConcept, type Sentence } from './sentence';
 import { parseFileCommand, type FileCommand } from './slots/file-command';
 import { countConditions, type FileDescription } from './slots/file-description';
@@ -36,8 +37,8 @@ function readAction(sentence: Sentence, command: FileCommand, previousFilters: F
   const filters = intersectFilters(previousFilters, description.filters);
   if (command.hasSeveralSteps) return { ...UNSURE, filters: filters ?? previousFilters, hasSeveralSteps: true };
   const rating = isDestructive(action) ? rateDestructiveCommand(command, sentence, action) : {};
-  if (!filters || !description.isRepresentable || rating === REJECTED || mentionsConcept(sentence, 'duplicate')) {
-    return { ...REJECTED, filters: previousFilters };
+  if (!filters || widensSelection(command) || rating === REJECTED || mentionsConcept(sentence, 'duplicate')) {
+    return { ...REJECTED_ACTION, filters: previousFilters };
   }
   return { ...createCommandReading(command, sentence), ...rating, filters };
 }

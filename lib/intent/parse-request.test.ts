@@ -118,7 +118,7 @@ test.each(REQUEST_LANGUAGES)('refers an alarm with each %s word for a repetition
 
 test('flags a request with several steps', () => {
   const intent = parseText("zip last month's bills and send them to Ravi");
-  expect(intent).toMatchObject({ hasSeveralSteps: true, isDestructiveRejection: false });
+  expect(intent).toMatchObject({ hasSeveralSteps: true, isActionRejected: false });
   expect(intent.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 

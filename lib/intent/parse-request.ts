@@ -63,7 +63,7 @@ function createUnconfirmedSearch(sentence: Sentence, reading: Reading): Intent {
     referral: reading.referral ?? null,
     confidence: reading.confidence ?? CONFIDENCE.unsure,
     hasSeveralSteps: reading.hasSeveralSteps ?? false,
-    isDestructiveRejection: isDestructiveRejection(sentence, reading),
+    isActionRejected: reading.isActionRejected ?? isDestructiveRejection(sentence, reading),
   });
 }
 

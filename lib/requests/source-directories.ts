@@ -37,7 +37,7 @@ async function findDirectoryName(fileIndex: FileIndex, words: string): Promise<s
 /** Returns another reading of the name in `intent`: a directory's name as it is on this phone, or name words. */
 async function findOtherFilters(
   fileIndex: FileIndex,
-  { filters, kind, isWholeDirectory, isDestructiveRejection }: Intent,
+  { filters, kind, isWholeDirectory, isActionRejected }: Intent,
 ): Promise<FileFilters | null> {
   if (filters.directoryName === null) {
     const directoryName = filters.text && (await findDirectoryName(fileIndex, filters.text));
@@ -46,7 +46,7 @@ async function findOtherFilters(
   const directoryName = await findDirectoryName(fileIndex, filters.directoryName);
   if (directoryName) return { ...filters, directoryName };
   // French "mon dossier médical" may be a document.
-  const canBeFile = kind === 'search' && !isDestructiveRejection && isWholeDirectory && filters.text === null;
+  const canBeFile = kind === 'search' && !isActionRejected && isWholeDirectory && filters.text === null;
   return canBeFile ? { ...filters, directoryName: null, text: filters.directoryName } : null;
 }
 

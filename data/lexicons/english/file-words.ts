@@ -7,7 +7,8 @@ export const FILE_WORDS: Vocabulary = {
     screenshot(s|), screen (shot|shots|grab|grabs|capture|captures), screengrab(s|), screencap(s|), ss`,
   video: `
     video(s|), vid(s|), vidio(s|), vedio(s|), vdo(s|), clip(s|), video clip(s|), movie(s|), film(s|), footage,
-    mp4(s|), mkv, screen recording(s|), video recording(s|), music video(s|), video song(s|)`,
+    mp4(s|), mkv, video recording(s|), music video(s|), video song(s|),
+    screen (recording|recordings|record|records|rec|recs|video|videos), screenrecording(s|), screencast(s|)`,
   audio: `
     audio(s|), song(s|), music, track(s|), voice (note|notes|memo|memos|message|messages|recording|recordings|clips),
     voicenote(s|), audio (note|notes|message|messages|clip|clips|recording|recordings), recording(s|),
@@ -25,12 +26,18 @@ export const FILE_WORDS: Vocabulary = {
   voice_note: '(voice|audio) (note|notes|message|messages), voice clips, voicenote(s|), voice msg(s|)',
   voice_memo: 'voice (memo|memos), (voice|audio|) (recording|recordings)',
   call_recording: '(call|phone call|) (recording|recordings), recorded calls',
-  subtype: 'movie(s|), film(s|)',
+  screen_recording: `
+    screen (recording|recordings|record|records|rec|recs|video|videos), screenrecording(s|), screencast(s|)`,
+  selfie: 'selfie(s|)',
+  subtype: 'movie(s|), film(s|), music video(s|), video song(s|), ebook(s|), 7 z',
   extension: `
-    png(s|), gif(s|), heic, webp, mp3(s|), mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv, rar(s|)`,
+    png(s|), gif(s|), heic, webp, mp3(s|), mp4(s|), mkv, m4a, wav, flac, docx, txt, xls, xlsx, ppt(s|), pptx, csv,
+    rar(s|), tar`,
+  jpeg: 'jpg(s|), jpeg(s|)',
+  plainText: 'text file(s|)',
   word: 'word (file|files|document|documents|doc|docs)',
-  excel: 'excel, excel sheet(s|)',
-  powerpoint: 'powerpoint(s|)',
+  excel: 'excel, excel sheet(s|), spreadsheet(s|)',
+  powerpoint: 'powerpoint(s|), presentation(s|)',
   zipFormat: 'zip(s|), zip (archive|archives|folder|folders)',
   id_card: `
     id, ids, id (card|cards|proof|proofs), identity (card|cards|proof|document), identification, photo id,
@@ -57,8 +64,8 @@ export const FILE_WORDS: Vocabulary = {
   internal: 'internal, internal (storage|memory), (phone|device) (storage|memory)',
   file: 'file(s|), fils, fiels, media, attachment(s|)',
   singular: `
-    photo, picture, pic, image, screenshot, video, vid, clip, movie, song, recording, voice note, document, doc, pdf,
-    file, bill, invoice, receipt`,
+    photo, picture, pic, image, screenshot, video, vid, clip, movie, song, recording, voice note, document, doc,
+    pdf, file, bill, invoice, receipt, screen recording, selfie`,
   directory: 'folder(s|), directory',
   everything: 'everything, anything, whatever',
   duplicate: 'duplicate(s|d|), dupe(s|), identical, repeated, duplicate copies, same',

@@ -3,7 +3,7 @@ import type { Vocabulary } from '@/data/lexicons/lexicon';
 export const FILE_WORDS: Vocabulary = {
   image: `
     photo(s|), image(s|), cliché(s|), photographie(s|), capture(s|), (capture|captures|copie|copies) (d'|d|)écran`,
-  video: 'vidéo(s|), film(s|)',
+  video: "vidéo(s|), film(s|), (enregistrement|enregistrements|vidéo|vidéos) (d'|de l'|)écran, capture(s|) vidéo",
   audio: `
     musique(s|), chanson(s|), morceau(x|), (message|messages|mémo|mémos) (vocal|vocaux|audio), note(s|) vocale(s|),
     vocaux, enregistrement(s|), enregistrement(s|) (vocal|vocaux|audio), enregistrement(s|) d'appel(s|),
@@ -15,8 +15,11 @@ export const FILE_WORDS: Vocabulary = {
   voice_note: 'message(s|) (vocal|vocaux|audio), note(s|) vocale(s|), vocaux',
   voice_memo: 'mémo(s|) (vocal|vocaux|audio), enregistrement(s|), enregistrement(s|) (vocal|vocaux|audio)',
   call_recording: "enregistrement(s|), enregistrement(s|) d'appel(s|), appels enregistrés",
+  screen_recording: "(enregistrement|enregistrements|vidéo|vidéos) (d'|de l'|)écran, capture(s|) vidéo",
   subtype: 'film(s|)',
+  plainText: 'fichier(s|) texte',
   word: '(document|documents|fichier|fichiers) word',
+  excel: 'tableur(s|)',
   zipFormat: 'fichier(s|) zip',
   id_card: "(carte|cartes|pièce|pièces|papiers) (d'|d|)identité, carte nationale d'identité, cni",
   passport: 'passeport(s|)',
@@ -31,7 +34,9 @@ export const FILE_WORDS: Vocabulary = {
   usb: '(clé|clef|disque) usb, clé',
   internal: '(stockage|mémoire) interne, mémoire du téléphone',
   file: 'fichier(s|), médias',
-  singular: "photo, image, capture, capture d'écran, vidéo, film, chanson, document, fichier, facture",
+  singular: `
+    photo, image, capture, capture d'écran, vidéo, film, chanson, document, fichier, facture,
+    enregistrement d'écran`,
   directory: 'dossier(s|), répertoire',
   everything: 'tout',
   duplicate: 'doublon(s|), en double, dupliqué(s|es), identiques',

@@ -103,6 +103,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     un, une, quelques, certain(s|es), autres, plusieurs, un peu, quelque chose, n'importe (quel|quelle|quoi),
     envoyé(s|es), plus (gros|grosses|lourds|lourdes|volumineux|volumineuses), tableur(s|), fichier(s|) texte,
     puis je, très, sauvegardé(s|es)`,
+  subset: 'quelques, certain(s|es), autres, plusieurs',
+  origin: 'envoyé(s|es), sauvegardé(s|es), reçu(e|s|es|), pris(e|es|), filmé(e|s|es)',
   destructiveMention: 'supprimé(s|es), effacé(s|es), déplacé(s|es), suppression',
   deleted: 'supprimé(s|es), effacé(s|es)',
   anaphor: 'ces, ça, cela, ceux, celles, (ceux|celles) (ci|là), parmi (eux|elles)',

@@ -3,8 +3,10 @@ import type { Vocabulary } from '@/data/lexicons/lexicon';
 export const FILE_WORDS: Vocabulary = {
   image: `
     foto(s|), bild(er|ern|), *foto(s|), *bild(er|ern|), aufnahmen, schnappschüsse, bildschirmfoto(s|),
-    bildschirmaufnahme(n|), bilddatei(en|)`,
-  video: 'video(s|), *video(s|), film(e|en|), videodatei(en|), videoclip(s|)',
+    bilddatei(en|)`,
+  video: `
+    video(s|), *video(s|), film(e|en|), videodatei(en|), videoclip(s|),
+    bildschirm(aufnahme|aufnahmen|aufzeichnung|aufzeichnungen|video|videos)`,
   audio: `
     musik, lied(er|ern|), sprachnachricht(en|), sprachmemo(s|), sprachnotiz(en|), (ton|sprach|audio)aufnahme(n|),
     audiodatei(en|), hörbuch, hörbücher, sprachi(s|),
@@ -17,8 +19,12 @@ export const FILE_WORDS: Vocabulary = {
   voice_note: 'sprachnachricht(en|), sprachi(s|)',
   voice_memo: 'sprachmemo(s|), sprachnotiz(en|), (ton|sprach|audio)aufnahme(n|)',
   call_recording: '(anruf|gesprächs)(aufnahme|aufnahmen|aufzeichnung|aufzeichnungen)',
+  screen_recording: 'bildschirm(aufnahme|aufnahmen|aufzeichnung|aufzeichnungen|video|videos)',
   subtype: 'film(e|en|), hörbuch, hörbücher',
+  plainText: 'textdatei(en|)',
   word: 'word (dokument|dokumente|datei|dateien)',
+  excel: 'tabelle(n|)',
+  powerpoint: 'präsentation(en|)',
   zipFormat: 'zip (datei|dateien|archiv|archive), zipdatei(en|)',
   id_card: 'ausweis(e|es|), personalausweis(e|es|), perso, ausweiskopie, identitätskarte',
   passport: 'pass, passes, pässe, reisepass(es|), reisepässe',
@@ -29,13 +35,14 @@ export const FILE_WORDS: Vocabulary = {
   resume: 'lebenslauf(s|), lebensläufe',
   downloads: 'heruntergeladen(e|en|), runtergeladen(e|en|), downloadordner',
   camera: 'kamera',
-  screenshots: 'bildschirmfoto(s|), bildschirmaufnahme(n|)',
+  screenshots: 'bildschirmfoto(s|)',
   documents: 'dokumente(n|)',
   sd_card: 'sd karte, sdkarte, speicherkarte, microsd karte, extern(e|en|er|em) speicher',
   usb: 'usb (stick|laufwerk|speicher), stick',
   internal: 'intern, intern(e|en|er|em) speicher, (telefon|geräte|handy)speicher',
   file: 'datei(en|), *datei(en|), medien',
-  singular: 'foto, bild, *foto, *bild, video, *video, film, lied, dokument, datei, rechnung, *rechnung',
+  singular: `
+    foto, bild, *foto, *bild, video, *video, film, lied, dokument, datei, rechnung, *rechnung, bildschirmaufnahme`,
   directory: 'ordner(s|n|), *ordner, verzeichnis',
   everything: 'alles, alles was',
   duplicate: 'doppelt(e|en|), duplikat(e|en|), dublette(n|), identische(n|), gleiche(n|)',

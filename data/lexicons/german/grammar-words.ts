@@ -91,6 +91,10 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ein(e|en|em|er|es|), einige(n|), paar, ein paar, manche, etwas, ein bisschen, irgendwas, irgendein(e|en|),
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
     hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand, geschickt(e|en|), gesichert(e|en)`,
+  subset: 'einige(n|), paar, ein paar, manche, andere(n|), jemand',
+  origin: `
+    gesendet(e|en), geschickt(e|en|), gesichert(e|en), erhalten(e|en|), empfangen(e|en|), bekommen,
+    aufgenommen(e|en|), gemacht(e|en|), fotografiert, geknipst, gefilmt`,
   destructiveMention: 'gelöscht(e|en|), verschoben(e|en|), entfernt(e|en|)',
   deleted: 'gelöscht(e|en|)',
   anaphor: 'davon, daraus, diese alle, die hier, sie alle, diese',

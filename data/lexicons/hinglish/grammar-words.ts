@@ -89,6 +89,10 @@ export const GRAMMAR_WORDS: Vocabulary = {
     vapas`,
   restore: 'wapas, vapas',
   imprecise: 'ek, do, kuch, kuchh, koi, thod(a|i|e), sabse bad(a|e|i), bhej(i|a), us, baki, baaki',
+  subset: 'kuch, kuchh, thod(a|i|e), baki, baaki',
+  origin: `
+    bhej(i|a), aay(a|i|e), aai, mil(a|i|e), khinch(i|e|a), kheench(i|e|a), khich(i|e), li hui, liye hue,
+    banay(a|i|e), banai`,
   destructiveMention: `
     (delete|move) (ho|hui|hua|hue|ki|kiya|kiye|kar di|kar diya|kar diye), hata(ya|yi|i), mita(ya|yi|i)`,
   deleted: 'delete (hui|hua|hue|ki|kiya|kiye|ho)',

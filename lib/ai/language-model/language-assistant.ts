@@ -78,7 +78,7 @@ export function createLanguageAssistant(
         signal,
       });
       const isDestructive = steps.some((step) => step.intent.action === 'trash' || step.intent.action === 'move');
-      if (isDestructive && intent.isDestructiveRejection) throw new AppError('reply_invalid');
+      if (isDestructive && intent.isActionRejected) throw new AppError('reply_invalid');
       return steps;
     },
   };

@@ -76,12 +76,6 @@ const hasContainerType: Guard = ({ description: { terms } }) =>
     return adposition !== undefined && !hasConcept(adposition, 'article');
   });
 
-/** "Photos of me". */
-const hasPronounCondition: Guard = ({ objectTerms }) =>
-  findConceptIndexes(objectTerms, 'of', 'from', 'with', 'about').some(
-    (termIndex) => !objectTerms[termIndex].isPostposition && hasConcept(objectTerms[termIndex + 1], 'filler'),
-  );
-
 /** Filters express a list of types and a pair of conditions, but not "photos and bills" or "SD card or USB". */
 const hasUnexplainedConjunction: Guard = ({ description: { terms }, verbIndex }) =>
   findConceptIndexes(terms, 'and').some((termIndex) => {
@@ -110,7 +104,6 @@ const hasUnservedDestination: Guard = ({ action, targets }, { terms }) =>
 
 const GUARDS = [
   hasContainerType,
-  hasPronounCondition,
   hasUnexplainedConjunction,
   hasAmbiguousDay,
   hasUnservedDestination,
@@ -151,8 +144,12 @@ const hasSingularObject: Guard = ({ action, description: { isSingular, filters }
 };
 
 /** The filters of "delete the movies" select all videos, the camera's included. */
-const hasSubtypeOnly: Guard = ({ action, description: { terms, filters } }) =>
-  action === 'trash' && filters.text === null && filters.directoryName === null && includesConcept(terms, 'subtype');
+const hasSubtypeOnly: Guard = ({ description: { terms, filters } }) =>
+  filters.text === null && filters.directoryName === null && includesConcept(terms, 'subtype');
+
+/** The filters of "delete the photos I received today" also select those that were taken today. */
+const hasOriginWithoutLocation: Guard = ({ description: { terms, filters } }) =>
+  filters.storageLocation === null && filters.directoryName === null && includesConcept(terms, 'origin');
 
 /** "Delete the Goa folder" removes whatever is in it, so its files are listed first. */
 const deletesWholeDirectory: Guard = ({ action, description }) => action === 'trash' && description.isWholeDirectory;
@@ -177,6 +174,7 @@ const SOFT_GUARDS = [
   isStatementOrQuestion,
   hasSingularObject,
   hasSubtypeOnly,
+  hasOriginWithoutLocation,
   deletesWholeDirectory,
   hasAmbiguousScope,
 ];

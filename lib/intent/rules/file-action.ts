@@ -1,24 +1,28 @@
+import { CONFIDENCE_THRESHOLD } from '@/constants/limits';
 import { NEARBY_DESTINATION } from '@/lib/intent/intent';
 import { includesConcept, isVerbFinal, mentionsConcept, type Sentence } from '@/lib/intent/sentence';
 import { parseFileCommand, type FileCommand } from '@/lib/intent/slots/file-command';
 import { countConditions } from '@/lib/intent/slots/file-description';
 
 import { checkDestructiveCommand, isDestructive } from './destructive-guards';
-import { CONFIDENCE, REJECTED, UNSURE, type Reading, type Rule } from './rule';
+import { CONFIDENCE, REJECTED, REJECTED_ACTION, UNSURE, type Reading, type Rule } from './rule';
 import { rateDescription } from './search';
+import { selectsWholeTypes, widensSelection } from './selection-guards';
 
-export function createCommandReading({ action, targets, description }: FileCommand, sentence: Sentence): Reading {
+/** "Send the bill" and "compress this video" mean one of the matches. In Hindi the plural has the same form. */
+function meansOneMatch({ action, description }: FileCommand, sentence: Sentence): boolean {
+  const { isSingular, terms, filters, extension } = description;
+  const isOneFile = isSingular && !isVerbFinal(sentence) && !includesConcept(terms, 'and');
+  return isOneFile && (action === 'share' || (selectsWholeTypes(filters) && extension === null));
+}
+
+export function createCommandReading(command: FileCommand, sentence: Sentence): Reading {
+  const { action, targets, description } = command;
   // The other words of "free up some space, it is full" are not names.
   const hasNames = action !== 'free_space' || description.filters.types.length > 0;
   const filters = hasNames ? description.filters : { ...description.filters, text: null };
   const { order, extension, isWholeDirectory } = description;
-  // "Send the bill" means one of the matches. In Hindi the plural has the same form.
-  const isOneFileShared =
-    action === 'share' &&
-    description.isSingular &&
-    !isVerbFinal(sentence) &&
-    !includesConcept(description.terms, 'and');
-  const fileLimit = description.fileLimit ?? (isOneFileShared ? 1 : null);
+  const fileLimit = description.fileLimit ?? (meansOneMatch(command, sentence) ? 1 : null);
   return { kind: 'file_action', action, filters, order, fileLimit, isWholeDirectory, extension, ...targets.fields };
 }
 
@@ -50,13 +54,26 @@ export function rateDestructiveCommand(command: FileCommand, sentence: Sentence,
   return verdict === 'offered' ? { ...REJECTED, unconfirmedAction: action } : REJECTED;
 }
 
+/** "These photos" points at files that a new request does not have. */
+function hasUnresolvedReference(command: FileCommand, sentence: Sentence): boolean {
+  const { terms, filters } = command.description;
+  return selectsWholeTypes(filters) && includesConcept(terms, 'this', 'anaphor') && !meansOneMatch(command, sentence);
+}
+
 function rateCommand(command: FileCommand, sentence: Sentence): Reading {
   const { action, description } = command;
+  if (description.hasFileNoun && (widensSelection(command) || hasUnresolvedReference(command, sentence)))
+    return REJECTED_ACTION;
   if (isDestructive(action)) {
     return hasDefiniteObject(command, sentence) ? rateDestructiveCommand(command, sentence, action) : REJECTED;
   }
   if (!description.isRepresentable) return REJECTED;
-  return { confidence: isSelfEvident(command, sentence) ? CONFIDENCE.likely : rateDescription(sentence, description) };
+  const confidence = isSelfEvident(command, sentence) ? CONFIDENCE.likely : rateDescription(sentence, description);
+  // A model may drop the name words, which would leave every file of the type.
+  const { filters } = description;
+  const dependsOnNames =
+    filters.text !== null && filters.types.length > 0 && selectsWholeTypes({ ...filters, text: null });
+  return confidence < CONFIDENCE_THRESHOLD && dependsOnNames ? REJECTED_ACTION : { confidence };
 }
 
 /** Duplicates and junk go to the cleaner, which keeps one copy of each file. Trashing by filter would not. */

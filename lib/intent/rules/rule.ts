@@ -18,3 +18,5 @@ export const CONFIDENCE = {
 
 export const UNSURE: Reading = { confidence: CONFIDENCE.unsure };
 export const REJECTED: Reading = { confidence: CONFIDENCE.rejected };
+/** A file action that is not offered, and that no model may read again. */
+export const REJECTED_ACTION: Reading = { ...REJECTED, isActionRejected: true };

@@ -73,14 +73,18 @@ const UNREPRESENTABLE_CONCEPTS: TermConcept[] = [
 ];
 const NON_NAME_CONCEPTS = [...NEUTRAL_CONCEPTS, ...INEXACT_CONCEPTS, ...UNREPRESENTABLE_CONCEPTS];
 const MAX_INTRODUCED_NAME_TERMS = 3;
-const FORMATS = ['word', 'excel', 'powerpoint', 'zipFormat'] as const;
-const FORMAT_EXTENSIONS = { word: 'docx', excel: 'xls', powerpoint: 'ppt', zipFormat: 'zip' } as const;
+const FORMATS = ['word', 'excel', 'powerpoint', 'zipFormat', 'jpeg', 'plainText'] as const;
+// prettier-ignore
+const FORMAT_EXTENSIONS = {
+  word: 'docx', excel: 'xls', powerpoint: 'ppt', zipFormat: 'zip', jpeg: 'jpg', plainText: 'txt',
+} as const;
+export const FORMAT_CONCEPTS: TermConcept[] = ['extension', ...FORMATS];
 
 /** A request with a second type word, such as "PNG and JPG", has no single extension. */
 function parseExtension(terms: Term[]): string | null {
   const typeTerms = terms.filter((term) => hasConcept(term, ...FILE_TYPES));
   if (typeTerms.length > 1 && includesConcept(terms, 'and')) return null;
-  const term = typeTerms.find((typeTerm) => hasConcept(typeTerm, 'extension', ...FORMATS));
+  const term = typeTerms.find((typeTerm) => getConcept(typeTerm, FORMAT_CONCEPTS));
   const format = getConcept(term, FORMATS);
   return format ? FORMAT_EXTENSIONS[format] : (term?.folded.replace(/(...)s$/, '$1') ?? null);
 }
@@ -193,7 +197,7 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
   const { types, isExact: areTypesExact } = parseTypes(terms);
   const docKinds = [...new Set(terms.flatMap((term) => getConcept(term, DOC_KINDS) ?? []))];
 
-  const nameTerms = terms.filter((term) => hasConcept(term, 'topic') || !getConcept(term, NON_NAME_CONCEPTS));
+  const nameTerms = terms.filter((term) => hasConcept(term, 'topic', 'selfie') || !getConcept(term, NON_NAME_CONCEPTS));
   const introducedNames = findIntroducedNames(terms);
   const unexplainedTerms = nameTerms.filter(
     (term) => !term.isLiteral && !hasConcept(term, 'topic', 'paperwork') && !introducedNames.includes(term),
@@ -217,6 +221,7 @@ export function parseFileDescription(sentence: Sentence, requestTerms: Term[]): 
     filters: {
       types,
       audioKinds: parseAudioKinds(terms),
+      videoKind: includesConcept(terms, 'screen_recording') ? 'screen_recording' : null,
       minBytes: sizes.minBytes,
       maxBytes: sizes.maxBytes,
       after: dates.after,
