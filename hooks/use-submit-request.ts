@@ -9,11 +9,13 @@ import { AppError } from '@/lib/errors';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Query } from '@/lib/history/query';
 import { parseFollowUp } from '@/lib/intent/parse-follow-up';
+import { findShownRows, requiresShownResult } from '@/lib/requests/shown-rows';
 import { resolveSourceDirectory } from '@/lib/requests/source-directories';
 
 import { useSaveQuery } from './use-history';
 import { useFormatters, useRequestLanguage } from './use-locale';
 import { useStackNavigation } from './use-navigation';
+import { useOpenFile } from './use-open-file';
 import { useRunAction } from './use-run-action';
 
 export interface ShownResult {
@@ -40,6 +42,7 @@ interface RequestSubmitter {
 export function useSubmitRequest(): RequestSubmitter {
   const { fileIndex, languageAssistant } = useRuntime();
   const navigation = useStackNavigation();
+  const openFile = useOpenFile();
   const language = useRequestLanguage();
   const saveQuery = useSaveQuery();
   const runAction = useRunAction();
@@ -50,10 +53,13 @@ export function useSubmitRequest(): RequestSubmitter {
     const { text, viaVoice = false, shownResult, id = createId(), createdAt = Date.now() } = input;
     if (text.length > MAX_REQUEST_LENGTH) throw new AppError('request_too_long', { maxLength: MAX_REQUEST_LENGTH });
     const options = { now: new Date(), language };
+    if (!shownResult && requiresShownResult(text, options)) throw new AppError('no_shown_result');
     const followUp = shownResult && parseFollowUp(text, shownResult.filters, options);
     const intent =
       followUp ?? (await resolveSourceDirectory(fileIndex, await languageAssistant.parseRequest(text, options)));
-    const query: Query = { id, text, language: intent.language, viaVoice, intent, createdAt };
+    const namedRows = shownResult && (await findShownRows(fileIndex, intent, shownResult.sortOrder));
+    if (namedRows && intent.kind === 'search') return openFile(namedRows[0]);
+    const query: Query = { id, text, language: intent.language, viaVoice, intent, namedRows, createdAt };
     if (followUp?.kind === 'file_action' && followUp.order === null) query.sortOrder = shownResult?.sortOrder;
     if (intent.action === 'duplicates') navigation.push('Duplicates', { filters: intent.filters });
     else if (intent.referral === 'trash') navigation.push('Trash');

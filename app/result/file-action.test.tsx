@@ -196,3 +196,32 @@ test('"the first one" is the first in the order of the previous result', async (
   await confirmAction('Copy');
   expect(phone.listFiles(`${INTERNAL_ROOT}/Documents/Taxes`)).toEqual(['Manali.mp3']);
 });
+
+describe('a follow-up that names a row', () => {
+  async function submitFollowUp(request: string) {
+    await submitOnPhone('songs sorted by name');
+    await screen.findByRole('heading', { name: '2 files' });
+    await submitRequest(request);
+  }
+
+  test('trashes that file alone, after its confirmation', async () => {
+    await submitFollowUp('delete the last one');
+    await confirmAction('Move to trash');
+    expect(phone.listFiles(`${INTERNAL_ROOT}/Music`)).toEqual(['Manali.mp3']);
+  });
+
+  test('opens that file', async () => {
+    await submitFollowUp('open the second one');
+    expect(await screen.findByRole('heading', { name: 'Shimla.mp3' })).toBeOnTheScreen();
+  });
+
+  test('is refused past the end of the result', async () => {
+    await submitFollowUp('send the third one');
+    expect(await screen.findByText('The list is not that long. It ends at number 2.')).toBeOnTheScreen();
+  });
+
+  test('is refused without a result', async () => {
+    await submitOnPhone('send the second one');
+    expect(await screen.findByText(/^There is no list to pick from yet/)).toBeOnTheScreen();
+  });
+});

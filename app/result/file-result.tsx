@@ -24,10 +24,9 @@ import { useFileSearch } from '@/hooks/use-file-search';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useSaveFileCount } from '@/hooks/use-history';
 import { useRunAction } from '@/hooks/use-run-action';
-import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { describeFilters } from '@/lib/filters/describe-filters';
 import type { Query } from '@/lib/history/query';
-import { getDefaultSortOrder, getDefaultViewMode } from '@/lib/requests/default-presentation';
+import { getDefaultSortOrder, getDefaultViewMode, getSearchSort } from '@/lib/requests/default-presentation';
 import { getRequestedFilters } from '@/lib/requests/file-actions';
 
 import { ActionCard } from './action-card';
@@ -59,7 +58,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const [filters, setFilters] = useState(requestedFilters);
   const [sortOrder, setSortOrder] = useState(initialSortOrder);
   const [viewMode, setViewMode] = useState(getDefaultViewMode(filters));
-  const sort = sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
+  const sort = getSearchSort(sortOrder);
   const { files, totals, isLoading, isStale, error, retry, loadNextPage, listAllFiles } = useFileSearch(
     { filters },
     sort,
@@ -70,7 +69,7 @@ export function FileResult({ query }: { query: Query }): ReactElement {
   const { directories, missingDirectoryName } = useMatchingDirectories(filters);
   const editFilters = useEditFilters();
   const chips = describeFilters(filters, useLabelContext());
-  const requestedAction = useRequestedAction(intent, filters, sort);
+  const requestedAction = useRequestedAction(query, filters, sort);
   const isAsRequested = filters === requestedFilters;
   useRecordFileCount(query, isAsRequested && intent.kind === 'search' ? totals?.fileCount : undefined);
 

@@ -5,7 +5,7 @@ import { useRunFileAction } from '@/components/requests/use-run-file-action';
 import { useHasAllFilesAccess, useVolumes } from '@/hooks/use-storage';
 import type { SearchSort } from '@/lib/file-index/file-search';
 import type { FileFilters } from '@/lib/files/file-filters';
-import type { Intent } from '@/lib/intent/intent';
+import type { Query } from '@/lib/history/query';
 import { findAbsentVolumeError } from '@/lib/requests/destinations';
 import { getListAction, getOfferedAction, type ListAction } from '@/lib/requests/file-actions';
 
@@ -23,14 +23,18 @@ export interface RequestedAction {
 }
 
 /** Opens the Confirm sheet of a stated action once, when the result appears. An offered action waits for its button. */
-export function useRequestedAction(intent: Intent, filters: FileFilters, sort: SearchSort): RequestedAction {
+export function useRequestedAction(
+  { intent, namedRows }: Query,
+  filters: FileFilters,
+  sort: SearchSort,
+): RequestedAction {
   const runFileAction = useRunFileAction();
   const volumes = useVolumes();
   const statedAction = useHasAllFilesAccess() ? getListAction(intent) : null;
   const action = statedAction ?? getOfferedAction(intent);
   const { mutate, isPending, data, error } = useMutation({
     mutationFn: (destination: string | null) =>
-      runFileAction({ ...intent, kind: 'file_action', action, filters, destination }, undefined, sort),
+      runFileAction({ ...intent, kind: 'file_action', action, filters, destination }, namedRows, sort),
   });
   const openInitialConfirmation = useEffectEvent(() => mutate(intent.destination));
   // Once the user has been told that the drive is absent, the button asks for another destination.

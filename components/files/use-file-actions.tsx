@@ -1,11 +1,11 @@
 import { useOpenSheet } from '@/contexts/sheets';
 import { useFavourites } from '@/hooks/use-favourites';
-import { useStackNavigation } from '@/hooks/use-navigation';
+import { useOpenFile } from '@/hooks/use-open-file';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useVolumes } from '@/hooks/use-storage';
 import { listFileCommands, type CommandOption, type FileCommand } from '@/lib/browse/file-commands';
 import type { ListedFile } from '@/lib/files/file-info';
-import { getEntryCategory, getFileCategory, type EntryCategory } from '@/lib/files/file-types';
+import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
 import { getPathKey } from '@/lib/files/paths';
 import { collectInSlices } from '@/lib/time-slices';
 
@@ -24,10 +24,6 @@ export interface FileActions {
   runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void;
 }
 
-function isPhotoOrVideo(file: ListedFile): boolean {
-  return !file.isDirectory && ['image', 'video'].includes(getFileCategory(file.name));
-}
-
 export interface FileActionOptions {
   /** False where the files' directory is already on screen. */
   canShowInDirectory?: boolean;
@@ -36,24 +32,12 @@ export interface FileActionOptions {
 }
 
 export function useFileActions({ canShowInDirectory = true, onTrash }: FileActionOptions = {}): FileActions {
-  const navigation = useStackNavigation();
+  const openFile = useOpenFile();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
   const volumes = useVolumes();
   const favourites = useFavourites();
   const handlers = useCommandHandlers();
-
-  function openFile(file: ListedFile, siblings: readonly ListedFile[] = [file]): void {
-    const { path } = file;
-    if (file.isDirectory) {
-      navigation.popTo('Tabs', { screen: 'Browse', params: { directoryPath: path } });
-    } else if (getFileCategory(file.name) === 'archive') {
-      navigation.navigate('Archive', { path });
-    } else {
-      const siblingPaths = isPhotoOrVideo(file) ? siblings.filter(isPhotoOrVideo).map((other) => other.path) : [path];
-      navigation.navigate('Preview', { path, siblingPaths });
-    }
-  }
 
   function listCommands(files: readonly ListedFile[], categories?: ReadonlySet<EntryCategory>): CommandOption[] {
     const favouriteKeys = new Set(favourites.map(({ path }) => getPathKey(path)));

@@ -21,6 +21,7 @@ type QuantityConcept =
   | 'quarterMore'
   | 'quarterLess'
   | 'decimalPoint'
+  | 'ordinal' // A position in a list: second, last.
   | 'ordinalSuffix'
   | `${'kilo' | 'mega' | 'giga' | 'tera'}byte`
   | 'more'
@@ -128,6 +129,8 @@ export interface Lexicon {
   endings?: Vocabulary;
   /** Semicolon-separated groups, each a value followed by a PhraseList. */
   numbers: string;
+  /** Like `numbers`, for positions in a list. A negative value counts from the end. */
+  ordinals?: string;
   /** Semicolon-separated PhraseLists, from January. */
   months: string;
   /** Semicolon-separated PhraseLists, from Sunday. */

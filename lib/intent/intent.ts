@@ -64,6 +64,11 @@ export interface Intent {
   order: ResultOrder | null;
   /** How many files, from the first of the result, an action applies to. */
   fileLimit: number | null;
+  /**
+   * For a follow-up that names rows of the result on screen, the index at which the `fileLimit` files start. A negative
+   * index counts from the end. A `search` opens that file.
+   */
+  rowIndex: number | null;
   /** The request names the directory `filters.directoryName` itself, not files in it. */
   isWholeDirectory: boolean;
   /** The start of the extension that narrows `filters.types`: png, xls. */
@@ -113,6 +118,7 @@ export function createIntent(overrides: Partial<Intent> = {}): Intent {
     action: null,
     order: null,
     fileLimit: null,
+    rowIndex: null,
     isWholeDirectory: false,
     extension: null,
     destination: null,

@@ -107,3 +107,45 @@ test.each<[string, Partial<FileFilters>]>([
 ])('"%s" does not act outside the result', (text, filters) => {
   expect(parseFollowUp(text, { ...EMPTY_FILTERS, ...filters }, { now: new Date(2027, 0, 13) })?.action).toBeNull();
 });
+
+test.each<[string, Partial<Intent>]>([
+  ['send the second one to Ravi', { action: 'share', rowIndex: 1, contactQuery: 'Ravi' }],
+  ['open the first', { kind: 'search', rowIndex: 0 }],
+  ['delete the last one', { action: 'trash', rowIndex: -1 }],
+  ['delete the 2nd video', { action: 'trash', rowIndex: 1 }],
+  ['zip the last two', { action: 'zip', rowIndex: -2, fileLimit: 2 }],
+  ['dusra wala bhejo', { action: 'share', rowIndex: 1 }],
+  ['pehla wala kholo', { kind: 'search', rowIndex: 0 }],
+  ['aakhri wala hata do', { action: 'trash', rowIndex: -1 }],
+  ['दूसरा वाला भेजो', { action: 'share', rowIndex: 1 }],
+  ['पहली वाली खोलो', { kind: 'search', rowIndex: 0 }],
+  ['आख़िरी वाली डिलीट करो', { action: 'trash', rowIndex: -1 }],
+  ['schick das zweite', { action: 'share', rowIndex: 1 }],
+  ['öffne das 3.', { kind: 'search', rowIndex: 2 }],
+  ['lösche das letzte', { action: 'trash', rowIndex: -1 }],
+  ['envoie la deuxième', { action: 'share', rowIndex: 1 }],
+  ['ouvre le premier', { kind: 'search', rowIndex: 0 }],
+  ['supprime les trois dernières', { action: 'trash', rowIndex: -3, fileLimit: 3 }],
+])('"%s" names rows of the result', (text, expectedFields) => {
+  expect(parseText(text)).toMatchObject({ fileLimit: 1, ...expectedFields, filters: PREVIOUS_FILTERS });
+});
+
+test.each([
+  'delete the ones from last week',
+  'delete the ones from 2nd December',
+  'supprime celles du mois dernier',
+  'zip them first',
+  'pehle inko delete karo',
+  '10th pdf',
+])('the ordinal of "%s" is no row', (text) => {
+  expect(parseText(text)?.rowIndex ?? null).toBeNull();
+});
+
+test.each([
+  'delete all except the first one',
+  'delete the first and last',
+  'delete the second one?',
+  'pehle wale ko chhod ke sab delete karo',
+])('"%s" offers no action', (text) => {
+  expect(parseText(text)).toMatchObject({ action: null, unconfirmedAction: null });
+});

@@ -9,7 +9,7 @@ export type TermConcept = Concept | 'consumed';
 /** A word or phrase of the request. A word that no lexicon lists has no concepts. */
 export interface Term extends Token {
   concepts: readonly TermConcept[];
-  /** The number, the month from 0 or the weekday from 0. */
+  /** The number, the ordinal, the month from 0 or the weekday from 0. */
   value: number | null;
   /** As an adposition, the term follows its noun. */
   isPostposition: boolean;

@@ -1,4 +1,5 @@
 import type { SortOrder } from '@/lib/browse/sort-files';
+import { RELEVANCE_SORT, type SearchSort } from '@/lib/file-index/file-search';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Intent, ResultOrder } from '@/lib/intent/intent';
 import type { Settings } from '@/lib/settings/settings';
@@ -18,6 +19,10 @@ export function getDefaultSortOrder({ filters, order, action }: Intent): SortOrd
   if (action === 'free_space') return SORT_ORDERS.largest;
   if (filters.text !== null || filters.docKind !== null) return null;
   return filters.minBytes === null ? SORT_ORDERS.newest : SORT_ORDERS.largest;
+}
+
+export function getSearchSort(sortOrder: SortOrder | null): SearchSort {
+  return sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT;
 }
 
 /** Photos and videos are recognised by their thumbnails; other files, and matches of words, by their names. */

@@ -14,6 +14,9 @@ export const ENGLISH: Lexicon = {
     11 eleven; 12 twelve; 13 thirteen; 14 fourteen; 15 fifteen, fifteenth; 16 sixteen; 17 seventeen; 18 eighteen;
     19 nineteen; 20 twenty, twentieth; 30 thirty; 40 forty, fourty; 50 fifty; 60 sixty; 70 seventy; 80 eighty;
     90 ninety; 100 hundred; 1000 thousand`,
+  ordinals: `
+    1 first; 2 second; 3 third; 4 fourth; 5 fifth; 6 sixth; 7 seventh; 8 eighth; 9 ninth; 10 tenth; -1 last;
+    -2 second (to|) last, last but one`,
   months: `
     january, jan; february, feb; march, mar; april, apr; may; june, jun; july, jul; august, aug;
     september, sep, sept; october, oct; november, nov; december, dec`,

@@ -37,7 +37,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   half: 'demi(e|)',
   quarter: 'quart, le quart',
   decimalPoint: 'virgule',
-  ordinalSuffix: 'er, ème',
+  ordinalSuffix: 'er, ème, e, ère',
   kilobyte: 'ko, kilooctet(s|), kilo octet(s|)',
   megabyte: 'mo, méga(s|), mégaoctet(s|), méga octet(s|)',
   gigabyte: 'go, giga(s|), gigaoctet(s|), giga octet(s|)',

@@ -18,6 +18,10 @@ export const GERMAN: Lexicon = {
     35 fünfunddreißig; 40 vierzig; 45 fünfundvierzig; 50 fünfzig; 55 fünfundfünfzig; 60 sechzig; 70 siebzig;
     80 achtzig; 90 neunzig; 100 hundert, einhundert; 200 zweihundert; 300 dreihundert; 400 vierhundert;
     500 fünfhundert; 1000 tausend`,
+  ordinals: `
+    1 erste(n|s|r|), oberste(n|s|); 2 zweite(n|s|r|); 3 dritte(n|s|r|); 4 vierte(n|s|r|); 5 fünfte(n|s|r|);
+    6 sechste(n|s|r|); 7 siebte(n|s|r|); 8 achte(n|s|r|); 9 neunte(n|s|r|); 10 zehnte(n|s|r|);
+    -1 letzte(n|s|r|), unterste(n|s|); -2 vorletzte(n|s|r|)`,
   months: `
     januar, jänner; februar; märz; april; mai; juni; juli; august; september; oktober, okt; november;
     dezember, dez`,

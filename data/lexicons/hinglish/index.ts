@@ -14,6 +14,10 @@ export const HINGLISH: Lexicon = {
     11 gyarah, gyara, gyaarah; 12 barah, baarah, bara; 13 terah; 14 chaudah; 15 pandrah, pandra; 16 solah; 17 satrah;
     18 atharah; 19 unnis; 20 bees, bis; 25 pachees, pachchis, pachis; 30 tees; 35 paintis; 40 chalis, chaalis;
     45 paintalis; 50 pachas, pachaas; 60 saath; 90 nabbe; 100 sau, so; 1000 hazar, hazaar`,
+  ordinals: `
+    1 (pehl|pahl|pehel)(a|i|e), (pehle|pahle) wale; 2 (dusr|doosr)(a|i|e); 3 (teesr|tisr)(a|i|e);
+    4 (chauth|choth)(a|i|e); 5 (paanch|panch)(v|w)(a|i|e); 6 chhath(a|i|e); 7 (saat|sat)(v|w)(a|i|e);
+    8 (aath|ath)(v|w)(a|i|e); 9 nau(v|w)(a|i|e); 10 das(v|w)(a|i|e); -1 (aakh|akh)(ri|iri), antim`,
   months: `
     janvari, janwari; farvari, farwari; ; aprail; ; ; ; agast; sitambar; aktubar, aktoobar; navambar; disambar`,
   weekdays: `

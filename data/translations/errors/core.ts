@@ -116,4 +116,16 @@ export const CORE_ERRORS = {
     de: 'Diese Dateien sind schon dort.',
     fr: 'Ces fichiers y sont déjà.',
   },
+  row_out_of_range: {
+    en: 'The list is not that long. It ends at number {{rowCount, number}}.',
+    hi: 'सूची इतनी लंबी नहीं है। यह नंबर {{rowCount, number}} पर ख़त्म होती है।',
+    de: 'So lang ist die Liste nicht. Sie endet bei Nummer {{rowCount, number}}.',
+    fr: 'La liste n’est pas si longue. Elle s’arrête au numéro {{rowCount, number}}.',
+  },
+  no_shown_result: {
+    en: 'There is no list to pick from yet. Search for the files first.',
+    hi: 'चुनने के लिए अभी कोई सूची नहीं है। पहले फ़ाइलें खोजें।',
+    de: 'Es gibt noch keine Liste zur Auswahl. Such zuerst nach den Dateien.',
+    fr: 'Il n’y a pas encore de liste où choisir. Cherchez d’abord les fichiers.',
+  },
 } as const satisfies Catalog;

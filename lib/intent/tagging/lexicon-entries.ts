@@ -8,7 +8,7 @@ export interface LexiconEntry {
   /** Folded words, with the `*` of stems and compound heads. */
   words: string[];
   concepts: Concept[];
-  /** The number, the month from 0 or the weekday from 0. */
+  /** The number, the ordinal, the month from 0 or the weekday from 0. */
   value: number | null;
 }
 
@@ -42,7 +42,7 @@ function addSubstitutions(phraseList: PhraseList, substitutions: Record<string, 
 }
 
 export function createEntries(language: RequestLanguage): LexiconEntry[] {
-  const { words, numbers, months, weekdays = '', substitutions = {} } = LEXICONS[language];
+  const { words, numbers, ordinals = '', months, weekdays = '', substitutions = {} } = LEXICONS[language];
   const entriesByPhrase = new Map<string, LexiconEntry>();
 
   function addPhrases(phraseList: PhraseList, concept: Concept, value: number | null): void {
@@ -54,8 +54,13 @@ export function createEntries(language: RequestLanguage): LexiconEntry[] {
     }
   }
 
+  function addValueGroups(groups: string, concept: Concept): void {
+    for (const group of groups.split(';')) addPhrases(group.replace(/-?[\d.]+/, ''), concept, parseFloat(group));
+  }
+
   for (const [concept, phraseList] of Object.entries(words)) addPhrases(phraseList, concept as Concept, null);
-  for (const group of numbers.split(';')) addPhrases(group.replace(/[\d.]+/, ''), 'number', parseFloat(group));
+  addValueGroups(numbers, 'number');
+  addValueGroups(ordinals, 'ordinal');
   months.split(';').forEach((phraseList, monthIndex) => addPhrases(phraseList, 'monthName', monthIndex));
   weekdays.split(';').forEach((phraseList, weekdayIndex) => addPhrases(phraseList, 'weekdayName', weekdayIndex));
   return [...entriesByPhrase.values()];
