@@ -70,6 +70,14 @@ export function findDirectories(context: IndexContext, name: string): Promise<Fi
   );
 }
 
+export function listDirectoryNames({ database, getVolumes }: IndexContext): Promise<string[]> {
+  return selectJsonRows(
+    database,
+    sql`SELECT json_quote(name) AS row FROM directories
+      WHERE ${matchVisibleDirectories(getVolumes())} AND parent_id IS NOT NULL GROUP BY folded_name`,
+  );
+}
+
 export function getCategoryTotals({ database }: IndexContext, volumeId: string): Promise<CategoryTotals[]> {
   return selectRows(
     database,

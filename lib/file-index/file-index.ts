@@ -14,6 +14,7 @@ import {
   findDirectories,
   getCategoryTotals,
   listChildDocKinds,
+  listDirectoryNames,
   listFirstChildFiles,
   listSubdirectories,
   type CategoryTotals,
@@ -62,6 +63,8 @@ export interface FileIndex {
   listSubdirectories(directoryPath: string): Promise<FileInfo[]>;
   /** Finds the directories whose name holds the words of `name`: equal names first, then the shallowest. */
   findDirectories(name: string): Promise<FileInfo[]>;
+  /** Returns each name of a visible directory once. */
+  listDirectoryNames(): Promise<string[]>;
   getCategoryTotals(volumeId: string): Promise<CategoryTotals[]>;
 
   /** Applies changes that this app has made to storage, and tells MediaStore and the subscribers. */
@@ -125,6 +128,7 @@ export function createFileIndex({ database, services, lifecycle, storageMonitor 
     listChildDocKinds: (directoryPath) => listChildDocKinds(context, directoryPath),
     listSubdirectories: (directoryPath) => listSubdirectories(context, directoryPath),
     findDirectories: (name) => findDirectories(context, name),
+    listDirectoryNames: () => listDirectoryNames(context),
     getCategoryTotals: (volumeId) => getCategoryTotals(context, volumeId),
     async recordChanges({ removedPaths = [], moves = [], addedPaths = [] }) {
       const changes = { removedPaths, moves, addedPaths };

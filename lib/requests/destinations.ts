@@ -1,10 +1,13 @@
 import type { ErrorDetails } from '@/lib/errors';
 import type { FileIndex } from '@/lib/file-index/file-index';
 import { STORAGE_LOCATIONS, type StorageLocation } from '@/lib/files/file-filters';
+import type { FileInfo } from '@/lib/files/file-info';
 import { isSameOrDescendant } from '@/lib/files/paths';
 import { getLocationDirectories } from '@/lib/files/storage-locations';
 import { foldText } from '@/lib/text/fold-text';
 import type { Volume } from '@/lib/volumes/volume';
+
+import { findTransliteratedNames } from './transliterated-names';
 
 const MAX_CANDIDATE_COUNT = 5;
 
@@ -28,6 +31,13 @@ export function listDestinationRoots(destination: string, volumes: readonly Volu
   return location ? getLocationDirectories(location, volumes) : volumes.map(({ rootPath }) => rootPath);
 }
 
+async function findNamedDirectories(fileIndex: FileIndex, directoryName: string): Promise<FileInfo[]> {
+  const directories = await fileIndex.findDirectories(directoryName);
+  if (directories.length > 0) return directories;
+  const names = await findTransliteratedNames(fileIndex, directoryName);
+  return (await Promise.all(names.map((name) => fileIndex.findDirectories(name)))).flat();
+}
+
 /** `isCertain` means that `directoryPaths` holds the one directory that `destination` can mean. */
 export async function findDestinations(
   fileIndex: FileIndex,
@@ -40,7 +50,7 @@ export async function findDestinations(
     if (location === 'usb') return { directoryPaths: rootPaths, isCertain: rootPaths.length === 1 };
     return { directoryPaths: rootPaths.slice(0, 1), isCertain: true };
   }
-  const directories = (await fileIndex.findDirectories(directoryName)).filter(({ path }) =>
+  const directories = (await findNamedDirectories(fileIndex, directoryName)).filter(({ path }) =>
     rootPaths.some((rootPath) => isSameOrDescendant(path, rootPath)),
   );
   const exactMatches = directories.filter(({ name }) => foldText(name) === foldText(directoryName));

@@ -6,6 +6,7 @@ import type { Intent } from '@/lib/intent/intent';
 import { isDestructive } from '@/lib/intent/rules/destructive-guards';
 
 import { getListAction, getRequestedFilters } from './file-actions';
+import { findTransliteratedNames } from './transliterated-names';
 
 /** Returns those of `directories` that `filters.directoryName` selects when it is `directoryName`. */
 export function selectNamedDirectories(directories: readonly FileInfo[], directoryName: string): FileInfo[] {
@@ -50,13 +51,29 @@ async function findOtherFilters(
   return canBeFile ? { ...filters, directoryName: null, text: filters.directoryName } : null;
 }
 
+/** Replaces a directory name that the phone lacks with its only transliteration. A trash or move is then only offered. */
+async function transliterateDirectory(fileIndex: FileIndex, intent: Intent): Promise<Intent | null> {
+  const { action, filters } = intent;
+  if (filters.directoryName === null || (await fileIndex.findDirectories(filters.directoryName)).length > 0)
+    return null;
+  const names = await findTransliteratedNames(fileIndex, filters.directoryName);
+  if (names.length !== 1) return null;
+  const otherIntent = { ...intent, filters: { ...filters, directoryName: names[0] } };
+  return isDestructive(action)
+    ? { ...otherIntent, kind: 'search', action: null, unconfirmedAction: action }
+    : otherIntent;
+}
+
 /**
  * Where `intent` matches no file, tries its name as that of a directory: "Ladakh photos", or "the Goa folder" for
- * "Goa 2025". A trash or move that opens its Confirm sheet is left as it was stated.
+ * "Goa 2025". A trash or move opens its Confirm sheet only for the name that it states.
  */
 export async function resolveSourceDirectory(fileIndex: FileIndex, intent: Intent): Promise<Intent> {
   const listsFiles = intent.kind === 'search' || getListAction(intent) !== null;
-  const filters = listsFiles && !isDestructive(intent.action) && (await findOtherFilters(fileIndex, intent));
+  if (!listsFiles) return intent;
+  const transliteratedIntent = await transliterateDirectory(fileIndex, intent);
+  if (transliteratedIntent) return transliteratedIntent;
+  const filters = !isDestructive(intent.action) && (await findOtherFilters(fileIndex, intent));
   if (!filters) return intent;
   const hasFiles = async (candidate: Intent): Promise<boolean> =>
     (await fileIndex.countFiles({ filters: getRequestedFilters(candidate) })).fileCount > 0;

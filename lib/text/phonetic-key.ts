@@ -46,3 +46,14 @@ export function getPhoneticKey(foldedWord: string): string {
     .replace(MEDIAL_A, '')
     .replace(REPEATED_LETTER, '$1');
 }
+
+/**
+ * Returns a looser key, for an English word and its spelling in another script, whose vowels differ: "Tax" and "टैक्स"
+ * give "tks". It keeps only that the word starts with a vowel, and a last vowel that is not a silent "e".
+ */
+export function getConsonantKey(foldedWord: string): string {
+  return getPhoneticKey(foldedWord.replace(/^sch/, 'sk'))
+    .replace(/^[aeiou]/, 'a')
+    .replace(/\B[aeiouv]\B|\Be$/g, '')
+    .replace(/j/g, 'g');
+}

@@ -37,3 +37,7 @@ function romanizeLetter(letter: string): string {
 export function romanizeText(foldedText: string): string {
   return foldedText.replace(ROMANIZED_LETTERS, romanizeLetter);
 }
+
+export function hasRomanizableLetters(text: string): boolean {
+  return text.search(ROMANIZED_LETTERS) >= 0;
+}
