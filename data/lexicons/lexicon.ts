@@ -89,14 +89,16 @@ type ModifierConcept =
   | 'subject' // A pronoun that makes the verb after it a statement: we delete.
   | 'tagQuestion' // A `negation` that only softens a request when it ends one: "dikhao na".
   | 'imprecise' // Harmless in a search, but a filter would select more than the word does: some, png.
-  | 'subset' // An `imprecise` word that means only some of the matches: other, edited.
+  | 'subset' // Limits an action to some of the matches, which no filter selects: other, edited, half.
   | 'origin' // How the files came to the phone, which only a location approximates: received, taken.
+  | 'also' // A filler that, beside a location, says that the files have a copy there.
   | 'destructiveMention' // A form of a destructive verb that is no command: deleted, moving.
   | 'deleted' // The `destructiveMention` of files that are in the trash.
   | 'restore' // The `qualifier` that asks for them back.
   | 'anaphor' // Refers to the previous result: them, ones.
   | 'only'
   | 'question'
+  | 'which' // A relative pronoun that means `question` at the start of a request.
   | 'factQuestion' // Asks for something that a document states: when, amount.
   | 'polite' // Makes a question a request.
   | 'manage' // A verb that the app does not serve: cancel, snooze, edit.

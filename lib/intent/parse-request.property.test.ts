@@ -14,6 +14,8 @@ import { createEntries } from './tagging/lexicon-entries';
 const OPTIONS = { now: CASE_TIME };
 const SEED = 20270113;
 const DAY_FORMAT = /^\d{4}-\d\d-\d\d$/;
+/** Here "no" is part of a size condition, not a negation. */
+const SIZE_LIMIT = /\bno (more|bigger|larger|less|smaller) than/;
 const NUMERALS = ['0', '1', '31', '2026', '9'.repeat(400), '1,5', '99/99/9999', '24:00', '29.02.2024', '+', '"', ','];
 const DESTRUCTIVE_CASES = readProjectCases().filter(({ expected }) => isDestructive(expected.action));
 const NEGATIONS = new Map(REQUEST_LANGUAGES.map((language) => [language, getPhrases(language, 'negation')]));
@@ -44,7 +46,8 @@ const negatedRequests = selectFrom(DESTRUCTIVE_CASES).chain(({ text, language = 
   const words = text.split(' ');
   return fc
     .tuple(selectFrom(NEGATIONS.get(language) ?? []), fc.nat(words.length))
-    .map(([negation, index]) => [...words.slice(0, index), negation, ...words.slice(index)].join(' '));
+    .map(([negation, index]) => [...words.slice(0, index), negation, ...words.slice(index)].join(' '))
+    .filter((negatedText) => !SIZE_LIMIT.test(negatedText));
 });
 
 test('any text gives a confidence from 0 to 1 and well-formed dates', () => {

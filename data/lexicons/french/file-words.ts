@@ -66,7 +66,7 @@ export const FILE_WORDS: Vocabulary = {
   trash: `
     supprim(e|er|ez|es), suprim(e|er), effac(e|er|ez), jette, jeter, jetez, vire, virer, enlèv(e|er|ez),
     retir(e|er|ez), débarrasse moi, élimin(e|er|ez)`,
-  move: 'déplac(e|er|ez), transfèr(e|er|ez), bouge(r|), range(r|z|), met(s|tre|tez|)',
+  move: 'déplac(e|er|ez), transfèr(e|er|ez), bouge(r|), range(r|z|), met(s|tre|tez|), bascul(e|er|ez)',
   copy: 'copi(e|er|ez), sauvegard(e|er|ez), (fais|faire|faites) une (copie|sauvegarde)',
   zip: `
     zipp(e|er|ez), archiv(e|er|ez),

@@ -69,7 +69,7 @@ export const FILE_WORDS: Vocabulary = {
   open: 'öffne(n|), starte(n|), start, aufmachen',
   trash: `
     lösch(e|en|), entfern(e|en|), wirf, wegwerfen, wegschmeißen, schmeiß, weg mit, entsorge(n|), beseitige(n|),
-    weg damit`,
+    weg damit, (kann|können) weg, hau, raushauen`,
   move: 'verschieb(e|en|), schieb(e|en|), beweg(e|en|), verlager(e|n), übertrag(e|en|), leg(e|en|)',
   copy: 'kopier(e|en|), sicher(e|n), (mach|mache|erstell|erstelle) eine (kopie|sicherung) (von|)',
   zip: `

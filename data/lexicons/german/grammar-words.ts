@@ -6,7 +6,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     würde, brauche, benötige, hätte, muss, soll, lass, lass uns, lasst uns, für mich, hilf mir, sofort,
     ich (möchte|will) dass du, auch, noch, es, musst, sollst, brauch, versuch(e|), (dabei|) helfen,
     aus meinen kontakten, ich (möchte|will) dass, eigentlich, denn, kurz, eben, bräuchte, nochmal, vielleicht, ja,
-    (ich|wir) (möchte|möchten|will|wollen|muss|müssen|würde), du (musst|sollst), haste, kannste, hast du`,
+    (ich|wir) (möchte|möchten|will|wollen|muss|müssen|würde), du (musst|sollst), haste, kannste, hast du,
+    die (brauche|brauch) ich nicht mehr`,
   polite: 'bitte, (kannst|könntest|würdest) du, (können|könnten|würden) sie, (kann|könnte) ich',
   subject: 'ich, wir, du',
   fileFiller: `
@@ -18,8 +19,8 @@ export const GRAMMAR_WORDS: Vocabulary = {
     thema, alles was, drauf, darauf, rüber, hinüber`,
   article: `
     der, die, das, den, dem, des, ein(e|en|em|er|es|), mein(e|en|em|er|es|), unser(e|en|), all(e|en|er|),
-    sämtliche(n|), ne, nen`,
-  all: 'all(e|en|er|), sämtliche(n|)',
+    sämtliche(n|), ne, nen, ganze(n|)`,
+  all: 'all(e|en|er|), sämtliche(n|), ganzen',
   and: 'und, oder, sowie, dann, und dann, danach, anschließend',
   than: 'als',
   between: 'zwischen',
@@ -81,7 +82,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   halfTo: 'halb',
   negation: `
     nicht, nichts, kein(e|en|em|er|es|), nie, niemals, keinesfalls, außer, ausgenommen, ausnahme, ohne, bis auf,
-    abgesehen, aber, sondern, statt, anstatt, behalt(e|en|), weder`,
+    abgesehen, aber, sondern, statt, anstatt, behalt(e|en|), weder, außerhalb`,
   qualifier: `
     unscharf(e|en|), verwackelt(e|en|), verschwommen(e|en|), unnötig(e|en|), unwichtig(e|en|), schlecht(e|en|),
     schon, bereits, wenn, falls, sobald, sofern, endgültig, ähnlich(e|en), wiederherstellen, leer(e|en|)`,
@@ -91,10 +92,13 @@ export const GRAMMAR_WORDS: Vocabulary = {
     ein(e|en|em|er|es|), einige(n|), paar, ein paar, manche, etwas, ein bisschen, irgendwas, irgendein(e|en|),
     andere(n|), größt(e|en), neuest(e|en|es), gesendet(e|en), textdatei(en|), tabelle(n|), präsentation(en|),
     hörbuch, hörbücher, (kann|könnte) ich, sehr, jemand, geschickt(e|en|), gesichert(e|en)`,
-  subset: 'einige(n|), paar, ein paar, manche, andere(n|), jemand',
+  subset: `
+    einige(n|), paar, ein paar, manche, andere(n|), jemand, hälfte, rest, restliche(n|), übrige(n|),
+    jede(s|n|) zweite(n|)`,
   origin: `
     gesendet(e|en), geschickt(e|en|), gesichert(e|en), erhalten(e|en|), empfangen(e|en|), bekommen,
     aufgenommen(e|en|), gemacht(e|en|), fotografiert, geknipst, gefilmt`,
+  also: 'auch',
   destructiveMention: 'gelöscht(e|en|), verschoben(e|en|), entfernt(e|en|)',
   deleted: 'gelöscht(e|en|)',
   anaphor: 'davon, daraus, diese alle, die hier, sie alle, diese',
@@ -102,6 +106,7 @@ export const GRAMMAR_WORDS: Vocabulary = {
   question: `
     was, wie, wie viele, warum, wieso, wofür, habe ich, hab ich, ist (mein|der|ein|es), sind meine,
     hat (der|mein|mich), gibt es, soll ich, wird, läuft, welche(n|s|r|) (wecker|alarm|timer|erinnerung)`,
+  which: 'welche(n|s|r|)',
   factQuestion: `
     wann, wer, wie (viel|hoch|lange|lautet), wieviel, was steht, betrag, nummer, *nummer, gültig, fällig,
     kündigungsfrist, laut`,

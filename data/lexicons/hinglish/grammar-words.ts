@@ -82,17 +82,20 @@ export const GRAMMAR_WORDS: Vocabulary = {
   negation: `
     mat, nahi, nahin, nhi, nai karna, na, naa, mana, chhod(kar|ke|), chod(kar|ke|), chhor(kar|ke|), chor (kar|ke),
     siva(y|ye|), siwa(y|ye|), ala(a|)(w|v)a, bina, bagair, baghair, lekin, magar, rehne (do|de|dena), rahne (do|de),
-    mt`,
+    mt, (ke|se) (bahar|baahar)`,
   tagQuestion: 'na, naa',
   qualifier: `
     dhundhl(a|e|i), dhundl(a|e|i), bekar, bekaar, faltu, faaltu, kharab, agar, jab, jin, jinka, jinki, jinhe, wapas,
     vapas`,
   restore: 'wapas, vapas',
   imprecise: 'ek, do, kuch, kuchh, koi, thod(a|i|e), sabse bad(a|e|i), bhej(i|a), us, baki, baaki',
-  subset: 'kuch, kuchh, thod(a|i|e), baki, baaki',
+  subset: `
+    kuch, kuchh, thod(a|i|e), baki, baaki, aadh(a|e|i), adh(a|e|i), bach(e|i) (hue|hui), rakho, rakh (kar|ke|lo),
+    rakhkar`,
   origin: `
     bhej(i|a), aay(a|i|e), aai, mil(a|i|e), khinch(i|e|a), kheench(i|e|a), khich(i|e), li hui, liye hue,
     banay(a|i|e), banai`,
+  also: 'bhi',
   destructiveMention: `
     (delete|move) (ho|hui|hua|hue|ki|kiya|kiye|kar di|kar diya|kar diye), hata(ya|yi|i), mita(ya|yi|i)`,
   deleted: 'delete (hui|hua|hue|ki|kiya|kiye|ho)',

@@ -2,6 +2,7 @@ import { STORAGE_LOCATIONS } from '@/lib/files/file-filters';
 import { FILE_TYPES } from '@/lib/files/file-types';
 import {
   createSpan,
+  extendSpan,
   findAdpositionIndex,
   findConceptIndex,
   findConceptIndexes,
@@ -31,8 +32,9 @@ const BEFORE_LEADING_VERB: TermConcept[] = ['filler', 'polite', 'now', 'and', 'o
 const hasInexactWording: Guard = ({ description, targets }, sentence) =>
   !description.hasExactConditions || targets.isUncertain === true || mentionsConcept(sentence, 'negation');
 
-/** "Show me what to delete". */
-const hasSearchVerb: Guard = ({ objectTerms }) => includesConcept(objectTerms, 'find', 'show');
+/** "Show me what to delete" and "welche Fotos können weg". */
+const asksForFiles: Guard = ({ objectTerms }) =>
+  includesConcept(objectTerms, 'find', 'show') || hasConcept(objectTerms[0], 'which');
 
 /** "Photos to delete" and "the videos I move" describe files. A command starts or ends with its verb. */
 const hasSubordinateVerb: Guard = ({ verbIndex }, sentence) => {
@@ -102,13 +104,28 @@ const hasUnservedDestination: Guard = ({ action, targets }, { terms }) =>
     includesConcept(terms.slice(start, end), 'unserved', 'manage', 'whatsapp', 'telegram', 'bluetooth'),
   );
 
+/** The filters of "the photos that are also on the SD card" select the copies that are to be kept. */
+const refersToCopies: Guard = ({ objectTerms }) =>
+  findConceptIndexes(objectTerms, ...STORAGE_LOCATIONS).some((termIndex) => {
+    const span = createSpan(termIndex);
+    const { start, end } = extendSpan(span, findAdpositionIndex(objectTerms, span, 'in'));
+    const previousIndex = findNearbyIndex(objectTerms, start - 1, -1, { target: ['also'], skipped: ['fileFiller'] });
+    return end - start > 1 && (previousIndex >= 0 || hasConcept(objectTerms[end], 'also'));
+  });
+
+/** So do those of "delete the photos that are on the SD card from my phone". */
+const namesDeviceAndDrive: Guard = ({ objectTerms }) =>
+  includesConcept(objectTerms, 'device') && includesConcept(objectTerms, 'sd_card', 'usb');
+
 const GUARDS = [
+  refersToCopies,
+  namesDeviceAndDrive,
   hasContainerType,
   hasUnexplainedConjunction,
   hasAmbiguousDay,
   hasUnservedDestination,
   hasInexactWording,
-  hasSearchVerb,
+  asksForFiles,
   hasSubordinateVerb,
   hasUnclearDirection,
   hasDestinationOfTrash,

@@ -26,6 +26,13 @@ const NAME_BOUNDARIES: TermConcept[] = [
   'find', 'show', 'create', 'manage', 'question', 'this', 'anaphor', 'only', 'everything', 'superlative', 'duplicate',
 ];
 
+/** In mid-sentence, a capital letter makes a name of a filler: "the Scans folder", "the Old Stuff folder". */
+function isCommonWordAsName(sentence: Sentence, term: Term | undefined): boolean {
+  if (term === undefined || !hasConcept(term, 'fileFiller', 'older')) return false;
+  // German capitalises every noun.
+  return sentence.language !== 'de' && term.start > 0 && isCapitalised(sentence, term);
+}
+
 /** Reads name words from `termIndex` outwards. Only the first may be a word of the lexicon, such as "Photos". */
 export function readDirectoryName(
   sentence: Sentence,
@@ -33,9 +40,11 @@ export function readDirectoryName(
   termIndex: number,
   direction: 1 | -1,
 ): DirectoryNameSlot | null {
-  if (termIndex < 0 || termIndex >= terms.length || getConcept(terms[termIndex], NAME_BOUNDARIES)) return null;
+  if (termIndex < 0 || termIndex >= terms.length) return null;
+  if (getConcept(terms[termIndex], NAME_BOUNDARIES) && !isCommonWordAsName(sentence, terms[termIndex])) return null;
   const continuesName = (term: Term | undefined): boolean =>
     isUnknown(term) ||
+    isCommonWordAsName(sentence, term) ||
     (hasConcept(term, 'topic', 'paperwork', 'number') && !hasConcept(term, 'article', 'imprecise')) ||
     (direction === 1 && hasConcept(term, ...FILE_TYPES, 'bill'));
   let lastIndex = termIndex;

@@ -103,7 +103,7 @@ const readAge: PeriodReader = (terms, start, today) => {
   };
   const countSpan = { start, end: unitIndex + 1 };
   const comparedSpan = extendSpan(countSpan, findAround(countSpan, ['more', 'less', 'newer']));
-  const span = extendSpan(comparedSpan, findAround(comparedSpan, ['older', 'ago', 'last', 'past', 'since']));
+  const span = extendSpan(comparedSpan, findAround(comparedSpan, ['older', 'before', 'ago', 'last', 'past', 'since']));
   const includesWord = (...concepts: Term['concepts']): boolean =>
     terms.slice(span.start, span.end).some((term) => hasConcept(term, ...concepts));
 
@@ -111,6 +111,9 @@ const readAge: PeriodReader = (terms, start, today) => {
   if (includesWord('more', 'older')) return { ...span, firstDay: null, endDay: boundary };
   if (!number) return null;
   if (includesWord('ago')) return createPeriod(span, boundary, unit);
+  // "3 mahine se pehle".
+  if (includesWord('before'))
+    return terms[span.end - 1].isPostposition ? { ...span, firstDay: null, endDay: boundary } : null;
   const isPossessor = terms[span.end]?.isPostposition && hasConcept(terms[span.end], 'of');
   return isPossessor || includesWord('last', 'past', 'since') ? { ...span, firstDay: boundary, endDay: null } : null;
 };
