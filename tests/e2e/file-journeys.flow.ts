@@ -22,6 +22,11 @@ async function chooseCommand(page: Page, t: Translate, fileName: string, command
   await pressControl(page, t(commandLabel));
 }
 
+function waitForHighlight(page: Page, fileName: string): Promise<void> {
+  const row = page.getByRole('button', { name: fileName, exact: true }).locator('../..');
+  return expect(row).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+}
+
 async function sendDocument(page: Page, t: Translate): Promise<void> {
   await pressControl(page, t('Search'), 'tab');
   await page.getByRole('textbox', { name: t('Search your files') }).fill('passp');
@@ -62,6 +67,8 @@ async function createZip(page: Page, t: Translate): Promise<void> {
   await chooseCommand(page, t, 'Bills', 'Make a ZIP');
   await pressControl(page, t('Create ZIP'));
   await pressControl(page, t('Show folder'));
+  // The row is there already, and Show folder would close an archive that opened before it had navigated.
+  await waitForHighlight(page, 'Bills.zip');
   await pressControl(page, 'Bills.zip');
   await pressControl(page, 'Bills');
   await expect(page.getByRole('checkbox', { name: 'Stromrechnung.pdf' })).toBeVisible();

@@ -7,8 +7,12 @@ export async function openDirectory(page: Page, ...names: string[]): Promise<voi
   for (const name of names) await pressControl(page, name);
 }
 
-export function longPressFile(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click({ delay: 700 });
+/** Holds until the file is selected: in a busy browser, a timed release can overtake the long-press timer. */
+export async function longPressFile(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).hover();
+  await page.mouse.down();
+  await page.getByRole('checkbox', { name, exact: true, checked: true }).waitFor();
+  await page.mouse.up();
 }
 
 export async function chooseFileCommand(page: Page, fileName: string, commandLabel: string): Promise<void> {

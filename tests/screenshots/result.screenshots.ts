@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { longPressFile } from '@/tests/e2e/file-lists';
 import { expect, openApp, pressControl, submitRequest, test } from '@/tests/e2e/preview-page';
 
 import { captureSheet, captureState } from './capture-state';
@@ -43,7 +44,7 @@ test('result list, selection and sheets', async ({ page }) => {
     open: (translate) => pressControl(page, translate('Report this reply')),
   });
   await pressControl(page, 'Something else');
-  await page.getByRole('button', { name: 'Lab report.pdf', exact: true }).click({ delay: 700 });
+  await longPressFile(page, 'Lab report.pdf');
   await captureState(page, 'result-selection');
 });
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { longPressFile } from '@/tests/e2e/file-lists';
 import { callPhone, expect, openApp, openFromMore, pressControl, test } from '@/tests/e2e/preview-page';
 
 import { captureWhenShown } from './capture-when-shown';
@@ -60,7 +61,7 @@ test('recorder', async ({ page }) => {
   await captureWhenShown(page, 'recorder-transcribing', 'Le plombier passe jeudi');
   await emitSpeech(page, 'Le plombier passe jeudi. Parle-lui du robinet de la cuisine.', true);
   await captureWhenShown(page, 'recorder-transcript', page.getByRole('button', { name: 'Transcribe again' }));
-  await page.getByRole('button', { name: /^Recording.*wav$/ }).click({ delay: 700 });
+  await longPressFile(page, /^Recording.*wav$/);
   await captureWhenShown(page, 'recorder-selection', '1 selected');
   await pressControl(page, 'Clear selection');
   await callPhone(page, 'services.microphone.setPermissionStatus', 'blocked');
