@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
@@ -19,10 +19,14 @@ import type { Volume } from '@/lib/volumes/volume';
 
 import { useAppsBySize, useUnusedApps } from './use-phone-status';
 
-/** Reads again when the suggestions change, but only while the screen is focused: the tabs stay mounted. */
+/**
+ * Reads again when the suggestions change, but only while the screen is focused: the tabs stay mounted. A read ends
+ * before the next one starts, because during a scan or a move the changes can arrive faster than a read takes.
+ */
 function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => Promise<Data>): UseQueryResult<Data> {
-  const revision = useStore(useRuntime().cleaner.store, (state) => state.revision);
-  return useQuery({
+  const latestRevision = useStore(useRuntime().cleaner.store, (state) => state.revision);
+  const [revision, setRevision] = useState(latestRevision);
+  const query = useQuery({
     queryKey: ['cleaner', name, argument, revision],
     queryFn: readData,
     enabled: useIsFocused(),
@@ -31,6 +35,9 @@ function useCleanerQuery<Data>(name: string, argument: unknown, readData: () => 
     structuralSharing: false,
     gcTime: 0,
   });
+  const isFirstReadRunning = query.isFetching && !query.isFetched;
+  if (revision !== latestRevision && !isFirstReadRunning) setRevision(latestRevision);
+  return query;
 }
 
 function isScanRunning(status: DuplicateScanState['status']): boolean {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
 
 import { MIB } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
@@ -167,4 +168,27 @@ test('the list of a card that is ejected says so', async () => {
   await act(async () => phone.storage.updateVolume(SD_ROOT, { mounted: false }));
 
   expect(await screen.findByText('The drive was removed')).toBeOnTheScreen();
+});
+
+test('changes that arrive while the suggestions are read cause one more read', async () => {
+  const phone = await createTestPhone();
+  const runtime = await phone.startTestRuntime();
+  const { cleaner, fileIndex } = runtime;
+  const { getSuggestions } = cleaner;
+  const mutex = new Mutex();
+  const releaseReads = await mutex.acquire();
+  const spy = jest
+    .spyOn(cleaner, 'getSuggestions')
+    .mockImplementation((volume) => mutex.runExclusive(() => getSuggestions(volume)));
+  await renderApp(phone, LARGE_FILES_ROUTE, runtime);
+
+  for (const name of ['a.mp4', 'b.mp4', 'c.mp4']) {
+    phone.writeFiles({ [`${DOWNLOAD}/${name}`]: { sizeBytes: 200 * MIB } });
+    await act(() => fileIndex.recordChanges({ addedPaths: [`${DOWNLOAD}/${name}`] }));
+  }
+  releaseReads();
+
+  await screen.findByText('c.mp4');
+  await mutex.waitForUnlock();
+  expect(spy.mock.calls.length).toBeLessThanOrEqual(2);
 });
