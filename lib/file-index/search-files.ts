@@ -1,4 +1,4 @@
-import { splitIntoChunks, sumBy } from '@/lib/collections';
+import { sumBy } from '@/lib/collections';
 import {
   bindValues,
   joinFragments,
@@ -8,7 +8,8 @@ import {
   type SqlFragment,
 } from '@/lib/database/sql-fragment';
 import { type ListedFile } from '@/lib/files/file-info';
-import { mapInSlices } from '@/lib/time-slices';
+import { readInChunks } from '@/lib/read-in-chunks';
+import { forEachInSlices, mapInSlices } from '@/lib/time-slices';
 
 import { hasSameStat, LISTED_FILE_JSON, updateFileStat } from './file-rows';
 import {
@@ -144,11 +145,9 @@ export async function countFilesByMonth(context: IndexContext, search: FileSearc
 }
 
 export async function listMatches(context: IndexContext, search: FileSearch, sort?: SearchSort): Promise<ListedFile[]> {
-  const files: ListedFile[] = [];
-  for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
-    files.push(...(await readFiles(context, ids)).map(({ file }) => file));
-  }
-  return files;
+  return readInChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE, async (ids) =>
+    (await readFiles(context, ids)).map(({ file }) => file),
+  );
 }
 
 /** Stores the current stat of each file with one of these ids, and returns the files that still exist. */
@@ -176,10 +175,11 @@ export async function listVerifiedMatches(
   search: FileSearch,
   sort?: SearchSort,
 ): Promise<ListedFile[]> {
+  const rows = await readInChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE, (ids) =>
+    refreshFiles(context, ids),
+  );
   const existingFiles = new Map<number, ListedFile>();
-  for (const ids of splitIntoChunks(await selectIds(context, search, sort), BULK_PAGE_SIZE)) {
-    for (const { id, file } of await refreshFiles(context, ids)) existingFiles.set(id, file);
-  }
+  await forEachInSlices(rows, ({ id, file }) => existingFiles.set(id, file));
   const files = await mapInSlices(await selectIds(context, search, sort), (id) => existingFiles.get(id));
   return files.filter((file) => file !== undefined);
 }

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@/lib/collections';
 import { AppError } from '@/lib/errors';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath, getPathKey, joinPath } from '@/lib/files/paths';
+import { readInChunks } from '@/lib/read-in-chunks';
 import type { BatchErrors, FileWriter, ModificationTime } from '@/lib/services/operations/file-writer';
 import { collectInSlices, filterInSlices, forEachInSlices } from '@/lib/time-slices';
 
@@ -36,10 +37,8 @@ async function statChunk(disk: Disk, paths: string[]): Promise<(FileInfo | null)
 }
 
 /** Stats `paths`, where `null` reliably means absent: a path on an ejected volume rejects with `volume_removed`. */
-export async function statFiles(disk: Disk, paths: readonly string[]): Promise<(FileInfo | null)[]> {
-  const stats: (FileInfo | null)[] = [];
-  for (const chunk of splitIntoChunks(paths, PATHS_PER_STAT_CALL)) stats.push(...(await statChunk(disk, chunk)));
-  return stats;
+export function statFiles(disk: Disk, paths: readonly string[]): Promise<(FileInfo | null)[]> {
+  return readInChunks(paths, PATHS_PER_STAT_CALL, (chunk) => statChunk(disk, chunk));
 }
 
 /** Like statFiles, by path, without the absent ones. */
