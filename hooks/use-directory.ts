@@ -4,9 +4,9 @@ import { useEffect, useMemo } from 'react';
 import { useRuntime } from '@/contexts/runtime';
 import { addDocKinds, listFirstEntries, readDirectory } from '@/lib/browse/directory-listing';
 import { listVisibleEntries, type SortOrder } from '@/lib/browse/sort-files';
-import { throttleRefresh } from '@/lib/browse/throttle-refresh';
 import type { FileInfo, ListedFile } from '@/lib/files/file-info';
 import { getParentPath } from '@/lib/files/paths';
+import { throttleRefresh } from '@/lib/throttle-refresh';
 
 import { useSettings } from './use-settings';
 
@@ -96,5 +96,6 @@ export function useEntryCount({ path, isDirectory, modifiedAt }: FileInfo): numb
       ? ['directory', getParentPath(path), 'entryCount', path, modifiedAt, showHidden]
       : ['noEntryCount'],
     queryFn: isDirectory ? () => directoryObserver.countEntries(path, showHidden) : skipToken,
+    subscribed: isDirectory,
   }).data;
 }

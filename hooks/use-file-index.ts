@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
 import type { FileIndexState } from '@/lib/file-index/scan-scheduler';
+import { throttleRefresh } from '@/lib/throttle-refresh';
 
 export function useFileIndexState(): FileIndexState {
   return useStore(useRuntime().fileIndex.store);
@@ -32,18 +33,22 @@ export function usePullToRescan(): { refreshing: boolean; onRefresh: () => void 
 export function useRefetchOnRevision(keyPrefix: string): void {
   const { fileIndex } = useRuntime();
   const queryClient = useQueryClient();
-  useEffect(
-    () =>
-      fileIndex.store.subscribe((state, previousState) => {
-        if (state.revision === previousState.revision) return;
-        const filters = { queryKey: [keyPrefix] };
-        // An invalidation alone would join a first fetch that began before the change.
-        void queryClient
-          .cancelQueries(filters)
-          .then(() => queryClient.invalidateQueries(filters, { cancelRefetch: false }));
-      }),
-    [fileIndex, queryClient, keyPrefix],
-  );
+  useEffect(() => {
+    const filters = { queryKey: [keyPrefix] };
+    // Each batch of a move is a revision.
+    const { requestRefresh, cancelRefresh } = throttleRefresh(async () => {
+      // An invalidation alone would join a first fetch that began before the change.
+      await queryClient.cancelQueries(filters);
+      await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    });
+    const unsubscribe = fileIndex.store.subscribe((state, previousState) => {
+      if (state.revision !== previousState.revision) requestRefresh();
+    });
+    return () => {
+      unsubscribe();
+      cancelRefresh();
+    };
+  }, [fileIndex, queryClient, keyPrefix]);
 }
 
 /** A query that reads the index and follows its changes. */

@@ -1,5 +1,5 @@
 const MIN_PAUSE_MS = 500;
-/** The pause after a refresh, as a multiple of its duration: a large directory is listed less often. */
+/** The pause after a refresh, as a multiple of its duration: a slow read is repeated less often. */
 const PAUSE_TO_DURATION_RATIO = 4;
 
 export interface ThrottledRefresh {
