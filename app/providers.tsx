@@ -10,6 +10,7 @@ import { RuntimeContext } from '@/contexts/runtime';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { ThemeProvider } from './theme-provider';
+import { VolumesProvider } from './volumes-provider';
 
 function createQueryClient(): QueryClient {
   // Every query is local, so none waits for a network and a retry would only repeat its failure.
@@ -43,7 +44,9 @@ export function Providers({ runtime, nativeViews, children }: ProvidersProps): R
             <QueryClientProvider client={queryClient}>
               <I18nextProvider i18n={runtime.localization.i18n}>
                 <ThemeProvider>
-                  <SnackbarHost>{children}</SnackbarHost>
+                  <VolumesProvider>
+                    <SnackbarHost>{children}</SnackbarHost>
+                  </VolumesProvider>
                 </ThemeProvider>
               </I18nextProvider>
             </QueryClientProvider>

@@ -1,13 +1,14 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/runtime';
+import { useVolumesContext } from '@/contexts/volumes';
 import type { Volume } from '@/lib/volumes/volume';
 
 import { useRunAction } from './use-run-action';
 
 /** Returns the mounted volumes, internal storage first. */
 export function useVolumes(): Volume[] {
-  return useStore(useRuntime().storageMonitor.store, (state) => state.volumes);
+  return useVolumesContext();
 }
 
 export function useHasAllFilesAccess(): boolean {

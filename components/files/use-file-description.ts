@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRuntime } from '@/contexts/runtime';
 import { useEntryCount } from '@/hooks/use-directory';
 import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 
@@ -15,13 +15,16 @@ export function useSizeLabel(file: FileInfo): string {
   return entryCount === undefined ? t('directory') : t('itemCount', { count: entryCount });
 }
 
-/** Returns a function that gives the name of the directory that holds `path`, or of the volume at its root. */
+/**
+ * Returns a function that gives the name of the directory that holds `path`, or of the volume at its root. It does not
+ * subscribe to the volumes, whose free space changes would render every row again.
+ */
 export function useFormatParentName(): (path: string) => string {
   const { formatVolumeName } = useFormatters();
-  const volumes = useVolumes();
+  const { storageMonitor } = useRuntime();
   return (path) => {
     const parentPath = getParentPath(path);
-    const parentVolume = volumes.find((volume) => volume.rootPath === parentPath);
+    const parentVolume = storageMonitor.store.getState().volumes.find((volume) => volume.rootPath === parentPath);
     return parentVolume ? formatVolumeName(parentVolume) : getBaseName(parentPath);
   };
 }
