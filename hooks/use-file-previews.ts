@@ -21,6 +21,7 @@ export function useThumbnailUri(file: FileInfo): string | null | undefined {
   return useQuery({
     queryKey: ['thumbnail', kind && getContentKey(file)],
     queryFn: kind ? ({ signal }) => filePreviews.getThumbnailUri(file.path, kind, { signal }) : skipToken,
+    subscribed: kind !== undefined,
     staleTime: Infinity,
   }).data;
 }
@@ -32,6 +33,7 @@ export function useDurationSeconds(file: FileInfo): number | null | undefined {
   return useQuery({
     queryKey: ['duration', hasDuration && getContentKey(file)],
     queryFn: hasDuration ? ({ signal }) => filePreviews.getDurationSeconds(file.path, { signal }) : skipToken,
+    subscribed: hasDuration,
     staleTime: Infinity,
   }).data;
 }

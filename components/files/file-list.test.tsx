@@ -65,7 +65,8 @@ test('a keystroke renders each remaining match once', async () => {
   await screen.findByRole('heading', { name: '3 files' });
   const renderedNames = await listRenderedNames(async () => {
     fireEvent.changeText(field, 'txt b');
-    await screen.findByRole('heading', { name: '1 file' });
+    // The highlight follows the new list in a deferred render.
+    await screen.findByText('b');
   });
   expect(renderedNames).toEqual(['b.txt']);
 });

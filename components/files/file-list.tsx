@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { DeferredMount } from '@/components/ui/deferred-mount';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SkeletonRow, SkeletonTile } from '@/components/ui/skeleton';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -14,14 +12,17 @@ import { insertDateSections, type DateSection } from '@/lib/browse/date-sections
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Settings } from '@/lib/settings/settings';
 
-import { FileRow } from './file-row';
-import { FileTile, TILE_PADDING } from './file-tile';
+import { FileCell } from './file-cell';
+import { TILE_PADDING } from './file-tile';
 import { useFileActions } from './use-file-actions';
 import type { FileSelection } from './use-file-selection';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 160;
 const GRID_INSET = SPACING.md - TILE_PADDING;
+
+/** FlashList fills the first screen in synchronous layout passes, by default of two rows each. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
 const STICKY_ITEM = 'stickyHeader';
 const STICKY_INDEXES = [0];
@@ -30,16 +31,6 @@ type ListItem = ListedFile | DateSection | typeof STICKY_ITEM;
 
 function getItemKey(item: ListItem): string {
   return typeof item === 'string' ? item : item.path;
-}
-
-/**
- * Returns the `listKey` under which `firstPath` last changed. With it as their key, rows that a new search or order
- * replaces mount again in short tasks, while the rows of a refreshed list stay.
- */
-function useMountKey(listKey: string, firstPath: string | undefined): string {
-  const [mounted, setMounted] = useState({ listKey, firstPath });
-  if (mounted.firstPath !== firstPath) setMounted({ listKey, firstPath });
-  return mounted.listKey;
 }
 
 interface FileListProps {
@@ -75,7 +66,7 @@ interface FileListProps {
 /** A list or grid whose files open, select and show their menu. */
 export function FileList({
   files,
-  selection: latestSelection,
+  selection,
   viewMode = 'list',
   listKey = '',
   hasDateSections,
@@ -93,9 +84,8 @@ export function FileList({
 }: FileListProps): ReactElement {
   const { t } = useTranslation('fileActions');
   const styles = useStyles();
-  // Starting or ending a selection changes every row. FlashList does not support deferred `data`.
-  const selection = useDeferredValue(latestSelection);
-  const mountKey = useMountKey(listKey, files.at(0)?.path);
+  const isFileSelected = selection.isActive ? selection.isSelected : undefined;
+  const { toggleFile } = selection;
   const runAction = useRunAction();
   const { openFile, showFileMenu } = useFileActions({
     canShowInDirectory: showsDirectory,
@@ -146,25 +136,20 @@ export function FileList({
         </View>
       );
     }
-    const isSelected = selection.isActive ? selection.isSelected(item) : undefined;
-    const isHighlighted = isSelected ?? item.path === revealedFile?.path;
-    const itemProps = {
-      file: item,
-      isSelected,
-      isHighlighted,
-      badgeLabel: getBadgeLabel?.(item),
-      onOpen,
-      onShowMenu,
-      onToggle: selection.toggleFile,
-    };
     return (
-      <DeferredMount key={mountKey} placeholder={isGrid ? <SkeletonTile /> : <SkeletonRow />}>
-        {isGrid ? (
-          <FileTile {...itemProps} />
-        ) : (
-          <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />
-        )}
-      </DeferredMount>
+      <FileCell
+        file={item}
+        files={files}
+        isGrid={isGrid}
+        isRevealed={item.path === revealedFile?.path}
+        isFileSelected={isFileSelected}
+        badgeLabel={getBadgeLabel?.(item)}
+        showsDirectory={showsDirectory}
+        searchText={searchText}
+        onOpen={onOpen}
+        onShowMenu={onShowMenu}
+        onToggle={toggleFile}
+      />
     );
   }
 
@@ -178,6 +163,7 @@ export function FileList({
       getItemType={(item) => (item === STICKY_ITEM ? item : typeof item)}
       stickyHeaderIndices={stickyHeader && STICKY_INDEXES}
       numColumns={columnCount}
+      overrideProps={OVERRIDE_PROPS}
       overrideItemLayout={(layout, item) => {
         layout.span = typeof item === 'string' ? columnCount : 1;
       }}

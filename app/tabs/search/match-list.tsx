@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileList } from '@/components/files/file-list';
+import { DeferredMount } from '@/components/ui/deferred-mount';
 import { ErrorState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Padded } from '@/components/ui/screen';
@@ -21,22 +22,24 @@ export function MatchList({ result, header, empty, ...listProps }: MatchListProp
   const { isFirstScan } = useFileIndexState();
   if (result.error) return <ErrorState error={result.error} onRetry={result.retry} />;
   return (
-    <FileList
-      {...listProps}
-      files={result.files}
-      header={
-        <>
-          {isFirstScan && (
-            <Padded>
-              <Notice icon="hourglass-top" accent="cyan" text={t('stillIndexing')} />
-            </Padded>
-          )}
-          {header}
-        </>
-      }
-      empty={result.isLoading || result.isStale || isFirstScan ? <SkeletonRows /> : empty}
-      onEndReached={result.loadNextPage}
-      onRefresh={() => fileIndex.rescan('full')}
-    />
+    <DeferredMount>
+      <FileList
+        {...listProps}
+        files={result.files}
+        header={
+          <>
+            {isFirstScan && (
+              <Padded>
+                <Notice icon="hourglass-top" accent="cyan" text={t('stillIndexing')} />
+              </Padded>
+            )}
+            {header}
+          </>
+        }
+        empty={result.isLoading || result.isStale || isFirstScan ? <SkeletonRows /> : empty}
+        onEndReached={result.loadNextPage}
+        onRefresh={() => fileIndex.rescan('full')}
+      />
+    </DeferredMount>
   );
 }
