@@ -38,29 +38,32 @@ export function useFileTotals(search: FileSearch): FileTotals | null {
 export function useFileSearch(search: FileSearch, sort: SearchSort = RELEVANCE_SORT): FileSearchResult {
   const { fileIndex } = useRuntime();
   useRefetchOnRevision('fileSearch');
-  const pages = useInfiniteQuery({
+  const { data, isPending, isPlaceholderData, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['fileSearch', search, sort],
     queryFn: ({ pageParam }) =>
       fileIndex.searchFiles(search, { sort, cursor: pageParam, includesTotals: pageParam === null }),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: (data) => ({ files: data.pages.flatMap((page) => page.files), totals: data.pages[0].totals }),
+    select: ({ pages }) => ({ files: pages.flatMap((page) => page.files), totals: pages[0].totals }),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
     // Only a change of the index makes the loaded pages stale, not a return to the screen.
     staleTime: Infinity,
     gcTime: 0,
   });
+
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
-    files: pages.data?.files ?? [],
-    totals: pages.data?.totals ?? null,
-    isLoading: pages.isPending,
-    isStale: pages.isPlaceholderData,
-    error: pages.error,
-    loadNextPage() {
-      if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
-    },
-    retry: () => void pages.refetch(),
+    files: data?.files ?? [],
+    totals: data?.totals ?? null,
+    isLoading: isPending,
+    isStale: isPlaceholderData,
+    error,
+    loadNextPage,
+    retry: () => void refetch(),
     listAllFiles: () => fileIndex.listMatches(search, sort),
   };
 }

@@ -17,7 +17,7 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useDuplicateReview, useDuplicateScanStatus } from '@/hooks/use-cleaner';
-import { useLabelContext } from '@/hooks/use-filter-labels';
+import { useFilterChips } from '@/hooks/use-filter-labels';
 import { useFormatters } from '@/hooks/use-locale';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
@@ -31,7 +31,6 @@ import {
 import { sumBy } from '@/lib/collections';
 import { KEEP_RULES, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
-import { describeFilters } from '@/lib/filters/describe-filters';
 
 import { CopyRow, KeptFileRow, useDescribeCopy } from './duplicate-rows';
 import { ListHeading } from './list-heading';
@@ -80,7 +79,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   const { chooseOption } = usePrompts();
   const describeCopy = useDescribeCopy();
   const scanStatus = useDuplicateScanStatus();
-  const filterChips = describeFilters(params?.filters ?? EMPTY_FILTERS, useLabelContext());
+  const filterChips = useFilterChips(params?.filters ?? EMPTY_FILTERS);
   const rootPath = useVolumes().find(({ id }) => id === params?.volumeId)?.rootPath;
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [checkedStates, setCheckedStates] = useState<ReadonlyMap<string, boolean>>(new Map());

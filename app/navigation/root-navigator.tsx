@@ -21,6 +21,7 @@ import { ResultScreen } from '@/app/result';
 import { settingsScreens } from '@/app/settings/screens';
 import { TransfersScreen } from '@/app/transfers';
 import { TrashScreen } from '@/app/trash';
+import { DeferredMount } from '@/components/ui/deferred-mount';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { useRuntime } from '@/contexts/runtime';
 import { useTheme } from '@/contexts/theme';
@@ -53,7 +54,10 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       }}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+          screenLayout={({ children }) => <DeferredMount>{children}</DeferredMount>}
+        >
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -34,6 +34,11 @@ export function useComposer(shownResult?: ShownResult): ComposerController {
     );
   }
 
+  function editRequest(text: string): void {
+    setDraft({ text, isNewRequest: true });
+    inputRef.current?.focus();
+  }
+
   function startListening(): void {
     runAction(async () => {
       const text = await listenForText();
@@ -50,10 +55,7 @@ export function useComposer(shownResult?: ShownResult): ComposerController {
       onSubmit: submitDraft,
       onSpeak: startListening,
     },
-    editRequest(text) {
-      setDraft({ text, isNewRequest: true });
-      inputRef.current?.focus();
-    },
+    editRequest,
     submitRequest,
     startListening,
   };

@@ -110,7 +110,7 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
                 label: confirmLabel,
                 variant: confirmation.isDestructive ? 'danger' : 'primary',
                 isDisabled: isSummaryStale || chosenCount === 0 || Boolean(error),
-                onPress: () => onClose(files.filter((file) => !deselectedPaths.has(file.path))),
+                onPress: () => onClose(chosen.files),
               },
             ]}
           />
