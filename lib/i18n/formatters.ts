@@ -32,17 +32,22 @@ export interface Formatters {
   formatErrorDetails(details: ErrorDetails): string;
 }
 
-/** Defers constructing an Intl.DateTimeFormat, which is slow on Hermes, until its first use. */
+// Constructing an Intl formatter is slow on Hermes, so these two functions defer it until its first use.
+
 function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions): (timestamp: number) => string {
   let dateFormat: Intl.DateTimeFormat | undefined;
   return (timestamp) => (dateFormat ??= new Intl.DateTimeFormat(locale, options)).format(timestamp);
 }
 
+function createNumberFormatter(locale: string, options: Intl.NumberFormatOptions): (value: number) => string {
+  let numberFormat: Intl.NumberFormat | undefined;
+  return (value) => (numberFormat ??= new Intl.NumberFormat(locale, options)).format(value);
+}
+
 export function createFormatters(i18n: I18n, locale: string): Formatters {
   const t = i18n.getFixedT(locale, 'common');
   const translateError = i18n.getFixedT(locale, 'errors');
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  const formatNumber = createNumberFormatter(locale, { maximumFractionDigits: 1 });
   const formatDayAndMonth = createDateFormatter(locale, { day: 'numeric', month: 'short' });
   const formatFullDate = createDateFormatter(locale, { day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekday = createDateFormatter(locale, { weekday: 'short' });
@@ -56,7 +61,7 @@ export function createFormatters(i18n: I18n, locale: string): Formatters {
       unitIndex += 1;
     }
     const hasFraction = unitIndex >= 2 && value < 100;
-    return t(BYTE_UNIT_KEYS[unitIndex], { value: numberFormat.format(hasFraction ? value : Math.round(value)) });
+    return t(BYTE_UNIT_KEYS[unitIndex], { value: formatNumber(hasFraction ? value : Math.round(value)) });
   }
 
   function formatDate(timestamp: number): string {
@@ -104,8 +109,8 @@ export function createFormatters(i18n: I18n, locale: string): Formatters {
   }
 
   return {
-    formatNumber: (value) => numberFormat.format(value),
-    formatPercent: (ratio) => percentFormat.format(ratio),
+    formatNumber,
+    formatPercent: createNumberFormatter(locale, { style: 'percent' }),
     formatBytes,
     formatDate,
     formatMonth: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
