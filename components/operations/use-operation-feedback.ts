@@ -10,6 +10,8 @@ import { hasOutput, type FileOperation } from '@/lib/operations/operation';
 /** Work that ends sooner than this shows only its result. */
 const PROGRESS_DELAY_MS = 600;
 
+type GetAction = (operation: FileOperation) => SnackbarMessage['action'];
+
 interface OperationFeedback {
   /** Shows the progress and then the result of an operation in the snackbar. Resolves when it has ended. */
   followOperation(operationId: string): Promise<FileOperation>;
@@ -37,17 +39,12 @@ export function useOperationFeedback(): OperationFeedback {
     });
   }
 
-  function getResultAction(operation: FileOperation): SnackbarMessage['action'] {
-    if (operation.canUndo) return { label: t('common:undo'), onPress: () => undoOperation(operation.id) };
-    return hasOutput(operation) ? { label: t('showDirectory'), onPress: () => showOutput(operation) } : undefined;
-  }
-
-  function showResult(operation: FileOperation, offersAction: boolean): void {
+  function showResult(operation: FileOperation, getAction?: GetAction): void {
     if (operation.state === 'failed') showSnackbar({ text: getProblem(operation), action: viewAction });
     if (operation.state !== 'done') return;
     showSnackbar({
       text: operation.skippedFileCount > 0 ? `${getTitle(operation)}. ${getOutcome(operation)}` : getTitle(operation),
-      action: offersAction ? getResultAction(operation) : undefined,
+      action: getAction?.(operation),
     });
   }
 
@@ -56,21 +53,26 @@ export function useOperationFeedback(): OperationFeedback {
     return work.finally(() => clearTimeout(timer));
   }
 
-  async function followOperation(operationId: string, offersAction = true): Promise<FileOperation> {
+  async function followOperation(operationId: string, getAction?: GetAction): Promise<FileOperation> {
     const operation = await showMessageWhenSlow(operationEngine.waitForOperation(operationId), () => ({
       text: getTitle(operationEngine.getOperation(operationId)),
       action: viewAction,
     }));
-    showResult(operation, offersAction);
+    showResult(operation, getAction);
     return operation;
   }
 
   function undoOperation(operationId: string): void {
-    runAction(async () => followOperation(await operationEngine.undoOperation(operationId), false));
+    runAction(async () => followOperation(await operationEngine.undoOperation(operationId)));
+  }
+
+  function getResultAction(operation: FileOperation): SnackbarMessage['action'] {
+    if (operation.canUndo) return { label: t('common:undo'), onPress: () => undoOperation(operation.id) };
+    return hasOutput(operation) ? { label: t('showDirectory'), onPress: () => showOutput(operation) } : undefined;
   }
 
   return {
-    followOperation,
+    followOperation: (operationId) => followOperation(operationId, getResultAction),
     followPreparation: (work) => showMessageWhenSlow(work, () => ({ text: t('preparing') })),
     undoOperation,
     showOutput,

@@ -13,20 +13,20 @@ export function useVoiceInput(): () => Promise<string | undefined> {
   const prepareSpeech = usePrepareSpeech();
   const isOpen = useRef(false);
 
-  async function listenForText(): Promise<string | undefined> {
+  async function listenOnce(): Promise<ListeningOutcome | undefined> {
     const locale = await prepareSpeech(language, 'typeInstead');
     if (!locale) return undefined;
-    const outcome = await openSheet<ListeningOutcome>((closeSheet) => (
+    return openSheet<ListeningOutcome>((closeSheet) => (
       <ListeningSheet language={language} locale={locale} closeSheet={closeSheet} />
     ));
-    return outcome === 'retry' ? listenForText() : outcome?.text;
   }
 
   return async () => {
     if (isOpen.current) return undefined;
     isOpen.current = true;
-    const text = await listenForText();
+    let outcome = await listenOnce();
+    while (outcome === 'retry') outcome = await listenOnce();
     isOpen.current = false;
-    return text;
+    return outcome?.text;
   };
 }
