@@ -1,5 +1,5 @@
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
 import { addDocKinds, listFirstEntries, readDirectory } from '@/lib/browse/directory-listing';
@@ -14,7 +14,7 @@ export interface DirectoryListing {
   /** The visible entries that are known so far, sorted. */
   files: ListedFile[];
   /** Unsorted, hidden entries included. `undefined` until the disk has answered. */
-  allEntries: ListedFile[] | undefined;
+  allEntries: FileInfo[] | undefined;
   /** True while `files` is only the start of a large directory. */
   isPartial: boolean;
   error: Error | null;
@@ -56,12 +56,20 @@ export function useDirectory(directoryPath: string, order: SortOrder, isWatched:
     // Comparing two large listings takes longer than comparing the files of the rows on screen.
     structuralSharing: false,
   });
-  const disk = useQuery({ ...diskOptions, enabled: isWatched });
   const docKinds = useQuery({
     queryKey: ['directory', directoryPath, 'docKinds'],
     queryFn: () => fileIndex.listChildDocKinds(directoryPath),
     enabled: isWatched,
   });
+  // Unlike a render, `select` runs when the listing arrives, so sorting it and laying it out are two tasks.
+  const sortListing = useCallback(
+    (allEntries: FileInfo[]) => ({
+      allEntries,
+      files: listVisibleEntries(addDocKinds(allEntries, docKinds.data), { showHidden, sortBy, sortDesc }),
+    }),
+    [docKinds.data, showHidden, sortBy, sortDesc],
+  );
+  const disk = useQuery({ ...diskOptions, enabled: isWatched, select: sortListing });
   const first = useQuery({
     queryKey: ['directory', directoryPath, 'first', sortBy, sortDesc],
     queryFn: () => listFirstEntries(fileIndex, directoryPath, order),
@@ -70,15 +78,14 @@ export function useDirectory(directoryPath: string, order: SortOrder, isWatched:
   });
   useRefreshOnChange(directoryPath, isWatched);
 
-  const allEntries = useMemo(() => disk.data && addDocKinds(disk.data, docKinds.data), [disk.data, docKinds.data]);
-  const entries = disk.error ? undefined : (allEntries ?? first.data?.entries);
-  const files = useMemo(
-    () => listVisibleEntries(entries ?? [], { showHidden, sortBy, sortDesc }),
-    [entries, showHidden, sortBy, sortDesc],
+  const firstEntries = first.data?.entries;
+  const firstFiles = useMemo(
+    () => listVisibleEntries(firstEntries ?? [], { showHidden, sortBy, sortDesc }),
+    [firstEntries, showHidden, sortBy, sortDesc],
   );
   return {
-    files,
-    allEntries,
+    files: disk.error ? [] : (disk.data?.files ?? firstFiles),
+    allEntries: disk.data?.allEntries,
     isPartial: disk.isPending && first.data?.isPartial === true,
     error: disk.error,
     listAllFiles: async () => listVisibleEntries(await queryClient.fetchQuery(diskOptions), { showHidden, ...order }),
