@@ -1,55 +1,43 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { DeferredMount } from '@/components/ui/deferred-mount';
 import { SkeletonRow, SkeletonTile } from '@/components/ui/skeleton';
+import { useQueuedValue } from '@/hooks/use-queued-value';
 import type { ListedFile } from '@/lib/files/file-info';
 
 import { FileRow, type FileRowProps } from './file-row';
 import { FileTile } from './file-tile';
+import { areItemPropsEqual } from './file-touchable';
 
-interface FileCellProps extends Omit<FileRowProps, 'isSelected' | 'isHighlighted'> {
+interface FileCellProps {
   /** The whole list. Only its identity is used. */
   files: readonly ListedFile[];
   isGrid: boolean;
-  isRevealed: boolean;
-  /** Defined while a selection is active. */
-  isFileSelected: ((file: ListedFile) => boolean) | undefined;
+  itemProps: FileRowProps;
 }
 
-/** Counts the changes of `files` that gave a cell another `path`. Scrolling changes only the path. */
-function useReplacementCount(files: readonly ListedFile[], path: string): number {
-  const [shown, setShown] = useState({ files, path, replacementCount: 0 });
-  const [hasNewFiles, hasNewPath] = [shown.files !== files, shown.path !== path];
-  if (hasNewFiles || hasNewPath) {
-    setShown({ files, path, replacementCount: shown.replacementCount + (hasNewFiles && hasNewPath ? 1 : 0) });
-  }
-  return shown.replacementCount;
+function areCellsEqual(left: FileCellProps, right: FileCellProps): boolean {
+  return areItemPropsEqual(left.itemProps, right.itemProps);
+}
+
+/** Scrolling gives a cell another file of the same list. */
+function isRecycled(previous: FileCellProps, next: FileCellProps): boolean {
+  return previous.files === next.files && previous.itemProps.file !== next.itemProps.file;
 }
 
 /**
- * A row or tile of FileList. FlashList renders synchronously, so the changes that reach every cell at once are
- * deferred here: a new list, a new search text, and the start or end of a selection.
+ * A row or tile of FileList. FlashList renders synchronously, and a new list, a new search text or a selection changes
+ * every cell, so the cells follow a few at a time.
  */
-export function FileCell({
-  files,
-  isGrid,
-  isRevealed,
-  isFileSelected,
-  searchText: latestSearchText,
-  showsDirectory,
-  ...itemProps
-}: FileCellProps): ReactElement {
-  const replacementCount = useReplacementCount(files, itemProps.file.path);
-  const searchText = useDeferredValue(latestSearchText);
-  const isSelected = useDeferredValue(isFileSelected)?.(itemProps.file);
-  const props = { ...itemProps, isSelected, isHighlighted: isSelected ?? isRevealed };
+export function FileCell(props: FileCellProps): ReactElement {
+  const itemProps = useQueuedValue(props, { areEqual: areCellsEqual, isUrgent: isRecycled })?.itemProps;
+  if (!itemProps) return props.isGrid ? <SkeletonTile /> : <SkeletonRow />;
+  const hasPreviousFile = itemProps.file.path !== props.itemProps.file.path;
   return (
-    <DeferredMount key={replacementCount} placeholder={isGrid ? <SkeletonTile /> : <SkeletonRow />}>
-      {isGrid ? (
-        <FileTile {...props} />
-      ) : (
-        <FileRow {...props} showsDirectory={showsDirectory} searchText={searchText} />
-      )}
-    </DeferredMount>
+    <View aria-hidden={hasPreviousFile} style={hasPreviousFile && styles.hidden}>
+      {props.isGrid ? <FileTile {...itemProps} /> : <FileRow {...itemProps} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

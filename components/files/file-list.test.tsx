@@ -65,8 +65,7 @@ test('a keystroke renders each remaining match once', async () => {
   await screen.findByRole('heading', { name: '3 files' });
   const renderedNames = await listRenderedNames(async () => {
     fireEvent.changeText(field, 'txt b');
-    // The highlight follows the new list in a deferred render.
-    await screen.findByText('b');
+    await screen.findByRole('heading', { name: '1 file' });
   });
   expect(renderedNames).toEqual(['b.txt']);
 });

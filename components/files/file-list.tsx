@@ -136,21 +136,18 @@ export function FileList({
         </View>
       );
     }
-    return (
-      <FileCell
-        file={item}
-        files={files}
-        isGrid={isGrid}
-        isRevealed={item.path === revealedFile?.path}
-        isFileSelected={isFileSelected}
-        badgeLabel={getBadgeLabel?.(item)}
-        showsDirectory={showsDirectory}
-        searchText={searchText}
-        onOpen={onOpen}
-        onShowMenu={onShowMenu}
-        onToggle={toggleFile}
-      />
-    );
+    const isSelected = isFileSelected?.(item);
+    const itemProps = {
+      file: item,
+      isSelected,
+      isHighlighted: isSelected ?? item.path === revealedFile?.path,
+      badgeLabel: getBadgeLabel?.(item),
+      onOpen,
+      onShowMenu,
+      onToggle: toggleFile,
+      ...(!isGrid && { showsDirectory, searchText }),
+    };
+    return <FileCell files={files} isGrid={isGrid} itemProps={itemProps} />;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -48,7 +48,9 @@ export function useFileSelection(
   });
 
   async function selectAllFiles(): Promise<void> {
-    setState({ listKey, selected: await selectFiles(loadAllFiles ? await loadAllFiles() : files) });
+    const allSelected = await selectFiles(loadAllFiles ? await loadAllFiles() : files);
+    // The header and the toolbar each loop over the files.
+    startTransition(() => setState({ listKey, selected: allSelected }));
   }
 
   const clearSelection = (): void => setState({ listKey, selected: NO_SELECTED_FILES });

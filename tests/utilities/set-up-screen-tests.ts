@@ -15,8 +15,9 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
-// A screen appears together with its content, so a test can read both once it has found one. The flows run the real one.
+// A screen appears together with its content, so a test can read both once it has found one. The flows run the real ones.
 jest.mock('@/components/ui/deferred-mount', () => ({ DeferredMount: ({ children }) => children }));
+jest.mock('@/hooks/use-queued-value', () => ({ useQueuedValue: (value) => value }));
 // Jest has no layout engine, so FlashList gets the sizes of a tall phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
