@@ -81,3 +81,17 @@ test('a follow-up that names the type keeps the video kind of the result', () =>
   const { filters } = parseText('screen recordings');
   expect(parseFollowUp('zip these videos', filters, { now: CASE_TIME })?.filters).toEqual(filters);
 });
+
+test.each([
+  'delete photos from my phone',
+  'phone se videos delete karo',
+  'फ़ोन से वीडियो हटाओ',
+  'lösche die Videos vom Handy',
+  'supprime les photos de mon téléphone',
+])('"%s" leaves the copies on other volumes', (text) => {
+  expect(parseText(text).filters.storageLocation).toBe('internal');
+});
+
+test('"from my phone" alone is no filter for a trash', () => {
+  expect(parseText('delete everything from my phone')).toMatchObject({ action: null, isActionRejected: true });
+});

@@ -83,7 +83,7 @@ export function parseDestination(sentence: Sentence, terms: Term[]): Destination
   return null;
 }
 
-/** In "from my phone to the SD card" the phone is the internal storage. */
+/** In "from my phone to the SD card" and "delete them from my phone", the phone is the internal storage. */
 export function isFromDevice(terms: Term[]): boolean {
   return findConceptIndexes(terms, 'device').some((termIndex) => hasAdposition(terms, createSpan(termIndex), 'from'));
 }

@@ -10,7 +10,7 @@ import {
 } from '@/lib/intent/sentence';
 
 import { isFromDevice, parseDestination, VOLUME_LOCATIONS } from './destinations';
-import { parseFileDescription, type FileDescription } from './file-description';
+import { countConditions, parseFileDescription, type FileDescription } from './file-description';
 import { parseFileVerbs } from './file-verbs';
 import { parseRecipient } from './recipients';
 import { findAmounts } from './sizes';
@@ -90,6 +90,9 @@ export function parseFileCommand(sentence: Sentence): FileCommand | null {
   const targets = parseTargets(sentence, terms, action);
   const objectTerms = consumeSpans(terms, targets.spans);
   const description = parseFileDescription(sentence, objectTerms);
-  if (targets.fields.destination && isFromDevice(objectTerms)) description.filters.storageLocation ??= 'internal';
+  // Alone, the location would turn "delete everything from my phone" into a filtered request.
+  const isFilteredTrash = action === 'trash' && countConditions(description.filters) > 0;
+  if ((targets.fields.destination || isFilteredTrash) && isFromDevice(objectTerms))
+    description.filters.storageLocation ??= 'internal';
   return { action, hasSeveralSteps: actions.length > 1, verbIndex: spans[0].start, targets, objectTerms, description };
 }
