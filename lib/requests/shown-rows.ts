@@ -27,7 +27,11 @@ export async function findShownRows(
   if (rowIndex === null || fileLimit === null) return undefined;
   // The types that an action implies would change the numbering.
   const filters = getRequestedFilters({ ...intent, action: null });
-  const files = await fileIndex.listMatches({ filters }, getSearchSort(sortOrder));
+  const sort = getSearchSort(sortOrder);
+  const files =
+    rowIndex < 0
+      ? await fileIndex.listMatches({ filters }, sort)
+      : (await fileIndex.searchFiles({ filters }, { sort, limit: rowIndex + fileLimit })).files;
   if (files.length === 0) throw new AppError('no_matching_files');
   const start = rowIndex < 0 ? files.length + rowIndex : rowIndex;
   if (start < 0 || start + fileLimit > files.length) throw new AppError('row_out_of_range', { rowCount: files.length });
