@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 
 import { yieldToEventLoop } from '@/lib/time-slices';
 
@@ -46,6 +46,8 @@ export function useQueuedValue<Value>(value: Value, { areEqual, isUrgent }: Queu
     if (shownValue !== undefined && isUrgent(previousValue, value)) setShownValue(value);
   }
   const isCurrent = shownValue !== undefined && areEqual(shownValue, value);
-  useEffect(() => (isCurrent ? undefined : enqueueUpdate(() => setShownValue(value))), [isCurrent, value]);
+  // A value that keeps changing also keeps its position in the queue.
+  const showLatestValue = useEffectEvent(() => setShownValue(value));
+  useEffect(() => (isCurrent ? undefined : enqueueUpdate(() => showLatestValue())), [isCurrent, shownValue]);
   return shownValue;
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { CheckMark } from '@/components/ui/check-mark';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
+import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useStackNavigation } from '@/hooks/use-navigation';
@@ -94,13 +94,12 @@ export function ArchiveBrowser({ archive, onArchiveError }: ArchiveBrowserProps)
           />
         </>
       ) : (
-        <FlashList
+        <LongList
           key={directory.path}
-          data={nodes}
-          extraData={selection}
-          keyExtractor={(node) => node.path}
+          items={nodes}
+          getKey={(node) => node.path}
           ListHeaderComponent={isAtRoot ? <ArchiveSummary archive={archive} /> : null}
-          renderItem={({ item }) => (
+          renderItem={(item) => (
             <EntryRow
               node={item}
               selection={selection}

@@ -2,9 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTrashRemovals } from '@/components/clean/use-trash-removals';
 import { FileThumbnail } from '@/components/files/file-thumbnail';
-import { useFileActions } from '@/components/files/use-file-actions';
 import { Badge } from '@/components/ui/badge';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, ROW_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-locale';
+import { useOpenFile } from '@/hooks/use-open-file';
 import { useVolumes } from '@/hooks/use-storage';
 import type { ReviewedCopy, ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import type { ListedFile } from '@/lib/files/file-info';
@@ -44,7 +43,7 @@ function CopyRowFrame({
 }): ReactElement {
   const { t } = useTranslation('clean');
   const styles = useStyles();
-  const { openFile } = useFileActions();
+  const openFile = useOpenFile();
   return (
     <Row style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable aria-label={t('previewFile', { name: file.name })} onPress={() => openFile(file)}>
@@ -76,7 +75,7 @@ export function KeptFileRow({
   onChangeKeptFile,
 }: {
   group: ReviewedGroup;
-  onChangeKeptFile(): void;
+  onChangeKeptFile(group: ReviewedGroup): void;
 }): ReactElement {
   const { t } = useTranslation('clean');
   const styles = useStyles();
@@ -94,7 +93,7 @@ export function KeptFileRow({
         <Touchable
           aria-label={t('keptFile', { name: keptFile.name })}
           accessibilityHint={describeCopy(keptFile)}
-          onPress={onChangeKeptFile}
+          onPress={() => onChangeKeptFile(group)}
           style={styles.content}
         >
           <CopyText file={keptFile} />
@@ -110,13 +109,17 @@ export function KeptFileRow({
   );
 }
 
-export function CopyRow({ copy, onToggle }: { copy: ReviewedCopy; onToggle(): void }): ReactElement {
+interface CopyRowProps {
+  copy: ReviewedCopy;
+  onToggle(copy: ReviewedCopy): void;
+  onShowMenu(file: ListedFile): void;
+}
+
+export function CopyRow({ copy, onToggle, onShowMenu }: CopyRowProps): ReactElement {
   const { file, protection, isSelected } = copy;
   const { t } = useTranslation('clean');
   const styles = useStyles();
   const describeCopy = useDescribeCopy();
-  const trashRemovals = useTrashRemovals();
-  const { showFileMenu } = useFileActions({ onTrash: () => trashRemovals([copy]) });
   const protectionLabel = protection && t(`protection_${protection}`);
   return (
     <CopyRowFrame file={file} isSelected={isSelected}>
@@ -125,8 +128,8 @@ export function CopyRow({ copy, onToggle }: { copy: ReviewedCopy; onToggle(): vo
         aria-checked={isSelected}
         aria-label={file.name}
         accessibilityHint={[describeCopy(file), protectionLabel].filter(Boolean).join(', ')}
-        onPress={onToggle}
-        onLongPress={() => showFileMenu(file)}
+        onPress={() => onToggle(copy)}
+        onLongPress={() => onShowMenu(file)}
         style={styles.content}
       >
         <CopyText file={file}>

@@ -1,16 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { AccessGate } from '@/components/access-gate';
 import { ScanProgress } from '@/components/clean/scan-progress';
 import { SUGGESTION_TILES } from '@/components/clean/suggestion-card';
 import { TrashButton } from '@/components/clean/trash-button';
+import { useTrashRemovals } from '@/components/clean/use-trash-removals';
+import { useFileActions } from '@/components/files/use-file-actions';
 import { ListFooter } from '@/components/list-footer';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { LongList } from '@/components/ui/long-list';
 import { usePrompts } from '@/components/ui/prompts';
 import { Padded, Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -77,6 +80,7 @@ function Summary({
 export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplicates'>): ReactElement {
   const { t } = useTranslation(['clean', 'fileActions']);
   const { chooseOption } = usePrompts();
+  const trashRemovals = useTrashRemovals();
   const describeCopy = useDescribeCopy();
   const scanStatus = useDuplicateScanStatus();
   const filterChips = useFilterChips(params?.filters ?? EMPTY_FILTERS);
@@ -97,7 +101,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
 
   function setChecked(changedCopies: ReviewedCopy[], isChecked: boolean): void {
     const changes = changedCopies.map(({ file }) => [file.path, isChecked] as const);
-    setCheckedStates(new Map([...checkedStates, ...changes]));
+    setCheckedStates((states) => new Map([...states, ...changes]));
   }
 
   function changeKeepRule(keepRule: KeepRule): void {
@@ -113,12 +117,20 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       isSelected: file === keptFile,
     }));
     const keptPath = await chooseOption({ title: t('chooseKeptFile'), options });
-    if (keptPath) setChoices({ ...choices, keptPaths: { ...choices.keptPaths, [contentHash]: keptPath } });
+    if (keptPath)
+      setChoices((previous) => ({ ...previous, keptPaths: { ...previous.keptPaths, [contentHash]: keptPath } }));
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if ('keptFile' in item) return <KeptFileRow group={item} onChangeKeptFile={() => void changeKeptFile(item)} />;
-    return <CopyRow copy={item} onToggle={() => setChecked([item], !item.isSelected)} />;
+  const { showFileMenu } = useFileActions({
+    onTrash: ([{ path }]) => trashRemovals(copies.filter(({ file }) => file.path === path)),
+  });
+  const onChangeKeptFile = useLatestCallback((group: ReviewedGroup) => void changeKeptFile(group));
+  const onToggle = useLatestCallback((copy: ReviewedCopy) => setChecked([copy], !copy.isSelected));
+  const onShowMenu = useLatestCallback(showFileMenu);
+
+  function renderItem(item: ListItem): ReactElement {
+    if ('keptFile' in item) return <KeptFileRow group={item} onChangeKeptFile={onChangeKeptFile} />;
+    return <CopyRow copy={item} onToggle={onToggle} onShowMenu={onShowMenu} />;
   }
 
   function renderEmpty(): ReactElement | null {
@@ -170,10 +182,10 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       }
     >
       <AccessGate>
-        <FlashList<ListItem>
-          data={reviewedGroups.flatMap((group) => [group, ...group.copies])}
+        <LongList<ListItem>
+          items={reviewedGroups.flatMap((group) => [group, ...group.copies])}
           renderItem={renderItem}
-          keyExtractor={(item) => ('keptFile' in item ? item.contentHash : item.file.path)}
+          getKey={(item) => ('keptFile' in item ? item.contentHash : item.file.path)}
           getItemType={(item) => ('keptFile' in item ? 'group' : 'copy')}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={listHeader}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { ListFooter } from '@/components/list-footer';
 import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -40,13 +40,12 @@ export function NearbyFilePickerScreen({ navigation }: StackScreenProps<'NearbyF
     if (files.length === 0)
       return <EmptyState icon="folder-open" accent="yellow" title={t('noFilesTitle')} message={t('browseHint')} />;
     return (
-      <FlashList
-        data={files}
-        extraData={selection}
-        keyExtractor={(file) => file.path}
+      <LongList
+        items={files}
+        getKey={(file) => file.path}
         ListHeaderComponent={<SectionHeader isInList title={t('newestFiles')} />}
         onEndReached={loadNextPage}
-        renderItem={({ item }) => (
+        renderItem={(item) => (
           <FileRow
             file={item}
             isSelected={selection.isSelected(item)}

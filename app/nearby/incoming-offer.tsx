@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { TreeNodeRow } from '@/components/files/tree-node-row';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
+import { LongList } from '@/components/ui/long-list';
 import { Padded } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
@@ -24,9 +24,11 @@ export function IncomingOffer({ session }: { session: Session }): ReactElement {
   const acceptedNodes = offeredNodes.filter((node) => !excludedPaths.has(node.path));
 
   function togglePath(path: string): void {
-    const nextPaths = new Set(excludedPaths);
-    if (!nextPaths.delete(path)) nextPaths.add(path);
-    setExcludedPaths(nextPaths);
+    setExcludedPaths((paths) => {
+      const nextPaths = new Set(paths);
+      if (!nextPaths.delete(path)) nextPaths.add(path);
+      return nextPaths;
+    });
   }
 
   const listHeader = (
@@ -44,12 +46,11 @@ export function IncomingOffer({ session }: { session: Session }): ReactElement {
   );
   return (
     <>
-      <FlashList
-        data={offeredNodes}
-        extraData={excludedPaths}
-        keyExtractor={(node) => node.path}
+      <LongList
+        items={offeredNodes}
+        getKey={(node) => node.path}
         ListHeaderComponent={listHeader}
-        renderItem={({ item: node }) => (
+        renderItem={(node) => (
           <TreeNodeRow
             node={node}
             role="checkbox"

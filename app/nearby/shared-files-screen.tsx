@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { useRunOperation } from '@/components/operations/use-run-operation';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LongList } from '@/components/ui/long-list';
 import { Padded, Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { StackScreenProps } from '@/hooks/use-navigation';
@@ -49,10 +49,11 @@ export function SharedFilesScreen({ route, navigation }: StackScreenProps<'Share
         />
       ) : (
         <AccessGate>
-          <FlashList
-            data={nodes}
+          <LongList
+            items={nodes}
+            getKey={(node) => node.path}
             ListHeaderComponent={<SectionHeader isInList title={formatTotals(nodes)} />}
-            renderItem={({ item }) => <TreeNodeRow node={item} />}
+            renderItem={(item) => <TreeNodeRow node={item} />}
           />
           <Padded>
             <Button

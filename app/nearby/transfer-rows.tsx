@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TreeNodeRow } from '@/components/files/tree-node-row';
 import { Badge } from '@/components/ui/badge';
+import { LongList } from '@/components/ui/long-list';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import type { Session } from '@/lib/nearby/session';
 import { getRowDoneBytes, type TransferRow } from '@/lib/nearby/transfer-plan';
@@ -25,14 +25,11 @@ function RowState({ row, session }: { row: TransferRow; session: Session }): Rea
 /** The state of each top-level file and directory, below `header`. */
 export function TransferRows({ session, header }: { session: Session; header: ReactElement }): ReactElement {
   return (
-    <FlashList
-      data={session.rows}
-      extraData={session}
-      keyExtractor={(row) => row.node.path}
+    <LongList
+      items={session.rows}
+      getKey={(row) => row.node.path}
       ListHeaderComponent={header}
-      renderItem={({ item: row }) => (
-        <TreeNodeRow node={row.node} trailing={<RowState row={row} session={session} />} />
-      )}
+      renderItem={(row) => <TreeNodeRow node={row.node} trailing={<RowState row={row} session={session} />} />}
     />
   );
 }

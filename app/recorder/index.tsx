@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { SelectionToolbar } from '@/components/files/selection-toolbar';
 import { useFileSelection, type FileSelection } from '@/components/files/use-file-selection';
 import { EmptyState, ErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LongList } from '@/components/ui/long-list';
 import { Padded, Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -50,12 +50,11 @@ function RecordingList({ recordings, selection }: { recordings: Recording[]; sel
   );
 
   return (
-    <FlashList
-      data={recordings}
-      extraData={[expandedId, selection]}
-      keyExtractor={({ id }) => String(id)}
+    <LongList
+      items={recordings}
+      getKey={({ id }) => String(id)}
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => (
+      renderItem={(item) => (
         <RecordingRow
           recording={item}
           selection={selection}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { NotificationNotice } from '@/components/operations/notification-notice'
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { LongList } from '@/components/ui/long-list';
 import { Padded } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column, Row } from '@/components/ui/stack';
@@ -82,12 +82,11 @@ export function TrashList({ listing, selection, actions }: TrashListProps): Reac
   }
 
   return (
-    <FlashList
-      data={listing.rows}
-      extraData={selection}
-      keyExtractor={(row) => (typeof row === 'number' ? String(row) : row.id)}
+    <LongList
+      items={listing.rows}
+      getKey={(row) => (typeof row === 'number' ? String(row) : row.id)}
       getItemType={(row) => typeof row}
-      renderItem={({ item: row }) => (typeof row === 'number' ? renderHeader(row) : renderItem(row))}
+      renderItem={(row) => (typeof row === 'number' ? renderHeader(row) : renderItem(row))}
       ListHeaderComponent={<SummaryCard listing={listing} selection={selection} actions={actions} />}
     />
   );

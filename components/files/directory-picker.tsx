@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '@/components/ui/button-row';
 import { IconButton } from '@/components/ui/icon-button';
+import { LongList } from '@/components/ui/long-list';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -89,11 +89,11 @@ function DirectoryPicker({
         </>
       }
     >
-      <FlashList
+      <LongList
         key={directoryPath}
-        data={subdirectories}
-        keyExtractor={(directory) => directory.path}
-        renderItem={({ item }) => (
+        items={subdirectories}
+        getKey={(directory) => directory.path}
+        renderItem={(item) => (
           <FileRow file={item} showsDirectory={false} onOpen={({ path }) => setRequestedPath(path)} />
         )}
         ListHeaderComponent={

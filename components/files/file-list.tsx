@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { QUEUED_LIST_OVERRIDES, QueuedCell } from '@/components/ui/queued-cell';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonRow, SkeletonTile } from '@/components/ui/skeleton';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -12,17 +14,14 @@ import { insertDateSections, type DateSection } from '@/lib/browse/date-sections
 import type { ListedFile } from '@/lib/files/file-info';
 import type { Settings } from '@/lib/settings/settings';
 
-import { FileCell } from './file-cell';
-import { TILE_PADDING } from './file-tile';
+import { FileRow } from './file-row';
+import { FileTile, TILE_PADDING } from './file-tile';
 import { useFileActions } from './use-file-actions';
 import type { FileSelection } from './use-file-selection';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 160;
 const GRID_INSET = SPACING.md - TILE_PADDING;
-
-/** FlashList fills the first screen in synchronous layout passes, by default of two rows each. */
-const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
 const STICKY_ITEM = 'stickyHeader';
 const STICKY_INDEXES = [0];
@@ -145,9 +144,16 @@ export function FileList({
       onOpen,
       onShowMenu,
       onToggle: toggleFile,
-      ...(!isGrid && { showsDirectory, searchText }),
     };
-    return <FileCell files={files} isGrid={isGrid} itemProps={itemProps} />;
+    return (
+      <QueuedCell items={files} itemKey={item.path} placeholder={isGrid ? <SkeletonTile /> : <SkeletonRow />}>
+        {isGrid ? (
+          <FileTile {...itemProps} />
+        ) : (
+          <FileRow {...itemProps} showsDirectory={showsDirectory} searchText={searchText} />
+        )}
+      </QueuedCell>
+    );
   }
 
   return (
@@ -160,7 +166,7 @@ export function FileList({
       getItemType={(item) => (item === STICKY_ITEM ? item : typeof item)}
       stickyHeaderIndices={stickyHeader && STICKY_INDEXES}
       numColumns={columnCount}
-      overrideProps={OVERRIDE_PROPS}
+      overrideProps={QUEUED_LIST_OVERRIDES}
       overrideItemLayout={(layout, item) => {
         layout.span = typeof item === 'string' ? columnCount : 1;
       }}

@@ -55,7 +55,7 @@ export function ConfirmSheet({ grouping, initialChoice, onClose, ...confirmation
   const chosenCount = files.length - deselectedPaths.size;
 
   function changeSelection(changedFiles: readonly FileInfo[], isSelected: boolean): void {
-    const paths = new Set(deselectedPaths);
+    const paths = new Set(latestPaths.current);
     for (const { path } of changedFiles) {
       if (isSelected) paths.delete(path);
       else paths.add(path);

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { FileThumbnail } from '@/components/files/file-thumbnail';
 import { useFormatParentName } from '@/components/files/use-file-description';
 import { CheckMark } from '@/components/ui/check-mark';
 import { ListRow } from '@/components/ui/list-row';
+import { LongList } from '@/components/ui/long-list';
 import { useFormatters } from '@/hooks/use-locale';
 import type { FileInfo } from '@/lib/files/file-info';
 
@@ -18,11 +18,10 @@ export function FileChecklist({ files, deselectedPaths, onChange }: FileChecklis
   const { formatBytes } = useFormatters();
   const formatParentName = useFormatParentName();
   return (
-    <FlashList
-      data={files}
-      extraData={deselectedPaths}
-      keyExtractor={(file) => file.path}
-      renderItem={({ item: file }) => {
+    <LongList
+      items={files}
+      getKey={(file) => file.path}
+      renderItem={(file) => {
         const isSelected = !deselectedPaths.has(file.path);
         return (
           <ListRow
