@@ -11,6 +11,12 @@ export function useVolumes(): Volume[] {
   return useVolumesContext();
 }
 
+/** Returns a getter of the current volumes. Unlike useVolumes, it does not render its component again when the free space changes. */
+export function useGetVolumes(): () => Volume[] {
+  const { store } = useRuntime().storageMonitor;
+  return () => store.getState().volumes;
+}
+
 export function useHasAllFilesAccess(): boolean {
   return useStore(useRuntime().storageMonitor.store, (state) => state.hasAllFilesAccess);
 }

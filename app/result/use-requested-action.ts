@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRunFileAction } from '@/components/requests/use-run-file-action';
-import { useHasAllFilesAccess, useVolumes } from '@/hooks/use-storage';
+import { useHasAllFilesAccess, useGetVolumes } from '@/hooks/use-storage';
 import type { SearchSort } from '@/lib/file-index/file-search';
 import type { FileFilters } from '@/lib/files/file-filters';
 import type { Query } from '@/lib/history/query';
@@ -29,7 +29,7 @@ export function useRequestedAction(
   sort: SearchSort,
 ): RequestedAction {
   const runFileAction = useRunFileAction();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
   const statedAction = useHasAllFilesAccess() ? getListAction(intent) : null;
   const action = statedAction ?? getOfferedAction(intent);
   const { mutate, isPending, data, error } = useMutation({
@@ -39,7 +39,7 @@ export function useRequestedAction(
   const openInitialConfirmation = useEffectEvent(() => mutate(intent.destination));
   // Once the user has been told that the drive is absent, the button asks for another destination.
   const openConfirmation = (): void =>
-    mutate(findAbsentVolumeError(intent.destination, volumes) ? null : intent.destination);
+    mutate(findAbsentVolumeError(intent.destination, getVolumes()) ? null : intent.destination);
   useEffect(() => {
     if (statedAction) openInitialConfirmation();
   }, [statedAction]);

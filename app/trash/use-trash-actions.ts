@@ -5,7 +5,7 @@ import { usePrompts } from '@/components/ui/prompts';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
 import { useRunAction } from '@/hooks/use-run-action';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import { sumBy } from '@/lib/collections';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 import type { TrashItem } from '@/lib/trash/trash-item';
@@ -24,7 +24,7 @@ export function useTrashActions(): TrashActions {
   const { trash } = useRuntime();
   const runAction = useRunAction();
   const runOperation = useRunOperation();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
 
   async function restoreItems(items: readonly TrashItem[]): Promise<void> {
     await trash.reserveItems(items, () => runOperation({ kind: 'restore', items }));
@@ -46,7 +46,7 @@ export function useTrashActions(): TrashActions {
   }
 
   async function showItemMenu(item: TrashItem): Promise<void> {
-    const description = t('restoreTo', { directory: formatDirectory(getParentPath(item.originalPath), volumes) });
+    const description = t('restoreTo', { directory: formatDirectory(getParentPath(item.originalPath), getVolumes()) });
     const command = await chooseOption({
       title: getBaseName(item.originalPath),
       isFileName: true,

@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import type { Archive } from '@/lib/archives/archive';
 import { copyToCache } from '@/lib/archives/copy-to-cache';
 import { getDefaultOutputDirectory } from '@/lib/archives/output-directory';
@@ -49,7 +49,7 @@ export function useArchiveActions(): ArchiveActions {
   const openSheet = useOpenSheet();
   const runOperation = useRunOperation();
   const showSnackbar = useShowSnackbar();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
 
   const createZip: ArchiveActions['createZip'] = async (files, { destinationDirectory, ...runOptions } = {}) => {
     const zipOptions = await openSheet<ZipOptions>((closeSheet) => (
@@ -63,7 +63,8 @@ export function useArchiveActions(): ArchiveActions {
       ? await openSheet<string>((closeSheet) => <PasswordSheet archive={archive} closeSheet={closeSheet} />)
       : undefined;
     if (archive.isEncrypted && password === undefined) return undefined;
-    const destinationDirectory = options.destinationDirectory ?? getDefaultOutputDirectory(archive.file.path, volumes);
+    const destinationDirectory =
+      options.destinationDirectory ?? getDefaultOutputDirectory(archive.file.path, getVolumes());
     const { selectedPaths } = options;
     return runOperation(
       archives.createExtractRequest(archive, { destinationDirectory, selectedPaths, password }),

@@ -9,7 +9,7 @@ import { useRuntime } from '@/contexts/runtime';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useShowSnackbar } from '@/contexts/snackbar';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import type { FileCommand } from '@/lib/browse/file-commands';
 import { getPaths, type ListedFile } from '@/lib/files/file-info';
 import { DOC_KINDS, type DocKind } from '@/lib/files/file-types';
@@ -33,7 +33,7 @@ function createDirectHandler(runCommand: (files: readonly ListedFile[]) => Promi
 
 function useOperationHandlers() {
   const { t } = useTranslation(['fileActions', 'common']);
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
   const runOperation = useRunOperation();
   const pickDirectory = usePickDirectory();
   const requestNewName = useRequestNewName();
@@ -48,7 +48,7 @@ function useOperationHandlers() {
         title: t(`${kind}To`),
         subtitle: files.length === 1 ? files[0].name : t('common:itemCount', { count: files.length }),
         confirmLabel: t(`${kind}Here`),
-        initialPath: findVolumeOfPath(volumes, parentPath)?.readOnly ? undefined : parentPath,
+        initialPath: findVolumeOfPath(getVolumes(), parentPath)?.readOnly ? undefined : parentPath,
         excludedPaths: sourcePaths,
         disabledPath: kind === 'move' && hasOneParent ? parentPath : undefined,
       });

@@ -2,7 +2,7 @@ import { useOpenSheet } from '@/contexts/sheets';
 import { useFavourites } from '@/hooks/use-favourites';
 import { useOpenFile } from '@/hooks/use-open-file';
 import { useRunAction } from '@/hooks/use-run-action';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import { listFileCommands, type CommandOption, type FileCommand } from '@/lib/browse/file-commands';
 import type { ListedFile } from '@/lib/files/file-info';
 import { getEntryCategory, type EntryCategory } from '@/lib/files/file-types';
@@ -35,14 +35,14 @@ export function useFileActions({ canShowInDirectory = true, onTrash }: FileActio
   const openFile = useOpenFile();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
   const favourites = useFavourites();
   const handlers = useCommandHandlers();
 
   function listCommands(files: readonly ListedFile[], categories?: ReadonlySet<EntryCategory>): CommandOption[] {
     const favouriteKeys = new Set(favourites.map(({ path }) => getPathKey(path)));
     const areAllFavourites = files.every(({ path }) => favouriteKeys.has(getPathKey(path)));
-    return listFileCommands(files, { volumes, canShowInDirectory, areAllFavourites, categories });
+    return listFileCommands(files, { volumes: getVolumes(), canShowInDirectory, areAllFavourites, categories });
   }
 
   function runCommand(command: FileCommand, files: readonly ListedFile[], onAccepted?: () => void): void {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '@/contexts/runtime';
 import { useEntryCount } from '@/hooks/use-directory';
 import { useFormatters } from '@/hooks/use-locale';
+import { useGetVolumes } from '@/hooks/use-storage';
 import type { FileInfo } from '@/lib/files/file-info';
 import { getBaseName, getParentPath } from '@/lib/files/paths';
 
@@ -15,16 +15,13 @@ export function useSizeLabel(file: FileInfo): string {
   return entryCount === undefined ? t('directory') : t('itemCount', { count: entryCount });
 }
 
-/**
- * Returns a function that gives the name of the directory that holds `path`, or of the volume at its root. It does not
- * subscribe to the volumes, whose free space changes would render every row again.
- */
+/** Returns a function that gives the name of the directory that holds `path`, or of the volume at its root. */
 export function useFormatParentName(): (path: string) => string {
   const { formatVolumeName } = useFormatters();
-  const { storageMonitor } = useRuntime();
+  const getVolumes = useGetVolumes();
   return (path) => {
     const parentPath = getParentPath(path);
-    const parentVolume = storageMonitor.store.getState().volumes.find((volume) => volume.rootPath === parentPath);
+    const parentVolume = getVolumes().find((volume) => volume.rootPath === parentPath);
     return parentVolume ? formatVolumeName(parentVolume) : getBaseName(parentPath);
   };
 }

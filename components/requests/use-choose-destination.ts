@@ -4,7 +4,7 @@ import { usePickDirectory } from '@/components/files/directory-picker';
 import { usePrompts, type MenuOption } from '@/components/ui/prompts';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import { AppError } from '@/lib/errors';
 import { getBaseName } from '@/lib/files/paths';
 import {
@@ -23,28 +23,28 @@ export function useChooseDestination(): (destination: string | null) => Promise<
   const { chooseOption } = usePrompts();
   const { formatDirectory } = useFormatters();
   const pickDirectory = usePickDirectory();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
 
   const pickAnyDirectory: ResolveDirectory = () =>
     pickDirectory({ title: t('whereTo'), confirmLabel: t('chooseThisDirectory') });
 
   return async (destination) => {
     if (destination === null) return pickAnyDirectory();
-    const volumeError = findAbsentVolumeError(destination, volumes);
+    const volumeError = findAbsentVolumeError(destination, getVolumes());
     if (volumeError) throw new AppError(volumeError.code);
-    const { directoryPaths, isCertain } = await findDestinations(fileIndex, destination, volumes);
+    const { directoryPaths, isCertain } = await findDestinations(fileIndex, destination, getVolumes());
     if (isCertain) return directoryPaths[0];
 
     const options: MenuOption<ResolveDirectory>[] = directoryPaths.map((path) => ({
       value: async () => path,
       label: getBaseName(path),
-      description: formatDirectory(path, volumes),
+      description: formatDirectory(path, getVolumes()),
       icon: 'folder',
     }));
     const { directoryName } = splitDestination(destination);
     if (directoryName && directoryPaths.length === 0) {
       options.push({
-        value: () => operationEngine.createDirectory(listDestinationRoots(destination, volumes)[0], directoryName),
+        value: () => operationEngine.createDirectory(listDestinationRoots(destination, getVolumes())[0], directoryName),
         label: t('createDirectory', { name: directoryName }),
         icon: 'create-new-folder',
       });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePrompts, type MenuOption } from '@/components/ui/prompts';
 import { useRuntime } from '@/contexts/runtime';
 import { useFormatters } from '@/hooks/use-locale';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import { AppError } from '@/lib/errors';
 import type { SearchSort } from '@/lib/file-index/file-search';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
@@ -20,14 +20,14 @@ export function useFindSources(): (intent: Intent, sort?: SearchSort) => Promise
   const { fileIndex } = useRuntime();
   const { chooseOption } = usePrompts();
   const { formatDirectory } = useFormatters();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
 
   async function chooseDirectories(directories: FileInfo[]): Promise<FileInfo[] | undefined> {
     if (directories.length < 2) return directories;
     const options: MenuOption<FileInfo[]>[] = directories.map((directory) => ({
       value: [directory],
       label: directory.name,
-      description: formatDirectory(directory.path, volumes),
+      description: formatDirectory(directory.path, getVolumes()),
       icon: 'folder',
     }));
     options.push({ value: directories, label: t('allDirectories'), icon: 'folder-copy' });

@@ -9,7 +9,7 @@ import { useFileHandOff } from '@/components/preview/use-file-hand-off';
 import { useRuntime } from '@/contexts/runtime';
 import { useLabelContext } from '@/hooks/use-filter-labels';
 import { useStackNavigation } from '@/hooks/use-navigation';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes } from '@/hooks/use-storage';
 import { AppError } from '@/lib/errors';
 import type { SearchSort } from '@/lib/file-index/file-search';
 import { getPaths, type FileInfo } from '@/lib/files/file-info';
@@ -49,7 +49,7 @@ export function useRunFileAction(): (
   const { t } = useTranslation(['result', 'filters', 'common']);
   const { operationEngine } = useRuntime();
   const navigation = useStackNavigation();
-  const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
   const labelContext = useLabelContext();
   const runOperation = useRunOperation();
   const confirmFiles = useConfirmFiles();
@@ -82,7 +82,7 @@ export function useRunFileAction(): (
   async function transferFiles(kind: 'copy' | 'move', run: ActionRun): Promise<FileActionResult> {
     const destinationDirectory = await chooseDestination(run.intent.destination);
     if (!destinationDirectory) return null;
-    const request = await createTransferRequest(kind, run.files, destinationDirectory, volumes);
+    const request = await createTransferRequest(kind, run.files, destinationDirectory, getVolumes());
     if (request.sourcePaths.length === 0) throw new AppError('already_at_destination');
     const getSourceGroup = createSourceGrouper(kind, run.intent.filters);
     const chatFiles = await filterInSlices(run.files, (file) => !getSourceGroup(file).isSelected);

@@ -3,7 +3,7 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { useEffect, useState } from 'react';
 
 import type { TabRoutes } from '@/hooks/use-navigation';
-import { useVolumes } from '@/hooks/use-storage';
+import { useGetVolumes, useVolumes } from '@/hooks/use-storage';
 import { getParentPath } from '@/lib/files/paths';
 import { findVolumeOfPath, type Volume } from '@/lib/volumes/volume';
 
@@ -30,6 +30,7 @@ export function useBrowseLocation(): BrowseLocation & { openDirectory(directoryP
   const { params } = useRoute<RouteProp<TabRoutes, 'Browse'>>();
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Browse'>>();
   const volumes = useVolumes();
+  const getVolumes = useGetVolumes();
   const [location, setLocation] = useState(() => resolveLocation(volumes, params));
   // Navigating to the tab can reset the route's parameters, so they cannot hold the location themselves.
   const [handledParams, setHandledParams] = useState(params);
@@ -46,11 +47,12 @@ export function useBrowseLocation(): BrowseLocation & { openDirectory(directoryP
     if (params?.shownPath !== location.directoryPath) navigation.replaceParams({ shownPath: location.directoryPath });
   }, [location.directoryPath, navigation, params]);
 
+  const openDirectory = (directoryPath: string): void => setLocation(resolveLocation(getVolumes(), { directoryPath }));
   const isRemounted = volumes.some(({ id }) => id === location.removedVolume?.id);
   return {
     ...location,
     volume: volume ?? location.volume,
     removedVolume: isRemounted ? undefined : location.removedVolume,
-    openDirectory: (directoryPath) => setLocation(resolveLocation(volumes, { directoryPath })),
+    openDirectory,
   };
 }
