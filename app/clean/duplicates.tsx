@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
@@ -24,14 +24,8 @@ import { useFilterChips } from '@/hooks/use-filter-labels';
 import { useFormatters } from '@/hooks/use-locale';
 import type { StackScreenProps } from '@/hooks/use-navigation';
 import { useVolumes } from '@/hooks/use-storage';
-import {
-  applyCheckedStates,
-  DEFAULT_CHOICES,
-  getRemovalBytes,
-  type ReviewedCopy,
-  type ReviewedGroup,
-} from '@/lib/cleaner/duplicate-review';
-import { sumBy } from '@/lib/collections';
+import { createDuplicateListing, type DuplicateRow } from '@/lib/cleaner/duplicate-listing';
+import { DEFAULT_CHOICES, type ReviewedCopy, type ReviewedGroup } from '@/lib/cleaner/duplicate-review';
 import { KEEP_RULES, type KeepRule } from '@/lib/duplicates/duplicate-group';
 import { EMPTY_FILTERS } from '@/lib/files/file-filters';
 
@@ -41,14 +35,14 @@ import { ListHeading } from './list-heading';
 /** The sheet is not virtualised, and a sticker can have thousands of copies. */
 const MAX_KEPT_FILE_OPTIONS = 50;
 
-type ListItem = ReviewedGroup | ReviewedCopy;
-
 function Summary({
-  groups,
+  groupCount,
+  copyBytes,
   keepRule,
   onChangeRule,
 }: {
-  groups: ReviewedGroup[];
+  groupCount: number;
+  copyBytes: number;
   keepRule: KeepRule;
   onChangeRule(rule: KeepRule): void;
 }): ReactElement {
@@ -57,8 +51,8 @@ function Summary({
   return (
     <Column gap="sm">
       <ListHeading
-        countLabel={t('groupCount', { count: groups.length })}
-        sizeLabel={t('sizeInCopies', { size: formatBytes(sumBy(groups, (group) => getRemovalBytes(group.copies))) })}
+        countLabel={t('groupCount', { count: groupCount })}
+        sizeLabel={t('sizeInCopies', { size: formatBytes(copyBytes) })}
       />
       <Row gap="sm" wraps>
         <Text variant="captionStrong" color="onSurfaceVariant">
@@ -94,9 +88,11 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   // Until the review follows a new choice, its selection can hold the very file that the user chose to keep.
   const isReviewStale = isPlaceholderData && data.choices !== choices;
 
-  const reviewedGroups = data?.groups.map((group) => applyCheckedStates(group, checkedStates)) ?? [];
-  const copies = reviewedGroups.flatMap((group) => group.copies);
-  const selectedCopies = copies.filter((copy) => copy.isSelected);
+  const groups = data?.groups;
+  const { rows, copies, selectedCopies, copyBytes } = useMemo(
+    () => createDuplicateListing(groups ?? [], checkedStates),
+    [groups, checkedStates],
+  );
   const isAllSelected = selectedCopies.length === copies.length;
 
   function setChecked(changedCopies: ReviewedCopy[], isChecked: boolean): void {
@@ -128,7 +124,7 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
   const onToggle = useLatestCallback((copy: ReviewedCopy) => setChecked([copy], !copy.isSelected));
   const onShowMenu = useLatestCallback(showFileMenu);
 
-  function renderItem(item: ListItem): ReactElement {
+  function renderItem(item: DuplicateRow): ReactElement {
     if ('keptFile' in item) return <KeptFileRow group={item} onChangeKeptFile={onChangeKeptFile} />;
     return <CopyRow copy={item} onToggle={onToggle} onShowMenu={onShowMenu} />;
   }
@@ -166,7 +162,12 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       )}
       {!error && <ScanProgress />}
       {data && copies.length > 0 && (
-        <Summary groups={data.groups} keepRule={choices.keepRule} onChangeRule={changeKeepRule} />
+        <Summary
+          groupCount={data.groups.length}
+          copyBytes={copyBytes}
+          keepRule={choices.keepRule}
+          onChangeRule={changeKeepRule}
+        />
       )}
     </Padded>
   );
@@ -182,8 +183,8 @@ export function DuplicatesScreen({ route: { params } }: StackScreenProps<'Duplic
       }
     >
       <AccessGate>
-        <LongList<ListItem>
-          items={reviewedGroups.flatMap((group) => [group, ...group.copies])}
+        <LongList
+          items={rows}
           renderItem={renderItem}
           getKey={(item) => ('keptFile' in item ? item.contentHash : item.file.path)}
           getItemType={(item) => ('keptFile' in item ? 'group' : 'copy')}
