@@ -80,7 +80,12 @@ export function FileReviewScreen({
       <ListFooter>
         <ButtonRow
           buttons={[
-            { label: t('fileActions:selectAll'), variant: 'outlined', onPress: selection.selectAll },
+            {
+              label: t('fileActions:selectAll'),
+              variant: 'outlined',
+              isLoading: selection.isSelectingAll,
+              onPress: selection.selectAll,
+            },
             { label: t('common:select'), onPress: () => setIsSelecting(true) },
           ]}
         />

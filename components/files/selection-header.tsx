@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_TITLE_FONT_SCALE, TopBar } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { Spinner } from '@/components/ui/spinner';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-locale';
 import { sumBy } from '@/lib/collections';
 
@@ -16,7 +17,7 @@ import type { FileSelection } from './use-file-selection';
 export function SelectionHeader({ selection }: { selection: FileSelection }): ReactElement {
   const { t } = useTranslation('fileActions');
   const { formatBytes } = useFormatters();
-  const { selectedFiles, clearSelection, selectAll } = selection;
+  const { selectedFiles, clearSelection, selectAll, isSelectingAll } = selection;
   // A listing does not know the size of a directory, so a total would be too small.
   const hasDirectory = selectedFiles.some((file) => file.isDirectory);
   return (
@@ -38,7 +39,13 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
             </Text>
           )}
         </Row>
-        <IconButton icon="select-all" label={t('selectAll')} onPress={selectAll} />
+        {isSelectingAll ? (
+          <View style={styles.spinner}>
+            <Spinner />
+          </View>
+        ) : (
+          <IconButton icon="select-all" label={t('selectAll')} onPress={selectAll} />
+        )}
       </Row>
     </TopBar>
   );
@@ -46,5 +53,6 @@ export function SelectionHeader({ selection }: { selection: FileSelection }): Re
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.xs },
+  spinner: { width: TOUCH_TARGET_SIZE },
   title: { columnGap: SPACING.sm, padding: SPACING.xs },
 });

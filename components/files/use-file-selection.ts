@@ -5,7 +5,13 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useRunAction } from '@/hooks/use-run-action';
-import { isPathSelected, NO_SELECTED_FILES, selectFiles, toggleSelectedFile } from '@/lib/browse/selected-files';
+import {
+  isPathSelected,
+  NO_SELECTED_FILES,
+  selectFiles,
+  toggleSelectedFile,
+  type SelectedFiles,
+} from '@/lib/browse/selected-files';
 import type { ListedFile } from '@/lib/files/file-info';
 
 export interface FileSelection {
@@ -15,7 +21,9 @@ export interface FileSelection {
   isSelected(file: ListedFile): boolean;
   /** Keeps its identity between renders. */
   toggleFile(file: ListedFile): void;
+  /** Reading a large list takes seconds. Any other change of the selection cancels it. */
   selectAll(): void;
+  isSelectingAll: boolean;
   clearSelection(): void;
 }
 
@@ -26,6 +34,12 @@ interface SelectionOptions {
   listKey?: string;
 }
 
+interface SelectionState {
+  listKey: string | undefined;
+  selected: SelectedFiles;
+  isSelectingAll?: boolean;
+}
+
 /** Holds a selection by path, so it survives a refresh of `files`. Back clears it. */
 export function useFileSelection(
   files: readonly ListedFile[],
@@ -33,9 +47,9 @@ export function useFileSelection(
 ): FileSelection {
   const { t } = useTranslation('fileActions');
   const runAction = useRunAction();
-  const [state, setState] = useState({ listKey, selected: NO_SELECTED_FILES });
+  const [state, setState] = useState<SelectionState>({ listKey, selected: NO_SELECTED_FILES });
   if (state.listKey !== listKey) setState({ listKey, selected: NO_SELECTED_FILES });
-  const { selected } = state;
+  const { selected, isSelectingAll = false } = state;
 
   const isSelected = (file: ListedFile): boolean => isPathSelected(selected, file.path);
   // In a complete list, a selected file that is no longer listed has been removed.
@@ -50,7 +64,21 @@ export function useFileSelection(
   async function selectAllFiles(): Promise<void> {
     const allSelected = await selectFiles(loadAllFiles ? await loadAllFiles() : files);
     // The header and the toolbar each loop over the files.
-    startTransition(() => setState({ listKey, selected: allSelected }));
+    startTransition(() =>
+      setState((current) =>
+        current.isSelectingAll && current.listKey === listKey ? { listKey, selected: allSelected } : current,
+      ),
+    );
+  }
+
+  function selectAll(): void {
+    setState((current) => ({ ...current, isSelectingAll: true }));
+    runAction(() =>
+      selectAllFiles().catch((error: unknown) => {
+        setState((current) => ({ ...current, isSelectingAll: false }));
+        throw error;
+      }),
+    );
   }
 
   const clearSelection = (): void => setState({ listKey, selected: NO_SELECTED_FILES });
@@ -61,7 +89,8 @@ export function useFileSelection(
     isActive,
     isSelected,
     toggleFile,
-    selectAll: () => runAction(selectAllFiles),
+    selectAll,
+    isSelectingAll,
     clearSelection,
   };
 }

@@ -46,6 +46,11 @@ test('result list, selection and sheets', async ({ page }) => {
   await pressControl(page, 'Something else');
   await longPressFile(page, 'Lab report.pdf');
   await captureState(page, 'result-selection');
+  await page.evaluate(() => {
+    globalThis.almari.runtime.fileIndex.listMatches = () => new Promise(() => undefined);
+  });
+  await pressControl(page, 'Select all');
+  await captureState(page, 'result-selecting-all');
 });
 
 test('file actions', async ({ page }) => {

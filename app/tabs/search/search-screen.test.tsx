@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { EMPTY_FILTERS } from '@/lib/files/file-filters';
+import { yieldToEventLoop } from '@/lib/time-slices';
 import { chooseFileCommand, pressTopControl, selectFile } from '@/tests/utilities/file-lists';
 import { renderApp } from '@/tests/utilities/render-app';
 import { createTestPhone, INTERNAL_ROOT, SD_ROOT, type FileSpec } from '@/tests/utilities/test-phone';
@@ -71,6 +73,39 @@ test('Select all includes the matches that are not loaded yet', async () => {
   await selectFile('0.txt');
   await pressTopControl('Select all');
   expect(await screen.findByText(/^250 selected/)).toBeOnTheScreen();
+});
+
+describe('while Select all reads the matches', () => {
+  async function startSlowSelectAll() {
+    const phone = await createTestPhone({ [`${INTERNAL_ROOT}/a.txt`]: '', [`${INTERNAL_ROOT}/b.txt`]: '' });
+    const { fileIndex } = await renderApp(phone, { name: 'Tabs', params: { screen: 'Search' } });
+    const files = await fileIndex.listMatches({ filters: EMPTY_FILTERS });
+    let finishReading;
+    jest
+      .spyOn(fileIndex, 'listMatches')
+      .mockReturnValue(new Promise((resolve) => (finishReading = () => resolve(files))));
+    await selectFile('a.txt');
+    await pressTopControl('Select all');
+    return () =>
+      act(async () => {
+        finishReading();
+        // The files are collected in a later task.
+        await yieldToEventLoop();
+        await yieldToEventLoop();
+      });
+  }
+
+  test('a spinner replaces its button', async () => {
+    await startSlowSelectAll();
+    expect(screen.queryByRole('button', { name: 'Select all' })).toBeNull();
+  });
+
+  test('clearing the selection cancels it', async () => {
+    const finishReading = await startSlowSelectAll();
+    await pressTopControl('Clear selection');
+    await finishReading();
+    expect(screen.queryByText(/selected/)).toBeNull();
+  });
 });
 
 test('a search without a match can be carried over to Ask', async () => {
