@@ -11,7 +11,7 @@ export function useVolumes(): Volume[] {
   return useVolumesContext();
 }
 
-/** Returns a getter of the current volumes. Unlike useVolumes, it does not render its component again when the free space changes. */
+/** Returns a getter of the current volumes. Unlike useVolumes, it does not subscribe to them. */
 export function useGetVolumes(): () => Volume[] {
   const { store } = useRuntime().storageMonitor;
   return () => store.getState().volumes;

@@ -9,9 +9,9 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useResolvedFavourites } from '@/hooks/use-favourites';
 import { useFileSearch } from '@/hooks/use-file-search';
 import type { SortOrder } from '@/lib/browse/sort-files';
-import { RELEVANCE_SORT } from '@/lib/file-index/file-search';
 import { EMPTY_FILTERS, type FileFilters } from '@/lib/files/file-filters';
 import type { FileType } from '@/lib/files/file-types';
+import { getSearchSort } from '@/lib/requests/default-presentation';
 
 import { FavouritesPane } from './favourites-pane';
 import { RecentPane } from './recent-pane';
@@ -57,7 +57,7 @@ export function SearchScreen(): ReactElement {
   const sortOrder = isSearching ? (chosenOrder ?? defaultOrder) : NEWEST_FIRST;
   const latestResult = useFileSearch(
     isSearching ? { filters } : { filters, modifiedAfter: recentStart },
-    sortOrder ? { field: sortOrder.sortBy, isDescending: sortOrder.sortDesc } : RELEVANCE_SORT,
+    getSearchSort(sortOrder),
   );
   const loadedRequest = useLoadedRequest({ filters, sortOrder }, latestResult.isStale);
   // Recent files must not pass for matches, nor the reverse.
