@@ -18,7 +18,8 @@ export type StorageLocation = (typeof STORAGE_LOCATIONS)[number];
 export const AUDIO_KINDS = ['music', 'voice_note', 'voice_memo', 'call_recording'] as const;
 export type AudioKind = (typeof AUDIO_KINDS)[number];
 
-export type VideoKind = 'screen_recording';
+export const VIDEO_KINDS = ['screen_recording'] as const;
+export type VideoKind = (typeof VIDEO_KINDS)[number];
 
 /** A conjunction of conditions on files. `null` and `[]` match every file. */
 export interface FileFilters {

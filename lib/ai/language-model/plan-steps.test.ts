@@ -26,6 +26,16 @@ describe('planSteps', () => {
     ).toMatchObject([{ intent: { filters: { types: ['audio'], audioKinds: ['voice_note'], directoryName: 'Goa' } } }]);
   });
 
+  test('a step on screen recordings does not take every video', async () => {
+    const { assistant } = await startAssistant({
+      steps: [{ action: 'zip', files: { videoKind: 'screen_recording' } }],
+    });
+
+    expect(
+      await assistant.planSteps(createQuery('zip the screen recordings and send them'), CALLBACKS.signal),
+    ).toMatchObject([{ intent: { filters: { types: ['video'], videoKind: 'screen_recording' } } }]);
+  });
+
   test.each([
     ['invents a directory', 'zip the bills and send them', [{ action: 'zip', files: { folder: 'Goa' } }]],
     ['starts from no files', 'zip the bills and send them', [{ action: 'zip', files: 'result' }]],

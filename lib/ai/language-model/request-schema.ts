@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { MIB } from '@/constants/limits';
-import { AUDIO_KINDS, EMPTY_FILTERS, STORAGE_LOCATIONS, type FileFilters } from '@/lib/files/file-filters';
+import { AUDIO_KINDS, EMPTY_FILTERS, STORAGE_LOCATIONS, VIDEO_KINDS, type FileFilters } from '@/lib/files/file-filters';
 import { DOC_KINDS, FILE_TYPES } from '@/lib/files/file-types';
 import { NEARBY_DESTINATION, type Intent } from '@/lib/intent/intent';
 import { foldText } from '@/lib/text/fold-text';
@@ -29,6 +29,7 @@ export const filesSchema = z
   .strictObject({
     types: z.array(z.enum(FILE_TYPES)).max(3),
     audioKinds: z.array(z.enum(AUDIO_KINDS)).max(2),
+    videoKind: z.enum(VIDEO_KINDS),
     docKind: z.enum(DOC_KINDS),
     words: phraseSchema,
     location: z.enum(STORAGE_LOCATIONS),
@@ -45,6 +46,7 @@ export function describeFileFields(now: Date): string {
   return (
     `Today is ${format(now, "EEEE yyyy-MM-dd, 'time' HH:mm")}. Leave out every field that the request does not state. ` +
     `"files" selects files by types (${FILE_TYPES.join(', ')}), audioKinds (${AUDIO_KINDS.join(', ')}), ` +
+    `videoKind (${VIDEO_KINDS.join(', ')}), ` +
     `docKind (${DOC_KINDS.join(', ')}), words (of the name or content), location (${STORAGE_LOCATIONS.join(', ')}), ` +
     'folder (the name of another folder that holds them), after (first day, YYYY-MM-DD), ' +
     'before (the day after the last), minMegabytes and maxMegabytes. "destination" is a location, a folder name or ' +
@@ -55,12 +57,14 @@ export function describeFileFields(now: Date): string {
 export function convertToFilters(files: z.infer<typeof filesSchema> | undefined): FileFilters {
   if (!files) return EMPTY_FILTERS;
   const types = new Set(files.types);
-  // An audio kind only narrows the type `audio`, so without that type it would select every file.
+  // An audio or video kind only narrows its type, so without that type it would select every file.
   if (files.audioKinds?.length) types.add('audio');
+  if (files.videoKind) types.add('video');
   return {
     ...EMPTY_FILTERS,
     types: [...types],
     audioKinds: [...new Set(files.audioKinds)],
+    videoKind: files.videoKind ?? null,
     docKind: files.docKind ?? null,
     text: files.words?.trim() || null,
     storageLocation: files.location ?? null,
